@@ -1,0 +1,51 @@
+import type { ChatMessage, SamplingParams } from '../../ports/llama';
+import type { Plan } from '../plan/vocabulary';
+
+export const GREEDY_SAMPLING: SamplingParams = {
+  temperature: 0,
+  top_k: 1,
+  top_p: 1,
+  min_p: 0,
+  n_probs: 0,
+  seed: 0,
+};
+
+const INSTRUCTIONS = `Turn a manager's rota request, in any language, into a JSON array of steps. Answer [] if it asks for no change.
+Labels: {P1} a person, {D1} days, {H1} hours, {T1} one time, {L1} a length of time, {N1} a number of days.
+After a label: {?} not on the team, {~} not the subject, {*} a named shift, {+} several days, {#} a week or month. {/} is a line break.
+Steps:
+shift|break WHO DAYS HOURS
+off|delete|confirm WHO DAYS
+swap P P DAYS
+cover P P DAYS (the second takes the first one's shift)
+start|end WHO DAYS, then T or earlier L or later L
+slide WHO DAYS earlier|later L
+move WHO D D HOURS
+WHO: people, or all and those left out. HOURS: H, T T, T L, like P or like D.
+DAYS: days, until D, before D or for N; then within DAYS; then except DAYS.
+Leave out what was not said. End a second shift with also and a tentative step with maybe.`;
+
+const EXAMPLES: [pattern: string, plan: Plan][] = [
+  [
+    '{P1} is ill {D1} , {P2} takes over',
+    [
+      ['off', 'P1', 'D1'],
+      ['cover', 'P1', 'P2', 'D1'],
+    ],
+  ],
+  ['quizas {P1} trabaje el {D1} y el {D2} de {H1}', [['shift', 'P1', 'D1', 'D2', 'H1', 'maybe']]],
+  ['who closes on {D1} ?', []],
+  ['alle ausser {P1} gehen am {D1} {L1} fruher', [['end', 'all', 'P1', 'D1', 'earlier', 'L1']]],
+];
+
+/** The request comes last, so that llama.cpp keeps everything before it cached. */
+export function buildChatMessages(pattern: string): ChatMessage[] {
+  return [
+    { role: 'system', content: INSTRUCTIONS },
+    ...EXAMPLES.flatMap(([request, plan]): ChatMessage[] => [
+      { role: 'user', content: request },
+      { role: 'assistant', content: JSON.stringify(plan) },
+    ]),
+    { role: 'user', content: pattern },
+  ];
+}

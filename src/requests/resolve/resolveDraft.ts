@@ -1,0 +1,152 @@
+import { DAYS_PER_WEEK, expandRange, getEnclosingRange } from '../../schedule/dates';
+import type { ShiftSummary } from '../../schedule/types';
+import type { RequestContext } from '../mentions';
+import {
+  answerQuestion,
+  MAX_OPERATION_COUNT,
+  type Draft,
+  type LoadShifts,
+  type OperationLine,
+  type ProposalLine,
+  type ReadResult,
+  type UnsureLine,
+  type UnusedPerson,
+} from '../proposal';
+import { expandSteps, resolveSteps, type ExpandedStep } from './resolveSteps';
+import { findAnswer, listSpans, type Scope } from './scope';
+import { listCopyDates } from './stepDays';
+import { WorkingCalendar } from './workingCalendar';
+
+/** Shifts this close to a request's dates tell a person's usual hours. */
+const CALENDAR_MARGIN_DAYS = 2 * DAYS_PER_WEEK;
+
+interface UnsurePart {
+  id: string;
+  labels: string[];
+  readings: ExpandedStep[][];
+  chosenReading: ExpandedStep[] | undefined;
+}
+
+function expandUnsureParts(scope: Scope): UnsurePart[] {
+  return scope.draft.unsureParts.map((plans, partIndex) => {
+    const id = `reading${partIndex}`;
+    const readings = plans.map((plan, readingIndex) => expandSteps(scope, plan, `${id}.${readingIndex}`));
+    const answer = findAnswer(scope, id, 'reading');
+    return { id, labels: plans.flat(2), readings, chosenReading: answer && readings[answer.optionIndex] };
+  });
+}
+
+function countOperations(steps: readonly ExpandedStep[]): number {
+  const countTargets = ({ step, people, days }: ExpandedStep): number =>
+    people.length * Math.max(1, days.length) * Math.max(1, step.hours.length);
+  return steps.reduce((total, step) => total + countTargets(step), 0);
+}
+
+async function loadCalendar(
+  scope: Scope,
+  steps: readonly ExpandedStep[],
+  loadShifts: LoadShifts,
+): Promise<readonly ShiftSummary[]> {
+  const { draft, context } = scope;
+  const employeeIds = new Set([
+    ...steps.flatMap(({ people }) => people.flatMap((person) => person.employeeId ?? [])),
+    ...draft.mentions.flatMap((mention) => (mention.type === 'person' ? mention.employeeIds : [])),
+    ...Object.values(draft.answers).flatMap((answer) =>
+      answer.kind === 'person' ? (answer.employeeId ?? []) : [],
+    ),
+  ]);
+  if (steps.length === 0 || employeeIds.size === 0) return [];
+  const dates = steps.flatMap(({ step, days }) =>
+    days.flatMap(({ date, sourceDate = date }) => [date, sourceDate, ...listCopyDates(scope, step, date)]),
+  );
+  return loadShifts(
+    [...employeeIds],
+    expandRange(getEnclosingRange([context.today, ...dates]), CALENDAR_MARGIN_DAYS),
+  );
+}
+
+function applyEdits({ edits }: Draft, lines: readonly ProposalLine[]): ProposalLine[] {
+  const getGroupId = (line: ProposalLine): string => (line.operation && line.moveId) ?? line.id;
+  const removedGroupIds = new Set(lines.filter((line) => edits[line.id] === null).map(getGroupId));
+  return lines
+    .filter((line) => !removedGroupIds.has(getGroupId(line)))
+    .map((line) => {
+      const operation = edits[line.id];
+      const moveId = line.operation && line.moveId;
+      return operation
+        ? { ...line, operation, moveId, question: null, alternatives: [], hasApproximateName: false }
+        : line;
+    });
+}
+
+function listUnusedPeople(scope: Scope): UnusedPerson[] {
+  const { mentions, sureSteps, unsureParts } = scope.draft;
+  const usedLabels = new Set([...sureSteps.flat(), ...unsureParts.flat(3)]);
+  return mentions
+    .filter((mention) => mention.type === 'person')
+    .filter(
+      ({ label }, index, people) =>
+        !usedLabels.has(label) && people.findIndex((other) => other.label === label) === index,
+    )
+    .map(({ label, name, employeeIds }) => ({ name, employeeIds, spans: listSpans(scope, [label]) }));
+}
+
+/** Derives the proposal from a draft and the calendar. It does not run the model. */
+export async function resolveDraft(
+  draft: Draft,
+  context: RequestContext,
+  loadShifts: LoadShifts,
+): Promise<ReadResult> {
+  const scope = { draft, context };
+  const parts = expandUnsureParts(scope);
+  const steps = [
+    ...expandSteps(scope, draft.sureSteps, 'step'),
+    ...parts.flatMap((part) => part.chosenReading ?? []),
+  ];
+  const openParts = parts.filter((part) => !part.chosenReading);
+  const openReadings = openParts.flatMap((part) => part.readings);
+  if (countOperations(steps) + Math.max(0, ...openReadings.map(countOperations)) > MAX_OPERATION_COUNT) {
+    return { status: 'failed', reason: 'tooManyChanges' };
+  }
+
+  const shifts = await loadCalendar(scope, [...steps, ...openReadings.flat()], loadShifts);
+  const resolveWith = (reading: readonly ExpandedStep[]): OperationLine[] =>
+    resolveSteps(scope, [...steps, ...reading], new WorkingCalendar(shifts));
+  const sureLines = resolveWith([]);
+  const unsureLines = openParts.map(({ id, labels, readings }): UnsureLine => {
+    const sureContents = new Set(sureLines.map((line) => JSON.stringify(line.operation)));
+    const options = readings.map((reading) =>
+      resolveWith(reading).filter((line) => !sureContents.has(JSON.stringify(line.operation))),
+    );
+    return {
+      id,
+      spans: listSpans(scope, labels),
+      operation: null,
+      question: { id, kind: 'reading', options },
+    };
+  });
+
+  const settledLine = unsureLines.find(
+    ({ question }) => new Set(question.options.map(describeOutcome)).size === 1,
+  );
+  if (settledLine) {
+    return resolveDraft(
+      answerQuestion(draft, settledLine.id, { kind: 'reading', optionIndex: 0 }),
+      context,
+      loadShifts,
+    );
+  }
+  const lines = applyEdits(draft, [...sureLines, ...unsureLines]);
+  const proposal = { draft, detectedLang: draft.detectedLang, lines, unusedPeople: listUnusedPeople(scope) };
+  return { status: 'read', proposal };
+}
+
+/** Equal for readings that would leave the same calendar, which need no question. */
+function describeOutcome(lines: readonly OperationLine[]): string {
+  return lines
+    .map(({ operation: { action, employeeRef, otherEmployeeRef, mode, date, start, end, status } }) =>
+      [action, employeeRef, otherEmployeeRef, mode, date, start, end, status].join(),
+    )
+    .sort()
+    .join();
+}
