@@ -1,0 +1,135 @@
+import type { TFunction } from 'i18next';
+
+import { addDays } from '../schedule/dates';
+import type { Language } from '../schedule/languages';
+import { endsNextDay, MINUTES_PER_HOUR } from '../schedule/times';
+import type { ClockTime, DateRange, IsoDate, TimeRange, Timestamp, Weekday } from '../schedule/types';
+import { type Direction, getDirection, getLocaleTag } from './languageInfo';
+
+const DATE_STYLES = {
+  /** Mon 11 Jan */
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Monday 11 January */
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Mon 11 Jan 2027 */
+  full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  dayMonth: { day: 'numeric', month: 'short' },
+  dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  monthYear: { month: 'long', year: 'numeric' },
+  day: { day: 'numeric' },
+  weekdayLong: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
+  weekdayNarrow: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+/** A Sunday without a clock change in any time zone. */
+export const REFERENCE_SUNDAY = '2017-01-08';
+
+export interface FormatOptions {
+  language: Language;
+  region: string | null;
+  currency: string | null;
+  clock24: boolean;
+}
+
+/** Text for dates, times and amounts in one language. It is plain data, so exports use it too. */
+export interface Formatter {
+  t: TFunction;
+  language: Language;
+  locale: string;
+  direction: Direction;
+  clock24: boolean;
+  formatDate: (date: IsoDate, style?: DateStyle) => string;
+  formatDateRange: (range: DateRange, options?: { withYear?: boolean }) => string;
+  formatWeekday: (weekday: Weekday, style?: Extract<DateStyle, `weekday${string}`>) => string;
+  formatTime: (time: ClockTime) => string;
+  /** For a grid cell: "9am" and "9:30am" on a 12-hour clock. */
+  formatCompactTime: (time: ClockTime) => string;
+  /** "22:00–06:00 +1" */
+  formatTimeRange: (range: TimeRange) => string;
+  formatTimestamp: (timestamp: Timestamp) => string;
+  /** "7.5 h", or "30 min" below an hour. */
+  formatDuration: (minutes: number) => string;
+  formatNumber: (value: number) => string;
+  formatMoney: (amount: number) => string;
+  formatList: (items: readonly string[]) => string;
+}
+
+const MAX_CACHE_SIZE = 500;
+
+/** On Hermes each Intl call crosses into platform code, and the grid repeats few values many times. */
+function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    const value = cache.get(key) ?? compute(key);
+    if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+    cache.set(key, value);
+    return value;
+  };
+}
+
+export function createFormatter(
+  t: TFunction,
+  { language, region, currency, clock24 }: FormatOptions,
+): Formatter {
+  const locale = getLocaleTag(language, region);
+  const timeOptions: Intl.DateTimeFormatOptions = {
+    hour: clock24 ? '2-digit' : 'numeric',
+    minute: '2-digit',
+    hourCycle: clock24 ? 'h23' : 'h12',
+  };
+  // Dates and times have no zone. UTC keeps a cached format right after the device changes its own.
+  const timeFormat = new Intl.DateTimeFormat(locale, { ...timeOptions, timeZone: 'UTC' });
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const moneyFormat = currency
+    ? new Intl.NumberFormat(locale, { style: 'currency', currency })
+    : numberFormat;
+  const getDateFormatter = memoize((style: DateStyle) => {
+    const dateFormat = new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    return memoize((date: IsoDate) => dateFormat.format(new Date(date)));
+  });
+
+  const formatDate: Formatter['formatDate'] = (date, style = 'short') => getDateFormatter(style)(date);
+  const formatTime = memoize((time: ClockTime) =>
+    timeFormat.format(new Date(`${REFERENCE_SUNDAY}T${time}Z`)),
+  );
+
+  return {
+    t,
+    language,
+    locale,
+    direction: getDirection(language),
+    clock24,
+    formatDate,
+    formatTime,
+    formatDateRange({ from, to }, { withYear = false } = {}) {
+      if (withYear) return `${formatDate(from, 'dayMonthYear')} – ${formatDate(to, 'dayMonthYear')}`;
+      const [fromText, toText] = [formatDate(from, 'dayMonth'), formatDate(to, 'dayMonth')];
+      if (from.slice(0, 7) !== to.slice(0, 7)) return `${fromText} – ${toText}`;
+      const isDayFirst = formatDate(REFERENCE_SUNDAY, 'dayMonth').startsWith('8');
+      return isDayFirst ? `${formatDate(from, 'day')} – ${toText}` : `${fromText} – ${formatDate(to, 'day')}`;
+    },
+    formatWeekday: (weekday, style = 'weekdayLong') => formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
+    formatCompactTime: memoize((time: ClockTime) =>
+      formatTime(time).replace(
+        /(?::00)?\s*([ap])\.?\s?m\.?$/i,
+        (_match, period: string) => `${period.toLowerCase()}m`,
+      ),
+    ),
+    formatTimeRange: (range) =>
+      `${formatTime(range.start)}–${formatTime(range.end)}${endsNextDay(range) ? ' +1' : ''}`,
+    formatTimestamp: (timestamp) =>
+      new Intl.DateTimeFormat(locale, { ...DATE_STYLES.dayMonthYear, ...timeOptions }).format(
+        new Date(timestamp),
+      ),
+    formatDuration: (minutes) =>
+      minutes > 0 && minutes < MINUTES_PER_HOUR
+        ? t('common.minutes', { value: numberFormat.format(minutes) })
+        : t('common.hours', { value: numberFormat.format(minutes / MINUTES_PER_HOUR) }),
+    formatNumber: (value) => numberFormat.format(value),
+    formatMoney: (amount) => moneyFormat.format(amount),
+    formatList: (items) => items.join(t('common.listSeparator')),
+  };
+}

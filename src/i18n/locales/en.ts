@@ -1,0 +1,8 @@
+import * as calendar from './en/calendar';
+import * as common from './en/common';
+
+/** The source catalogue. Each export of a file under en/ is one top-level section. */
+export const en = {
+  ...common,
+  ...calendar,
+} as const;

@@ -1,0 +1,9 @@
+export const MAX_NAME_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 200;
+export const MAX_REQUEST_LENGTH = 500;
+export const MAX_SHIFT_MINUTES = 16 * 60;
+
+/** Counts code points, so that a character outside the BMP counts once against a limit. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}

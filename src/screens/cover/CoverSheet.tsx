@@ -1,0 +1,74 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { describeDatedHours } from '../../i18n/describe';
+import { useFormatter } from '../../i18n/FormatterContext';
+import { rankCoverCandidates } from '../../schedule/cover';
+import { handOverBefore } from '../../schedule/edits/handOver';
+import { moveShift } from '../../schedule/edits/shiftEdits';
+import { addRuleWindow, type Edit } from '../../schedule/plan';
+import type { TimedShift } from '../../schedule/types';
+import { useAppSelector, useSnapshot } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet, SheetList } from '../../ui/sheet/Sheet';
+import { useSheets } from '../../ui/sheet/sheetContexts';
+import { useSingleFlight } from '../../ui/useSingleFlight';
+import { useCommitEdit } from '../shared/useCommitEdit';
+import { useEmployeeName } from '../shared/useEmployeeName';
+import { CandidateRow } from './CandidateRow';
+
+interface CoverSheetProps {
+  work: TimedShift;
+  /** The Off that makes cover necessary. It is committed together with the hand-over. */
+  absenceEdit?: Edit;
+}
+
+export function CoverSheet({ work, absenceEdit }: CoverSheetProps): ReactNode {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const getEmployeeName = useEmployeeName();
+  const commitEdit = useCommitEdit();
+  const { closeAllSheets } = useSheets();
+  const settings = useAppSelector((state) => state.settings);
+  const { data: snapshot, hasFailed } = useSnapshot(
+    useMemo(() => addRuleWindow({ range: { from: work.date, to: work.date } }), [work.date]),
+  );
+  const candidates = useMemo(
+    () => snapshot && rankCoverCandidates(work, snapshot, settings),
+    [work, snapshot, settings],
+  );
+
+  const assignTo = useSingleFlight(async (employeeId: string | null) => {
+    const edit = absenceEdit
+      ? handOverBefore(absenceEdit, [work], employeeId)
+      : moveShift(work, { employeeId, date: work.date });
+    if (await commitEdit(edit)) closeAllSheets();
+  });
+
+  return (
+    <Sheet
+      title={t('cover.title')}
+      subtitle={`${getEmployeeName(work.employeeId)} · ${describeDatedHours(work, formatter)}`}
+      height={600}
+      footer={
+        work.employeeId !== null && (
+          <Button variant="secondary" label={t('cover.leaveOpen')} onPress={() => assignTo(null)} />
+        )
+      }
+    >
+      {hasFailed && <ListRow title={t('common.loadFailed')} color="danger" />}
+      {candidates?.length === 0 && <ListRow title={t('cover.nobody')} color="secondaryText" />}
+      <SheetList
+        items={candidates ?? []}
+        getKey={({ employee }) => employee.id}
+        renderItem={(candidate, index) => (
+          <CandidateRow
+            candidate={candidate}
+            isBest={index === 0}
+            onPress={() => assignTo(candidate.employee.id)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

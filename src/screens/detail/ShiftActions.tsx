@@ -1,0 +1,103 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Move from 'lucide-react-native/icons/move';
+import Plus from 'lucide-react-native/icons/plus';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import type { ReactNode } from 'react';
+
+import { describeHours } from '../../i18n/describe';
+import { useFormatter } from '../../i18n/FormatterContext';
+import { markDayOff } from '../../schedule/edits/shiftEdits';
+import type { Edit } from '../../schedule/plan';
+import { isWork, listBreaks } from '../../schedule/shifts';
+import type { Shift } from '../../schedule/types';
+import { guessBreakHours } from '../../schedule/usualHours';
+import { selectRowShifts } from '../../store/calendarSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { useSheets } from '../../ui/sheet/sheetContexts';
+import { CoverSheet } from '../cover/CoverSheet';
+import { EntrySheet } from '../entry/EntrySheet';
+import { MoveSheet } from './MoveSheet';
+import { SwapSheet } from './SwapSheet';
+
+interface ShiftActionsProps {
+  shift: Shift;
+  onSubmit: (edit: Edit) => void;
+}
+
+export function ShiftActions({ shift, onSubmit }: ShiftActionsProps): ReactNode {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const { openSheet } = useSheets();
+  const rowShifts = useAppSelector((state) => selectRowShifts(state, shift.employeeId));
+  const cell = { employeeId: shift.employeeId, date: shift.date };
+  const isAssigned = shift.employeeId !== null;
+
+  const moveRow = (
+    <ListRow
+      icon={Move}
+      title={t('detail.moveOrCopy')}
+      onPress={() => openSheet(<MoveSheet shift={shift} />)}
+    />
+  );
+  const addShiftRow = (
+    <ListRow
+      icon={Plus}
+      title={t('detail.addShift')}
+      onPress={() => openSheet(<EntrySheet initialValues={cell} />)}
+    />
+  );
+  if (!isWork(shift)) {
+    return (
+      <Section>
+        {moveRow}
+        {addShiftRow}
+      </Section>
+    );
+  }
+
+  return (
+    <>
+      <Section>
+        {isAssigned && (
+          <ListRow
+            icon={ArrowLeftRight}
+            title={t('detail.swap')}
+            onPress={() => openSheet(<SwapSheet work={shift} />)}
+          />
+        )}
+        <ListRow
+          icon={UserRoundSearch}
+          title={t('cover.title')}
+          onPress={() => openSheet(<CoverSheet work={shift} />)}
+        />
+        {isAssigned && (
+          <ListRow icon={UserRoundX} title={t('detail.markOff')} onPress={() => onSubmit(markDayOff(cell))} />
+        )}
+        {moveRow}
+      </Section>
+      <Section>
+        {listBreaks(shift, rowShifts).map((breakShift) => (
+          <ListRow
+            key={breakShift.id}
+            icon={Coffee}
+            title={describeHours(breakShift, formatter)}
+            hasChevron
+            onPress={() => openSheet(<EntrySheet initialValues={breakShift} shift={breakShift} />)}
+          />
+        ))}
+        <ListRow
+          icon={Plus}
+          title={t('detail.addBreak')}
+          onPress={() =>
+            openSheet(<EntrySheet initialValues={{ ...cell, kind: 'break', ...guessBreakHours(shift) }} />)
+          }
+        />
+        {addShiftRow}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import type { ReactNode } from 'react';
+
+import { useFormatter } from '../../i18n/FormatterContext';
+import type { ShiftFormValues } from '../../schedule/edits/shiftEdits';
+import { getWallClockMinutes, hasSameTimes } from '../../schedule/times';
+import type { ShiftKind, TimeRange } from '../../schedule/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectRoles } from '../../store/teamSelectors';
+import { Chip, ChipGroup } from '../../ui/Chip';
+import { DateField } from '../../ui/DateField';
+import { Field } from '../../ui/Field';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { TimeRangeField } from '../../ui/TimeRangeField';
+import { EmployeeField } from '../shared/EmployeeField';
+import { QuickHoursChip } from './QuickHoursChip';
+import { useQuickHours } from './useQuickHours';
+
+const STATUSES = ['confirmed', 'pending'] as const;
+
+/** The times are kept while the kind is Off, so that switching back restores them. */
+export type EntryValues = ShiftFormValues & TimeRange & { breakRange: TimeRange | null };
+
+interface EntryFieldsProps {
+  values: EntryValues;
+  onChange: (patch: Partial<EntryValues>) => void;
+  onKindChange: (kind: ShiftKind) => void;
+  noteError: string | null;
+  /** Shown under the times, which cause most of them. */
+  findings: ReactNode;
+}
+
+export function EntryFields({
+  values,
+  onChange,
+  onKindChange,
+  noteError,
+  findings,
+}: EntryFieldsProps): ReactNode {
+  const { t, formatDuration, formatTimeRange } = useFormatter();
+  const weekStart = useAppSelector((state) => state.settings.weekStart);
+  const roles = useAppSelector(selectRoles);
+  const quickHours = useQuickHours();
+  const kinds: ShiftKind[] = values.employeeId === null ? ['work', 'break'] : ['work', 'break', 'off'];
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('shift.field.kind')}
+        options={kinds.map((kind) => ({ value: kind, label: t(`shift.kind.${kind}`) }))}
+        value={values.kind}
+        onChange={onKindChange}
+      />
+      <EmployeeField
+        value={values.employeeId}
+        allowsOpenShift={values.kind !== 'off'}
+        onChange={(employeeId) => onChange({ employeeId })}
+      />
+      <DateField
+        label={t('shift.field.date')}
+        value={values.date}
+        weekStart={weekStart}
+        onChange={(date) => onChange({ date })}
+      />
+      {values.kind !== 'off' && (
+        <>
+          <TimeRangeField value={values} onChange={(range) => onChange({ ...range, breakRange: null })} />
+          <Text variant="caption" color="secondaryText">
+            {formatDuration(getWallClockMinutes(values))}
+            {values.breakRange && ` · ${t('shift.kind.break')} ${formatTimeRange(values.breakRange)}`}
+          </Text>
+        </>
+      )}
+      {findings}
+      {values.kind === 'work' && quickHours.length > 0 && (
+        <ChipGroup>
+          {quickHours.map((hours) => (
+            <QuickHoursChip
+              key={hours.key}
+              hours={hours}
+              isSelected={hasSameTimes(hours, values)}
+              onPress={() => onChange({ start: hours.start, end: hours.end, breakRange: hours.breakRange })}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      {values.kind === 'work' && roles.length > 0 && (
+        <Field label={t('shift.field.role')}>
+          <ChipGroup>
+            {[{ id: null, name: t('shift.anyRole') }, ...roles].map(({ id, name }) => (
+              <Chip
+                key={id ?? ''}
+                label={name}
+                isSelected={values.roleId === id}
+                onPress={() => onChange({ roleId: id })}
+              />
+            ))}
+          </ChipGroup>
+        </Field>
+      )}
+      <Field label={t('shift.field.status')}>
+        <SegmentedControl
+          label={t('shift.field.status')}
+          options={STATUSES.map((status) => ({ value: status, label: t(`shift.status.${status}`) }))}
+          value={values.status}
+          onChange={(status) => onChange({ status })}
+        />
+      </Field>
+      <TextField
+        label={t('shift.field.note')}
+        value={values.note}
+        error={noteError}
+        returnKeyType="done"
+        onChangeText={(note) => onChange({ note })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { useFormatter } from '../../i18n/FormatterContext';
+import { Chip } from '../../ui/Chip';
+import type { QuickHours } from './useQuickHours';
+
+interface QuickHoursChipProps {
+  hours: QuickHours;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function QuickHoursChip({ hours, isSelected, onPress }: QuickHoursChipProps): ReactNode {
+  const { formatCompactTime } = useFormatter();
+  const times = `${formatCompactTime(hours.start)}–${formatCompactTime(hours.end)}`;
+  return (
+    <Chip
+      label={hours.name ?? times}
+      detail={hours.name === null ? undefined : times}
+      isSelected={isSelected}
+      onPress={onPress}
+    />
+  );
+}

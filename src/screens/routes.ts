@@ -1,0 +1,21 @@
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { IsoDate } from '../schedule/types';
+
+export type Routes = {
+  Week: undefined;
+  Day: { date: IsoDate };
+  Employees: undefined;
+  Presets: undefined;
+  Share: undefined;
+  Settings: undefined;
+  Models: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** Works in screens and in sheets. */
+export function useAppNavigation(): NavigationProp<Routes> {
+  return useNavigation<NavigationProp<Routes>>();
+}

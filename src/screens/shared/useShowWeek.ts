@@ -1,0 +1,13 @@
+import { useCallback } from 'react';
+
+import { useFormatter } from '../../i18n/FormatterContext';
+import type { IsoDate } from '../../schedule/types';
+import { showWeek } from '../../store/calendarThunks';
+import { useRunThunk } from './useRunThunk';
+
+/** Turns the calendar to the week that contains a date. */
+export function useShowWeek(): (date: IsoDate) => void {
+  const runThunk = useRunThunk();
+  const { t } = useFormatter();
+  return useCallback((date) => void runThunk(showWeek(date), t('common.loadFailed')), [runThunk, t]);
+}

@@ -1,0 +1,93 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, type ReactNode, type RefObject, useCallback, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { type Brush, paintCell } from '../../schedule/edits/paintCell';
+import type { Shift } from '../../schedule/types';
+import { selectRowIds, selectRowPreviews } from '../../store/calendarSelectors';
+import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/store';
+import { useDevice } from '../../ui/DeviceContext';
+import { useSheets } from '../../ui/sheet/sheetContexts';
+import { ShiftDetailSheet } from '../detail/ShiftDetailSheet';
+import { EntrySheet } from '../entry/EntrySheet';
+import { UNDO_BAR_CLEARANCE } from '../shared/Screen';
+import { useSubmitEdit } from '../shared/useSubmitEdit';
+import { DragArea } from './DragArea';
+import type { GridActions } from './gridActions';
+import { GridRow } from './GridRow';
+import { WeekTotals } from './WeekTotals';
+
+/** Otherwise the row of open shifts appears above the viewport, unseen. */
+const SCROLL_ANCHORING = { disabled: true };
+
+/** The row with the focused cell, or else the first row that a request would change; -1 without either. */
+function selectRowIndexToReveal(state: RootState): number {
+  const { focusedCell } = state.calendar;
+  if (focusedCell) return selectRowIds(state).indexOf(focusedCell.employeeId);
+  const previews = selectRowPreviews(state);
+  return previews.size === 0 ? -1 : selectRowIds(state).findIndex((employeeId) => previews.has(employeeId));
+}
+
+function getRowKey(employeeId: string | null): string {
+  return employeeId ?? 'open';
+}
+
+export const WeekGrid = memo(function WeekGrid({
+  brushRef,
+}: {
+  brushRef: RefObject<Brush | null>;
+}): ReactNode {
+  const { openSheet } = useSheets();
+  const { playSelectionHaptic } = useDevice();
+  const submitEdit = useSubmitEdit();
+  const rowIds = useAppSelector(selectRowIds, shallowEqual);
+  const rowIndexToReveal = useAppSelector(selectRowIndexToReveal);
+  const listRef = useRef<FlashListRef<string | null>>(null);
+  const touchedShiftRef = useRef<Shift | null>(null);
+
+  useEffect(() => {
+    if (rowIndexToReveal >= 0)
+      void listRef.current?.scrollToIndex({ index: rowIndexToReveal, viewPosition: 0.3, animated: true });
+  }, [rowIndexToReveal]);
+
+  const actions = useMemo<GridActions>(
+    () => ({
+      onTouch(shift) {
+        touchedShiftRef.current = shift;
+      },
+      onPress(cell, shift) {
+        if (brushRef.current) {
+          playSelectionHaptic();
+          void submitEdit(paintCell(cell, brushRef.current));
+        } else {
+          openSheet(shift ? <ShiftDetailSheet shift={shift} /> : <EntrySheet initialValues={cell} />);
+        }
+      },
+    }),
+    [brushRef, openSheet, playSelectionHaptic, submitEdit],
+  );
+  const renderRow = useCallback(
+    ({ item }: ListRenderItemInfo<string | null>) => <GridRow employeeId={item} actions={actions} />,
+    [actions],
+  );
+
+  return (
+    <DragArea listRef={listRef} touchedShiftRef={touchedShiftRef}>
+      <FlashList
+        ref={listRef}
+        testID="week-grid"
+        data={rowIds}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        ListHeaderComponent={WeekTotals}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+    </DragArea>
+  );
+});
+
+const styles = StyleSheet.create({ content: { paddingBottom: UNDO_BAR_CLEARANCE } });

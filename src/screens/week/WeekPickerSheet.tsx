@@ -1,0 +1,113 @@
+import { addMonths } from 'date-fns/addMonths';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { useFormatter } from '../../i18n/FormatterContext';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getFirstDateOfWeek,
+  getWeekRange,
+  listDates,
+  listWeekdays,
+  toIsoDate,
+  toLocalNoon,
+} from '../../schedule/dates';
+import type { IsoDate } from '../../schedule/types';
+import { useAppSelector } from '../../store/hooks';
+import { IconButton } from '../../ui/IconButton';
+import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
+import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
+import { Text } from '../../ui/Text';
+import { createStylesHook, MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+
+const WEEKS_PER_PAGE = 6;
+
+interface WeekPickerSheetProps {
+  title: string;
+  /** The first date of the selected week. */
+  firstDate: IsoDate;
+  onSelect: (firstDate: IsoDate) => void;
+}
+
+/** A month whose rows are picked whole, which the platform's date pickers cannot do. */
+export function WeekPickerSheet({ title, firstDate, onSelect }: WeekPickerSheetProps): ReactNode {
+  const styles = useStyles();
+  const { t, formatDate, formatDateRange, formatWeekday } = useFormatter();
+  const { close } = useCurrentSheet();
+  const weekStart = useAppSelector((state) => state.settings.weekStart);
+  const today = useAppSelector((state) => state.calendar.today);
+  const [month, setMonth] = useState(addDays(firstDate, 3).slice(0, 7));
+  const pageStart = getFirstDateOfWeek(`${month}-01`, weekStart);
+  const weeks = Array.from({ length: WEEKS_PER_PAGE }, (_, index) =>
+    getWeekRange(addDays(pageStart, index * DAYS_PER_WEEK)),
+  );
+  const changeMonth = (offset: number): void =>
+    setMonth(toIsoDate(addMonths(toLocalNoon(`${month}-01`), offset)).slice(0, 7));
+
+  return (
+    <Sheet title={title} height={450}>
+      <SheetScrollView>
+        <View style={styles.row}>
+          <IconButton
+            icon={ChevronLeft}
+            isDirectional
+            label={t('week.previousMonth')}
+            onPress={() => changeMonth(-1)}
+          />
+          <Text variant="bodyStrong" isCentered style={styles.column}>
+            {formatDate(`${month}-01`, 'monthYear')}
+          </Text>
+          <IconButton
+            icon={ChevronRight}
+            isDirectional
+            label={t('week.nextMonth')}
+            onPress={() => changeMonth(1)}
+          />
+        </View>
+        <View aria-hidden style={styles.row}>
+          {listWeekdays(weekStart).map((weekday) => (
+            <Text key={weekday} variant="small" color="secondaryText" isCentered style={styles.column}>
+              {formatWeekday(weekday, 'weekdayNarrow')}
+            </Text>
+          ))}
+        </View>
+        <View>
+          {weeks.map((week) => (
+            <Touchable
+              key={week.from}
+              aria-label={formatDateRange(week)}
+              onPress={() => {
+                close();
+                onSelect(week.from);
+              }}
+              style={[styles.row, styles.week, week.from === firstDate && styles.selectedWeek]}
+            >
+              {listDates(week).map((date) => (
+                <Text
+                  key={date}
+                  color={date.startsWith(month) ? 'text' : 'secondaryText'}
+                  isCentered
+                  style={[styles.column, date === today && styles.today]}
+                >
+                  {Number(date.slice(8))}
+                </Text>
+              ))}
+            </Touchable>
+          ))}
+        </View>
+      </SheetScrollView>
+    </Sheet>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
+  week: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.control },
+  selectedWeek: { backgroundColor: colors.accentFill },
+  today: { fontWeight: '800', color: colors.accent, textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,78 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useFormatter } from '../../i18n/FormatterContext';
+import type { Brush } from '../../schedule/edits/paintCell';
+import { selectRowIds } from '../../store/calendarSelectors';
+import { undoBarDismissed } from '../../store/historySlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { createStylesHook } from '../../ui/theme';
+import type { ScreenProps } from '../routes';
+import { UndoBar } from '../shared/UndoBar';
+import { DayHeader } from './DayHeader';
+import { getGridLayout, GridLayoutContext } from './gridLayout';
+import { PaintBar } from './PaintBar';
+import { useTodayRefresh } from './useTodayRefresh';
+import { WeekGrid } from './WeekGrid';
+import { WeekHeader } from './WeekHeader';
+import { WeekToolbar } from './WeekToolbar';
+
+export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
+  const styles = useStyles();
+  const { t } = useFormatter();
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const gridWidth = useWindowDimensions().width - insets.left - insets.right;
+  const gridLayout = useMemo(() => getGridLayout(gridWidth), [gridWidth]);
+  const hasRows = useAppSelector((state) => selectRowIds(state).length > 0);
+  const [isPainting, setIsPainting] = useState(false);
+  const brushRef = useRef<Brush | null>(null);
+  useTodayRefresh();
+
+  const stopPainting = (): void => {
+    dispatch(undoBarDismissed());
+    setIsPainting(false);
+  };
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <GridLayoutContext value={gridLayout}>
+          <WeekHeader />
+          <DayHeader />
+          <View style={styles.fill}>
+            {hasRows ? (
+              <WeekGrid brushRef={brushRef} />
+            ) : (
+              <ScrollView contentContainerStyle={styles.emptyContent}>
+                <EmptyState icon={UsersRound} title={t('week.emptyTitle')} message={t('week.emptyMessage')}>
+                  <Button
+                    label={t('week.addFirstEmployee')}
+                    onPress={() => navigation.navigate('Employees')}
+                  />
+                </EmptyState>
+              </ScrollView>
+            )}
+            {/* The paint bar has its own Undo, and this one would cover cells. */}
+            {!isPainting && <UndoBar />}
+          </View>
+        </GridLayoutContext>
+        <View style={styles.bottomBar}>
+          {isPainting && <PaintBar brushRef={brushRef} onDone={stopPainting} />}
+          {!isPainting && hasRows && <WeekToolbar onPaint={() => setIsPainting(true)} />}
+        </View>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  fill: { flex: 1 },
+  emptyContent: { flexGrow: 1 },
+  bottomBar: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.separator },
+}));

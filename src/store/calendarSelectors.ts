@@ -1,0 +1,138 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
+import { type DayCoverage, getDayCoverage } from '../schedule/coverage';
+import { addDays, DAYS_PER_WEEK, getWeekRange, listDates } from '../schedule/dates';
+import { groupBy } from '../schedule/groupBy';
+import { sumPaidMinutes } from '../schedule/paidTime';
+import { checkShifts } from '../schedule/rules/checkShifts';
+import type { Finding } from '../schedule/rules/finding';
+import type { RuleSettings } from '../schedule/settings';
+import type { Employee, Shift } from '../schedule/types';
+import type { WeekShifts } from './calendarReducer';
+import type { RootState } from './store';
+import { selectEmployee, selectEmployees, selectEmployeesById, selectPresets } from './teamSelectors';
+
+const NO_SHIFTS: readonly Shift[] = [];
+const NO_FINDINGS: readonly Finding[] = [];
+const EMPTY_WEEK: WeekShifts = new Map();
+
+export function selectFirstDate(state: RootState): string {
+  return state.calendar.firstDate;
+}
+
+export const selectWeekDates = createSelector([selectFirstDate], (firstDate) =>
+  listDates(getWeekRange(firstDate)),
+);
+
+export function selectWeek(state: RootState): WeekShifts {
+  return state.calendar.weeks[state.calendar.firstDate] ?? EMPTY_WEEK;
+}
+
+export function selectIsWeekLoaded(state: RootState): boolean {
+  return state.calendar.firstDate in state.calendar.weeks;
+}
+
+export const selectWeekShifts = createSelector([selectWeek], (week): readonly Shift[] =>
+  [...week.values()].flat(),
+);
+
+/** The shifts of the week on screen and of the weeks loaded around it. */
+export const selectLoadedShifts = createSelector(
+  [(state: RootState) => state.calendar.weeks],
+  (weeks): readonly Shift[] => Object.values(weeks).flatMap((week) => [...week.values()].flat()),
+);
+
+/** Open shifts (null) if there are any, then active people and archived ones with shifts this week. */
+export const selectRowIds = createSelector(
+  [selectEmployees, selectWeek],
+  (employees, week): (string | null)[] => [
+    ...(week.has(null) ? [null] : []),
+    ...employees
+      .filter((employee) => !employee.archived || week.has(employee.id))
+      .map((employee) => employee.id),
+  ],
+);
+
+export function selectRowShifts(state: RootState, employeeId: string | null): readonly Shift[] {
+  return selectWeek(state).get(employeeId) ?? NO_SHIFTS;
+}
+
+// These caches are keyed by a row's array, which an edit replaces only for the people that it touches.
+const sumRowMinutes = weakMapMemoize(sumPaidMinutes);
+
+const checkRow = weakMapMemoize(
+  (
+    shifts: readonly Shift[],
+    employee: Employee | null,
+    settings: RuleSettings,
+    ...earlierWeeks: (readonly Shift[])[]
+  ): readonly Finding[] => {
+    const findings = checkShifts(employee, [...earlierWeeks.flat(), ...shifts], settings).filter(({ date }) =>
+      shifts.some((shift) => shift.date === date),
+    );
+    return findings.length > 0 ? findings : NO_FINDINGS;
+  },
+);
+
+const selectEarlierFirstDates = createSelector([selectFirstDate], (firstDate) =>
+  [-2, -1].map((weekOffset) => addDays(firstDate, weekOffset * DAYS_PER_WEEK)),
+);
+
+export function selectRowMinutes(state: RootState, employeeId: string | null): number {
+  return sumRowMinutes(selectRowShifts(state, employeeId));
+}
+
+/** A finding carries the date of its latest shift, so later weeks cannot add one to this week. */
+export function selectRowFindings(state: RootState, employeeId: string | null): readonly Finding[] {
+  const shifts = selectRowShifts(state, employeeId);
+  if (shifts.length === 0) return NO_FINDINGS;
+  const earlierWeeks = selectEarlierFirstDates(state).map(
+    (date) => state.calendar.weeks[date]?.get(employeeId) ?? NO_SHIFTS,
+  );
+  return checkRow(shifts, selectEmployee(state, employeeId), state.settings, ...earlierWeeks);
+}
+
+export interface RowPreview {
+  /** Saved shifts that the proposal changes or removes. */
+  replacedIds: ReadonlySet<string>;
+  proposedShifts: readonly Shift[];
+}
+
+export const selectRowPreviews = createSelector(
+  [(state: RootState) => state.calendar.previewChanges],
+  (changes) => {
+    const replaced = groupBy(
+      changes.flatMap(({ before }) => before ?? []),
+      (shift) => shift.employeeId,
+    );
+    const proposed = groupBy(
+      changes.flatMap(({ after }) => after ?? []),
+      (shift) => shift.employeeId,
+    );
+    return new Map<string | null, RowPreview>(
+      [...proposed.keys(), ...replaced.keys()].map((employeeId) => [
+        employeeId,
+        {
+          replacedIds: new Set(replaced.get(employeeId)?.map((shift) => shift.id)),
+          proposedShifts: proposed.get(employeeId) ?? NO_SHIFTS,
+        },
+      ]),
+    );
+  },
+);
+
+export const selectWeekCoverage = createSelector(
+  [
+    selectWeekShifts,
+    selectWeekDates,
+    selectPresets,
+    (state: RootState) => state.team.needs,
+    selectEmployeesById,
+  ],
+  (shifts, dates, presets, needs, employeesById): DayCoverage[] => {
+    const shiftsByDate = groupBy(shifts, (shift) => shift.date);
+    return dates.map((date) =>
+      getDayCoverage(date, shiftsByDate.get(date) ?? NO_SHIFTS, { presets, needs, employeesById }),
+    );
+  },
+);

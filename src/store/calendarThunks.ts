@@ -1,0 +1,50 @@
+import { readShifts } from '../db/readSnapshot';
+import { getWeekRange, toIsoDate } from '../schedule/dates';
+import type { Cell } from '../schedule/edits/shiftEdits';
+import type { IsoDate } from '../schedule/types';
+import { cellFocused, listCachedWeeks, todayChanged, weekLoaded, weekSelected } from './calendarReducer';
+import type { AppThunk } from './store';
+
+/** Resolves false when no week is missing. It dispatches inside the queue, so no commit falls between read and store. */
+function loadNextMissingWeek(): AppThunk<boolean> {
+  return (dispatch, getState, { database }) =>
+    database.runExclusive(async (sql) => {
+      const { calendar } = getState();
+      const firstDate = listCachedWeeks(calendar.firstDate).find((date) => !calendar.weeks[date]);
+      if (firstDate === undefined) return false;
+      dispatch(weekLoaded({ firstDate, shifts: await readShifts(sql, { range: getWeekRange(firstDate) }) }));
+      return true;
+    });
+}
+
+/** One week a task, so that an edit or another page turn waits for one read at most. */
+export function loadMissingWeeks(): AppThunk {
+  return async (dispatch) => {
+    let hasLoadedWeek = true;
+    while (hasLoadedWeek) hasLoadedWeek = await dispatch(loadNextMissingWeek());
+  };
+}
+
+/** Turns the calendar to the week that contains `date`. */
+export function showWeek(date: IsoDate): AppThunk {
+  return (dispatch) => {
+    dispatch(weekSelected(date));
+    return dispatch(loadMissingWeeks());
+  };
+}
+
+/** Turns the calendar to a cell's week, scrolls to its row and outlines it. */
+export function showCell({ employeeId, date }: Cell): AppThunk {
+  return (dispatch) => {
+    dispatch(weekSelected(date));
+    dispatch(cellFocused({ employeeId, date }));
+    return dispatch(loadMissingWeeks());
+  };
+}
+
+export function refreshToday(): AppThunk {
+  return async (dispatch, getState, { device }) => {
+    const today = toIsoDate(device.getNow());
+    if (today !== getState().calendar.today) dispatch(todayChanged(today));
+  };
+}

@@ -1,0 +1,18 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import type { ChangeSet } from '../schedule/changeSet';
+import type { Settings } from '../schedule/settings';
+import type { Snapshot } from '../schedule/snapshot';
+import type { IsoDate } from '../schedule/types';
+
+export type CommitCause = 'edit' | 'undo' | 'redo';
+export type TeamRows = Pick<Snapshot, 'employees' | 'presets' | 'roles' | 'needs'>;
+
+/** The database was read afresh: at launch, after a restore, or after it was erased. */
+export const databaseLoaded = createAction<{ settings: Settings; team: TeamRows; today: IsoDate }>(
+  'databaseLoaded',
+);
+
+export const changesCommitted = createAction<{ changes: ChangeSet; cause: CommitCause }>('changesCommitted');
+
+export const settingsChanged = createAction<Partial<Settings>>('settingsChanged');

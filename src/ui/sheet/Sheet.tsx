@@ -1,0 +1,230 @@
+import BottomSheet, {
+  type BottomSheetBackdropProps,
+  BottomSheetFlatList,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useFormatter } from '../../i18n/FormatterContext';
+import { IconButton } from '../IconButton';
+import { Separator } from '../Section';
+import { Text } from '../Text';
+import { createStylesHook, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme';
+import { useConfirmDiscard } from '../useConfirmDiscard';
+import { SHEET_ANIMATION_MS, useCurrentSheet } from './sheetContexts';
+
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** In points at normal text size. It grows with the text size and stops below the status bar. */
+  height: number;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+  /** Makes Close, Back and the backdrop ask first. */
+  hasUnsavedText?: boolean;
+  /** Called when the user dismisses the sheet, not when code closes it. */
+  onDismiss?: () => void;
+}
+
+/** The app's bottom sheet; its child is a `SheetScrollView` or a `SheetList`. Show it with `openSheet`. */
+export function Sheet({
+  title,
+  subtitle,
+  height,
+  footer,
+  hasUnsavedText = false,
+  onDismiss,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useFormatter();
+  const { isClosing, isTopmost, close } = useCurrentSheet();
+  const confirmDiscard = useConfirmDiscard();
+  const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+
+  const topInset = insets.top + SPACING.lg;
+  const sheetHeight = Math.min(
+    height * Math.max(1, windowSize.fontScale) + insets.bottom,
+    windowSize.height - topInset,
+  );
+  const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
+
+  const dismiss = useCallback(async () => {
+    if (isClosing || (hasUnsavedText && !(await confirmDiscard()))) return;
+    onDismiss?.();
+    close();
+  }, [isClosing, hasUnsavedText, confirmDiscard, onDismiss, close]);
+
+  useEffect(() => {
+    if (isClosing) sheetRef.current?.forceClose();
+  }, [isClosing]);
+
+  useEffect(() => {
+    if (!isTopmost) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      void dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isTopmost, dismiss]);
+
+  return (
+    <>
+      <Pressable accessible={false} tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+      <BottomSheet
+        ref={sheetRef}
+        snapPoints={snapPoints}
+        topInset={topInset}
+        animationConfigs={ANIMATION_CONFIG}
+        enableDynamicSizing={false}
+        enablePanDownToClose={!hasUnsavedText}
+        keyboardBlurBehavior="restore"
+        onClose={dismiss}
+        // The library's own parts carry English labels.
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        handleComponent={null}
+        backgroundComponent={Background}
+        backdropComponent={Backdrop}
+      >
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={dismiss}
+          style={[styles.body, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="caption" color="secondaryText">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            <IconButton icon={X} label={t('common.close')} color="secondaryText" onPress={dismiss} />
+          </View>
+          {children}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </BottomSheet>
+    </>
+  );
+}
+
+/** Only dims. Taps pass through to the sheet's own handler, which may ask before closing. */
+function Backdrop({ animatedIndex }: BottomSheetBackdropProps): ReactNode {
+  const fadeStyle = useAnimatedStyle(
+    () => ({ opacity: Math.min(1, animatedIndex.get() + 1) }),
+    [animatedIndex],
+  );
+  return <Animated.View style={[StyleSheet.absoluteFill, useStyles().backdrop, fadeStyle]} />;
+}
+
+function Background(): ReactNode {
+  return <View style={useStyles().background} />;
+}
+
+export function SheetScrollView({ children }: PropsWithChildren): ReactNode {
+  return (
+    <BottomSheetScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().scrollContent}
+    >
+      {children}
+    </BottomSheetScrollView>
+  );
+}
+
+interface SheetListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item, index: number) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  header?: ReactElement;
+  empty?: ReactElement;
+}
+
+/** A virtualised list of rows, for content that grows with the team. */
+export function SheetList<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  empty,
+}: SheetListProps<Item>): ReactNode {
+  return (
+    <BottomSheetFlatList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }: { item: Item; index: number }) => renderItem(item, index)}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={15}
+      windowSize={5}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.45)', pointerEvents: 'none' },
+  background: {
+    position: 'absolute',
+    top: 0,
+    bottom: -RADIUS.sheet,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    borderRadius: RADIUS.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  body: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.separator,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: SPACING.lg,
+    paddingEnd: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  titles: { flex: 1 },
+  scrollContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
+  },
+}));

@@ -1,0 +1,15 @@
+import { mix } from 'color2k';
+
+import type { Theme } from './theme';
+
+export interface Tint {
+  fill: string;
+  text: string;
+}
+
+/** A fill and a text colour with 4.5:1 contrast for any `colorHex`, since a file may bring one from outside the palette. */
+export function getTint(colorHex: string, { isDark, colors }: Theme): Tint {
+  return isDark
+    ? { fill: mix(colorHex, colors.surface, 0.68), text: mix(colorHex, '#FFFFFF', 0.8) }
+    : { fill: mix(colorHex, colors.surface, 0.76), text: mix(colorHex, '#000000', 0.62) };
+}

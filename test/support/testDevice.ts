@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+
+import { seedDatabase } from '../../dev/samples/seed';
+import { MONDAY_MORNING } from './seeds';
+import { openTestConnection } from './sqlite';
+
+/** A device of stand-ins that records what the app showed. Without `seed` it is a fresh install. */
+export async function createTestDevice(seed, { now = MONDAY_MORNING, ...overrides } = {}) {
+  const sql = await openTestConnection();
+  if (seed) await seedDatabase(sql, seed, randomUUID);
+  const device = {
+    sql,
+    now,
+    notices: [],
+    openDialog: null,
+    openDatabase: async () => sql,
+    getNow: () => new Date(device.now),
+    createId: randomUUID,
+    getLocale: () => ({
+      languageCodes: ['en'],
+      region: 'GB',
+      currency: 'GBP',
+      uses24HourClock: true,
+      weekStartsOnSunday: false,
+    }),
+    showDialog: (request) =>
+      new Promise((resolve) => {
+        device.openDialog = { ...request, resolve };
+      }),
+    showNotice: (notice) => device.notices.push(notice),
+    playSelectionHaptic: () => undefined,
+    ...overrides,
+  };
+  return device;
+}
