@@ -73,7 +73,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   work: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 2 },
   off: { minHeight: MIN_TOUCH_SIZE },
   break: { minHeight: 24, overflow: 'hidden', backgroundColor: colors.faintFill },
-  pending: { borderWidth: 1.5, borderStyle: 'dashed', backgroundColor: colors.surface },
+  pending: { borderWidth: 1.5, borderStyle: 'dashed' },
   proposed: {
     borderWidth: 2,
     borderStyle: 'dotted',

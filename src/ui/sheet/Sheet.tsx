@@ -93,6 +93,7 @@ export function Sheet({
         topInset={topInset}
         animationConfigs={ANIMATION_CONFIG}
         enableDynamicSizing={false}
+        enableOverDrag={false}
         enablePanDownToClose={!hasUnsavedText}
         keyboardBlurBehavior="restore"
         onClose={dismiss}
@@ -101,7 +102,7 @@ export function Sheet({
         accessibilityLabel={null}
         accessibilityRole={null}
         handleComponent={null}
-        backgroundComponent={Background}
+        backgroundComponent={null}
         backdropComponent={Backdrop}
       >
         <View
@@ -139,10 +140,6 @@ function Backdrop({ animatedIndex }: BottomSheetBackdropProps): ReactNode {
     [animatedIndex],
   );
   return <Animated.View style={[StyleSheet.absoluteFill, useStyles().backdrop, fadeStyle]} />;
-}
-
-function Background(): ReactNode {
-  return <View style={useStyles().background} />;
 }
 
 export function SheetScrollView({ children }: PropsWithChildren): ReactNode {
@@ -189,20 +186,17 @@ export function SheetList<Item>({
 
 const useStyles = createStylesHook(({ colors }) => ({
   backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.45)', pointerEvents: 'none' },
-  background: {
-    position: 'absolute',
-    top: 0,
-    bottom: -RADIUS.sheet,
+  body: {
+    flex: 1,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
-    borderRadius: RADIUS.sheet,
-    borderWidth: StyleSheet.hairlineWidth,
+    borderTopStartRadius: RADIUS.sheet,
+    borderTopEndRadius: RADIUS.sheet,
+    borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,
     backgroundColor: colors.background,
-    pointerEvents: 'none',
   },
-  body: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   handle: {
     width: 36,
     height: 4,
