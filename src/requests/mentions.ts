@@ -49,15 +49,17 @@ export type DayExpression =
   /** "today", "tomorrow", "in three days" */
   | { kind: 'relative'; dayOffset: number }
   /** "Friday", "next Friday" */
-  | { kind: 'weekday'; weekday: Weekday; modifier?: 'this' | 'next' | 'previous' }
+  | { kind: 'weekday'; weekday: Weekday; modifier?: 'this' | 'next' }
   /** "the 14th", "Mon 3/1", "New Year's Eve" */
   | ({ kind: 'date' } & SpokenDate)
   /** "March", "März 2027" */
   | { kind: 'month'; month: number; year?: number }
   /** "this week", "next month" */
   | { kind: 'period'; unit: 'week' | 'month' | 'year'; offset: number }
+  /** "the week of 15 March" */
+  | { kind: 'weekOf'; day: DayExpression }
   /** "the weekend", "next weekend" */
-  | { kind: 'weekend'; modifier?: 'this' | 'next' | 'previous' }
+  | { kind: 'weekend'; modifier?: 'this' | 'next' }
   /** "every Monday", "weekdays", "every other Friday" (`interval` 2), "the next four Fridays" (`count` 4) */
   | { kind: 'repeat'; days: Weekday[] | 'all' | 'workdays' | 'weekends'; interval?: number; count?: number }
   /** "Friday next week", "the 3rd of next month" */
@@ -75,8 +77,6 @@ export type DayExpression =
   | { kind: 'range'; from: DayExpression; to: DayExpression }
   /** "the rest of the week" */
   | { kind: 'rest'; frame: DayExpression }
-  /** "the next three days" */
-  | { kind: 'upcoming'; duration: DayDuration }
   /** "土日", "周一三五" */
   | { kind: 'list'; items: DayExpression[] };
 
@@ -94,6 +94,8 @@ export interface PersonMention extends Span {
   employeeIds: string[];
   /** True when the spelling differs from the team list by a slip or a transliteration. */
   isApproximate: boolean;
+  /** True for a Russian name outside the nominative. */
+  isInflected: boolean;
 }
 
 /** A word that may be the name of someone who is not on the team. */

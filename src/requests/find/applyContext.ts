@@ -1,0 +1,118 @@
+import { inheritFrame, isAscending } from '../days/expressions';
+import type { DayExpression, DayPart } from '../mentions';
+import { type Candidate, spansOverlap } from './candidates';
+import type { Category, Chart } from './chart';
+import { skipSeparators } from './splitText';
+
+const LIST_CONNECTORS: Category[] = ['and', 'article', 'dayCue', 'dot'];
+const NEIGHBOR_CONNECTORS: Category[] = [
+  'and',
+  'dayLink',
+  'possessive',
+  'suffix',
+  'dot',
+  'colon',
+  'openBracket',
+  'closeBracket',
+];
+/** In characters: "le soir à partir de 6h". */
+const MAX_DAY_PART_DISTANCE = 16;
+
+type DayCandidate = Candidate & { mention: { type: 'day'; expression: DayExpression } };
+
+/** True when nothing but `connectors` stands between the offsets `from` and `to`. */
+function areConnected(chart: Chart, from: number, to: number, connectors: readonly Category[]): boolean {
+  const offsets = new Set([skipSeparators(chart.text, from)]);
+  // The loop also visits the offsets that it adds.
+  for (const offset of offsets) {
+    if (offset >= to) return true;
+    for (const connector of connectors)
+      chart.listItemsAt(connector, offset).forEach((item) => offsets.add(item.next));
+  }
+  return false;
+}
+
+export function removeUnsupported(selected: readonly Candidate[], chart: Chart): Candidate[] {
+  return selected.filter((candidate, index) => {
+    if (!candidate.needsNeighbor) return true;
+    const [previous, next] = [selected[index - 1], selected[index + 1]];
+    if (previous?.mention && areConnected(chart, previous.end, candidate.start, NEIGHBOR_CONNECTORS))
+      return true;
+    return next?.mention && areConnected(chart, candidate.end, next.start, NEIGHBOR_CONNECTORS);
+  });
+}
+
+function isDay(candidate: Candidate): candidate is DayCandidate {
+  return candidate.mention?.type === 'day';
+}
+
+/** A week or month said once frames the days that go with it: "Monday and Thursday next week", "March 3 or the 5th". */
+export function shareFrames(selected: readonly Candidate[], chart: Chart): void {
+  const days = selected.filter(isDay);
+  const pairs = days.slice(1).map((second, index) => {
+    const first = days[index] as DayCandidate;
+    return { first, second, isList: areConnected(chart, first.end, second.start, LIST_CONNECTORS) };
+  });
+  for (const { first, second, isList } of [...pairs].reverse()) {
+    const [target, source] = [first.mention.expression, second.mention.expression];
+    const isFrameTrailing = !chart.hasItemAt('frame', second.start);
+    if (isList && isFrameTrailing && (target.kind === 'repeat' || isAscending(target, source))) {
+      first.mention.expression = inheritFrame(target, source);
+    }
+  }
+  let isFrameLeading = false;
+  for (const { first, second, isList } of pairs) {
+    const [source, target] = [first.mention.expression, second.mention.expression];
+    isFrameLeading ||= chart.hasItemAt('frame', first.start);
+    const continuesFrame =
+      isAscending(source, target) && (isList || isFrameLeading || target.kind === 'date');
+    if (continuesFrame || (isList && isFrameLeading && target.kind !== 'date')) {
+      second.mention.expression = inheritFrame(target, source);
+    }
+  }
+}
+
+/** An article belongs to its day: "the 14th", "el lunes". */
+export function includeArticles(selected: readonly Candidate[], chart: Chart): void {
+  selected.forEach((candidate, index) => {
+    if (candidate.mention?.type !== 'day' && candidate.mention?.type !== 'dayCount') return;
+    const [article] = chart.listItemsBefore('article', candidate.start);
+    if (article && !article.isWeak && article.start >= (selected[index - 1]?.end ?? 0))
+      candidate.start = article.start;
+  });
+}
+
+function findNearbyDayPart(
+  candidate: Candidate,
+  selected: readonly Candidate[],
+  chart: Chart,
+): DayPart | undefined {
+  const nearbyPart = chart.listItems('dayPart').find((part) => {
+    const gap = { start: Math.min(part.end, candidate.end), end: Math.max(part.start, candidate.start) };
+    const gapText = chart.text.folded.slice(gap.start, gap.end);
+    const isLeading = part.start < candidate.start;
+    if (
+      part.isWeak ||
+      gapText.length > (isLeading ? MAX_DAY_PART_DISTANCE : 1) ||
+      /[.;!?\n]|,.{5}/.test(gapText)
+    )
+      return false;
+    // A part of the day that another mention owns, or that lies beyond other hours, says nothing of these.
+    return !selected.some((other) => {
+      const type = other.mention?.type;
+      return spansOverlap(other, part)
+        ? type !== 'preset'
+        : (type === 'hours' || type === 'time') && spansOverlap(other, gap);
+    });
+  });
+  return nearbyPart?.value;
+}
+
+export function attachNearbyDayParts(selected: readonly Candidate[], chart: Chart): void {
+  for (const candidate of selected) {
+    const { mention } = candidate;
+    if (mention?.type !== 'hours' && mention?.type !== 'time') continue;
+    const dayPart = findNearbyDayPart(candidate, selected, chart);
+    if (dayPart) mention.nearbyDayPart = dayPart;
+  }
+}

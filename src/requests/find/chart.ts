@@ -1,0 +1,143 @@
+import type { IsoDate, Weekday } from '../../schedule/types';
+import type { DayDuration, DayExpression, DayPart, Span, SpokenDate, SpokenTime } from '../mentions';
+import { appendToGroup } from '../words/appendToGroup';
+import type { Marker, WordValues } from '../words/wordTable';
+import { skipSeparators, type SplitText } from './splitText';
+
+/** The categories that scanners and rules produce, besides those of the word tables. */
+interface PhraseValues {
+  dash: true;
+  comma: true;
+  dot: true;
+  colon: true;
+  slash: true;
+  openBracket: true;
+  closeBracket: true;
+  /** An attached particle or case ending. */
+  suffix: true;
+  /** A connector that always makes a range of days. */
+  dayRangeLink: true;
+  /** Any connector that can join two days. */
+  dayLink: true;
+  timeLink: true;
+  year: number;
+  /** "0900", "930" */
+  compactClock: SpokenTime;
+  /** A whole hour, which minutes may still follow. */
+  hour: SpokenTime;
+  minuteCount: number;
+  /** A time without its part of the day. */
+  clock: SpokenTime;
+  time: SpokenTime;
+  hours: { from: SpokenTime; to: SpokenTime };
+  duration: DayDuration;
+  /** 1 to 31 in any form, which is a date only beside a month. */
+  dayNumber: number;
+  /** "14." */
+  dottedNumber: number;
+  dateSeparator: true;
+  date: SpokenDate;
+  periodUnit: 'week' | 'month' | 'year';
+  /** A week, month or year that other days can lie in. */
+  frame: DayExpression;
+  /** A frame, or a bare unit that stands for the current one: the end of "the month". */
+  scope: DayExpression;
+  /** "first Monday", "last day" */
+  nthUnit: Pick<Extract<DayExpression, { kind: 'nth' }>, 'ordinal' | 'unit'>;
+  countableUnit: Extract<DayExpression, { kind: 'nth' }>['unit'];
+  pastFrame: true;
+  weeklyDay: Extract<DayExpression, { kind: 'weekday' | 'weekend' }>;
+  /** "in three days" */
+  delay: DayDuration;
+  /** "Monday and Thursday", "月水金" */
+  weekdayList: Weekday[];
+  /** A weekday in the singular or the plural. */
+  anyWeekday: Weekday;
+  /** "next four" */
+  repeatCount: number;
+  day: DayExpression;
+  dayWithPart: { expression: DayExpression; dayPart: DayPart };
+}
+
+export type Values = WordValues & Record<Marker, true> & PhraseValues;
+export type Category = keyof Values;
+
+/** One reading of a span of the folded text. */
+export interface Item<Value = unknown> extends Span {
+  value: Value;
+  text: string;
+  /** The offset at which a following item starts. */
+  next: number;
+  /** Preference among readings, in characters of covered text. */
+  score: number;
+  /** True when the reading is too doubtful to be a mention without support from its context. */
+  isWeak: boolean;
+}
+
+type ItemFields<Value> = Span & { value: Value } & Partial<Pick<Item, 'next' | 'score' | 'isWeak'>>;
+
+interface CategoryIndex {
+  items: Item[];
+  byStart: Map<number, Item[]>;
+  byNext: Map<number, Item[]>;
+}
+
+const NO_ITEMS: readonly Item[] = [];
+
+/** Every reading of every part of a text, overlapping ones included. */
+export class Chart {
+  readonly text: SplitText;
+  readonly today: IsoDate;
+  private readonly indexes = new Map<Category, CategoryIndex>();
+  private readonly boundaries = new Set<number>();
+
+  constructor(text: SplitText, today: IsoDate) {
+    this.text = text;
+    this.today = today;
+  }
+
+  addItem<Name extends Category>(category: Name, fields: ItemFields<Values[Name]>): void {
+    const { start, end, value, score = 0, isWeak = false, next = skipSeparators(this.text, end) } = fields;
+    const item = { start, end, value, score, isWeak, next, text: this.text.folded.slice(start, end) };
+    const index: CategoryIndex = this.indexes.get(category) ?? {
+      items: [],
+      byStart: new Map(),
+      byNext: new Map(),
+    };
+    this.indexes.set(category, index);
+    index.items.push(item);
+    appendToGroup(index.byStart, start, item);
+    appendToGroup(index.byNext, next, item);
+    this.boundaries.add(start).add(end);
+  }
+
+  listItems<Name extends Category>(category: Name): readonly Item<Values[Name]>[] {
+    return (this.indexes.get(category)?.items ?? NO_ITEMS) as readonly Item<Values[Name]>[];
+  }
+
+  listItemsAt<Name extends Category>(category: Name, offset: number): readonly Item<Values[Name]>[] {
+    return (this.indexes.get(category)?.byStart.get(offset) ?? NO_ITEMS) as readonly Item<Values[Name]>[];
+  }
+
+  /** The items that directly precede `offset`. */
+  listItemsBefore<Name extends Category>(category: Name, offset: number): readonly Item<Values[Name]>[] {
+    return (this.indexes.get(category)?.byNext.get(offset) ?? NO_ITEMS) as readonly Item<Values[Name]>[];
+  }
+
+  hasItemAt(category: Category, offset: number): boolean {
+    return this.listItemsAt(category, offset).length > 0;
+  }
+
+  hasItemBefore(category: Category, offset: number): boolean {
+    return this.listItemsBefore(category, offset).length > 0;
+  }
+
+  /** True when some item starts or ends at `offset`. */
+  isItemBoundary(offset: number): boolean {
+    return this.boundaries.has(offset);
+  }
+}
+
+export function startsWithDigit({ text }: Item): boolean {
+  return /^\d/.test(text);
+}

@@ -1,0 +1,42 @@
+import type { FoundMentions, Mention, RequestContext } from '../mentions';
+import { attachNearbyDayParts, includeArticles, removeUnsupported, shareFrames } from './applyContext';
+import { selectCandidates } from './candidates';
+import { detectLanguages } from './detectLanguages';
+import { findPresets } from './findPresets';
+import { listChartCandidates } from './listChartCandidates';
+import { parseText } from './parseText';
+import { findMembers } from './people/findMembers';
+import { findStrangers } from './people/findStrangers';
+import { createNameScanner } from './people/nameScanner';
+import { getTeamIndex } from './people/teamIndex';
+import { scoreHomonyms } from './scoreHomonyms';
+import { splitText, toOriginalSpan } from './splitText';
+
+/** The people, days, hours and lengths that `request` mentions. It errs towards finding too much. */
+export function findMentions(request: string, context: RequestContext): FoundMentions {
+  const text = splitText(request);
+  const team = getTeamIndex(context.team);
+  const languages = detectLanguages(
+    text.words.filter((word) => !team.partsByText.has(word.text)),
+    context,
+  );
+  const chart = parseText(text, languages, context);
+  const scanner = createNameScanner(chart, team, languages);
+
+  const chartCandidates = listChartCandidates(chart);
+  const names = [...findMembers(scanner), ...findPresets(text, context.presets, scanner.lexicons)];
+  const known = selectCandidates([...scoreHomonyms(names, chartCandidates, chart), ...chartCandidates]);
+  const strangers = findStrangers(scanner, known);
+  const selected = removeUnsupported(
+    [...known, ...strangers].sort((first, second) => first.start - second.start),
+    chart,
+  );
+
+  shareFrames(selected, chart);
+  attachNearbyDayParts(selected, chart);
+  includeArticles(selected, chart);
+  const mentions = selected.flatMap((candidate): Mention[] =>
+    candidate.mention ? [{ ...candidate.mention, ...toOriginalSpan(text, candidate) }] : [],
+  );
+  return { mentions, language: languages[0] ?? context.language };
+}

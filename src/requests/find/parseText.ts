@@ -1,0 +1,42 @@
+import type { Language } from '../../schedule/languages';
+import type { CalendarContext } from '../days/calendar';
+import { isMonthFirst } from '../days/regions';
+import { getLexicon } from '../words/lexicon';
+import { Chart } from './chart';
+import { DATE_RULES } from './rules/dateRules';
+import { DAY_RULES, PAST_RULES } from './rules/dayRules';
+import { DAY_LINK_RULES, DAY_PART_RULES, RANGE_RULES, REPEAT_RULES } from './rules/daySetRules';
+import { FRAME_PART_RULES, FRAME_RULES } from './rules/frameRules';
+import { HOURS_RULES } from './rules/hoursRules';
+import { LENGTH_RULES } from './rules/lengthRules';
+import { NUMBER_RULES } from './rules/numberRules';
+import { TIME_RULES } from './rules/timeRules';
+import { scanNumerals } from './scanNumerals';
+import { scanPhrases } from './scanPhrases';
+import type { SplitText } from './splitText';
+
+/** Each rule runs once, and sees what the rules before it added. */
+const RULES = [
+  ...NUMBER_RULES,
+  ...TIME_RULES,
+  ...HOURS_RULES,
+  ...LENGTH_RULES,
+  ...DATE_RULES,
+  ...FRAME_RULES,
+  ...FRAME_PART_RULES,
+  ...DAY_RULES,
+  ...PAST_RULES,
+  ...DAY_LINK_RULES,
+  ...REPEAT_RULES,
+  ...RANGE_RULES,
+  ...DAY_PART_RULES,
+];
+
+/** Every reading of the days, times and lengths in `text`. `languages` has the main one first. */
+export function parseText(text: SplitText, languages: readonly Language[], context: CalendarContext): Chart {
+  const chart = new Chart(text, context.today);
+  scanPhrases(chart, languages.map(getLexicon));
+  scanNumerals(chart, { language: languages[0] ?? context.language, isMonthFirst: isMonthFirst(context) });
+  for (const applyRule of RULES) applyRule(chart);
+  return chart;
+}

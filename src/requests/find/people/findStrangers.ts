@@ -1,0 +1,125 @@
+import type { Span } from '../../mentions';
+import { isInList } from '../../words/lexicon';
+import { isInVocabulary } from '../../words/vocabulary';
+import { type Candidate, selectCandidates, spansOverlap } from '../candidates';
+import {
+  getTokenAt,
+  getTokenBefore,
+  isSentenceStart,
+  skipSeparators,
+  sliceOriginal,
+  type Word,
+} from '../splitText';
+import { listUnknownNames, type UnknownName } from './listUnknownNames';
+import { includeTitles, isKnownName, type NameScanner } from './nameScanner';
+import { measureSimilarity } from './spelling';
+
+/** A word with this score is always offered; one below `MIN_SCORE` never. */
+const SURE_SCORE = 3;
+const MIN_SCORE = 1.5;
+const MAX_DOUBTFUL_STRANGERS = 2;
+const MIN_SIMILARITY = 0.5;
+const MAX_SIMILAR_MEMBERS = 3;
+
+/** The words, and the parts of unspaced words, that no mention covers. */
+function listFreeWords({ text }: NameScanner, selected: readonly Candidate[]): Word[] {
+  return text.words.flatMap((word) => {
+    const covered = selected.filter((candidate) => spansOverlap(candidate, word));
+    if (covered.length === 0) return [word];
+    if (word.script !== 'han') return [];
+    const starts = [word.start, ...covered.map((candidate) => candidate.end)];
+    return starts.flatMap((start, index) => {
+      const end = covered[index]?.start ?? word.end;
+      return start < end ? [{ ...word, start, end, text: text.folded.slice(start, end) }] : [];
+    });
+  });
+}
+
+/** "Carl Jones", "عبد الله" */
+function joinFullNames(scanner: NameScanner, names: readonly UnknownName[]): UnknownName[] {
+  const { text, lexicons, languages } = scanner;
+  const joined: UnknownName[] = [];
+  for (const name of names) {
+    const previous = joined.at(-1);
+    const previousWord = text.folded[name.start - 1] === ' ' ? text.wordAt[name.start - 2] : undefined;
+    const isAdjacent = previous?.end === name.start - 1 && /[ '・-]/.test(text.folded.charAt(previous.end));
+    const areCapitalized =
+      text.wordAt[name.start]?.isCapitalized && text.wordAt[name.start - 2]?.isCapitalized;
+    const isNoun = languages[0] === 'de' && name.score < MIN_SCORE;
+    if (
+      previous &&
+      isAdjacent &&
+      areCapitalized &&
+      !isNoun &&
+      (previous.score >= SURE_SCORE || isKnownName(scanner, text.folded.slice(previous.start, previous.end)))
+    ) {
+      joined[joined.length - 1] = {
+        start: previous.start,
+        end: name.end,
+        score: Math.max(previous.score, name.score),
+      };
+    } else if (previousWord?.script === 'arabic' && isInList('nameParticles', previousWord.text, lexicons)) {
+      joined.push({ ...name, start: previousWord.start, score: SURE_SCORE });
+    } else {
+      joined.push(name);
+    }
+  }
+  return joined;
+}
+
+function scoreContext(scanner: NameScanner, name: Span, selected: readonly Candidate[]): number {
+  const { text, languages } = scanner;
+  const next = skipSeparators(text, name.end);
+  const isBesideMention = selected.some(
+    ({ start, end, mention }) => mention && (start === next || skipSeparators(text, end) === name.start),
+  );
+  const clues: [isPresent: boolean, score: number][] = [
+    [isKnownName(scanner, text.folded.slice(name.start, name.end)), 3],
+    [includeTitles(scanner, name).hasTitle, 3],
+    [!selected.some(({ mention }) => mention?.type === 'person'), 1],
+    [isInVocabulary('beforeName', getTokenBefore(text, name.start), languages), 1],
+    [isInVocabulary('afterName', getTokenAt(text, name.end), languages), 1],
+    [isSentenceStart(text, name.start) || getTokenBefore(text, name.start) === ',', 0.5],
+    [isBesideMention, 0.5],
+  ];
+  return clues.reduce((sum, [isPresent, score]) => (isPresent ? sum + score : sum), 0);
+}
+
+function listSimilarMembers({ team }: NameScanner, name: string): string[] {
+  const [firstWord = ''] = name.split(' ');
+  const similarParts = team.parts
+    .filter(
+      ({ text }) =>
+        text.length > 1 &&
+        (text[0] === firstWord[0] || text[text.length - 1] === firstWord[firstWord.length - 1]),
+    )
+    .map((part) => ({ id: part.member.id, similarity: measureSimilarity(firstWord, part.text) }))
+    .filter(({ similarity }) => similarity >= MIN_SIMILARITY)
+    .sort((first, second) => second.similarity - first.similarity);
+  return [...new Set(similarParts.map(({ id }) => id))].slice(0, MAX_SIMILAR_MEMBERS);
+}
+
+/** The most name-like words among those that `selected` leaves uncovered. */
+export function findStrangers(scanner: NameScanner, selected: readonly Candidate[]): Candidate[] {
+  const { text } = scanner;
+  const unknownNames = listFreeWords(scanner, selected).flatMap((word) => listUnknownNames(scanner, word));
+  const scoredNames = joinFullNames(scanner, unknownNames)
+    .map((name) => ({ ...name, mention: null, score: name.score + scoreContext(scanner, name, selected) }))
+    .filter(({ score }) => score >= MIN_SCORE);
+  const strangers = selectCandidates(scoredNames)
+    .sort((first, second) => second.score - first.score)
+    .filter(({ score }, rank) => score >= SURE_SCORE || rank < MAX_DOUBTFUL_STRANGERS)
+    .map((name): Candidate => {
+      const titled = includeTitles(scanner, name);
+      const { start, end } = selected.some((candidate) => spansOverlap(candidate, titled)) ? name : titled;
+      const similarEmployeeIds = listSimilarMembers(scanner, text.folded.slice(name.start, name.end));
+      return {
+        start,
+        end,
+        score: name.score,
+        mention: { type: 'stranger', name: sliceOriginal(text, name), similarEmployeeIds },
+      };
+    });
+  // A title can make two strangers overlap.
+  return selectCandidates(strangers);
+}

@@ -1,0 +1,32 @@
+/** Folded endings (й is и) of the nominative, and the other cases' endings that replace them. The first fit applies. */
+const DECLENSIONS: [nominative: string, otherCases: string[]][] = [
+  ['скии', ['ского', 'скому', 'ским', 'ском']],
+  ['цкии', ['цкого', 'цкому', 'цким', 'цком']],
+  ['кая', ['кои', 'кую']],
+  ['павел', ['павла', 'павлу', 'павлом', 'павле']],
+  ['а', ['ы', 'и', 'е', 'у', 'ои', 'еи', 'ин', 'ину', 'ина', 'инои', 'ины']],
+  ['я', ['и', 'е', 'ю', 'еи', 'ин', 'ину', 'ина', 'инои', 'ины']],
+  ['и', ['я', 'ю', 'ем', 'е']],
+  ['ь', ['я', 'ю', 'ем', 'е', 'и', 'ью']],
+  ['ец', ['ца', 'цу', 'цом', 'цем', 'це']],
+  ['ек', ['ька', 'ьку', 'ьком', 'ека', 'еку', 'еком', 'еке']],
+  ['', ['а', 'у', 'ом', 'ем', 'ым', 'е']],
+];
+const IRREGULAR_FORMS: Partial<Record<string, string[]>> = { лев: ['льва', 'льву', 'львом', 'льве'] };
+
+/** The forms of a folded name outside the nominative, possessives ("Машину смену") included. */
+export function listRussianForms(name: string): string[] {
+  const [nominative = '', endings = []] = DECLENSIONS.find(([ending]) => name.endsWith(ending)) ?? [];
+  const stem = name.slice(0, name.length - nominative.length);
+  return IRREGULAR_FORMS[name] ?? endings.map((ending) => stem + ending);
+}
+
+/** The folded names of which `form` could be an inflection. */
+export function listRussianNominatives(form: string): string[] {
+  const names = DECLENSIONS.flatMap(([nominative, endings]) =>
+    endings
+      .filter((ending) => form.endsWith(ending))
+      .map((ending) => form.slice(0, -ending.length) + nominative),
+  );
+  return names.filter((name) => listRussianForms(name).includes(form));
+}

@@ -1,0 +1,117 @@
+import type { TeamMember } from '../../mentions';
+import { appendToGroup } from '../../words/appendToGroup';
+import { isSpacedScript, type Script, splitText, type Word } from '../splitText';
+import { getSoundKey, reduceSoundKey } from './soundKey';
+
+/** One word of a member's name or alias. */
+export interface NamePart {
+  member: TeamMember;
+  /** Folded. */
+  text: string;
+  script: Script;
+  isFirst: boolean;
+  /** True for a surname or given name that was cut from a name without spaces. */
+  isFragment: boolean;
+}
+
+export interface TeamIndex {
+  parts: NamePart[];
+  partsByText: Map<string, NamePart[]>;
+  partsByInitial: Map<string, NamePart[]>;
+  /** Each member's folded name, without spaces or punctuation. */
+  fullNames: Map<TeamMember, string>;
+  /** Built for a script when a word in it is first looked up by sound. */
+  partsBySound: Map<Script, Map<string, NamePart[]>>;
+  scripts: Set<Script>;
+}
+
+/** 王小明 → 王, 小明; 김민수 → 김, 민수; 田中太郎 → 田中, 太郎. Where the surname ends is unknown, so every cut counts. */
+function listFragments({ text, script }: Word): string[] {
+  if (script !== 'han' && script !== 'hangul') return [];
+  const cutsByLength: Record<number, number[]> =
+    script === 'hangul' ? { 3: [1], 4: [2] } : { 2: [1], 3: [1, 2], 4: [2, 3], 5: [2, 3], 6: [3] };
+  return (cutsByLength[text.length] ?? []).flatMap((cut) => [text.slice(0, cut), text.slice(cut)]);
+}
+
+function joinWords(words: readonly Word[]): string {
+  return words.map((word) => word.text).join('');
+}
+
+function listNameParts(member: TeamMember, words: readonly Word[]): NamePart[] {
+  const parts = words.map(({ text, script, index }) => ({
+    member,
+    text,
+    script,
+    isFirst: index === 0,
+    isFragment: false,
+  }));
+  const [first] = parts;
+  const [firstWord] = words;
+  if (!first || !firstWord) return [];
+  if (words.length > 1) return [...parts, { ...first, text: joinWords(words) }];
+  return [
+    first,
+    ...listFragments(firstWord).map((text) => ({
+      ...first,
+      text,
+      isFirst: first.text.startsWith(text),
+      isFragment: true,
+    })),
+  ];
+}
+
+function buildTeamIndex(team: readonly TeamMember[]): TeamIndex {
+  const fullNames = new Map<TeamMember, string>();
+  const parts = team.flatMap((member) => {
+    const names = [member.name, ...member.aliases].map((name) => splitText(name).words);
+    fullNames.set(member, joinWords(names[0] ?? []));
+    return names.flatMap((words) => listNameParts(member, words));
+  });
+  const partsByText = new Map<string, NamePart[]>();
+  const partsByInitial = new Map<string, NamePart[]>();
+  for (const part of parts) {
+    appendToGroup(partsByText, part.text, part);
+    appendToGroup(partsByInitial, part.text.charAt(0), part);
+  }
+  return {
+    parts,
+    partsByText,
+    partsByInitial,
+    fullNames,
+    partsBySound: new Map(),
+    scripts: new Set(parts.map((part) => part.script)),
+  };
+}
+
+const indexes = new WeakMap<readonly TeamMember[], TeamIndex>();
+
+/** Cached by the identity of `team`, so pass the same array while the team is unchanged. */
+export function getTeamIndex(team: readonly TeamMember[]): TeamIndex {
+  const index = indexes.get(team) ?? buildTeamIndex(team);
+  indexes.set(team, index);
+  return index;
+}
+
+function getPartsBySound(index: TeamIndex, script: Script): Map<string, NamePart[]> {
+  const cached = index.partsBySound.get(script);
+  if (cached) return cached;
+  const partsBySound = new Map<string, NamePart[]>();
+  for (const part of index.parts)
+    appendToGroup(partsBySound, reduceSoundKey(getSoundKey(part.text, part.script), script), part);
+  index.partsBySound.set(script, partsBySound);
+  return partsBySound;
+}
+
+/** The parts that sound like `text`, in its own script or, failing that, in another. */
+export function findPartsBySound(index: TeamIndex, text: string, script: Script): NamePart[] {
+  const soundKey = getSoundKey(text, script);
+  // Arabic names that sound alike in Latin letters are different names.
+  const equalParts = script === 'arabic' ? undefined : getPartsBySound(index, 'latin').get(soundKey);
+  if (equalParts) return equalParts;
+  return [...index.scripts].flatMap((partScript) => {
+    if (partScript === script || (partScript !== 'latin' && script !== 'latin')) return [];
+    const lossyScript = script === 'latin' ? partScript : script;
+    const parts = getPartsBySound(index, lossyScript).get(reduceSoundKey(soundKey, lossyScript)) ?? [];
+    return parts.filter((part) => part.script === partScript);
+  });
+}

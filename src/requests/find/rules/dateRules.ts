@@ -1,0 +1,162 @@
+import { addDays, getWeekday } from '../../../schedule/dates';
+import type { Weekday } from '../../../schedule/types';
+import { findDate } from '../../days/calendar';
+import { isPossibleDate } from '../../days/expressions';
+import type { SpokenDate } from '../../mentions';
+import { type Chart, type Item, startsWithDigit } from '../chart';
+import { defineRule, defineUnion, type Rule } from './defineRule';
+
+function checkDate(date: SpokenDate): SpokenDate | null {
+  return isPossibleDate(date) ? date : null;
+}
+
+function addYear(date: SpokenDate, year: number): SpokenDate | null {
+  return date.month !== undefined && date.year === undefined ? { ...date, year } : null;
+}
+
+/** In "Saturday 3 people are off" the number is no date. It is one when a coming 3rd is a Saturday. */
+function isComingDate(day: number, weekday: Weekday, { today }: Chart): boolean {
+  const first = findDate({ day }, today);
+  const second = first && findDate({ day }, addDays(first, 1));
+  return [first, second].some((date) => date && getWeekday(date) === weekday);
+}
+
+function readWeekdayAndNumber(weekday: Item<Weekday>, number: Item<number>, chart: Chart): SpokenDate | null {
+  const date = checkDate({ day: number.value, weekday: weekday.value });
+  if (!date || number.isWeak || weekday.end === number.start || chart.hasItemAt('suffix', number.next))
+    return null;
+  const isWholeText = weekday.start === 0 && number.next >= chart.text.folded.length;
+  return isWholeText || isComingDate(date.day, weekday.value, chart) ? date : null;
+}
+
+/** The dot of a German or Turkish ordinal, as opposed to a full stop. */
+function isOrdinalDot(dot: Item, { text }: Chart): boolean {
+  const nextWord = text.wordAt[dot.next];
+  return nextWord
+    ? !nextWord.isCapitalized && nextWord.script === 'latin'
+    : /[,:\d-]/.test(text.folded.charAt(dot.next));
+}
+
+/** Reads the bare numbers of "12, 13 and 14 March" and "March 3, 4 and 5" as dates. */
+function addListedDates(chart: Chart): void {
+  function addDate(number: Item<number>): void {
+    const isTaken = chart.hasItemAt('date', number.start) || chart.hasItemBefore('timeCue', number.start);
+    if (isTaken || number.isWeak || !isPossibleDate({ day: number.value })) return;
+    chart.addItem('date', { ...number, value: { day: number.value }, score: -0.3 });
+  }
+  // The loop also visits the dates that it adds.
+  for (const date of chart.listItems('date')) {
+    if (date.isWeak) continue;
+    const before = chart
+      .listItemsBefore('and', date.start)
+      .flatMap((link) => chart.listItemsBefore('number', link.start));
+    const after = chart.listItemsAt('and', date.next).flatMap((link) => {
+      const numbers = chart.listItemsAt('number', link.next);
+      // "on the 3rd, 12 guests" is no list.
+      return link.text === ',' ? numbers.filter((number) => chart.hasItemAt('and', number.next)) : numbers;
+    });
+    before.filter((number) => number.value < date.value.day).forEach(addDate);
+    after.filter((number) => number.value > date.value.day).forEach(addDate);
+  }
+}
+
+export const DATE_RULES: readonly Rule[] = [
+  // "3月", "2027年"
+  defineRule('month', ['number', 'monthSuffix'], ([{ value }]) => (value >= 1 && value <= 12 ? value : null)),
+  defineRule('month', ['monthPrefix', 'number'], ([, { value }]) =>
+    value >= 1 && value <= 12 ? value : null,
+  ),
+  defineRule('weekday', ['dayPrefix', 'weekday'], ([, weekday]) => weekday.value, { score: 0.1 }),
+  defineRule('year', ['year', 'yearSuffix'], ([year]) => year.value),
+
+  // "14.", whose dot adds nothing to the score
+  defineRule(
+    'dottedNumber',
+    ['number', 'dot'],
+    ([number, dot]) => (startsWithDigit(number) && number.end === dot.start ? number.value : null),
+    { score: -1 },
+  ),
+  defineRule(
+    'ordinal',
+    ['number', 'dot'],
+    ([number, dot], chart) => (startsWithDigit(number) && isOrdinalDot(dot, chart) ? number.value : null),
+    { score: -1.2 },
+  ),
+
+  // "14th", "14日", "14-го числа", "dia 14"
+  defineRule('date', ['ordinal'], ([day]) => checkDate({ day: day.value })),
+  defineRule('date', ['number', 'dateSuffix'], ([day]) => checkDate({ day: day.value }), { score: 0.2 }),
+  defineRule('date', ['ordinal', 'dateSuffix'], ([day]) => checkDate({ day: day.value })),
+  defineRule('date', ['datePrefix', 'number'], ([, day]) => checkDate({ day: day.value })),
+  defineRule('date', ['datePrefix', 'ordinal'], ([, day]) => checkDate({ day: day.value })),
+  defineRule('dayNumber', ['date'], ([{ value }]) => (value.month === undefined ? value.day : null)),
+  defineUnion('dayNumber', ['number', 'dottedNumber']),
+  // "le 14"
+  defineRule('date', ['number'], ([day]) => (day.isWeak ? null : checkDate({ day: day.value })), {
+    precededBy: 'dateCue',
+    score: -0.1,
+  }),
+  defineRule('date', ['dottedNumber'], ([day]) => checkDate({ day: day.value }), { precededBy: 'dateCue' }),
+
+  // "14 March", "the 14th of March", "14-Mar", "March the 14th", "3月14日"
+  defineUnion('dateSeparator', ['of', 'dash', 'slash']),
+  defineRule(
+    'date',
+    ['dayNumber', 'dateSeparator?', 'month'],
+    ([day, , month]) => checkDate({ day: day.value, month: month.value }),
+    { score: 0.1 },
+  ),
+  defineRule('date', ['month', 'possessive?', 'article?', 'dayNumber'], ([month, , , day]) =>
+    checkDate({ day: day.value, month: month.value }),
+  ),
+  defineRule('date', ['month', 'dateSeparator', 'dayNumber'], ([month, separator, day]) =>
+    month.end === separator.start ? checkDate({ day: day.value, month: month.value }) : null,
+  ),
+  // "14 March 2027", "March 14, 2027", "2027年3月14日", "2027. 3. 14.", "14-Mar-27"
+  defineRule('date', ['date', 'comma?', 'dateSeparator?', 'year'], ([date, , , year]) =>
+    addYear(date.value, year.value),
+  ),
+  defineRule('date', ['year', 'possessive?', 'date'], ([year, , date]) => addYear(date.value, year.value)),
+  defineRule('date', ['year', 'dot', 'dottedNumber', 'dayNumber'], ([year, , month, day]) =>
+    checkDate({ year: year.value, month: month.value, day: day.value }),
+  ),
+  defineRule('date', ['number', 'dash', 'month', 'dash', 'number'], ([day, , month, , year]) =>
+    /^\d\d$/.test(year.text)
+      ? checkDate({ day: day.value, month: month.value, year: 2000 + year.value })
+      : null,
+  ),
+
+  // "Friday the 14th", "Freitag, den 14.", "3月14日(金)", "14 Mart Cuma"
+  defineRule('date', ['weekday', 'comma?', 'article?', 'date'], ([weekday, , , date]) => ({
+    ...date.value,
+    weekday: weekday.value,
+  })),
+  defineRule('date', ['weekday', 'openBracket', 'date', 'closeBracket'], ([weekday, , date]) => ({
+    ...date.value,
+    weekday: weekday.value,
+  })),
+  defineRule('date', ['date', 'openBracket', 'weekday', 'closeBracket'], ([date, , weekday]) => ({
+    ...date.value,
+    weekday: weekday.value,
+  })),
+  defineRule(
+    'date',
+    ['date', 'possessive?', 'weekday'],
+    ([date, , weekday]) =>
+      date.isWeak || date.value.weekday !== undefined ? null : { ...date.value, weekday: weekday.value },
+    { score: -0.1 },
+  ),
+  defineRule(
+    'date',
+    ['weekday', 'number'],
+    ([weekday, number], chart) => readWeekdayAndNumber(weekday, number, chart),
+    { score: -0.2 },
+  ),
+  defineRule('date', ['weekday', 'comma?', 'dottedNumber'], ([weekday, , number], chart) =>
+    readWeekdayAndNumber(weekday, number, chart),
+  ),
+  // "next Friday the 14th"
+  defineRule('date', ['next', 'date'], ([, date]) => (date.isWeak ? null : date.value)),
+  defineRule('date', ['this', 'date'], ([, date]) => (date.isWeak ? null : date.value)),
+  addListedDates,
+];

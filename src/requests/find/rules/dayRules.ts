@@ -1,0 +1,134 @@
+import { addDays, DAYS_PER_WEEK } from '../../../schedule/dates';
+import type { Weekday } from '../../../schedule/types';
+import { describesDate } from '../../days/calendar';
+import type { DayDuration, DayExpression } from '../../mentions';
+import type { Chart, Item } from '../chart';
+import { defineRule, defineUnion, type Rule } from './defineRule';
+import { createPeriod } from './frameRules';
+
+export function createRelativeDay(dayOffset: number): DayExpression {
+  return { kind: 'relative', dayOffset };
+}
+
+function addDuration(base: DayExpression, duration: DayDuration): DayExpression {
+  if (base.kind === 'relative' && duration.unit === 'day')
+    return createRelativeDay(base.dayOffset + duration.count);
+  return { kind: 'offset', base, duration };
+}
+
+function addDayCount(base: DayExpression, count: number): DayExpression {
+  return addDuration(base, { count, unit: 'day' });
+}
+
+function isWholeWeeks({ count, unit }: DayDuration): boolean {
+  return unit === 'day' && count % DAYS_PER_WEEK === 0;
+}
+
+/** "Friday in two weeks" */
+function readWeekdayInWeeks(weekday: Weekday, delay: DayDuration): DayExpression | null {
+  if (!isWholeWeeks(delay)) return null;
+  return {
+    kind: 'within',
+    days: { kind: 'weekday', weekday },
+    frame: createPeriod('week', delay.count / DAYS_PER_WEEK),
+  };
+}
+
+/** "A week from Friday" is one day, but "three days from Tuesday" and "for a week from Friday" are runs of days. */
+function readDurationFromDay(
+  duration: Item<DayDuration>,
+  base: DayExpression,
+  chart: Chart,
+): DayExpression | null {
+  if (chart.hasItemBefore('lengthCue', duration.start)) return null;
+  const isFromToday = base.kind === 'relative' && base.dayOffset === 0;
+  return isFromToday || isWholeWeeks(duration.value) ? addDuration(base, duration.value) : null;
+}
+
+/** Single days and weekends. */
+export const DAY_RULES: readonly Rule[] = [
+  defineRule('day', ['dayOffset'], ([offset]) => createRelativeDay(offset.value)),
+  defineRule('day', ['date'], ([date]) => ({ kind: 'date', ...date.value })),
+  defineRule('day', ['holiday'], ([{ value }]) => ({
+    kind: 'date',
+    month: Number(value.slice(0, 2)),
+    day: Number(value.slice(3)),
+  })),
+
+  defineRule('weeklyDay', ['weekday'], ([weekday]) => ({ kind: 'weekday', weekday: weekday.value })),
+  defineRule('weeklyDay', ['weekend'], () => ({ kind: 'weekend' })),
+  defineUnion('day', ['weeklyDay']),
+  defineRule('day', ['this', 'weeklyDay'], ([, day]) => ({ ...day.value, modifier: 'this' })),
+  defineRule('day', ['weeklyDay', 'trailingThis'], ([day]) => ({ ...day.value, modifier: 'this' })),
+  defineRule('day', ['next', 'weeklyDay'], ([, day]) => ({ ...day.value, modifier: 'next' })),
+  defineRule('day', ['weeklyDay', 'trailingNext'], ([day]) => ({ ...day.value, modifier: 'next' }), {
+    score: -0.1,
+  }),
+  defineRule('day', ['afterNext', 'weeklyDay'], ([, day]) =>
+    addDayCount({ ...day.value, modifier: 'next' }, DAYS_PER_WEEK),
+  ),
+  defineRule('day', ['weeklyDay', 'trailingAfterNext'], ([day]) =>
+    addDayCount({ ...day.value, modifier: 'next' }, DAYS_PER_WEEK),
+  ),
+  // "下周五"
+  defineRule('day', ['weekPrefix', 'weeklyDay'], ([offset, day]) =>
+    day.isWeak ? null : { kind: 'within', days: day.value, frame: createPeriod('week', offset.value) },
+  ),
+  // "all weekend"
+  defineRule('day', ['whole', 'article?', 'day'], ([, , day]) =>
+    day.value.kind === 'weekend' ? day.value : null,
+  ),
+  // "tomorrow, Friday", "明日15日": the second part only repeats the first.
+  defineRule('day', ['dayOffset', 'comma?', 'day'], ([offset, , day], { today }) =>
+    describesDate(day.value, addDays(today, offset.value)) ? createRelativeDay(offset.value) : null,
+  ),
+
+  // "in three days", "3日後"
+  defineRule('delay', ['in', 'duration'], ([, duration]) => duration.value),
+  defineRule('delay', ['duration', 'fromNow'], ([duration]) => duration.value),
+  defineRule('delay', ['in', 'duration', 'fromNow'], ([, duration]) => duration.value),
+  // "morgen in einer Woche", "आज से तीन दिन बाद"
+  defineRule(
+    'day',
+    ['dayOffset', 'possessive?', 'to?', 'delay'],
+    ([offset, , , delay]) => addDuration(createRelativeDay(offset.value), delay.value),
+    { score: 0.2 },
+  ),
+  defineRule('day', ['weekday', 'of?', 'delay'], ([weekday, , delay]) =>
+    readWeekdayInWeeks(weekday.value, delay.value),
+  ),
+  defineRule('day', ['delay', 'possessive?', 'dayCue?', 'weekday'], ([delay, , , weekday]) =>
+    readWeekdayInWeeks(weekday.value, delay.value),
+  ),
+  // "two days after tomorrow", "a week from Friday", "Tuesday week"
+  defineRule('day', ['duration', 'after', 'article?', 'day'], ([duration, , , day]) =>
+    addDuration(day.value, duration.value),
+  ),
+  defineRule('day', ['duration', 'before', 'article?', 'day'], ([{ value }, , , day]) =>
+    value.unit === 'day' ? addDayCount(day.value, -value.count) : null,
+  ),
+  defineRule('day', ['duration', 'from', 'article?', 'day'], ([duration, , , day], chart) =>
+    readDurationFromDay(duration, day.value, chart),
+  ),
+  defineRule('day', ['leadingDayOffset', 'article?', 'day'], ([offset, , day]) =>
+    addDayCount(day.value, offset.value),
+  ),
+  defineRule('day', ['day', 'trailingDayOffset'], ([day, offset]) =>
+    offset.isWeak && day.value.kind !== 'weekday' && day.value.kind !== 'relative'
+      ? null
+      : addDayCount(day.value, offset.value),
+  ),
+  defineRule('day', ['delay'], ([delay]) => addDuration(createRelativeDay(0), delay.value)),
+];
+
+/** A request cannot change the past, so past days are no mentions. */
+export const PAST_RULES: readonly Rule[] = [
+  defineRule('pastFrame', ['previous', 'periodUnit'], () => true),
+  defineRule('pastFrame', ['periodUnit', 'trailingPrevious'], () => true),
+  defineRule('ignored', ['previous', 'weeklyDay'], () => true),
+  defineRule('ignored', ['weeklyDay', 'trailingPrevious'], () => true),
+  defineRule('ignored', ['pastFrame', 'possessive?', 'weekday'], () => true),
+  defineRule('ignored', ['weekday', 'of?', 'article?', 'pastFrame'], () => true),
+  defineRule('ignored', ['ago', 'duration'], () => true),
+  defineRule('ignored', ['duration', 'trailingAgo'], () => true),
+];

@@ -1,0 +1,52 @@
+import { DAYS_PER_WEEK } from '../../../schedule/dates';
+import { MINUTES_PER_HOUR } from '../../../schedule/times';
+import type { DayDuration } from '../../mentions';
+import { defineRule, type Rule } from './defineRule';
+
+function createDuration(count: number, unit: DayDuration['unit']): DayDuration | null {
+  return Number.isInteger(count) && count > 0 ? { count, unit } : null;
+}
+
+export const LENGTH_RULES: readonly Rule[] = [
+  // "six hours", "an 8-hour shift"
+  defineRule('length', ['quantity', 'dash?', 'extra?', 'hourUnit'], ([{ value }]) =>
+    value > 0 && value <= 24 ? Math.round(value * MINUTES_PER_HOUR) : null,
+  ),
+  // "an hour and a half", "1時間半"
+  defineRule('length', ['length', 'andHalf'], ([hours]) => hours.value + 30),
+  // "1 hour and 15 minutes"
+  defineRule('length', ['length', 'and?', 'number', 'minuteUnit'], ([hours, link, minutes]) =>
+    link?.text === ',' || minutes.value >= MINUTES_PER_HOUR ? null : hours.value + minutes.value,
+  ),
+  // "1h30", "une heure et quart"
+  defineRule('length', ['length', 'number'], ([hours, minutes]) =>
+    hours.end === minutes.start && /^[0-5]\d$/.test(minutes.text) ? hours.value + minutes.value : null,
+  ),
+  defineRule('length', ['length', 'trailingMinutes'], ([hours, minutes]) => hours.value + minutes.value),
+  defineRule('length', ['number', 'dash?', 'extra?', 'minuteUnit'], ([{ value }]) =>
+    value > 1 ? value : null,
+  ),
+
+  defineRule('duration', ['dayCount'], ([days]) => createDuration(days.value, 'day')),
+  defineRule('duration', ['quantity', 'extra?', 'dayUnit'], ([count]) => createDuration(count.value, 'day')),
+  defineRule('duration', ['quantity', 'workdayUnit'], ([count]) => createDuration(count.value, 'workday')),
+  defineRule('duration', ['quantity', 'extra?', 'weekUnit'], ([count]) =>
+    createDuration(count.value * DAYS_PER_WEEK, 'day'),
+  ),
+  defineRule('duration', ['quantity', 'monthUnit'], ([count, unit]) =>
+    unit.isWeak ? null : createDuration(count.value, 'month'),
+  ),
+  // "les trois prochains jours"
+  defineRule('duration', ['number', 'next', 'dayUnit'], ([count]) => createDuration(count.value, 'day'), {
+    precededBy: 'article',
+  }),
+  defineRule(
+    'duration',
+    ['number', 'next', 'weekUnit'],
+    ([count]) => createDuration(count.value * DAYS_PER_WEEK, 'day'),
+    { precededBy: 'article' },
+  ),
+  // "the next three days", "الأسبوعين الجايين"
+  defineRule('duration', ['next', 'duration'], ([, duration]) => duration.value),
+  defineRule('duration', ['duration', 'trailingNext'], ([duration]) => duration.value, { score: -0.5 }),
+];

@@ -1,0 +1,173 @@
+import { MINUTES_PER_HOUR } from '../../../schedule/times';
+import type { SpokenTime } from '../../mentions';
+import { type Chart, type Item, startsWithDigit } from '../chart';
+import { MAX_HOUR } from '../scanNumerals';
+import { defineRule, defineUnion, type Rule } from './defineRule';
+
+function readHour({ value, text }: Item<number>): SpokenTime | null {
+  if (value > MAX_HOUR || /^\d{3}/.test(text)) return null;
+  return text.startsWith('0') ? { hour: value, minute: 0, is24Hour: true } : { hour: value, minute: 0 };
+}
+
+function addMinutes({ value }: Item<SpokenTime>, minutes: number): SpokenTime {
+  return { ...value, minute: value.minute + minutes };
+}
+
+/** Minutes that follow their hour without a connector or a unit: "9h30", "9 Uhr 30", "nine thirty". */
+function readBareMinutes(hour: Item<SpokenTime>, minutes: Item<number>): SpokenTime | null {
+  if (minutes.value >= MINUTES_PER_HOUR || /^\d$/.test(minutes.text)) return null;
+  const isAttached = hour.end === minutes.start && !hour.isWeak;
+  if (!isAttached && minutes.value % 5 !== 0) return null;
+  if (isAttached && minutes.text.length === 1 && minutes.value < 10) return null;
+  if (hour.isWeak && startsWithDigit(hour) !== startsWithDigit(minutes)) return null;
+  // "nine five" is a range; 9:05 is "nine oh five".
+  if (hour.isWeak && minutes.value === 5 && !/^0| /.test(minutes.text)) return null;
+  return addMinutes(hour, minutes.value);
+}
+
+/** "ten to six" is a range, but "at ten to six" and "twenty to six" are times. */
+function isTimeRatherThanRange(minutes: Item<number>, chart: Chart): boolean {
+  return !startsWithDigit(minutes) && (minutes.value > 12 || chart.hasItemBefore('timeCue', minutes.start));
+}
+
+const HOUR_RULES: readonly Rule[] = [
+  defineRule(
+    'hour',
+    ['number'],
+    ([number]) => (number.isWeak || number.value > 24 ? null : readHour(number)),
+    { isWeak: true },
+  ),
+  defineRule(
+    'hour',
+    ['namedHour'],
+    ([{ value }]) => ({ hour: Math.floor(value), minute: (value % 1) * MINUTES_PER_HOUR }),
+    { isWeak: true },
+  ),
+  defineRule('hour', ['number', 'clockSuffix'], ([number]) => readHour(number)),
+  defineRule('hour', ['number', 'clockSuffix24'], ([{ value }, suffix]) =>
+    value <= 24 && !suffix.isWeak ? { hour: value, minute: 0, is24Hour: true } : null,
+  ),
+  defineRule('hour', ['noon'], () => ({ hour: 12, minute: 0, dayPart: 'midday' })),
+  defineRule('hour', ['midnight'], () => ({ hour: 0, minute: 0 })),
+];
+
+const MINUTE_RULES: readonly Rule[] = [
+  defineRule(
+    'minuteCount',
+    ['number'],
+    ([{ value }]) => (value > 0 && value < MINUTES_PER_HOUR && value % 5 === 0 ? value : null),
+    { isWeak: true },
+  ),
+  defineRule('minuteCount', ['number', 'minuteUnit'], ([{ value }]) =>
+    value < MINUTES_PER_HOUR ? value : null,
+  ),
+
+  // "9:30 Uhr", "0900 hrs"
+  defineUnion('clock', ['compactClock']),
+  defineRule('clock', ['clock', 'clockSuffix'], ([clock]) => clock.value),
+  defineRule('clock', ['clock', 'clockSuffix24'], ([clock]) => ({ ...clock.value, is24Hour: true })),
+  // "ढाई बजे"
+  defineRule('clock', ['hour', 'clockSuffix'], ([hour]) => (hour.value.minute === 0 ? null : hour.value)),
+  defineUnion('clock', ['hour']),
+
+  defineRule('clock', ['hour', 'number'], ([hour, minutes]) => readBareMinutes(hour, minutes)),
+  // "nine-thirty"
+  defineRule(
+    'clock',
+    ['hour', 'dash', 'number'],
+    ([hour, , minutes]) =>
+      startsWithDigit(minutes) || minutes.value < 15 ? null : readBareMinutes(hour, minutes),
+    { score: 0.6 },
+  ),
+  // "9時30分"
+  defineRule(
+    'clock',
+    ['hour', 'number', 'clockMinuteSuffix'],
+    ([hour, minutes, suffix]) =>
+      minutes.value >= MINUTES_PER_HOUR || (suffix.isWeak && hour.end < minutes.start)
+        ? null
+        : addMinutes(hour, minutes.value),
+    { score: 0.6 },
+  ),
+  // "half past nine", "halb neun", "un cuarto para las nueve", "полдевятого", "सवा नौ"
+  defineRule('clock', ['leadingMinutes', 'clockPrefix?', 'hour'], ([minutes, , hour]) =>
+    addMinutes(hour, minutes.value),
+  ),
+  defineRule('clock', ['leadingMinutes', 'dash?', 'comingHour'], ([minutes, , hour]) => ({
+    hour: hour.value,
+    minute: minutes.value,
+  })),
+  defineRule('clock', ['leadingFraction', 'hour'], ([fraction, hour]) =>
+    addMinutes(hour, fraction.value * MINUTES_PER_HOUR),
+  ),
+  // "nueve y media", "9時半", "dokuza çeyrek kala"
+  defineRule('clock', ['hour', 'suffix?', 'trailingMinutes'], ([hour, , minutes]) =>
+    addMinutes(hour, minutes.value),
+  ),
+  // "nueve y diez", "nueve menos diez"
+  defineRule(
+    'clock',
+    ['hour', 'plusMinutes', 'minuteCount'],
+    ([hour, , minutes]) => addMinutes(hour, minutes.value),
+    { score: -0.4 },
+  ),
+  defineRule('clock', ['hour', 'minusMinutes', 'minuteCount'], ([hour, , minutes]) =>
+    addMinutes(hour, -minutes.value),
+  ),
+  // "dokuzu on geçe", "9時10分前"
+  defineRule('clock', ['hour', 'suffix?', 'minuteCount', 'trailingPlus'], ([hour, , minutes]) =>
+    addMinutes(hour, minutes.value),
+  ),
+  defineRule('clock', ['hour', 'suffix?', 'minuteCount', 'trailingMinus'], ([hour, , minutes]) =>
+    addMinutes(hour, -minutes.value),
+  ),
+  // "без десяти девять", "двадцать минут пятого"
+  defineRule('clock', ['leadingMinus', 'minuteCount', 'hour'], ([, minutes, hour]) =>
+    addMinutes(hour, -minutes.value),
+  ),
+  defineRule('clock', ['minuteCount', 'comingHour'], ([minutes, hour]) =>
+    minutes.isWeak ? null : { hour: hour.value, minute: minutes.value - MINUTES_PER_HOUR },
+  ),
+  // "ten past nine", "fünf vor halb neun"
+  defineRule('clock', ['minuteCount', 'minutesPast', 'clock'], ([minutes, , clock]) =>
+    minutes.value < 30 ? addMinutes(clock, minutes.value) : null,
+  ),
+  defineRule(
+    'clock',
+    ['minuteCount', 'minutesTo', 'clock'],
+    ([minutes, link, clock]) =>
+      minutes.value >= 30 || (link.isWeak && minutes.isWeak && startsWithDigit(minutes))
+        ? null
+        : addMinutes(clock, -minutes.value),
+    { score: -0.5 },
+  ),
+  defineRule(
+    'clock',
+    ['minuteCount', 'minutesTo', 'hour'],
+    ([minutes, , hour], chart) =>
+      minutes.value < 30 && isTimeRatherThanRange(minutes, chart) ? addMinutes(hour, -minutes.value) : null,
+    { score: 0.6 },
+  ),
+];
+
+export const TIME_RULES: readonly Rule[] = [
+  ...HOUR_RULES,
+  ...MINUTE_RULES,
+  defineUnion('time', ['clock']),
+  // "las 9", "الساعة 9"
+  defineRule('time', ['clockPrefix', 'clock'], ([, clock]) => clock.value),
+  // "9 pm", "9p", "9 de la noche"
+  defineRule(
+    'time',
+    ['time', 'trailingDayPart'],
+    ([time, part]) => (part.isWeak && time.end < part.start ? null : { ...time.value, dayPart: part.value }),
+    { score: 0.7 },
+  ),
+  // "abends 9", "夜の9時"
+  defineRule(
+    'time',
+    ['dayPart', 'possessive?', 'time'],
+    ([part, , time]) => ({ dayPart: part.value, ...time.value }),
+    { score: 0.6 },
+  ),
+];

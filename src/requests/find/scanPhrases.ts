@@ -1,0 +1,116 @@
+import type { Entry, Lexicon } from '../words/lexicon';
+import { getVocabulary } from '../words/vocabulary';
+import type { Category, Chart } from './chart';
+import { isSpacedScript, skipSeparators, type SplitText } from './splitText';
+
+const PUNCTUATION: Partial<Record<string, Category[]>> = {
+  '-': ['dash'],
+  ',': ['comma', 'and'],
+  '.': ['dot'],
+  ':': ['colon'],
+  '/': ['slash', 'and'],
+  '&': ['and'],
+  '+': ['and'],
+  '・': ['and'],
+  '·': ['and'],
+  '(': ['openBracket'],
+  ')': ['closeBracket'],
+  '→': ['to'],
+  '>': ['to'],
+  '@': ['timeCue'],
+  '#': ['label'],
+  '№': ['label'],
+  $: ['label'],
+  '£': ['label'],
+  '€': ['label'],
+};
+
+function splitsNumber({ folded }: SplitText, offset: number): boolean {
+  return offset > 0 && /^\d\d/.test(folded.slice(offset - 1, offset + 1));
+}
+
+/** The letters from `offset` to the end of a word that began before it, in a script with spaces. */
+function getRestOfWord({ folded, wordAt }: SplitText, offset: number): string {
+  const word = wordAt[offset];
+  return word && word.start < offset && isSpacedScript(word.script) ? folded.slice(offset, word.end) : '';
+}
+
+/** Nearly every Korean syllable is a number, a weekday or a unit, so one inside a word must continue a phrase. */
+function isStraySyllable(chart: Chart, { phrase }: Entry, start: number): boolean {
+  const word = chart.text.wordAt[start];
+  const isSingleSyllable = phrase.length === 1 || phrase[1] === ' ';
+  return isSingleSyllable && word?.script === 'hangul' && word.start < start && !chart.isItemBoundary(start);
+}
+
+/** True when a language that fits the text better has its own use for the entry's phrase. */
+function isShadowed({ phrase, value }: Entry, betterLexicons: readonly Lexicon[]): boolean {
+  const isMarker = value === true;
+  return betterLexicons.some(
+    ({ phrases, language }) =>
+      phrases.has(phrase) || (!isMarker && getVocabulary(language).commonWords.has(phrase)),
+  );
+}
+
+function addEntry(chart: Chart, entry: Entry, start: number, end: number): void {
+  const hasDot = entry.isAbbreviation && chart.text.folded[end] === '.';
+  const next = skipSeparators(chart.text, hasDot ? end + 1 : end);
+  chart.addItem(entry.category, { start, end, next, value: entry.value, isWeak: entry.isWeak });
+}
+
+/** Adds the entries of `lexicon` that start at `start`, and those attached to them. */
+function scanOffset(chart: Chart, start: number, lexicon: Lexicon, betterLexicons: readonly Lexicon[]): void {
+  const { text } = chart;
+  for (const entry of lexicon.entriesByInitial.get(text.folded.charAt(start)) ?? []) {
+    if (!text.folded.startsWith(entry.phrase, start)) continue;
+    const end = start + entry.phrase.length;
+    if (splitsNumber(text, end) || isStraySyllable(chart, entry, start) || isShadowed(entry, betterLexicons))
+      continue;
+
+    const rest = getRestOfWord(text, end);
+    // A word that the table lists in full is not read as another word with an ending.
+    if (rest !== '' && lexicon.phrases.has(entry.phrase + rest)) continue;
+    if (rest === '' || (entry.isStem && lexicon.lists.endings.has(rest))) {
+      addEntry(chart, entry, start, end + rest.length);
+    } else if (lexicon.lists.suffixes.has(rest) && !entry.isAbbreviation) {
+      addEntry(chart, entry, start, end);
+      if (chart.hasItemAt('suffix', end)) continue;
+      chart.addItem('suffix', { start: end, end: end + rest.length, value: true });
+      scanOffset(chart, end, lexicon, []);
+    }
+  }
+}
+
+function scanAffixes(chart: Chart, lexicon: Lexicon, betterLexicons: readonly Lexicon[]): void {
+  const { prefixes, suffixes } = lexicon.lists;
+  for (const { text, start, end } of chart.text.words) {
+    if (suffixes.has(text)) chart.addItem('suffix', { start, end, value: true });
+    if (lexicon.phrases.has(text)) continue;
+    for (const prefix of prefixes) {
+      if (!text.startsWith(prefix) || text === prefix) continue;
+      const stemStart = start + prefix.length;
+      scanOffset(chart, stemStart, lexicon, betterLexicons);
+      if (!chart.isItemBoundary(stemStart)) continue;
+      for (const entry of lexicon.entriesByInitial.get(prefix.charAt(0)) ?? []) {
+        if (entry.phrase === prefix) addEntry(chart, entry, start, stemStart);
+      }
+    }
+  }
+}
+
+/** Adds the punctuation and every phrase of the word tables. `lexicons` has the main language first. */
+export function scanPhrases(chart: Chart, lexicons: readonly Lexicon[]): void {
+  const { text } = chart;
+  const tokenStarts: number[] = [];
+  for (let start = 0; start < text.folded.length; start++) {
+    const character = text.folded.charAt(start);
+    if (character === ' ' || getRestOfWord(text, start) !== '' || splitsNumber(text, start)) continue;
+    tokenStarts.push(start);
+    for (const category of PUNCTUATION[character] ?? [])
+      chart.addItem(category, { start, end: start + 1, value: true });
+  }
+  lexicons.forEach((lexicon, index) => {
+    const betterLexicons = lexicons.slice(0, index);
+    for (const start of tokenStarts) scanOffset(chart, start, lexicon, betterLexicons);
+    scanAffixes(chart, lexicon, betterLexicons);
+  });
+}

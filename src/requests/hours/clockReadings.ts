@@ -1,0 +1,45 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../schedule/times';
+import type { DayPart, SpokenTime } from '../mentions';
+
+export const HALF_DAY = MINUTES_PER_DAY / 2;
+
+/** Each part of the day admits the twelve hours from this one on. */
+const FIRST_HOUR_BY_DAY_PART: Record<DayPart, number> = {
+  am: 0,
+  pm: 12,
+  morning: 0,
+  midday: 8,
+  afternoon: 10,
+  evening: 15,
+  night: 18,
+};
+
+export function wrapMinutes(minutes: number): number {
+  return ((minutes % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
+/** Minutes since midnight, with the hour taken as said. */
+export function getLiteralMinutes({ hour, minute }: SpokenTime): number {
+  // "Halb eins" is 12:30, not 00:30.
+  const literalHour = hour === 1 && minute < 0 ? 13 : hour;
+  return wrapMinutes(literalHour * MINUTES_PER_HOUR + minute);
+}
+
+/** True for an hour that a 12-hour clock shows twice a day. */
+export function isTwelveHourTime({ hour }: SpokenTime): boolean {
+  return hour >= 1 && hour <= 12;
+}
+
+export function getMinutesInDayPart({ hour, minute }: SpokenTime, dayPart: DayPart): number {
+  const firstHour = FIRST_HOUR_BY_DAY_PART[dayPart];
+  return wrapMinutes((firstHour + ((hour - firstHour + 24) % 12)) * MINUTES_PER_HOUR + minute);
+}
+
+/** The minutes since midnight that `time` can mean: one, or the literal one and the one 12 hours from it. */
+export function listClockReadings(time: SpokenTime): number[] {
+  const literal = getLiteralMinutes(time);
+  if (!isTwelveHourTime(time)) return [literal];
+  return time.dayPart
+    ? [getMinutesInDayPart(time, time.dayPart)]
+    : [literal, wrapMinutes(literal + HALF_DAY)];
+}

@@ -1,0 +1,172 @@
+import { numberGroups, type WordTable } from './wordTable';
+
+export const de: WordTable = {
+  values: {
+    number: {
+      ...numberGroups(
+        0,
+        `null? | eins, ein? | zwei(e), zwo | drei(e) | vier(e), vieri | fünf(e), fuenf, füfi | sechs(e), sechsi |
+        sieben, sibni | acht, achti | neun(e), nüni | zehn(e), zäni | elf(e), elfi | zwölf(e), zwoelf, zwölfi |
+        dreizehn | vierzehn | fünfzehn, fuenfzehn | sechzehn | siebzehn | achtzehn | neunzehn | zwanzig |
+        einundzwanzig | zweiundzwanzig | dreiundzwanzig | vierundzwanzig | fünfundzwanzig |
+        sechsundzwanzig | siebenundzwanzig | achtundzwanzig | neunundzwanzig | dreißig | einunddreißig`,
+      ),
+      ...numberGroups(
+        35,
+        'fünfunddreißig | vierzig | fünfundvierzig | fünfzig | fünfundfünfzig | sechzig',
+        5,
+      ),
+      90: 'neunzig',
+    },
+    ordinal: numberGroups(
+      1,
+      `erste*? | zweite*? | dritte*? | vierte* | fünfte* | sechste* | siebte*, siebente* | achte*? | neunte* |
+      zehnte* | elfte* | zwölfte* | dreizehnte* | vierzehnte* | fünfzehnte* | sechzehnte* | siebzehnte* |
+      achtzehnte* | neunzehnte* | zwanzigste* | einundzwanzigste* | zweiundzwanzigste* |
+      dreiundzwanzigste* | vierundzwanzigste* | fünfundzwanzigste* | sechsundzwanzigste* |
+      siebenundzwanzigste* | achtundzwanzigste* | neunundzwanzigste* | dreißigste* | einunddreißigste*`,
+    ),
+    position: { '-1': 'letzte*', '-2': 'vorletzte*' },
+    quantity: {
+      0.25: '(eine) viertel, ne viertel',
+      0.5: '(eine) halbe, ne halbe, einer halben, 1/2',
+      0.75: '(eine) drei-viertel, ne dreiviertel',
+      1: 'eine*, ne, nen',
+      1.5: 'anderthalb, eineinhalb',
+    },
+    weekday: numberGroups(
+      0,
+      `sonntag, so.?, sontag, sonntach, sunntig | montag, mo.?, montach, mäntig | dienstag, di.?, dinstag, diensttag, dienstach, zischtig |
+      mittwoch, mi.?, mitwoch, mittw., mittwuch | donnerstag, do.?, donerstag, donnerstach, dunschtig |
+      freitag, fr.?, freitach, fritig, freitg | samstag, sa.?, sonnabend, samstach, samschtig, samschdig`,
+    ),
+    pluralWeekday: numberGroups(
+      0,
+      `sonntags, sonntage(n) | montags, montage(n) | dienstags, dienstage(n) | mittwochs, mittwoche(n) |
+      donnerstags, donnerstage(n) | freitags, freitage(n) | samstags, samstage(n), sonnabends`,
+    ),
+    month: numberGroups(
+      1,
+      `januar, jänner, jan.? | februar, feber, feb., febr. | märz, maerz, mär., mrz. | april, apr. | mai | juni, jun. |
+      juli, jul. | august, aug. | september, sep., sept. | oktober, okt. | november, nov. | dezember, dez.`,
+    ),
+    holiday: {
+      '01-01': 'neujahr, neujahrstag',
+      '01-06': 'dreikönigstag, heilige drei könige',
+      '02-14': 'valentinstag',
+      '05-01': 'tag der arbeit, maifeiertag',
+      '10-03': 'tag der (deutschen) einheit',
+      '10-31': 'reformationstag',
+      '11-01': 'allerheiligen',
+      '12-06': 'nikolaustag',
+      '12-24': 'heilig-abend, heiligen abend, heiliger abend',
+      '12-25':
+        'weihnachten, erste(n) weihnachts(feier)tag, erster weihnachts(feier)tag, (1.) weihnachts(feier)tag',
+      '12-26':
+        'zweite(n) weihnachts(feier)tag, zweiter weihnachts(feier)tag, 2. weihnachts(feier)tag, stefanitag, stephanstag',
+      '12-31': 'silvester, sylvester',
+    },
+    dayOffset: {
+      0: 'heute, heut, hüt, heit, heutige*',
+      1: 'morgen, morgn, morn, morje, morschn, mrgn, morgige*',
+      2: 'über-morgen, uebermorgen',
+      3: 'überübermorgen',
+    },
+    leadingDayOffset: { 1: 'tag nach', '-1': 'tag vor' },
+    trailingDayOffset: { 7: 'in acht tagen' },
+    dayPart: {
+      morning: '(am) morgen, morgens, (in der) früh, (am) vormittag, vormittags',
+      midday: 'mittags',
+      afternoon: '(am) nachmittag, nachmittags, nachm.',
+      evening: '(am) abend, abends',
+      night: '(in der) nacht, nachts',
+    },
+    trailingDayPart: {
+      morning: 'morgens, (in der) früh, vormittags, am morgen, am vormittag',
+      midday: 'mittags',
+      afternoon: 'nachmittags, am nachmittag',
+      evening: 'abends, am abend',
+      night: 'nachts, in der nacht',
+    },
+    leadingMinutes: {
+      15: 'viertel nach, viertel ab, viertel über',
+      '-15': 'viertel vor, drei-viertel',
+      '-30': 'halb, halbi, halber',
+      '-45': 'viertel',
+    },
+  },
+  markers: {
+    minuteUnit: 'minute(n), min., minütige*',
+    hourUnit: 'stunde(n), std., h, stündchen, stündige*',
+    dayUnit: 'tag(e), tagen, nächte',
+    workdayUnit: 'werktag(e), werktagen, arbeitstag(e), arbeitstagen, wochentag',
+    weekUnit: 'woche(n)',
+    monthUnit: 'monat(e), monaten, monats',
+    yearUnit: 'jahr, jahres',
+    andHalf: '(und) einhalb',
+    noon: 'mittag',
+    midnight: 'mitternacht',
+    clockSuffix: 'uhr',
+    clockSuffix24: 'h',
+    minutesPast: 'nach',
+    minutesTo: 'vor',
+    ordinalSuffix: 'te(n), ter, ste(n)',
+    weekend: 'wochenende, we, wochende, wochenend',
+    weekends: 'wochenenden, wochenends',
+    workdays: 'werktags, wochentags, unter der woche, werktage(n), wochentage(n)',
+    everyDay: 'jeden tag, täglich, alle tage, jede nacht, jeden morgen, jeden abend',
+    every: 'jede*, immer (am), alle(n)',
+    everyOther: 'jeden zweiten, jedes zweite, jeden 2., jedes 2.',
+    this: 'diese*, laufende*',
+    next: 'nächste*, naechste*, kommende*, folgende*, nä.',
+    afterNext: 'übernächste*, uebernaechste*',
+    previous: 'letzte*, vorige*, vergangene*',
+    whole: 'ganze*, gesamte*, komplette*',
+    trailingWhole: 'komplett, durchgehend',
+    rest: 'rest, restliche*',
+    weekOf: 'woche vom, woche ab, woche des',
+    startOf: 'anfang',
+    trailingStartOf: 'anfang',
+    middleOf: 'mitte',
+    endOf: 'ende',
+    trailingEndOf: 'ende?, letzten?',
+    in: 'in',
+    ago: 'vor, seit',
+    after: 'nach',
+    before: 'vor',
+    article: 'der, den, dem, die, das, des',
+    of: 'im, in, des',
+    and: 'und, u., sowie',
+    to: 'auf',
+    through: 'bis (zum), bis einschließlich, bis einschl., bis inkl., bis am, bis und mit',
+    timeTo: 'bis um, bis ca., bis gegen',
+    between: 'zwischen (dem), zw.',
+    timeCue: 'um, ab, bis, gegen, statt, beginn, ende, feierabend',
+    rangeStart: 'von, auf, nein, nee',
+    lengthCue: 'für',
+    trailingLengthCue: 'früher, später, länger, kürzer, eher, pause, ab, nach hinten, nach vorn(e)',
+    dayCue: 'am, im, ab, bis, vom, zum, für, außer',
+    dateCue: 'am, vom, zum, ab dem, auf den, für den',
+    label: 'tisch, zimmer, station, raum, bett, kasse, nummer, nr., linie, halle, tor, etage, saal, tour',
+    ignored:
+      'guten morgen, guten abend, gute nacht, guten tag, schönes wochenende, am morgen, gestern morgen, gestern abend, den ganzen tag',
+  },
+  lists: {
+    endings: 'n, r, s, m',
+    suffixes:
+      'morgen, früh, vormittag, mittag, nachmittag, abend, nacht, einhalb, stunde, ende, anfang, letzten, schicht, sschicht, dienst, sdienst',
+    prefixes: 'halb',
+    nameSuffixes: 's',
+    nameParticles: 'von, van, der, zu, de',
+    titles:
+      'herr, herrn, frau, hr, dr, doktor, prof, schwester, pfleger, kollege, kollegin, oberarzt, chefarzt, azubi',
+    shiftWords: '(s)schicht, (s)schichten, (s)dienst, dienste',
+    presetEndings: 'e, en, er, es, s',
+  },
+  shiftNames: {
+    early: 'früh, frueh, fruehschicht, fruehdienst',
+    day: 'tagdienst, tagschicht',
+    late: 'spät, spaet, spaetschicht, spaetdienst',
+    night: 'nacht, nächte, nachtwache',
+  },
+};

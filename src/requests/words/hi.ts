@@ -1,0 +1,140 @@
+import { numberGroups, type WordTable } from './wordTable';
+
+export const hi: WordTable = {
+  values: {
+    number: {
+      ...numberGroups(
+        1,
+        `एक, ek | दो, do | तीन, teen | चार, char, chaar | पाँच, पाच, paanch, panch | छह, छः, छे, छ, छै, chhe, che, chhah, cheh |
+        सात, saat | आठ, aath, ath | नौ, nau | दस, das, dus | ग्यारह, gyarah, gyara | बारह, barah, baarah, bara | तेरह, terah |
+        चौदह, chaudah | पंद्रह, पन्द्रह, pandrah | सोलह, solah | सत्रह, सतरह, satrah | अठारह, अट्ठारह, atharah | उन्नीस, unnis |
+        बीस, bees | इक्कीस, ikkis | बाईस, बाइस, bais | तेईस, तेइस, teis | चौबीस, chaubis | पच्चीस, पचीस, pachchis, pachis |
+        छब्बीस, chhabbis | सत्ताईस, सत्ताइस, sattais | अट्ठाईस, अट्ठाइस, अठाईस, atthais | उनतीस, उन्तीस, untis | तीस, tees |
+        इकतीस, इकत्तीस, iktis`,
+      ),
+      ...numberGroups(35, 'पैंतीस | चालीस, chalis | पैंतालीस, paintalis | पचास, pachas | पचपन | साठ', 5),
+      90: 'नब्बे',
+    },
+    ordinal: { 1: 'पहली?, pehli?, pahli?' },
+    position: {
+      ...numberGroups(
+        1,
+        'पहला, पहले, pehla, pehle | दूसरा, दूसरे, dusra, dusre, doosre | तीसरा, तीसरे, teesra, teesre | चौथा, चौथे, chautha, chauthe',
+      ),
+      '-1': 'आख़िरी, आखरी, अंतिम, aakhri, akhri, aakhiri',
+    },
+    quantity: {
+      0.5: 'आधा, आधे, aadha, adha, aadhe, adhe',
+      0.75: 'पौन, पौना, पौने, pauna',
+      1.25: 'सवा, sawa',
+      1.5: 'डेढ़, dedh, derh',
+      2.5: 'ढाई, अढ़ाई, dhai, dhaai',
+    },
+    leadingFraction: {
+      0.25: 'सवा, sawa, sava',
+      0.5: 'साढ़े, साडे, sadhe, saadhe, sade, saade, sarhe',
+      '-0.25': 'पौने, पोने, paune, pone',
+    },
+    weekday: numberGroups(
+      0,
+      `रविवार, इतवार, रवि?, संडे, सन्डे, ravivar, raviwar, ravivaar, itwar, itvar, itwaar |
+      सोमवार, सोम, मंडे, somvar, somwar, somvaar, somwaar, som? |
+      मंगलवार, मंगल, ट्यूज़डे, ट्यूसडे, mangalvar, mangalwar, mangalvaar, mangalwaar, mangal |
+      बुधवार, बुद्धवार, बुध, वेडनसडे, वेडनेसडे, budhvar, budhwar, budhvaar, budhwaar, budh |
+      गुरुवार, गुरूवार, बृहस्पतिवार, बृहस्पति, वीरवार, गुरु, जुमेरात, थर्सडे, guruvar, guruwar, guruvaar, guruwaar, veervar, veerwar, brihaspativar, guru? |
+      शुक्रवार, शुक्र, जुमा, जुमे, जुम्मा, जुम्मे, फ्राइडे, shukravar, shukrawar, shukravaar, shukrawaar, shukra, jumma |
+      शनिवार, सनिवार, शनि, शनिचर, सैटरडे, shanivar, shaniwar, shanivaar, shaniwaar, shani`,
+    ),
+    month: numberGroups(
+      1,
+      `जनवरी, janvari | फ़रवरी, farvari | मार्च | अप्रैल, अप्रेल | मई | जून | जुलाई | अगस्त, agast | सितंबर, सितम्बर |
+      अक्टूबर, अक्तूबर | नवंबर, नवम्बर | दिसंबर, दिसम्बर`,
+    ),
+    holiday: {
+      '01-01': 'नए साल (के दिन), नये साल, नया साल, न्यू ईयर, naye saal',
+      '01-26': 'गणतंत्र दिवस, republic day',
+      '08-15': 'स्वतंत्रता दिवस',
+      '10-02': 'गांधी जयंती, gandhi jayanti',
+      '12-25': 'क्रिसमस',
+      '12-31': 'नए साल की पूर्व संध्या, न्यू ईयर ईव',
+    },
+    dayOffset: {
+      0: 'आज, aaj, aj',
+      1: 'कल, kal, kl',
+      2: 'परसों, परसो, parso, parson',
+      3: 'नरसों, तरसों, narso, tarso',
+    },
+    dayPart: {
+      am: 'पूर्वाह्न',
+      pm: 'अपराह्न',
+      morning: 'सुबह, सवेरे, सबेरे, प्रातः, तड़के, भोर, subah, subha, savere',
+      midday: 'दोपहर (बाद), दोपहर में, दोपहर को, दिन में, दिन के?, dopahar, dopehar, dophar',
+      evening: 'शाम (को), सायं, shaam (ko), sham (ko)',
+      night: 'रात (को), रात में, रात्रि, raat (ko), rat',
+    },
+    trailingDayPart: { am: 'एएम, ए एम', pm: 'पीएम, पी एम' },
+    namedHour: { 1.5: 'डेढ़, dedh, derh', 2.5: 'ढाई, अढ़ाई, dhai, dhaai' },
+    length: { 60: 'घंटा भर, घंटे भर, ghanta bhar' },
+    dayCount: { 7: 'हफ़्ते भर, हफ़्ता भर, hafte bhar', 14: '(एक) पखवाड़ा, (एक) पखवाड़े' },
+  },
+  markers: {
+    minuteUnit: 'मिनट, मिनिट, minat, mint',
+    hourUnit: 'घंटा, घंटे, घण्टा, घण्टे, घन्टे, घंटों, ghanta, ghante',
+    dayUnit: 'दिन, दिनों, din, dino, तारीख़?',
+    weekUnit: 'हफ़्ता, हफ़्ते, हफ़्तों, सप्ताह, वीक, hafta, hafte, hafton, saptah',
+    monthUnit: 'महीना, महीने, माह, mahina, mahine',
+    yearUnit: 'साल, वर्ष, saal',
+    noon: 'दोपहर?, dopahar?',
+    midnight: 'आधी रात, मध्यरात्रि, aadhi raat, adhi raat',
+    clockSuffix: 'बजे, बजा, baje, bje, bajey',
+    plusMinutes: 'बजकर, बज कर, बजके, बज के, bajkar, bajke',
+    trailingMinus: 'कम',
+    ordinalSuffix: 'वीं, वी, ली',
+    dateSuffix: 'तारीख़, तारिख, ता., tarikh, tareekh, tarik, taarikh, tareek',
+    weekend: 'वीकेंड, वीकएंड, सप्ताहांत',
+    workdays: 'वीकडेज़, वीकडे, कामकाजी दिन, कामकाजी दिनों, कार्यदिवस, कार्यदिवसों',
+    everyDay: '(हर) रोज़, रोज़ाना, हर दिन, प्रतिदिन, डेली, (har) roz, roj, rozana, har din',
+    every: 'हर, प्रत्येक, सभी, सारे, har',
+    everyOther: 'हर दूसरे, har dusre',
+    this: 'इस, इसी, यह, ये, is, iss, isi',
+    next: 'अगले, अगला, अगली, आने वाले, आगामी, नेक्स्ट, agle, agla, agli, aane wale',
+    afterNext: 'अगले से अगले, अगले के अगले, agle se agle',
+    previous: 'पिछले, पिछला, पिछली, बीते, pichle, pichhle',
+    whole: 'पूरे, पूरा, सारा, pure, poore, pura, poora',
+    trailingWhole: 'भर, पूरा, bhar',
+    rest: 'बाक़ी, बचे हुए, baki, baaki',
+    trailingRest: 'बाक़ी दिन, बाक़ी दिनों, बचे (हुए) दिन, baki din, baaki din',
+    trailingStartOf: 'शुरुआत',
+    trailingEndOf: 'अंत, आख़िर, end, aakhir',
+    fromNow: '(के) बाद, (ke) baad',
+    trailingAgo: 'पहले, pehle',
+    possessive: 'के, की, का, में, को, ke, ki, ka, me, mein, ko',
+    and: 'और, व, तथा, एवं, aur',
+    to: 'से, टू, se',
+    through: 'से लेकर, से ले कर, se lekar, se leke',
+    rangeEnd: 'तक, tak',
+    trailingBetween: 'के बीच, ke beech',
+    trailingTimeCue: 'से, तक, पर, पे, se, tak, pe, par',
+    label: 'टेबल, कमरा, रूम, वार्ड, बेड, नंबर, गेट, काउंटर, लाइन',
+    ignored: 'शुभ रात्रि, पूरे दिन, शुक्र है, आज कल, कर दो, दे दो, लगा दो, kar do, de do, laga do, daal do, rakh do',
+  },
+  lists: {
+    nameSuffixes: 'को, ने, जी',
+    titles: 'श्री, श्रीमती, सुश्री, डॉ, डॉक्टर, मिस्टर, मिसेज़, सिस्टर, शेफ़, चाचा, shri',
+    trailingTitles:
+      'जी, भाई, भैया, दीदी, साहब, सर, मैडम, मैम, अंकल, आंटी, काका, बहन, ji, bhai, bhaiya, didi, sahab, saab',
+    shiftWords: 'शिफ़्ट, पाली, ड्यूटी, की, वाली',
+  },
+  shiftNames: {
+    early: 'अर्ली',
+    morning: 'सुबह, मॉर्निंग, subah',
+    day: 'डे',
+    middle: 'मिड',
+    afternoon: 'दोपहर, आफ्टरनून, dopahar',
+    evening: 'शाम, इवनिंग, ईवनिंग, shaam, sham',
+    late: 'लेट',
+    night: 'रात, नाइट, नाईट, raat',
+    opening: 'ओपनिंग',
+    closing: 'क्लोज़िंग',
+  },
+};

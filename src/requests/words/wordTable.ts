@@ -1,0 +1,196 @@
+import type { Weekday } from '../../schedule/types';
+import type { DayPart } from '../mentions';
+
+/**
+ * Comma-separated words and phrases. Case and accents are ignored, and a hyphen or an apostrophe also
+ * matches a space or nothing.
+ *
+ * - `hour(s)`: the part in parentheses is optional.
+ * - `mon.`: an abbreviation, with or without its dot.
+ * - `пятниц*`: a stem that takes any of the language's `endings`.
+ * - `may?`: usually means something else, so it needs support from its context.
+ */
+export type Phrases = string;
+
+/** The categories whose phrases have a value, and the type of that value. */
+export interface WordValues {
+  number: number;
+  /** Takes a following unit: "twenty" one, "十"二. */
+  tens: number;
+  /** Follows its unit: خمسة "وعشرين". */
+  trailingTens: number;
+  ordinal: number;
+  /** An ordinal that is never a day of the month: the "last" (-1) Friday, "첫째" 주. */
+  position: number;
+  trailingPosition: number;
+  /** Counts hours or days, but is no clock time: "an", "half an", "anderthalb". */
+  quantity: number;
+  /** Added to the following number: "साढ़े" (0.5). */
+  leadingFraction: number;
+  weekday: Weekday;
+  /** "Mondays", "montags" */
+  pluralWeekday: Weekday;
+  /** Names a weekday only after another one: 周一到"五". */
+  weekdayNumeral: Weekday;
+  month: number;
+  /** `MM-DD` */
+  holiday: string;
+  dayOffset: number;
+  weekOffset: number;
+  monthOffset: number;
+  yearOffset: number;
+  /** A week offset that is prefixed to a weekday: "下"周五. */
+  weekPrefix: number;
+  /** Days added to the following day: "the day after" Christmas. */
+  leadingDayOffset: number;
+  /** Days added to the preceding day: Tuesday "week", mardi "en huit". */
+  trailingDayOffset: number;
+  /** "tonight" */
+  todayPart: DayPart;
+  /** "明早" */
+  tomorrowPart: DayPart;
+  /** Stands alone, after a day or before a time. */
+  dayPart: DayPart;
+  /** Follows a time. */
+  trailingDayPart: DayPart;
+  /** An hour that is not said as a number: "час" (1), "डेढ़" (1.5). */
+  namedHour: number;
+  /** The hour in progress: половина "девятого". */
+  comingHour: number;
+  /** Minutes added to the following hour: "half past" (30), "halb" (-30). */
+  leadingMinutes: number;
+  /** Minutes added to the preceding hour: "y media" (30), "menos cuarto" (-15). */
+  trailingMinutes: number;
+  /** Minutes: "полчаса" */
+  length: number;
+  /** Days: "fortnight" */
+  dayCount: number;
+}
+
+/** The categories whose phrases have only a grammatical role. */
+export type Marker =
+  // Units
+  | 'minuteUnit'
+  | 'hourUnit'
+  | 'dayUnit'
+  | 'workdayUnit'
+  | 'weekUnit'
+  | 'monthUnit'
+  | 'yearUnit'
+  | 'andHalf' // two "and a half" hours
+  | 'extra' // two "more" hours
+  | 'counter' // 四"个"周五
+  // Clock times
+  | 'noon'
+  | 'midnight'
+  | 'clockPrefix' // "las" 9
+  | 'clockSuffix' // 9 "o'clock"
+  | 'clockSuffix24' // 9"h"
+  | 'clockMinuteSuffix' // 9時30"分"
+  | 'minutesPast' // ten "past" nine
+  | 'minutesTo' // zehn "vor" neun
+  | 'plusMinutes' // nueve "y" diez
+  | 'minusMinutes' // nueve "menos" diez
+  | 'leadingMinus' // "без" десяти девять
+  | 'trailingMinus' // dokuza on "kala"
+  | 'trailingPlus' // dokuzu on "geçe"
+  // Dates
+  | 'ordinalPrefix' // "第"2
+  | 'ordinalSuffix' // 14"th"
+  | 'datePrefix' // "dia" 14
+  | 'dateSuffix' // 14"日"
+  | 'dayPrefix' // "يوم" الخميس
+  | 'monthPrefix' // "شهر" 3
+  | 'monthSuffix' // 3"月"
+  | 'yearSuffix' // 2027"年"
+  // Sets of days
+  | 'weekend'
+  | 'weekends'
+  | 'workdays'
+  | 'everyDay'
+  | 'every'
+  | 'trailingEvery' // cuma "günleri"
+  | 'everyOther'
+  | 'trailingEveryOther' // un lundi "sur deux"
+  | 'this'
+  | 'trailingThis'
+  | 'next'
+  | 'trailingNext' // lundi "prochain"
+  | 'afterNext' // "übernächsten" Montag
+  | 'trailingAfterNext' // the Monday "after next"
+  | 'previous'
+  | 'trailingPrevious'
+  | 'whole'
+  | 'trailingWhole'
+  | 'rest'
+  | 'trailingRest'
+  | 'weekOf' // "w/c" 15 March
+  | 'trailingWeekOf'
+  | 'startOf'
+  | 'trailingStartOf'
+  | 'middleOf'
+  | 'endOf'
+  | 'trailingEndOf'
+  | 'in' // "in" three days
+  | 'ago'
+  | 'trailingAgo'
+  | 'fromNow' // three days "from now"
+  | 'after' // two days "after" Monday
+  | 'before' // the day "before" Christmas
+  | 'from' // a week "from" Friday
+  // Connectors
+  | 'numberLink' // treinta "y" uno
+  | 'article'
+  | 'of'
+  | 'possessive' // 来週"の"月曜
+  | 'and'
+  | 'to' // joins two times; between two days it is a range or a move
+  | 'through' // joins two times or two days, always as a range
+  | 'timeTo' // joins only times: dalle 9 "alle" 5
+  | 'dayTo' // joins only days: с 12 "по" 15
+  | 'misheardTo' // nine "two" five
+  | 'rangeEnd' // 月曜から木曜"まで"
+  | 'between'
+  | 'trailingBetween' // 9 ile 5 "arası"
+  // Context that stays outside a mention
+  | 'timeCue' // "at" 9
+  | 'trailingTimeCue' // 9'"da"
+  | 'rangeStart' // "from" 9
+  | 'lengthCue' // "for" 8h
+  | 'trailingLengthCue' // 2h "plus tôt"
+  | 'dayCue' // "on" Sat
+  | 'dateCue' // "le" 14
+  | 'label' // "table" 12
+  | 'ignored'; // "good morning"
+
+export type ShiftName =
+  'early' | 'morning' | 'day' | 'middle' | 'afternoon' | 'evening' | 'late' | 'night' | 'opening' | 'closing';
+
+export interface WordTable {
+  values: { [Category in keyof WordValues]?: Partial<Record<WordValues[Category], Phrases>> };
+  markers: Partial<Record<Marker, Phrases>>;
+  lists: Partial<Record<ListName, Phrases>>;
+  /** Words for the same shift, so that "noite" finds a preset named "Noturno". */
+  shiftNames: Partial<Record<ShiftName, Phrases>>;
+}
+
+export const LIST_NAMES = [
+  'endings', // inflections of a `*` stem; inside the mention
+  'prefixes', // attached before a word, and read as a word of their own
+  'suffixes', // attached after a word, and read as a word of their own
+  'namePrefixes', // attached before a name; outside the mention
+  'nameSuffixes', // attached after a name; outside the mention
+  'nameParticles', // parts of a name that identify nobody alone: "van", "عبد"
+  'titles', // honorifics before a name
+  'trailingTitles', // honorifics after a name
+  'surnames', // common surnames, for scripts without spaces or case
+  'shiftWords', // the generic part of a preset's name
+  'presetEndings', // inflections of a preset's name
+] as const;
+
+export type ListName = (typeof LIST_NAMES)[number];
+
+/** Gives each `|`-separated group of `groups` a value, from `firstValue` in steps of `step`. */
+export function numberGroups(firstValue: number, groups: string, step = 1): Record<number, Phrases> {
+  return Object.fromEntries(groups.split('|').map((phrases, index) => [firstValue + index * step, phrases]));
+}
