@@ -12,6 +12,7 @@ import { type Language, LANGUAGES } from '../../src/schedule/languages';
 
 const PERSON = /\[P\d+ (?:[^\]|]*\|)?([^\]]*)\]|\{P\d+\}~?/g;
 const OTHER_MENTION = /\[[A-Z]\d+\*? [^\]]*\]|\{[A-Z]\d+\*?\}/g;
+const MENTION_WITH_AFFIXES = /(\p{L}*)\[[DHTLN]\d+\*? ([^\]]*)\](\p{L}*)/gu;
 /** Private-use characters that stand for the mentions while the words around them are counted. */
 const PERSON_MARK = '\ue000';
 const MENTION_MARK = '\ue001';
@@ -23,7 +24,7 @@ const MIN_LANGUAGE_SHARE = 0.12;
 const MIN_NEIGHBOR_SHARE = 0.3;
 
 type Counts = Map<string, number>;
-type LanguageCounts = Record<keyof Vocabulary | 'tokens' | 'letters', Counts>;
+type LanguageCounts = Record<keyof Vocabulary | 'tokens' | 'letters' | 'mentionWords', Counts>;
 
 function increment(counts: Counts, keys: Iterable<string>): void {
   for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
@@ -43,6 +44,15 @@ function countRequest(request: string, language: Language, counts: LanguageCount
   for (const word of nameWords) {
     increment(counts.names, [word.text]);
     if (!isSpacedScript(word.script)) increment(counts.nameLetters, word.text);
+  }
+
+  for (const [, ...parts] of request.matchAll(MENTION_WITH_AFFIXES)) {
+    increment(
+      counts.mentionWords,
+      splitText(parts.join(''))
+        .words.filter((word) => word.text.length > 2)
+        .map((word) => word.text),
+    );
   }
 
   const text = splitText(
@@ -68,6 +78,7 @@ function countLanguage(requests: readonly string[], language: Language): Languag
     afterName: new Map(),
     tokens: new Map(),
     letters: new Map(),
+    mentionWords: new Map(),
   };
   for (const request of requests) countRequest(request, language, counts);
   return counts;
@@ -88,7 +99,9 @@ function selectWords(
   function isCommon(word: string, count: number): boolean {
     const maxCount = Math.max(...allCounts.map((other) => other.commonWords.get(word) ?? 0));
     return (
-      count >= MIN_COUNT && count > (counts.names.get(word) ?? 0) && count >= maxCount * MIN_LANGUAGE_SHARE
+      count >= MIN_COUNT &&
+      count > (counts.names.get(word) ?? 0) + (counts.mentionWords.get(word) ?? 0) &&
+      count >= maxCount * MIN_LANGUAGE_SHARE
     );
   }
   function suggestsName(token: string, count: number): boolean {

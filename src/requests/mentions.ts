@@ -58,6 +58,8 @@ export type DayExpression =
   | { kind: 'period'; unit: 'week' | 'month' | 'year'; offset: number }
   /** "the week of 15 March" */
   | { kind: 'weekOf'; day: DayExpression }
+  /** "KW 3" */
+  | { kind: 'isoWeek'; week: number }
   /** "the weekend", "next weekend" */
   | { kind: 'weekend'; modifier?: 'this' | 'next' }
   /** "every Monday", "weekdays", "every other Friday" (`interval` 2), "the next four Fridays" (`count` 4) */

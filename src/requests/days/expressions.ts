@@ -26,7 +26,11 @@ export function isBareDate(
 }
 
 export function isWeekFrame(expression: DayExpression): boolean {
-  return expression.kind === 'weekOf' || (expression.kind === 'period' && expression.unit === 'week');
+  return (
+    expression.kind === 'weekOf' ||
+    expression.kind === 'isoWeek' ||
+    (expression.kind === 'period' && expression.unit === 'week')
+  );
 }
 
 export function removeFrame(expression: DayExpression): DayExpression {

@@ -37,6 +37,17 @@ function listWeek(date: IsoDate, { weekStart }: CalendarContext): IsoDate[] {
   return listDates(getWeekRange(getFirstDateOfWeek(date, weekStart)));
 }
 
+/** The first such week that is not over. Week 1 is the one, from Monday, that contains 4 January. */
+function listIsoWeek(week: number, today: IsoDate): IsoDate[] {
+  const { year } = splitDate(today);
+  const range = [year, year + 1]
+    .map((candidateYear) =>
+      getWeekRange(addDays(getFirstDateOfWeek(`${candidateYear}-01-04`, 'mon'), (week - 1) * DAYS_PER_WEEK)),
+    )
+    .find(({ to }) => to >= today);
+  return range ? listDates(range) : [];
+}
+
 function listWeekend(firstDate: IsoDate): IsoDate[] {
   return [firstDate, addDays(firstDate, 1)];
 }
@@ -181,6 +192,8 @@ export function resolveExpression(
       return listFrameDates(expression, context, earliest).filter((date) => date >= today);
     case 'weekOf':
       return resolveExpression(expression.day, context, earliest).flatMap((date) => listWeek(date, context));
+    case 'isoWeek':
+      return listIsoWeek(expression.week, today);
     case 'rest':
       return resolveExpression(expression.frame, context);
     case 'repeat': {

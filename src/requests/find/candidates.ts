@@ -14,9 +14,13 @@ export interface Candidate extends Span {
 /** Makes one long mention score higher than two that cover the same text. */
 const MENTION_COST = 0.3;
 
+export function countCoveredCharacters(text: string): number {
+  return text.replace(/ /g, '').length;
+}
+
 /** The score of a mention that covers `text`. */
 export function scoreCoverage(text: string): number {
-  return text.replace(/ /g, '').length - MENTION_COST;
+  return countCoveredCharacters(text) - MENTION_COST;
 }
 
 export function spansOverlap(first: Span, second: Span): boolean {

@@ -35,7 +35,7 @@ export function listCharacterPairs(text: string): string[] {
 }
 
 function knowsWord(language: Language, text: string): boolean {
-  return getVocabulary(language).commonWords.has(text) || getLexicon(language).phrases.has(text);
+  return getVocabulary(language).commonWords.has(text) || getLexicon(language).words.has(text);
 }
 
 function listEvidence({ text, script }: Word, hasKana: boolean): Evidence[] {

@@ -23,7 +23,7 @@ export function findMentions(request: string, context: RequestContext): FoundMen
   const chart = parseText(text, languages, context);
   const scanner = createNameScanner(chart, team, languages);
 
-  const chartCandidates = listChartCandidates(chart);
+  const chartCandidates = listChartCandidates(chart, languages);
   const names = [...findMembers(scanner), ...findPresets(text, context.presets, scanner.lexicons)];
   const known = selectCandidates([...scoreHomonyms(names, chartCandidates, chart), ...chartCandidates]);
   const strangers = findStrangers(scanner, known);

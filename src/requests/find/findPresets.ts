@@ -141,12 +141,12 @@ export function findPresets(
     const presetIds = [
       ...new Set(spanMatches.filter((match) => match.fit === fit).map((match) => match.presetId)),
     ];
-    // The bonus splits "Friday night" into a day and a preset.
+
     return {
       start,
       end,
       mention: { type: 'preset', presetIds },
-      score: scoreCoverage(text.folded.slice(start, end)) + 0.4,
+      score: scoreCoverage(text.folded.slice(start, end)),
     };
   });
 }

@@ -1,7 +1,10 @@
+import type { Language } from '../../schedule/languages';
 import { MINUTES_PER_HOUR } from '../../schedule/times';
 import type { DayExpression, SpokenTime } from '../mentions';
+import { isInVocabulary } from '../words/vocabulary';
 import { type Candidate, scoreCoverage } from './candidates';
-import { type Chart, type Item, startsWithDigit } from './chart';
+import { type Category, type Chart, type Item, startsWithDigit } from './chart';
+import { isCount } from './rules/numberRules';
 import { isSentenceStart, isSpacedScript } from './splitText';
 
 /** A weak reading must lose to any other use of its words. */
@@ -48,43 +51,66 @@ function listDayCandidates(item: Item<DayExpression>, chart: Chart): Candidate[]
   }
   const isProperNoun =
     chart.text.wordAt[item.start]?.isCapitalized && !isSentenceStart(chart.text, item.start);
-  if (hasCue || isProperNoun) return [candidate];
+  const isWholeLine =
+    /^\n?$/.test(chart.text.folded.charAt(item.start - 1)) && chart.text.folded[item.next] === '\n';
+  if (hasCue || isProperNoun || isWholeLine) return [candidate];
   return item.value.kind === 'month' ? [] : [{ ...candidate, needsNeighbor: true }];
+}
+
+function hasSameSpan(category: Category, { start, end }: Item, chart: Chart): boolean {
+  return chart.listItemsAt(category, start).some((item) => item.end === end);
 }
 
 function listTimeCandidates(item: Item<SpokenTime>, chart: Chart): Candidate[] {
   const hasCue = chart.hasItemBefore('timeCue', item.start) || chart.hasItemAt('trailingTimeCue', item.next);
   const candidate = createCandidate(item, { type: 'time', time: item.value }, hasCue ? CUE_SCORE : 0);
-  if (!item.isWeak || hasCue || chart.hasItemBefore('rangeStart', item.start)) return [candidate];
+  if (hasCue) return [candidate];
+  // "три дня" is 15:00 only after a preposition of time.
+  if (hasSameSpan('duration', item, chart)) return [];
+  if (!item.isWeak || chart.hasItemBefore('weakTimeCue', item.start)) return [candidate];
   if (!startsWithDigit(item)) return item.value.minute === 0 ? [] : [candidate];
-  // "Ben in 9, out 5", but not "3 trucks"
-  const countsSomething = chart.text.wordAt[item.next] !== undefined && !chart.isItemBoundary(item.next);
-  return countsSomething || item.text.length > 2 ? [] : [candidate];
+  // "Ben in 9, out 5"
+  return isCount(item, chart) || item.text.length > 2 ? [] : [candidate];
 }
 
-function createLengthCandidate(item: Item<number>, chart: Chart): Candidate {
+/** "8h" and "une heure" are times as well as lengths. */
+function listLengthCandidates(item: Item<number>, chart: Chart): Candidate[] {
+  const isShort = item.value <= MAX_UNCUED_LENGTH;
+  const hasTimeCue = chart.hasItemBefore('timeCue', item.start);
   const hasCue =
-    chart.hasItemBefore('lengthCue', item.start) || chart.hasItemAt('trailingLengthCue', item.next);
-  const isLikely =
-    item.value <= MAX_UNCUED_LENGTH ||
-    (item.value <= 12 * MINUTES_PER_HOUR && !/\d ?h(\d|$)/.test(item.text));
-  const isOverruled =
-    chart.hasItemBefore('timeCue', item.start) && !chart.hasItemBefore('lengthCue', item.start);
-  const bonus = hasCue && !isOverruled ? CUE_SCORE + 0.1 : isLikely ? 0.1 : -0.1;
-  return createCandidate(item, { type: 'length', minutes: item.value }, bonus);
+    chart.hasItemBefore('lengthCue', item.start) ||
+    (chart.hasItemAt('trailingLengthCue', item.next) && (isShort || !hasTimeCue));
+  if (hasTimeCue && !hasCue && hasSameSpan('time', item, chart)) return [];
+  const isLikely = isShort || (item.value <= 12 * MINUTES_PER_HOUR && !/\d ?h ?(\d|$)/.test(item.text));
+  const bonus = hasCue ? CUE_SCORE + 0.1 : isLikely ? 0.1 : -0.1;
+  return [createCandidate(item, { type: 'length', minutes: item.value }, bonus)];
+}
+
+/** True for the "on ay" (ten months) in the Turkish "onayla" (confirm). */
+function isInsideCommonWord(
+  { start, end }: Candidate,
+  chart: Chart,
+  languages: readonly Language[],
+): boolean {
+  const word = chart.text.wordAt[start];
+  if (!word || end > word.end || end - start === word.text.length || word.script === 'han') return false;
+  return isInVocabulary('commonWords', word.text, languages);
 }
 
 /** The days, times and lengths of a parsed chart that could stand as mentions. */
-export function listChartCandidates(chart: Chart): Candidate[] {
+export function listChartCandidates(chart: Chart, languages: readonly Language[]): Candidate[] {
   return [
-    ...chart.listItems('ignored').map((item) => createCandidate(item, null, 0.7)),
+    ...chart
+      .listItems('ignored')
+      .filter((item) => !chart.hasItemAt('rangeEnd', item.next))
+      .map((item) => createCandidate(item, null, 0.7)),
     ...chart.listItems('day').flatMap((item) => listDayCandidates(item, chart)),
     ...chart.listItems('dayWithPart').map((item) => createCandidate(item, { type: 'day', ...item.value })),
     ...chart.listItems('hours').map((item) => createCandidate(item, { type: 'hours', ...item.value })),
     ...chart.listItems('time').flatMap((item) => listTimeCandidates(item, chart)),
-    ...chart.listItems('length').map((item) => createLengthCandidate(item, chart)),
+    ...chart.listItems('length').flatMap((item) => listLengthCandidates(item, chart)),
     ...chart
       .listItems('duration')
       .map((item) => createCandidate(item, { type: 'dayCount', duration: item.value })),
-  ];
+  ].filter((candidate) => !candidate.mention || !isInsideCommonWord(candidate, chart, languages));
 }

@@ -13,6 +13,7 @@ import { NUMBER_RULES } from './rules/numberRules';
 import { TIME_RULES } from './rules/timeRules';
 import { scanNumerals } from './scanNumerals';
 import { scanPhrases } from './scanPhrases';
+import { scanTypos } from './scanTypos';
 import type { SplitText } from './splitText';
 
 /** Each rule runs once, and sees what the rules before it added. */
@@ -35,7 +36,9 @@ const RULES = [
 /** Every reading of the days, times and lengths in `text`. `languages` has the main one first. */
 export function parseText(text: SplitText, languages: readonly Language[], context: CalendarContext): Chart {
   const chart = new Chart(text, context.today);
-  scanPhrases(chart, languages.map(getLexicon));
+  const lexicons = languages.map(getLexicon);
+  scanPhrases(chart, lexicons);
+  scanTypos(chart, lexicons);
   scanNumerals(chart, { language: languages[0] ?? context.language, isMonthFirst: isMonthFirst(context) });
   for (const applyRule of RULES) applyRule(chart);
   return chart;

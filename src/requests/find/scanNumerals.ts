@@ -7,7 +7,10 @@ import type { Chart } from './chart';
 export const MAX_HOUR = 30;
 
 const NUMERAL =
-  /\d{4}-\d\d?-\d\d?(?!\d)|\d\d?-\d\d?-20\d\d(?!\d)|\d\d?(?::\d\d)+|\d,[27]?5(?![\d:.,-])|\d+(?:\.\d+)+|\d+(?:\/\d+(?![\d:]))*/g;
+  /\d{4}-\d\d?-\d\d?(?!\d)|\d\d?-\d\d?-(?:20\d\d|2[5-9])(?![\d:-])|\d\d?(?::\d\d)+|\d\d?,(?:00|30|45)(?!\d)|\d,[27]?5(?![\d:.,-])|\d+(?:\.\d+)+|\d+(?:\/\d+(?![\d:]))*/g;
+/** The header of a pasted chat message: "[12/01, 7:20 pm]", "12.01.27, 19:20 - ". */
+const CHAT_TIMESTAMP =
+  /\[[^\]\n:-]{0,14}\d(:\d\d)+[^\]\n:-]{0,14}\]|^\d+([./])\d+\2\d+,? \d+:\d\d( [ap]m)?(?= - \D)/gm;
 /** The languages in which "14.10" is more often a date than a time. */
 const DOTTED_DATE_LANGUAGES: Language[] = ['de', 'ru', 'ja', 'ko', 'zh'];
 
@@ -59,7 +62,7 @@ function addDottedNumeral(chart: Chart, span: Span, parts: string[], conventions
   const isLikely = !clock || (isInRegionOrder && DOTTED_DATE_LANGUAGES.includes(conventions.language));
   // German closes a date with a dot: "14.3. bis 16.3."
   const next = chart.listItemsAt('dot', span.end)[0]?.next;
-  chart.addItem('date', { ...span, next, value: date, score: isLikely ? 0.2 : -0.6 });
+  chart.addItem('date', { ...span, next, value: date, score: isLikely ? 0.35 : -0.6 });
 }
 
 function addSlashedNumeral(chart: Chart, span: Span, parts: string[], { isMonthFirst }: Conventions): void {
@@ -79,12 +82,15 @@ function addSlashedNumeral(chart: Chart, span: Span, parts: string[], { isMonthF
 
 /** Adds every reading of each group of digits: "9", "0900", "9:30", "9.30", "14/3", "2027-03-14". */
 export function scanNumerals(chart: Chart, conventions: Conventions): void {
+  for (const { 0: timestamp, index } of chart.text.folded.matchAll(CHAT_TIMESTAMP)) {
+    chart.addItem('ignored', { start: index, end: index + timestamp.length, value: true, score: 1 });
+  }
   for (const { 0: numeral, index } of chart.text.folded.matchAll(NUMERAL)) {
     const span = { start: index, end: index + numeral.length };
     const parts = numeral.split(/\D/);
     if (parts.length === 1) {
       addInteger(chart, span, numeral);
-    } else if (numeral.includes(':')) {
+    } else if (/:|,(00|30|45)/.test(numeral)) {
       const clock = readClock(parts[0] ?? '', parts[1] ?? '');
       if (clock) chart.addItem('clock', { ...span, value: clock });
     } else if (numeral.includes(',')) {

@@ -25,6 +25,15 @@ const PUNCTUATION: Partial<Record<string, Category[]>> = {
   '€': ['label'],
 };
 
+const UNIT_CATEGORIES: Category[] = [
+  'clockSuffix',
+  'clockMinuteSuffix',
+  'dateSuffix',
+  'dayUnit',
+  'monthSuffix',
+  'weekday',
+];
+
 function splitsNumber({ folded }: SplitText, offset: number): boolean {
   return offset > 0 && /^\d\d/.test(folded.slice(offset - 1, offset + 1));
 }
@@ -42,9 +51,35 @@ function isStraySyllable(chart: Chart, { phrase }: Entry, start: number): boolea
   return isSingleSyllable && word?.script === 'hangul' && word.start < start && !chart.isItemBoundary(start);
 }
 
+/** One suffix or two: "cuma" + "sı" + "nı". */
+function isSuffixChain(rest: string, suffixes: ReadonlySet<string>): boolean {
+  return (
+    suffixes.has(rest) ||
+    [...rest].some((_, cut) => suffixes.has(rest.slice(0, cut)) && suffixes.has(rest.slice(cut)))
+  );
+}
+
+/** True for the 時 of 時間 and the 日 of 日曜. */
+function startsLongerUnit(
+  { folded }: SplitText,
+  { phrase, category }: Entry,
+  start: number,
+  lexicon: Lexicon,
+): boolean {
+  return (
+    UNIT_CATEGORIES.includes(category) &&
+    (lexicon.entriesByInitial.get(phrase) ?? []).some(
+      (other) =>
+        other.phrase.length > 1 && other.category !== 'ignored' && folded.startsWith(other.phrase, start),
+    )
+  );
+}
+
 /** True when a language that fits the text better has its own use for the entry's phrase. */
-function isShadowed({ phrase, value }: Entry, betterLexicons: readonly Lexicon[]): boolean {
+function isShadowed({ phrase, value, category }: Entry, betterLexicons: readonly Lexicon[]): boolean {
   const isMarker = value === true;
+  // "Tu" and "Do" are weekdays only in a text that is mainly English or German.
+  if (betterLexicons.length > 0 && category === 'weekday' && /^[a-z]{2}$/.test(phrase)) return true;
   return betterLexicons.some(
     ({ phrases, language }) =>
       phrases.has(phrase) || (!isMarker && getVocabulary(language).commonWords.has(phrase)),
@@ -66,12 +101,12 @@ function scanOffset(chart: Chart, start: number, lexicon: Lexicon, betterLexicon
     if (splitsNumber(text, end) || isStraySyllable(chart, entry, start) || isShadowed(entry, betterLexicons))
       continue;
 
+    if (startsLongerUnit(text, entry, start, lexicon)) continue;
+
     const rest = getRestOfWord(text, end);
-    // A word that the table lists in full is not read as another word with an ending.
-    if (rest !== '' && lexicon.phrases.has(entry.phrase + rest)) continue;
     if (rest === '' || (entry.isStem && lexicon.lists.endings.has(rest))) {
       addEntry(chart, entry, start, end + rest.length);
-    } else if (lexicon.lists.suffixes.has(rest) && !entry.isAbbreviation) {
+    } else if (isSuffixChain(rest, lexicon.lists.suffixes) && !entry.isAbbreviation) {
       addEntry(chart, entry, start, end);
       if (chart.hasItemAt('suffix', end)) continue;
       chart.addItem('suffix', { start: end, end: end + rest.length, value: true });

@@ -26,7 +26,7 @@ function isNameMeant(
   const hasOtherPerson = names.some(
     (other) => other.mention?.type === 'person' && !spansOverlap(other, rival),
   );
-  const hasDayCue = chart.hasItemBefore('dayCue', name.start) || chart.hasItemBefore('article', name.start);
+  const hasDayCue = chart.hasItemBefore('dayCue', name.start);
   if (hasDayCue) return !hasOtherPerson && hasOtherDay;
   return hasOtherDay || !hasOtherPerson;
 }
@@ -44,6 +44,9 @@ export function scoreHomonyms(
   return names.map((name) => {
     const rival = others.find((other) => spansOverlap(other, name));
     if (!rival) return name;
+    // In "高木 2/9" the 木 is no weekday.
+    if (name.mention?.type === 'person' && (name.start < rival.start || name.end > rival.end))
+      return { ...name, score: name.score + HOMONYM_SCORE };
     if (rival.mention?.type !== 'day')
       return name.mention?.type === 'person' ? { ...name, score: name.score + 0.1 } : name;
     // A day with its part splits into the day and a preset, whatever joins them: "lunes por la tarde".
@@ -53,7 +56,7 @@ export function scoreHomonyms(
         .filter((item) => item.end <= name.start)
         .at(-1);
       return day
-        ? { ...name, score: name.score + name.start - day.end }
+        ? { ...name, score: name.score + name.start - day.end + 0.4 }
         : { ...name, score: name.score - HOMONYM_SCORE };
     }
     const isMeant = name.start === rival.start && isNameMeant(name, rival, names, others, chart);

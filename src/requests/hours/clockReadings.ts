@@ -38,6 +38,8 @@ export function getMinutesInDayPart({ hour, minute }: SpokenTime, dayPart: DayPa
 /** The minutes since midnight that `time` can mean: one, or the literal one and the one 12 hours from it. */
 export function listClockReadings(time: SpokenTime): number[] {
   const literal = getLiteralMinutes(time);
+  // 午後0時 is noon.
+  if (time.hour === 0 && time.dayPart === 'pm') return [literal + HALF_DAY];
   if (!isTwelveHourTime(time)) return [literal];
   return time.dayPart
     ? [getMinutesInDayPart(time, time.dayPart)]

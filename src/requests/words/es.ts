@@ -32,7 +32,7 @@ export const es: WordTable = {
       0,
       `domingo, dom., dgo, domigo | lunes, lun., lune, lnes, lu? | martes, mar.?, mart., ma? |
       miércoles, mié., miérc., mier., mierc, miercole, miercols, mircoles | jueves, jue., juev., juebes, jueve, ju? |
-      viernes, vie., vier., biernes, vierne, vienres | sábado, sáb., savado, sabdo, sabao`,
+      viernes, vie., vier., biernes, vierne, vienres, vi? | sábado, sáb., savado, sabdo, sabao`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -59,7 +59,7 @@ export const es: WordTable = {
     dayOffset: {
       0: '(día de) hoy, oy, hoy mismo, hoy día',
       1: '(día de) mañana, mñn, mñna, mñana, mañna, maña',
-      2: 'pasado-mañana, pasado mñn, pasao mañana',
+      2: 'pasado-mañana, pasado mñn, pasao mañana, pasado?',
     },
     leadingDayOffset: { 1: 'día después de(l), día siguiente a(l)', '-1': 'día antes de(l), víspera de(l)' },
     trailingDayOffset: { 7: 'en ocho (días)', 14: 'en quince (días)' },
@@ -86,6 +86,7 @@ export const es: WordTable = {
     trailingMinutes: { 15: 'y cuarto', 30: 'y media', 45: 'y tres cuartos', '-15': 'menos cuarto' },
     length: { 75: 'hora y cuarto', 90: 'hora y media' },
     dayCount: { 15: 'una quincena' },
+    weekdayInitial: numberGroups(0, 'd | l | m | x | j | v | s'),
   },
   markers: {
     minuteUnit: 'minuto(s), minutito(s), min(s)',
@@ -144,14 +145,16 @@ export const es: WordTable = {
     trailingLengthCue: 'antes, después, más, menos, de descanso, de pausa, desde, seguidas, extra',
     dayCue: 'el, en, del, al',
     dateCue: 'el, del, al, er, (este) próximo, este',
+    absence: 'vacaciones, baja, libra, libre',
+    centuryPrefix: 'dos mil',
     label: 'mesa, habitación, sala, cama, planta, piso, caja, número, pasillo, línea, ruta, box',
-    ignored:
-      'buenos días, buenas tardes, buenas noches, la mañana, todo el día, un día libre, los dos, ayer por la mañana',
+    ignored: `buenos días, buenas tardes, buenas noches, la mañana, todo el día, un día libre, los dos, ayer por la mañana,
+      jueves santo, viernes santo, semana santa, lunes de pascua, domingo de ramos`,
   },
   lists: {
     nameParticles: 'de, del, la, los, las, y, el, san',
-    titles:
-      'don, doña, señor, señora, señorita, sr, sra, srta, doctor, doctora, dr, dra, licenciado, licenciada, lic, enfermero, enfermera, profe, ing',
+    titles: `don, doña, señor, señora, señorita, sr, sra, srta, doctor, doctora, dr, dra, licenciado, licenciada, lic, enfermero, enfermera, profe, ing,
+      enf`,
     shiftWords: 'turno(s), jornada, horario, guardia, de, del, la, el',
     presetEndings: 's, es, o, a, os, as',
   },

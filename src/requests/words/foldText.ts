@@ -11,6 +11,7 @@ const DROPPED_CHARACTERS =
 /** Kana voicing marks and the Hangul jamo that continue a syllable. */
 const COMPOSING_CHARACTER = /[\u3099-\u309a]|[\u1160-\u11ff]/;
 const ARABIC_LAM_PREFIX = /(^|[^\u0621-\u06d3])[وف]?ل$/;
+const ARABIC_ALA_STEM = /(^|[^\u0621-\u06d3])[وف]?عل$/;
 const DIGIT_ZEROS = [0x0660, 0x06f0, 0x0966];
 
 const VARIANTS_BY_REPLACEMENT = {
@@ -37,7 +38,10 @@ const VARIANTS_BY_REPLACEMENT = {
 };
 
 /** Starts with the explicit replacements, and then caches every character that it meets. */
-const foldedCharacters = new Map<string, string>([['´', "'"]]);
+const foldedCharacters = new Map<string, string>([
+  ['´', "'"],
+  ['ª', 'ª'],
+]);
 for (const [replacement, variants] of Object.entries(VARIANTS_BY_REPLACEMENT)) {
   for (const variant of variants) foldedCharacters.set(variant, replacement);
 }
@@ -75,6 +79,8 @@ export function foldText(text: string): FoldedText {
     }
     // Arabic writes the prefix ل and the article ال together as لل. Restoring the alef separates them.
     if (folded === 'ل' && ARABIC_LAM_PREFIX.test(units.slice(-3).join(''))) folded = 'ال';
+    // ى and ي are used for each other, but على ("on") must stay apart from the name علي.
+    if (character === 'ى' && ARABIC_ALA_STEM.test(units.slice(-4).join(''))) folded = character;
     for (let index = 0; index < folded.length; index++) {
       units.push(folded.charAt(index));
       starts.push(start);

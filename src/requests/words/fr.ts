@@ -80,12 +80,13 @@ export const fr: WordTable = {
       45: 'trois quarts',
       '-15': 'moins (le) quart, moins un quart',
     },
-    dayCount: { 15: 'une quinzaine (de jours)' },
+    dayCount: { 8: 'une huitaine (de jours)', 10: 'une dizaine de jours', 15: 'une quinzaine (de jours)' },
+    weekdayInitial: numberGroups(0, 'di | l, lu | ma | me | j, je | v, ve | sa'),
   },
   markers: {
     minuteUnit: 'minute(s), min(s), mn',
     hourUnit: 'heure(s), h, hr(s)',
-    dayUnit: 'jour(s), journées, j, jrs, nuits',
+    dayUnit: 'jour(s), journées, jrs, nuits',
     workdayUnit: 'jour(s) ouvré(s), jour(s) ouvrable(s)',
     weekUnit: 'semaine(s), sem.',
     monthUnit: 'mois',
@@ -134,10 +135,11 @@ export const fr: WordTable = {
     trailingLengthCue:
       "plus tôt, plus tard, de plus, de moins, en plus, de pause, avant, après, à partir de, d'affilée",
     dayCue: 'le, en, du, au, ce',
-    dateCue: 'le, du, au, les',
+    dateCue: 'le, du, au',
+    centuryPrefix: 'deux mille',
     label: 'table, chambre, salle, lit, étage, caisse, numéro, n°, ligne, quai, rayon, poste',
-    ignored:
-      'bon week-end, bonne semaine, bonne nuit, bonne soirée, hier soir, hier matin, les deux, les 2, les trois, un jour de congé, un jour de repos',
+    ignored: `bon week-end, bonne semaine, bonne nuit, bonne soirée, hier soir, hier matin, les deux, les 2, les trois, un jour de congé, un jour de repos,
+      lundi de pâques, lundi de pentecôte, vendredi saint`,
   },
   lists: {
     nameParticles: 'de, du, le, la, d, des, el',

@@ -38,12 +38,12 @@ export const hi: WordTable = {
     weekday: numberGroups(
       0,
       `रविवार, इतवार, रवि?, संडे, सन्डे, ravivar, raviwar, ravivaar, itwar, itvar, itwaar |
-      सोमवार, सोम, मंडे, somvar, somwar, somvaar, somwaar, som? |
+      सोमवार, सोम, पीर, मंडे, somvar, somwar, somvaar, somwaar, som? |
       मंगलवार, मंगल, ट्यूज़डे, ट्यूसडे, mangalvar, mangalwar, mangalvaar, mangalwaar, mangal |
       बुधवार, बुद्धवार, बुध, वेडनसडे, वेडनेसडे, budhvar, budhwar, budhvaar, budhwaar, budh |
       गुरुवार, गुरूवार, बृहस्पतिवार, बृहस्पति, वीरवार, गुरु, जुमेरात, थर्सडे, guruvar, guruwar, guruvaar, guruwaar, veervar, veerwar, brihaspativar, guru? |
-      शुक्रवार, शुक्र, जुमा, जुमे, जुम्मा, जुम्मे, फ्राइडे, shukravar, shukrawar, shukravaar, shukrawaar, shukra, jumma |
-      शनिवार, सनिवार, शनि, शनिचर, सैटरडे, shanivar, shaniwar, shanivaar, shaniwaar, shani`,
+      शुक्रवार, सुक्रवार, शुक्कर(वार), शुक्र, जुमा, जुमे, जुम्मा, जुम्मे, फ्राइडे, shukravar, shukrawar, shukravaar, shukrawaar, shukra, jumma |
+      शनिवार, सनिवार, शनि, शनिचर, सैटरडे, shanivar, sanivar, saniwar, shaniwar, shanivaar, shaniwaar, shani`,
     ),
     month: numberGroups(
       1,
@@ -53,14 +53,15 @@ export const hi: WordTable = {
     holiday: {
       '01-01': 'नए साल (के दिन), नये साल, नया साल, न्यू ईयर, naye saal',
       '01-26': 'गणतंत्र दिवस, republic day',
+      '05-01': 'मज़दूर दिवस',
       '08-15': 'स्वतंत्रता दिवस',
       '10-02': 'गांधी जयंती, gandhi jayanti',
       '12-25': 'क्रिसमस',
       '12-31': 'नए साल की पूर्व संध्या, न्यू ईयर ईव',
     },
     dayOffset: {
-      0: 'आज, aaj, aj',
-      1: 'कल, kal, kl',
+      0: 'आज, टुडे, aaj, aj',
+      1: 'कल, टुमॉरो, kal, kl',
       2: 'परसों, परसो, parso, parson',
       3: 'नरसों, तरसों, narso, tarso',
     },
@@ -72,8 +73,15 @@ export const hi: WordTable = {
       evening: 'शाम (को), सायं, shaam (ko), sham (ko)',
       night: 'रात (को), रात में, रात्रि, raat (ko), rat',
     },
-    trailingDayPart: { am: 'एएम, ए एम', pm: 'पीएम, पी एम' },
-    namedHour: { 1.5: 'डेढ़, dedh, derh', 2.5: 'ढाई, अढ़ाई, dhai, dhaai' },
+    trailingDayPart: {
+      morning: 'सुबह, subah',
+      midday: 'दोपहर',
+      evening: 'शाम, shaam',
+      night: 'रात, raat',
+      am: 'एएम, ए एम',
+      pm: 'पीएम, पी एम',
+    },
+    namedHour: { 1.25: 'सवा, sawa', 1.5: 'डेढ़, dedh, derh', 2.5: 'ढाई, अढ़ाई, dhai, dhaai' },
     length: { 60: 'घंटा भर, घंटे भर, ghanta bhar' },
     dayCount: { 7: 'हफ़्ते भर, हफ़्ता भर, hafte bhar', 14: '(एक) पखवाड़ा, (एक) पखवाड़े' },
   },
@@ -97,12 +105,12 @@ export const hi: WordTable = {
     every: 'हर, प्रत्येक, सभी, सारे, har',
     everyOther: 'हर दूसरे, har dusre',
     this: 'इस, इसी, यह, ये, is, iss, isi',
-    next: 'अगले, अगला, अगली, आने वाले, आगामी, नेक्स्ट, agle, agla, agli, aane wale',
+    next: 'अगले, अगला, अगली, आने वाले, आते, आगामी, नेक्स्ट, agle, agla, agli, aane wale',
     afterNext: 'अगले से अगले, अगले के अगले, agle se agle',
     previous: 'पिछले, पिछला, पिछली, बीते, pichle, pichhle',
     whole: 'पूरे, पूरा, सारा, pure, poore, pura, poora',
     trailingWhole: 'भर, पूरा, bhar',
-    rest: 'बाक़ी, बचे हुए, baki, baaki',
+    rest: 'बाक़ी (बचे), बचे हुए, baki, baaki',
     trailingRest: 'बाक़ी दिन, बाक़ी दिनों, बचे (हुए) दिन, baki din, baaki din',
     trailingStartOf: 'शुरुआत',
     trailingEndOf: 'अंत, आख़िर, end, aakhir',
@@ -115,6 +123,9 @@ export const hi: WordTable = {
     rangeEnd: 'तक, tak',
     trailingBetween: 'के बीच, ke beech',
     trailingTimeCue: 'से, तक, पर, पे, se, tak, pe, par',
+    absence: 'छुट्टी, chutti, chhutti',
+    centuryPrefix: 'दो हज़ार',
+    trailingDateCue: 'को, ko',
     label: 'टेबल, कमरा, रूम, वार्ड, बेड, नंबर, गेट, काउंटर, लाइन',
     ignored: 'शुभ रात्रि, पूरे दिन, शुक्र है, आज कल, कर दो, दे दो, लगा दो, kar do, de do, laga do, daal do, rakh do',
   },

@@ -60,7 +60,7 @@ export const it: WordTable = {
       '12-31': "(notte di) san silvestro, ultimo dell'anno, vigilia di capodanno, notte di capodanno",
     },
     dayOffset: {
-      0: "oggi, quest'oggi, ogg",
+      0: "oggi, quest'oggi, ogg, data odierna",
       1: 'domani, dmn, doma, domni',
       2: "dopo-domani, domani l'altro",
     },
@@ -93,11 +93,12 @@ export const it: WordTable = {
       '-15': 'meno un quarto',
     },
     length: { 30: 'mezzora, mezzoretta', 60: 'unora' },
+    weekdayInitial: numberGroups(0, 'do | lu | ma | me | gi | ve | sa'),
   },
   markers: {
     minuteUnit: 'minuti, minuto, min',
     hourUnit: 'ora, ore, oretta, orette, h',
-    dayUnit: 'giorno, giorni, gg, notti',
+    dayUnit: 'giorno, giorni, gg, notti, sere',
     workdayUnit: 'giorno lavorativo, giorni lavorativi, giorno feriale',
     weekUnit: 'settimana, settimane, sett.',
     monthUnit: 'mese, mesi',
@@ -149,9 +150,11 @@ export const it: WordTable = {
     trailingLengthCue: 'prima, dopo, in più, in meno, di pausa, più tardi, dalle',
     dayCue: 'il, di, a, da, in, per',
     dateCue: 'il, dal, al, del, l, dall, all, dell',
+    absence: 'ferie, malattia',
+    centuryPrefix: 'duemila',
     label: 'tavolo, camera, stanza, sala, letto, piano, cassa, numero, linea, reparto',
-    ignored:
-      'buona sera, buona notte, buon weekend, buon fine settimana, ieri sera, ieri mattina, tutto il giorno, tutti e due, tutte e due',
+    ignored: `buona sera, buona notte, buon weekend, buon fine settimana, ieri sera, ieri mattina, tutto il giorno, tutti e due, tutte e due,
+      lunedì dell'angelo, venerdì santo`,
   },
   lists: {
     nameParticles: 'di, de, del, della, da, la, lo, d',

@@ -55,6 +55,7 @@ export const ja: WordTable = {
       night: '夜, よる, 深夜, 夜中, 夜間',
     },
     trailingMinutes: { 30: '半, はん' },
+    length: { 30: '半時間' },
   },
   markers: {
     minuteUnit: '分(間), ふん, ぷん',
@@ -95,6 +96,9 @@ export const ja: WordTable = {
     through: 'ー',
     rangeEnd: 'まで, 迄, にかけて',
     trailingTimeCue: 'から, まで',
+    trailingDayCue: 'に, へ, の, は',
+    lengthCue: 'あと',
+    trailingLengthCue: 'ほど, くらい, 連続, 続けて',
     ignored:
       '一時的, 一時間違, 十分に, 十分な, 十分です, 一日中, 1日中, 丸一日, 丸1日, 昨日の夜, ごじゃ, さんじゃ, よじゃ, くじゃ, きょうだい, きょうし',
   },

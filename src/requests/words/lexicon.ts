@@ -41,6 +41,8 @@ export interface Lexicon {
   entriesByInitial: Map<string, Entry[]>;
   /** Every phrase of the table, without endings. */
   phrases: Set<string>;
+  /** Every word of those phrases. */
+  words: Set<string>;
   lists: Record<ListName, Set<string>>;
   shiftNameByPhrase: Map<string, string>;
 }
@@ -100,6 +102,7 @@ function buildLexicon(language: Language): Lexicon {
     language,
     entriesByInitial,
     phrases: new Set(entries.map((entry) => entry.phrase)),
+    words: new Set(entries.flatMap((entry) => entry.phrase.split(' '))),
     lists: Object.fromEntries(lists) as Lexicon['lists'],
     shiftNameByPhrase: new Map(shiftNames),
   };

@@ -17,9 +17,9 @@ export const pt: WordTable = {
     quantity: { 0.25: 'um quarto de', 0.5: 'meia, 1/2', 0.75: 'três quartos de' },
     weekday: numberGroups(
       0,
-      `domingo, dom., domigo | segunda, segunda-feira, seg., 2ª-feira, 2ªf, segnda | terça, terça-feira, ter.?, 3ª-feira, 3ªf |
-      quarta, quarta-feira, qua., qta, 4ª-feira, 4ªf | quinta, quinta-feira, qui., 5ª-feira, 5ªf |
-      sexta, sexta-feira, sex., sesta, 6ª-feira, 6ªf | sábado, sáb., sabdo`,
+      `domingo, dom., domigo | segunda, segunda-feira, seg., 2ª, 2ª-feira, 2a-feira, 2ªf, segnda | terça, terça-feira, ter.?, 3ª, 3ª-feira, 3a-feira, 3ªf |
+      quarta, quarta-feira, qua., qta, 4ª, 4ª-feira, 4a-feira, 4ªf | quinta, quinta-feira, qui., 5ª, 5ª-feira, 5a-feira, 5ªf |
+      sexta, sexta-feira, sex., sesta, 6ª, 6ª-feira, 6a-feira, 6ªf | sábado, sáb., sabdo`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -102,7 +102,7 @@ export const pt: WordTable = {
     trailingEveryOther: 'sim outro não, sim outra não',
     this: 'este, esta, esse, essa, neste, nesta, nesse, nessa, deste, desta, desse, dessa',
     next: 'próximo(s), próxima(s), próx.',
-    trailingNext: 'que vem, q vem, próximo, próxima, seguinte',
+    trailingNext: 'que vem, q vem, que entra, próximo, próxima, seguinte',
     trailingPrevious: 'passado, passada, retrasada',
     whole: 'todo, toda',
     trailingWhole: 'todo, toda, inteiro, inteira',
@@ -130,14 +130,17 @@ export const pt: WordTable = {
     trailingLengthCue:
       'mais cedo, mais tarde, antes, depois, a mais, a menos, de intervalo, de pausa, de almoço, a partir',
     dayCue: 'na, no, em, de, até',
+    absence: 'férias, folga, atestado, licença, baixa, afastado, afastada',
+    weakTimeCue: 'entra, sai, chega, começa',
+    centuryPrefix: 'dois mil e',
     label: 'mesa, quarto, sala, leito, cama, andar, caixa, número, linha, loja, posto',
-    ignored:
-      'bom dia, boa tarde, boa noite, bom fim de semana, o dia todo, ontem à noite, segunda vez, um dia de folga, as duas coisas',
+    ignored: `bom dia, boa tarde, boa noite, bom fim de semana, o dia todo, ontem à noite, segunda vez, um dia de folga, as duas coisas,
+      sexta-feira santa, domingo de páscoa, quarta-feira de cinzas`,
   },
   lists: {
     nameParticles: 'de, da, do, dos, das, e',
-    titles:
-      'seu, dona, senhor, senhora, sr, sra, doutor, doutora, dr, dra, enfermeiro, enfermeira, enf, tia, tio, chef',
+    titles: `seu, dona, senhor, senhora, sr, sra, doutor, doutora, dr, dra, enfermeiro, enfermeira, enf, tia, tio, chef,
+      eng, téc`,
     shiftWords: 'turno, plantão, horário, escala, de, da, do',
     presetEndings: 's, o, a, os, as',
   },

@@ -17,7 +17,7 @@ export const tr: WordTable = {
     ),
     pluralWeekday: numberGroups(
       0,
-      'pazarları | pazartesileri | salıları | çarşambaları | perşembeleri | cumaları | cumartesileri',
+      'pazarlar(ı) | pazartesiler(i) | salılar(ı) | çarşambalar(ı) | perşembeler(i) | cumalar(ı) | cumartesiler(i)',
     ),
     month: numberGroups(
       1,
@@ -35,7 +35,7 @@ export const tr: WordTable = {
     },
     dayOffset: {
       0: 'bu-gün, bgn',
-      1: 'yarın, yrn, yarin',
+      1: 'yarın, yrn, yarn',
       2: 'öbür-gün, yarından sonra, yarından sonraki gün, öbürsü gün, yarın değil öbür gün',
     },
     weekOffset: { 1: 'haftaya', 2: 'öbür hafta, haftaya değil öbür hafta' },
@@ -102,18 +102,21 @@ export const tr: WordTable = {
     rangeEnd: 'kadar, dek, dahil',
     trailingBetween: 'arası, arasında, tarihleri arası, günleri arası',
     trailingTimeCue: 'da, de, ta, te, dan, den, tan, ten, a, e, ya, ye, gibi, yerine',
+    absence: 'izinli, izinde, raporlu',
+    centuryPrefix: 'iki bin',
     label: 'masa, oda, kat, kasa, numara, no, hat, peron',
-    ignored:
-      'iyi akşamlar, iyi geceler, dün akşam, dün gece, bütün gün, tüm gün, biri, birine, birini, birinin, ikisi, ikisini, ikisine, ikisinin, üçü, onu, onun, ona, ondan, bir de, birde, birden, birebir',
+    ignored: `iyi akşamlar, iyi geceler, dün akşam, dün gece, bütün gün, tüm gün, biri, birine, birini, birinin, ikisi, ikisini, ikisine, ikisinin, üçü, onu, onun, ona?, ondan?, bir de?, birde?, birden?, birebir,
+      öne, nişanı`,
   },
   lists: {
     prefixes: 'on, yirmi, otuz, kırk, elli',
     suffixes: `a, e, ya, ye, na, ne, da, de, ta, te, nda, nde, dan, den, tan, ten, ndan, nden, i, u, yi, yu, ni, nu, si, su,
       in, un, nin, nun, la, le, yla, yle, ki, ku, kini, daki, deki, taki, teki, ndaki, ndeki, inde, inda, unde, unda,
-      sinde, sinda, inden, unden, undan, sinden, sindan, ine, une, una, sine, sina, dir, buçuk, buçukta`,
+      sinde, sinda, inden, unden, undan, sinden, sindan, ine, une, una, sine, sina, dir, buçuk, buçukta,
+      m, im, um, lar, ler`,
     nameSuffixes: `a, e, ya, ye, i, u, yi, yu, in, un, nin, nun, da, de, ta, te, dan, den, tan, ten, la, le, yla, yle,
       inki, ninki, inkini, ninkini, cim, cum`,
-    titles: 'dr, doktor, hemşire, şef, sayın, bay, bayan',
+    titles: 'dr, doktor, hemşire, şef, sayın, bay, bayan, hem, fzt',
     trailingTitles: 'bey, hanım, abi, abla, usta, hoca, hemşire, öğretmen, amca, teyze, şef, hn',
     shiftWords: 'vardiya, vardiyası, nöbet, nöbeti, mesai, mesaisi',
     presetEndings: 'a, e, ya, ye, da, de, ta, te, ci, cu, i, yi, leri, ları, dan, den',

@@ -28,6 +28,8 @@ export interface WordValues {
   /** Added to the following number: "साढ़े" (0.5). */
   leadingFraction: number;
   weekday: Weekday;
+  /** Names a weekday only in a range or before hours: "M-F". */
+  weekdayInitial: Weekday;
   /** "Mondays", "montags" */
   pluralWeekday: Weekday;
   /** Names a weekday only after another one: 周一到"五". */
@@ -78,6 +80,7 @@ export type Marker =
   | 'monthUnit'
   | 'yearUnit'
   | 'andHalf' // two "and a half" hours
+  | 'numberSuffix' // 9-"ти"
   | 'extra' // two "more" hours
   | 'counter' // 四"个"周五
   // Clock times
@@ -103,6 +106,7 @@ export type Marker =
   | 'monthPrefix' // "شهر" 3
   | 'monthSuffix' // 3"月"
   | 'yearSuffix' // 2027"年"
+  | 'centuryPrefix' // "two thousand" twenty-seven
   // Sets of days
   | 'weekend'
   | 'weekends'
@@ -125,6 +129,7 @@ export type Marker =
   | 'rest'
   | 'trailingRest'
   | 'weekOf' // "w/c" 15 March
+  | 'weekNumberPrefix' // "KW" 3
   | 'trailingWeekOf'
   | 'startOf'
   | 'trailingStartOf'
@@ -155,11 +160,14 @@ export type Marker =
   // Context that stays outside a mention
   | 'timeCue' // "at" 9
   | 'trailingTimeCue' // 9'"da"
-  | 'rangeStart' // "from" 9
+  | 'weakTimeCue' // "from" 9: admits a bare number, but does not tell a time from a length
   | 'lengthCue' // "for" 8h
   | 'trailingLengthCue' // 2h "plus tôt"
   | 'dayCue' // "on" Sat
+  | 'trailingDayCue' // 3日"に"
   | 'dateCue' // "le" 14
+  | 'trailingDateCue' // 14 "को"
+  | 'absence' // "off" 12-15
   | 'label' // "table" 12
   | 'ignored'; // "good morning"
 

@@ -12,7 +12,7 @@ import {
 } from '../splitText';
 import { listUnknownNames, type UnknownName } from './listUnknownNames';
 import { includeTitles, isKnownName, type NameScanner } from './nameScanner';
-import { measureSimilarity } from './spelling';
+import { measureSimilarity } from '../spelling';
 
 /** A word with this score is always offered; one below `MIN_SCORE` never. */
 const SURE_SCORE = 3;

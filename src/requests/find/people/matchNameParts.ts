@@ -11,7 +11,7 @@ import {
   type NameScanner,
 } from './nameScanner';
 import { listRussianNominatives } from './russianForms';
-import { isSlipOf } from './spelling';
+import { isSlipOf } from '../spelling';
 import { findPartsBySound, type NamePart } from './teamIndex';
 
 /** A span of the folded text, and the parts of members' names that it fits. */
@@ -87,7 +87,13 @@ function standsAlone(scanner: NameScanner, part: NamePart, word: Word, span: Spa
     return !part.isFirst && !isInList('surnames', text.folded.charAt(span.start - 1), lexicons);
   if (isChinese) return part.text.length > 1 || hasTitle || (isAtStart && isAtEnd);
   if (word.script === 'hiragana')
-    return part.text.length > 2 || hasTitle || (part.text.length > 1 && isAtStart);
+    return (
+      part.text.length > 2 ||
+      hasTitle ||
+      (part.text.length > 1 &&
+        (isAtStart || isInList('nameSuffixes', text.folded.charAt(span.start - 1), lexicons)) &&
+        (isAtEnd || isInList('nameSuffixes', text.folded.charAt(span.end), lexicons)))
+    );
   if (word.script === 'katakana' || part.text.length === 1) return isAtStart && isAtEnd;
   if (word.script === 'hangul')
     return part.text.length > 2 || (isAtStart && (isAtEnd || !isOrdinaryWord(scanner, word.text)));

@@ -4,6 +4,7 @@ const DECLENSIONS: [nominative: string, otherCases: string[]][] = [
   ['цкии', ['цкого', 'цкому', 'цким', 'цком']],
   ['кая', ['кои', 'кую']],
   ['павел', ['павла', 'павлу', 'павлом', 'павле']],
+  ['лев', ['льва', 'льву', 'львом', 'льве', 'лева', 'леву', 'левым', 'леве']],
   ['а', ['ы', 'и', 'е', 'у', 'ои', 'еи', 'ин', 'ину', 'ина', 'инои', 'ины']],
   ['я', ['и', 'е', 'ю', 'еи', 'ин', 'ину', 'ина', 'инои', 'ины']],
   ['и', ['я', 'ю', 'ем', 'е']],
@@ -12,13 +13,12 @@ const DECLENSIONS: [nominative: string, otherCases: string[]][] = [
   ['ек', ['ька', 'ьку', 'ьком', 'ека', 'еку', 'еком', 'еке']],
   ['', ['а', 'у', 'ом', 'ем', 'ым', 'е']],
 ];
-const IRREGULAR_FORMS: Partial<Record<string, string[]>> = { лев: ['льва', 'льву', 'львом', 'льве'] };
 
 /** The forms of a folded name outside the nominative, possessives ("Машину смену") included. */
 export function listRussianForms(name: string): string[] {
   const [nominative = '', endings = []] = DECLENSIONS.find(([ending]) => name.endsWith(ending)) ?? [];
   const stem = name.slice(0, name.length - nominative.length);
-  return IRREGULAR_FORMS[name] ?? endings.map((ending) => stem + ending);
+  return endings.map((ending) => stem + ending);
 }
 
 /** The folded names of which `form` could be an inflection. */

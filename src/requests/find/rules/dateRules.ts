@@ -4,7 +4,8 @@ import { findDate } from '../../days/calendar';
 import { isPossibleDate } from '../../days/expressions';
 import type { SpokenDate } from '../../mentions';
 import { type Chart, type Item, startsWithDigit } from '../chart';
-import { defineRule, defineUnion, type Rule } from './defineRule';
+import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
+import { isCount } from './numberRules';
 
 function checkDate(date: SpokenDate): SpokenDate | null {
   return isPossibleDate(date) ? date : null;
@@ -17,7 +18,7 @@ function addYear(date: SpokenDate, year: number): SpokenDate | null {
 /** In "Saturday 3 people are off" the number is no date. It is one when a coming 3rd is a Saturday. */
 function isComingDate(day: number, weekday: Weekday, { today }: Chart): boolean {
   const first = findDate({ day }, today);
-  const second = first && findDate({ day }, addDays(first, 1));
+  const second = first && day > 12 && findDate({ day }, addDays(first, 1));
   return [first, second].some((date) => date && getWeekday(date) === weekday);
 }
 
@@ -26,7 +27,41 @@ function readWeekdayAndNumber(weekday: Item<Weekday>, number: Item<number>, char
   if (!date || number.isWeak || weekday.end === number.start || chart.hasItemAt('suffix', number.next))
     return null;
   const isWholeText = weekday.start === 0 && number.next >= chart.text.folded.length;
-  return isWholeText || isComingDate(date.day, weekday.value, chart) ? date : null;
+  const hasDateCue = chart.hasItemBefore('dateCue', weekday.start);
+  return isWholeText ||
+    (hasDateCue && !isCount(number, chart)) ||
+    isComingDate(date.day, weekday.value, chart)
+    ? date
+    : null;
+}
+
+/** 3日 is both "the 3rd" and "three days". It is a count in 明日から3日, unless まで or a particle follows. */
+function isDayCount(number: Item<number>, suffix: Item, chart: Chart): boolean {
+  if (number.value > 10 || !chart.hasItemAt('dayUnit', suffix.start)) return false;
+  if (chart.hasItemAt('rangeEnd', suffix.next) || chart.hasItemAt('trailingDayCue', suffix.next))
+    return false;
+  const links = [
+    ...chart.listItemsBefore('to', number.start),
+    ...chart.listItemsBefore('through', number.start),
+  ];
+  return (
+    chart.hasItemBefore('lengthCue', number.start) ||
+    chart.hasItemAt('trailingLengthCue', suffix.next) ||
+    links.some(
+      (link) =>
+        (chart.hasItemBefore('weekday', link.start) && !chart.hasItemBefore('number', link.start - 1)) ||
+        chart.hasItemBefore('dayOffset', link.start),
+    )
+  );
+}
+
+function isWeekdayInitial({ start, end, next }: Item, chart: Chart): boolean {
+  const { folded, wordAt } = chart.text;
+  if (/['\d]/.test(folded.charAt(start - 1))) return false;
+  const isInRange =
+    (folded[end] === '-' && chart.hasItemAt('weekdayInitial', end + 1)) ||
+    (folded[start - 1] === '-' && chart.hasItemBefore('weekdayInitial', start - 1));
+  return isInRange || (wordAt[start]?.isCapitalized === true && chart.hasItemAt('hours', next));
 }
 
 /** The dot of a German or Turkish ordinal, as opposed to a full stop. */
@@ -67,6 +102,21 @@ export const DATE_RULES: readonly Rule[] = [
     value >= 1 && value <= 12 ? value : null,
   ),
   defineRule('weekday', ['dayPrefix', 'weekday'], ([, weekday]) => weekday.value, { score: 0.1 }),
+  // "M-F", "W 12-8"
+  defineRule(
+    'weekday',
+    ['weekdayInitial'],
+    ([initial], chart) => (isWeekdayInitial(initial, chart) ? initial.value : null),
+    { isWeak: true },
+  ),
+  defineRule('month', ['monthPrefix', 'month'], ([, month]) => month.value),
+  // "'27", "twenty twenty-seven"
+  defineRule('year', ['number'], ([{ start, end, value }], { text }) =>
+    /^ '\d\d$/.test(text.folded.slice(start - 2, end)) ? 2000 + value : null,
+  ),
+  defineRule('year', ['centuryPrefix', 'number'], ([, { value }]) =>
+    value > 20 && value < 100 ? 2000 + value : null,
+  ),
   defineRule('year', ['year', 'yearSuffix'], ([year]) => year.value),
 
   // "14.", whose dot adds nothing to the score
@@ -85,18 +135,37 @@ export const DATE_RULES: readonly Rule[] = [
 
   // "14th", "14日", "14-го числа", "dia 14"
   defineRule('date', ['ordinal'], ([day]) => checkDate({ day: day.value })),
-  defineRule('date', ['number', 'dateSuffix'], ([day]) => checkDate({ day: day.value }), { score: 0.2 }),
+  defineRule(
+    'date',
+    ['number', 'dateSuffix'],
+    ([day, suffix], chart) => (isDayCount(day, suffix, chart) ? null : checkDate({ day: day.value })),
+    { score: 0.2 },
+  ),
   defineRule('date', ['ordinal', 'dateSuffix'], ([day]) => checkDate({ day: day.value })),
   defineRule('date', ['datePrefix', 'number'], ([, day]) => checkDate({ day: day.value })),
   defineRule('date', ['datePrefix', 'ordinal'], ([, day]) => checkDate({ day: day.value })),
   defineRule('dayNumber', ['date'], ([{ value }]) => (value.month === undefined ? value.day : null)),
   defineUnion('dayNumber', ['number', 'dottedNumber']),
   // "le 14"
-  defineRule('date', ['number'], ([day]) => (day.isWeak ? null : checkDate({ day: day.value })), {
-    precededBy: 'dateCue',
-    score: -0.1,
-  }),
+  defineRule(
+    'date',
+    ['number'],
+    ([day]) =>
+      day.isWeak || (day.value === 1 && !startsWithDigit(day)) ? null : checkDate({ day: day.value }),
+    {
+      precededBy: 'dateCue',
+      score: -0.1,
+    },
+  ),
   defineRule('date', ['dottedNumber'], ([day]) => checkDate({ day: day.value }), { precededBy: 'dateCue' }),
+
+  defineRule('date', ['dottedNumber'], ([day]) => checkDate({ day: day.value }), { precededBy: 'article' }),
+  defineRule(
+    'date',
+    ['number'],
+    ([day]) => (day.value > 2 || startsWithDigit(day) ? checkDate({ day: day.value }) : null),
+    { followedBy: 'trailingDateCue' },
+  ),
 
   // "14 March", "the 14th of March", "14-Mar", "March the 14th", "3月14日"
   defineUnion('dateSeparator', ['of', 'dash', 'slash']),
@@ -106,8 +175,8 @@ export const DATE_RULES: readonly Rule[] = [
     ([day, , month]) => checkDate({ day: day.value, month: month.value }),
     { score: 0.1 },
   ),
-  defineRule('date', ['month', 'possessive?', 'article?', 'dayNumber'], ([month, , , day]) =>
-    checkDate({ day: day.value, month: month.value }),
+  defineRule('date', ['month', 'possessive?', 'article?', 'dayNumber'], ([month, , , day], chart) =>
+    chart.hasItemBefore('year', day.next) ? null : checkDate({ day: day.value, month: month.value }),
   ),
   defineRule('date', ['month', 'dateSeparator', 'dayNumber'], ([month, separator, day]) =>
     month.end === separator.start ? checkDate({ day: day.value, month: month.value }) : null,
@@ -120,10 +189,17 @@ export const DATE_RULES: readonly Rule[] = [
   defineRule('date', ['year', 'dot', 'dottedNumber', 'dayNumber'], ([year, , month, day]) =>
     checkDate({ year: year.value, month: month.value, day: day.value }),
   ),
-  defineRule('date', ['number', 'dash', 'month', 'dash', 'number'], ([day, , month, , year]) =>
-    /^\d\d$/.test(year.text)
-      ? checkDate({ day: day.value, month: month.value, year: 2000 + year.value })
-      : null,
+  defineRule('date', ['dottedNumber', 'dottedNumber', 'year?'], ([day, month, year]) =>
+    checkDate({ day: day.value, month: month.value, year: year?.value }),
+  ),
+  defineRule(
+    'date',
+    ['number', 'dash', 'month', 'dash', 'number'],
+    ([day, , month, , year]) =>
+      /^\d\d$/.test(year.text)
+        ? checkDate({ day: day.value, month: month.value, year: 2000 + year.value })
+        : null,
+    { score: 0.6 },
   ),
 
   // "Friday the 14th", "Freitag, den 14.", "3月14日(金)", "14 Mart Cuma"
@@ -135,6 +211,12 @@ export const DATE_RULES: readonly Rule[] = [
     ...date.value,
     weekday: weekday.value,
   })),
+  defineRule(
+    'date',
+    ['number', 'openBracket', 'weekday', 'closeBracket'],
+    ([day, , weekday]) => checkDate({ day: day.value, weekday: weekday.value }),
+    { score: -2 },
+  ),
   defineRule('date', ['date', 'openBracket', 'weekday', 'closeBracket'], ([date, , weekday]) => ({
     ...date.value,
     weekday: weekday.value,
@@ -150,7 +232,7 @@ export const DATE_RULES: readonly Rule[] = [
     'date',
     ['weekday', 'number'],
     ([weekday, number], chart) => readWeekdayAndNumber(weekday, number, chart),
-    { score: -0.2 },
+    { score: ([, number]) => 0.3 + cancelCoverage(number) },
   ),
   defineRule('date', ['weekday', 'comma?', 'dottedNumber'], ([weekday, , number], chart) =>
     readWeekdayAndNumber(weekday, number, chart),

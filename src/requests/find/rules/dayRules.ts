@@ -42,7 +42,9 @@ function readDurationFromDay(
 ): DayExpression | null {
   if (chart.hasItemBefore('lengthCue', duration.start)) return null;
   const isFromToday = base.kind === 'relative' && base.dayOffset === 0;
-  return isFromToday || isWholeWeeks(duration.value) ? addDuration(base, duration.value) : null;
+  return isFromToday || (isWholeWeeks(duration.value) && base.kind !== 'date')
+    ? addDuration(base, duration.value)
+    : null;
 }
 
 /** Single days and weekends. */
@@ -71,8 +73,12 @@ export const DAY_RULES: readonly Rule[] = [
     addDayCount({ ...day.value, modifier: 'next' }, DAYS_PER_WEEK),
   ),
   // "下周五"
-  defineRule('day', ['weekPrefix', 'weeklyDay'], ([offset, day]) =>
-    day.isWeak ? null : { kind: 'within', days: day.value, frame: createPeriod('week', offset.value) },
+  defineRule(
+    'day',
+    ['weekPrefix', 'weeklyDay'],
+    ([offset, day]) =>
+      day.isWeak ? null : { kind: 'within', days: day.value, frame: createPeriod('week', offset.value) },
+    { score: 0.2 },
   ),
   // "all weekend"
   defineRule('day', ['whole', 'article?', 'day'], ([, , day]) =>

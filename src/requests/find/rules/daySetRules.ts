@@ -13,7 +13,7 @@ import {
 import type { DayExpression, SpokenDate } from '../../mentions';
 import type { Chart, Item } from '../chart';
 import { createRelativeDay } from './dayRules';
-import { defineRule, defineUnion, type Rule } from './defineRule';
+import { cancelCoverage, defineLink, defineRule, defineUnion, type Rule } from './defineRule';
 
 function createWeekday(weekday: Weekday): DayExpression {
   return { kind: 'weekday', weekday };
@@ -39,11 +39,22 @@ function isFollowedByRangeEnd({ next }: Item, chart: Chart): boolean {
   return offsets.some((offset) => chart.hasItemAt('rangeEnd', offset));
 }
 
+/** In "Ana is off 12-15" the numbers are dates, since an absence has no hours and no other day is said. */
+function isAbsenceWithoutDay(chart: Chart): boolean {
+  return (
+    chart.listItems('absence').length > 0 &&
+    chart.listItems('hours').every(({ start }, _, [first]) => start === first?.start) &&
+    chart.listItems('frame').length === 0 &&
+    chart.listItems('todayPart').length === 0 &&
+    chart.listItems('day').every((day) => day.isWeak)
+  );
+}
+
 function fitsFrame(days: DayExpression, frame: DayExpression): boolean {
   if (days.kind === 'repeat' || days.kind === 'list') return true;
   if (days.kind === 'range')
     return fitsFrame(days.from, frame) && isAscending(days.from, days.to) && days.to.kind !== 'within';
-  if (isWeekFrame(frame)) return days.kind === 'weekday' || days.kind === 'weekend';
+  if (isWeekFrame(frame)) return (days.kind === 'weekday' || days.kind === 'weekend') && !days.modifier;
   if (frame.kind === 'period' && frame.unit === 'year') return days.kind === 'date' && !isBareDate(days);
   return frame.kind === 'period' && isBareDate(days);
 }
@@ -155,8 +166,8 @@ export const REPEAT_RULES: readonly Rule[] = [
 ];
 
 export const DAY_LINK_RULES: readonly Rule[] = [
-  defineUnion('dayRangeLink', ['dash', 'through', 'dayTo']),
-  defineUnion('dayLink', ['dayRangeLink', 'to']),
+  defineLink('dayRangeLink', ['dash', 'through', 'dayTo']),
+  defineLink('dayLink', ['dayRangeLink', 'to']),
 ];
 
 const WITHIN_RULES: readonly Rule[] = [
@@ -170,14 +181,23 @@ const WITHIN_RULES: readonly Rule[] = [
   // "next week on Friday", "来週の金曜"
   defineRule(
     'day',
-    ['frame', 'possessive?', 'dayCue?', 'day'],
-    ([frame, , , days]) => createWithin(days.value, frame.value),
+    ['frame', 'possessive?', 'dayCue?', 'article?', 'day'],
+    ([frame, , , , days]) => createWithin(days.value, frame.value),
     { score: 0.1 },
   ),
 ];
 
 export const RANGE_RULES: readonly Rule[] = [
   ...WITHIN_RULES,
+  defineRule(
+    'day',
+    ['number', 'of', 'article?', 'frame'],
+    ([day, , , frame], chart) =>
+      chart.hasItemBefore('timeCue', day.start) || day.value > 31
+        ? null
+        : createWithin({ kind: 'date', day: day.value }, frame.value),
+    { score: ([, link]) => cancelCoverage(link) },
+  ),
   // "Mon-Thu". "Monday to Thursday" may be a move, so it stays two days unless a closing word follows.
   defineRule('day', ['day', 'dayRangeLink', 'article?', 'day'], ([from, , , to]) =>
     createRange(from.value, to.value),
@@ -210,7 +230,7 @@ export const RANGE_RULES: readonly Rule[] = [
       chart.hasItemAt('date', from.start) && !chart.hasItemAt('dayRangeLink', link.start)
         ? null
         : createDateRange({ day: from.value }, to.value),
-    { score: 0.4 },
+    { score: 0.1 },
   ),
   defineRule(
     'day',
@@ -218,7 +238,10 @@ export const RANGE_RULES: readonly Rule[] = [
     ([from, link, to], chart) => {
       const isSpacedDash = link.text === '-' && from.end < link.start;
       const isMarked = from.value.month !== undefined || chart.hasItemAt('datePrefix', from.start);
-      return isMarked && !(isSpacedDash && chart.hasItemAt('timeLink', to.next))
+      return isMarked &&
+        !chart.hasItemAt('duration', to.start) &&
+        !chart.hasItemAt('length', to.start) &&
+        !(isSpacedDash && chart.hasItemAt('timeLink', to.next))
         ? createDateRange(from.value, { day: to.value })
         : null;
     },
@@ -239,9 +262,19 @@ export const RANGE_RULES: readonly Rule[] = [
     ([from, , to]) => (to.value > 24 ? createDateRange({ day: from.value }, { day: to.value }) : null),
     { score: -1 },
   ),
+  defineRule(
+    'day',
+    ['number', 'dayLink', 'number'],
+    ([from, , to], chart) =>
+      isAbsenceWithoutDay(chart) ? createDateRange({ day: from.value }, { day: to.value }) : null,
+    { score: 1 },
+  ),
   // A second pass frames the ranges: "Mon-Thu next week".
   ...WITHIN_RULES,
-  defineUnion('day', ['frame']),
+  // A month alone gives way to one with its dates: "12-15 March".
+  defineRule('day', ['frame'], ([frame]) => frame.value, {
+    score: ([frame]) => (frame.value.kind === 'month' ? -0.6 : 0),
+  }),
 ];
 
 export const DAY_PART_RULES: readonly Rule[] = [
@@ -253,7 +286,10 @@ export const DAY_PART_RULES: readonly Rule[] = [
     expression: createRelativeDay(1),
     dayPart: part.value,
   })),
-  defineRule('dayWithPart', ['day', 'possessive?', 'dayPart'], ([day, , part]) =>
-    part.isWeak ? null : { expression: day.value, dayPart: part.value },
+  defineRule(
+    'dayWithPart',
+    ['day', 'possessive?', 'dayPart'],
+    ([day, , part]) => (part.isWeak ? null : { expression: day.value, dayPart: part.value }),
+    { score: ([, link]) => cancelCoverage(link) },
   ),
 ];

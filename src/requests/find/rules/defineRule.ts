@@ -1,3 +1,4 @@
+import { countCoveredCharacters } from '../candidates';
 import type { Category, Chart, Item, Values } from '../chart';
 
 /** A category; with `?` it may be absent. */
@@ -9,9 +10,9 @@ type MatchedItems<Inputs extends readonly Input[]> = {
     : Item<Values[Inputs[Index] & Category]>;
 };
 
-interface RuleOptions {
+interface RuleOptions<Items> {
   /** Added to the scores of the inputs. */
-  score?: number;
+  score?: number | ((items: Items, chart: Chart) => number);
   /** By default the result is weak only when all its inputs are. */
   isWeak?: boolean;
   precededBy?: Category;
@@ -48,14 +49,12 @@ export function defineRule<Output extends Category, const Inputs extends readonl
   output: Output,
   inputs: Inputs,
   build: (items: MatchedItems<Inputs>, chart: Chart) => NoInfer<Values[Output]> | null,
-  { score = 0, isWeak, precededBy, followedBy }: RuleOptions = {},
+  { score = 0, isWeak, precededBy, followedBy }: RuleOptions<MatchedItems<Inputs>> = {},
 ): Rule {
-  const steps = inputs
-    .slice(1)
-    .map((input): Step => ({
-      category: input.replace('?', '') as Category,
-      isOptional: input.endsWith('?'),
-    }));
+  const steps = inputs.slice(1).map((input): Step => ({
+    category: input.replace('?', '') as Category,
+    isOptional: input.endsWith('?'),
+  }));
 
   return (chart) => {
     const firstItems = chart.listItems(inputs[0]);
@@ -68,14 +67,16 @@ export function defineRule<Output extends Category, const Inputs extends readonl
     for (const { first, last, items } of matches) {
       if (precededBy && !chart.hasItemBefore(precededBy, first.start)) continue;
       if (followedBy && !chart.hasItemAt(followedBy, last.next)) continue;
-      const value = build(items as MatchedItems<Inputs>, chart);
+      const matchedItems = items as MatchedItems<Inputs>;
+      const value = build(matchedItems, chart);
       if (value === null) continue;
+      const ruleScore = typeof score === 'number' ? score : score(matchedItems, chart);
       chart.addItem(output, {
         start: first.start,
         end: last.end,
         next: last.next,
         value,
-        score: items.reduce((sum, item) => sum + (item?.score ?? 0), score),
+        score: items.reduce((sum, item) => sum + (item?.score ?? 0), ruleScore),
         isWeak: isWeak ?? items.every((item) => item?.isWeak ?? true),
       });
     }
@@ -87,6 +88,21 @@ export function defineUnion(output: Category, inputs: readonly Category[]): Rule
   return (chart) => {
     for (const input of inputs) {
       for (const item of chart.listItems(input)) chart.addItem(output, item);
+    }
+  };
+}
+
+/** The score that cancels the coverage of `item`. */
+export function cancelCoverage(item: Item | undefined): number {
+  return -countCoveredCharacters(item?.text ?? '');
+}
+
+/** A union of connectors. Each scores as one character, so that a long one does not draw a number from other mentions. */
+export function defineLink(output: Category, inputs: readonly Category[]): Rule {
+  return (chart) => {
+    for (const input of inputs) {
+      for (const item of chart.listItems(input))
+        chart.addItem(output, { ...item, score: 1 + cancelCoverage(item) });
     }
   };
 }

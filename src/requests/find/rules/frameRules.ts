@@ -60,20 +60,30 @@ export const FRAME_RULES: readonly Rule[] = [
     day: { kind: 'date', ...date.value },
   })),
 
+  // "KW 3"
+  defineRule('frame', ['weekNumberPrefix', 'number'], ([, { value }]) =>
+    value >= 1 && value <= 53 ? { kind: 'isoWeek', week: value } : null,
+  ),
+
   defineUnion('scope', ['frame']),
   defineRule('scope', ['periodUnit'], ([unit]) => createPeriod(unit.value, 0)),
   // "all week", "the whole of next week", "来週いっぱい"
   defineRule('frame', ['whole', 'of?', 'article?', 'scope'], ([, , , scope]) => scope.value),
-  defineRule('frame', ['scope', 'trailingWhole'], ([scope]) => scope.value),
+  defineRule('frame', ['scope', 'trailingWhole'], ([scope]) => scope.value, { score: 0.1 }),
 ];
 
 /** Parts of a week, month or year. */
 export const FRAME_PART_RULES: readonly Rule[] = [
   // "the rest of the week", "haftanın geri kalanı"
-  defineRule('frame', ['rest', 'of?', 'article?', 'scope'], ([, , , scope]) => ({
-    kind: 'rest',
-    frame: scope.value,
-  })),
+  defineRule(
+    'frame',
+    ['rest', 'of?', 'article?', 'scope'],
+    ([, , , scope]) => ({
+      kind: 'rest',
+      frame: scope.value,
+    }),
+    { score: 0.6 },
+  ),
   defineRule('frame', ['scope', 'possessive?', 'trailingRest'], ([scope]) => ({
     kind: 'rest',
     frame: scope.value,

@@ -1,20 +1,31 @@
+import { MINUTES_PER_HOUR } from '../../../schedule/times';
 import type { SpokenTime } from '../../mentions';
 import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
-import { defineRule, defineUnion, type Rule } from './defineRule';
+import { defineLink, defineRule, type Rule } from './defineRule';
 
 const RANGE_SCORE = 0.5;
 /** "925" and "1026": dictation wrote "to" as a digit. */
 const DICTATED_RANGE = /\b(1[0-2]|[1-9])2(1[0-2]|[1-9])\b(?![:./-]\d)/g;
 
-function joinTimes(from: Item<SpokenTime>, to: Item<SpokenTime>): Values['hours'] | null {
-  return from.value.hour > 24 && from.isWeak ? null : { from: from.value, to: to.value };
+function joinTimes(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): Values['hours'] | null {
+  // "del 12 al 15" and "du 3 au 7" are dates, but "dalle 9 all'1" is not.
+  const startsAsTime =
+    chart.hasItemBefore('timeCue', from.start) && !chart.hasItemBefore('dateCue', from.start);
+  if (to.isWeak && chart.hasItemBefore('dateCue', to.start) && !startsAsTime) return null;
+  return { from: from.value, to: to.value };
 }
 
-/** "9h 17h", "9 17", "nine five": both ends are in the same notation and nothing joins them. */
-function joinAdjacentTimes(from: Item<SpokenTime>, to: Item<SpokenTime>): Values['hours'] | null {
-  if (from.isWeak && to.isWeak && (startsWithDigit(from) !== startsWithDigit(to) || from.end === to.start))
-    return null;
-  return from.isWeak === to.isWeak ? joinTimes(from, to) : null;
+/** "9h 17h", "9 17", "nine five": nothing joins the ends, so they must be in the same notation. */
+function areAdjacentEnds(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): boolean {
+  // In "13:15 1h" the second is a length.
+  const isLength = chart
+    .listItemsAt('length', to.start)
+    .some((length) => length.value < 2 * MINUTES_PER_HOUR);
+  if (isLength && from.value.hour < 16) return false;
+  if (!from.isWeak && !to.isWeak) return true;
+  if (startsWithDigit(from) !== startsWithDigit(to) || from.end === to.start || to.text === '00')
+    return false;
+  return from.isWeak ? to.isWeak : from.value.minute !== 0 && !chart.text.wordAt[to.next];
 }
 
 function addDictatedRanges(chart: Chart): void {
@@ -26,27 +37,48 @@ function addDictatedRanges(chart: Chart): void {
 }
 
 export const HOURS_RULES: readonly Rule[] = [
-  defineUnion('timeLink', ['dash', 'to', 'through', 'timeTo']),
+  defineLink('timeLink', ['dash', 'to', 'through', 'timeTo']),
   // "9 -> 5", "9 -- 5"
   defineRule('timeLink', ['dash', 'timeLink'], ([, link]) => (link.text.length === 1 ? true : null)),
-  defineRule('hours', ['time', 'timeLink', 'time'], ([from, , to]) => joinTimes(from, to), {
-    score: RANGE_SCORE,
-    isWeak: false,
-  }),
-  defineRule('hours', ['time', 'and', 'article?', 'time'], ([from, , , to]) => joinTimes(from, to), {
-    score: RANGE_SCORE,
-    precededBy: 'between',
-  }),
-  defineRule('hours', ['time', 'and', 'time'], ([from, , to]) => joinTimes(from, to), {
+  defineRule(
+    'hours',
+    ['time', 'timeLink', 'time'],
+    ([from, link, to], chart) => (link.isWeak && from.isWeak ? null : joinTimes(from, to, chart)),
+    { score: ([, , to]) => (to.text === '00' ? 0 : RANGE_SCORE) },
+  ),
+  // "十点到明早六点"
+  defineRule(
+    'hours',
+    ['time', 'timeLink', 'tomorrowPart', 'time'],
+    ([from, , part, to]) => ({ from: from.value, to: { ...to.value, dayPart: part.value } }),
+    { score: RANGE_SCORE },
+  ),
+  // "between 9 and 5"
+  defineRule(
+    'hours',
+    ['time', 'and', 'article?', 'time'],
+    ([from, , , to], chart) => joinTimes(from, to, chart),
+    { score: RANGE_SCORE, precededBy: 'between' },
+  ),
+  defineRule('hours', ['time', 'and', 'time'], ([from, , to], chart) => joinTimes(from, to, chart), {
     score: RANGE_SCORE,
     followedBy: 'trailingBetween',
   }),
   // "9h/17h"
-  defineRule('hours', ['time', 'slash', 'time'], ([from, , to]) => (to.isWeak ? null : joinTimes(from, to)), {
-    score: -0.5,
-  }),
+  defineRule(
+    'hours',
+    ['time', 'slash', 'time'],
+    ([from, , to], chart) => (from.isWeak && to.isWeak ? null : joinTimes(from, to, chart)),
+    { score: -0.5 },
+  ),
   // "9 2 5"
-  defineRule('hours', ['time', 'misheardTo', 'time'], ([from, , to]) => joinTimes(from, to)),
-  defineRule('hours', ['time', 'time'], ([from, to]) => joinAdjacentTimes(from, to), { score: 0.1 }),
+  defineRule('hours', ['time', 'misheardTo', 'time'], ([from, , to], chart) => joinTimes(from, to, chart)),
+  // "9 15" is a range, but "nine fifteen" is a time.
+  defineRule(
+    'hours',
+    ['time', 'time'],
+    ([from, to], chart) => (areAdjacentEnds(from, to, chart) ? joinTimes(from, to, chart) : null),
+    { score: ([from]) => (startsWithDigit(from) ? 0.1 : -0.2), isWeak: false },
+  ),
   addDictatedRanges,
 ];

@@ -18,9 +18,11 @@ export const LENGTH_RULES: readonly Rule[] = [
   defineRule('length', ['length', 'and?', 'number', 'minuteUnit'], ([hours, link, minutes]) =>
     link?.text === ',' || minutes.value >= MINUTES_PER_HOUR ? null : hours.value + minutes.value,
   ),
-  // "1h30", "une heure et quart"
-  defineRule('length', ['length', 'number'], ([hours, minutes]) =>
-    hours.end === minutes.start && /^[0-5]\d$/.test(minutes.text) ? hours.value + minutes.value : null,
+  // "1h30", "uma hora e quinze", "une heure et quart"
+  defineRule('length', ['length', 'plusMinutes?', 'minuteCount'], ([hours, , minutes]) =>
+    minutes.isWeak && minutes.value >= 10 && hours.value % MINUTES_PER_HOUR === 0
+      ? hours.value + minutes.value
+      : null,
   ),
   defineRule('length', ['length', 'trailingMinutes'], ([hours, minutes]) => hours.value + minutes.value),
   defineRule('length', ['number', 'dash?', 'extra?', 'minuteUnit'], ([{ value }]) =>
@@ -47,6 +49,8 @@ export const LENGTH_RULES: readonly Rule[] = [
     { precededBy: 'article' },
   ),
   // "the next three days", "الأسبوعين الجايين"
-  defineRule('duration', ['next', 'duration'], ([, duration]) => duration.value),
-  defineRule('duration', ['duration', 'trailingNext'], ([duration]) => duration.value, { score: -0.5 }),
+  defineRule('duration', ['next', 'duration'], ([, duration]) => duration.value, { score: -0.2 }),
+  defineRule('duration', ['duration', 'trailingNext'], ([duration]) => duration.value, { score: -0.2 }),
+  // "üç hafta boyunca"
+  defineRule('duration', ['duration', 'trailingWhole'], ([duration]) => duration.value, { score: -0.2 }),
 ];

@@ -1,20 +1,62 @@
-import { type Item, startsWithDigit } from '../chart';
+import { type Category, type Chart, type Item, startsWithDigit } from '../chart';
 import { defineRule, defineUnion, type Rule } from './defineRule';
+
+const ATTACHED_UNITS: Category[] = ['minuteUnit', 'hourUnit', 'dayUnit', 'dateSuffix', 'monthSuffix'];
+
+const NON_NOUNS: Category[] = [
+  'weekday',
+  'dayOffset',
+  'todayPart',
+  'this',
+  'next',
+  'every',
+  'article',
+  'and',
+  'of',
+  'dayCue',
+  'timeCue',
+  'weakTimeCue',
+  'lengthCue',
+  'absence',
+];
 
 function addUnit(tens: Item<number>, unit: Item<number>): number | null {
   return unit.value >= 1 && unit.value <= 9 && !startsWithDigit(unit) ? tens.value + unit.value : null;
 }
 
+/** True for a number that belongs to the unit after it: "20分", "30 minutes". */
+export function hasUnit({ end, next }: Item, chart: Chart): boolean {
+  const hasSpacedUnit = chart.listItemsAt('minuteUnit', next).some((unit) => !unit.isWeak);
+  return hasSpacedUnit || ATTACHED_UNITS.some((unit) => chart.hasItemAt(unit, end));
+}
+
+/** True for "3 trucks", but not for "9 on Monday". */
+export function isCount({ next }: Item, chart: Chart): boolean {
+  return (
+    chart.text.wordAt[next] !== undefined && !NON_NOUNS.some((category) => chart.hasItemAt(category, next))
+  );
+}
+
 export const NUMBER_RULES: readonly Rule[] = [
   // "twenty-one", "treinta y uno", "十二", "خمسة وعشرين"
-  defineRule('number', ['tens', 'dash?', 'number'], ([tens, , unit]) => addUnit(tens, unit), { score: 0.2 }),
+  defineRule('number', ['tens', 'dash?', 'number'], ([tens, , unit]) => addUnit(tens, unit), { score: 0.7 }),
   defineRule('number', ['tens', 'numberLink', 'number'], ([tens, , unit]) => addUnit(tens, unit), {
-    score: 0.2,
+    score: 0.7,
   }),
-  defineRule('number', ['number', 'trailingTens'], ([unit, tens]) => addUnit(tens, unit)),
-  defineRule('ordinal', ['tens', 'dash?', 'ordinal'], ([tens, , unit]) => addUnit(tens, unit)),
+  defineRule('number', ['number', 'trailingTens'], ([unit, tens], chart) =>
+    chart.hasItemBefore('clockPrefix', unit.start) ? null : addUnit(tens, unit),
+  ),
+  defineRule('ordinal', ['tens', 'dash?', 'ordinal'], ([tens, , unit]) => addUnit(tens, unit), {
+    score: 0.7,
+  }),
   defineRule('ordinal', ['ordinal', 'trailingTens'], ([unit, tens]) => addUnit(tens, unit)),
-  defineUnion('number', ['tens']),
+  defineRule('number', ['tens'], ([tens]) => tens.value, {
+    score: ([tens], chart) => (chart.hasItemAt('number', tens.start) ? -0.8 : 0),
+  }),
+  // "9-ти"
+  defineRule('number', ['number', 'dash?', 'numberSuffix'], ([number]) =>
+    startsWithDigit(number) ? number.value : null,
+  ),
 
   // "14th", "14-го", "第2"
   defineRule('ordinal', ['number', 'dash?', 'ordinalSuffix'], ([number, , suffix], { text }) =>

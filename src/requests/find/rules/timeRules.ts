@@ -1,12 +1,18 @@
 import { MINUTES_PER_HOUR } from '../../../schedule/times';
-import type { SpokenTime } from '../../mentions';
+import type { DayPart, SpokenTime } from '../../mentions';
 import { type Chart, type Item, startsWithDigit } from '../chart';
 import { MAX_HOUR } from '../scanNumerals';
-import { defineRule, defineUnion, type Rule } from './defineRule';
+import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
+import { hasUnit } from './numberRules';
 
 function readHour({ value, text }: Item<number>): SpokenTime | null {
   if (value > MAX_HOUR || /^\d{3}/.test(text)) return null;
   return text.startsWith('0') ? { hour: value, minute: 0, is24Hour: true } : { hour: value, minute: 0 };
+}
+
+/** The 一 of 周一. */
+function isPartOfWeekday(number: Item, chart: Chart): boolean {
+  return chart.listItemsBefore('weekday', number.next).some((weekday) => weekday.start < number.start);
 }
 
 function addMinutes({ value }: Item<SpokenTime>, minutes: number): SpokenTime {
@@ -16,9 +22,9 @@ function addMinutes({ value }: Item<SpokenTime>, minutes: number): SpokenTime {
 /** Minutes that follow their hour without a connector or a unit: "9h30", "9 Uhr 30", "nine thirty". */
 function readBareMinutes(hour: Item<SpokenTime>, minutes: Item<number>): SpokenTime | null {
   if (minutes.value >= MINUTES_PER_HOUR || /^\d$/.test(minutes.text)) return null;
-  const isAttached = hour.end === minutes.start && !hour.isWeak;
+  const isAttached = hour.end === minutes.start;
   if (!isAttached && minutes.value % 5 !== 0) return null;
-  if (isAttached && minutes.text.length === 1 && minutes.value < 10) return null;
+  if (isAttached && (hour.isWeak || (minutes.text.length === 1 && minutes.value < 10))) return null;
   if (hour.isWeak && startsWithDigit(hour) !== startsWithDigit(minutes)) return null;
   // "nine five" is a range; 9:05 is "nine oh five".
   if (hour.isWeak && minutes.value === 5 && !/^0| /.test(minutes.text)) return null;
@@ -30,11 +36,23 @@ function isTimeRatherThanRange(minutes: Item<number>, chart: Chart): boolean {
   return !startsWithDigit(minutes) && (minutes.value > 12 || chart.hasItemBefore('timeCue', minutes.start));
 }
 
+function addLeadingDayPart(part: Item<DayPart>, time: SpokenTime, chart: Chart): SpokenTime | null {
+  // 晚六点 is 18:00, but 晚一点 is "a little later".
+  if (time.dayPart || (part.isWeak && time.hour < 5)) return null;
+  // "morgen" and "mañana" are the morning only after a day.
+  const followsDay =
+    chart.hasItemBefore('weekday', part.start) || chart.hasItemBefore('dayOffset', part.start);
+  return chart.hasItemAt('dayOffset', part.start) && !followsDay ? null : { ...time, dayPart: part.value };
+}
+
 const HOUR_RULES: readonly Rule[] = [
   defineRule(
     'hour',
     ['number'],
-    ([number]) => (number.isWeak || number.value > 24 ? null : readHour(number)),
+    ([number], chart) =>
+      number.isWeak || number.value > 24 || hasUnit(number, chart) || isPartOfWeekday(number, chart)
+        ? null
+        : readHour(number),
     { isWeak: true },
   ),
   defineRule(
@@ -47,7 +65,12 @@ const HOUR_RULES: readonly Rule[] = [
   defineRule('hour', ['number', 'clockSuffix24'], ([{ value }, suffix]) =>
     value <= 24 && !suffix.isWeak ? { hour: value, minute: 0, is24Hour: true } : null,
   ),
-  defineRule('hour', ['noon'], () => ({ hour: 12, minute: 0, dayPart: 'midday' })),
+  defineRule('hour', ['noon'], ([noon], chart) =>
+    // The "midi" of "après-midi" is no time.
+    chart.listItemsBefore('dayPart', noon.next).some((part) => part.start < noon.start)
+      ? null
+      : { hour: 12, minute: 0, dayPart: 'midday' },
+  ),
   defineRule('hour', ['midnight'], () => ({ hour: 0, minute: 0 })),
 ];
 
@@ -79,12 +102,22 @@ const MINUTE_RULES: readonly Rule[] = [
       startsWithDigit(minutes) || minutes.value < 15 ? null : readBareMinutes(hour, minutes),
     { score: 0.6 },
   ),
+  // "с 9-00 до 17-30"
+  defineRule(
+    'clock',
+    ['hour', 'dash', 'number'],
+    ([hour, dash, minutes]) =>
+      hour.isWeak && hour.end === dash.start && /^(00|30|45)$/.test(minutes.text)
+        ? addMinutes(hour, minutes.value)
+        : null,
+    { score: -0.1 },
+  ),
   // "9時30分"
   defineRule(
     'clock',
     ['hour', 'number', 'clockMinuteSuffix'],
     ([hour, minutes, suffix]) =>
-      minutes.value >= MINUTES_PER_HOUR || (suffix.isWeak && hour.end < minutes.start)
+      hour.isWeak || minutes.value >= MINUTES_PER_HOUR || (suffix.isWeak && hour.end < minutes.start)
         ? null
         : addMinutes(hour, minutes.value),
     { score: 0.6 },
@@ -139,14 +172,14 @@ const MINUTE_RULES: readonly Rule[] = [
       minutes.value >= 30 || (link.isWeak && minutes.isWeak && startsWithDigit(minutes))
         ? null
         : addMinutes(clock, -minutes.value),
-    { score: -0.5 },
+    { score: ([, link]) => (link.isWeak ? cancelCoverage(link) : 0) },
   ),
   defineRule(
     'clock',
     ['minuteCount', 'minutesTo', 'hour'],
     ([minutes, , hour], chart) =>
       minutes.value < 30 && isTimeRatherThanRange(minutes, chart) ? addMinutes(hour, -minutes.value) : null,
-    { score: 0.6 },
+    { score: 0.6, isWeak: false },
   ),
 ];
 
@@ -161,13 +194,13 @@ export const TIME_RULES: readonly Rule[] = [
     'time',
     ['time', 'trailingDayPart'],
     ([time, part]) => (part.isWeak && time.end < part.start ? null : { ...time.value, dayPart: part.value }),
-    { score: 0.7 },
+    { score: ([, part], chart) => (chart.hasItemAt('dayPart', part.start) ? 0.5 : 0.7) },
   ),
   // "abends 9", "夜の9時"
   defineRule(
     'time',
     ['dayPart', 'possessive?', 'time'],
-    ([part, , time]) => ({ dayPart: part.value, ...time.value }),
-    { score: 0.6 },
+    ([part, , time], chart) => addLeadingDayPart(part, time.value, chart),
+    { score: ([, link]) => 0.6 + cancelCoverage(link), isWeak: false },
   ),
 ];

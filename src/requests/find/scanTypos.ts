@@ -1,0 +1,34 @@
+import type { Entry, Lexicon } from '../words/lexicon';
+import { isInVocabulary } from '../words/vocabulary';
+import type { Category, Chart } from './chart';
+import { isTypoOf } from './spelling';
+import { isSpacedScript } from './splitText';
+
+/** Months are left out: too many names are one letter from them. */
+const CORRECTED_CATEGORIES: Category[] = ['weekday', 'dayOffset', 'todayPart', 'weekend'];
+const MIN_PHRASE_LENGTH = 6;
+
+function listSpellings({ phrase, isStem }: Entry, lexicon: Lexicon): string[] {
+  return isStem ? [phrase, ...[...lexicon.lists.endings].map((ending) => phrase + ending)] : [phrase];
+}
+
+/** Adds a weak reading for each unknown word that is one slip from the name of a day: "Donnerstga". */
+export function scanTypos(chart: Chart, lexicons: readonly Lexicon[]): void {
+  const languages = lexicons.map((lexicon) => lexicon.language);
+  for (const { text, script, start, end } of chart.text.words) {
+    if (text.length < MIN_PHRASE_LENGTH - 1 || !isSpacedScript(script)) continue;
+    if (isInVocabulary('commonWords', text, languages) || isInVocabulary('names', text, languages)) continue;
+    if (lexicons.some((lexicon) => lexicon.phrases.has(text)) || chart.hasItemAt('weekday', start)) continue;
+    for (const lexicon of lexicons) {
+      const entry = lexicon.entriesByInitial
+        .get(text.charAt(0))
+        ?.find(
+          (candidate) =>
+            candidate.phrase.length >= MIN_PHRASE_LENGTH &&
+            CORRECTED_CATEGORIES.includes(candidate.category) &&
+            listSpellings(candidate, lexicon).some((spelling) => isTypoOf(text, spelling)),
+        );
+      if (entry) chart.addItem(entry.category, { start, end, value: entry.value, isWeak: true });
+    }
+  }
+}
