@@ -5,13 +5,20 @@ import { createElement } from 'react';
 import { App } from './src/App';
 import { DateTimePicker } from './src/device/DateTimePicker';
 import { showDialog } from './src/device/dialogs';
+import { createPrivateDirectories, deleteTemporaryFiles } from './src/device/directories';
+import { lifecycle } from './src/device/lifecycle';
+import { llamaEngine } from './src/device/llama';
 import { getDeviceLocale } from './src/device/locale';
+import { getModelRelease, modelStorage } from './src/device/modelStorage';
 import { playSelectionHaptic, showNotice } from './src/device/notices';
 import { openSqliteConnection } from './src/device/sqlite';
 import type { Device } from './src/ports/device';
 
 const device: Device = {
-  openDatabase: openSqliteConnection,
+  async openDatabase() {
+    await createPrivateDirectories();
+    return openSqliteConnection();
+  },
   getNow: () => new Date(),
   createId: randomUUID,
   getLocale: getDeviceLocale,
@@ -19,6 +26,11 @@ const device: Device = {
   showNotice,
   playSelectionHaptic,
   DateTimePicker,
+  lifecycle,
+  llama: llamaEngine,
+  modelStorage,
+  getModelRelease,
+  deleteTemporaryFiles,
 };
 
 registerRootComponent(() => createElement(App, { device }));

@@ -1,21 +1,25 @@
+import { lifecycle } from '../../src/device/lifecycle';
 import { getDeviceLocale } from '../../src/device/locale';
 import { openSqliteConnection } from '../../src/device/sqlite';
 import type { Device } from '../../src/ports/device';
 import { seedDatabase } from '../samples/seed';
+import { seedModel } from '../samples/seedModel';
 import { DateTimePicker } from './DateTimePicker';
 import { showDialog, showNotice } from './dialogs';
+import { getModelRelease, llamaEngine, modelStorage } from './modelStorage';
 import { getNow, getRequestedSeed } from './options';
 
 function createId(): string {
   return crypto.randomUUID();
 }
 
-/** expo-sqlite and expo-localization run in a browser, so their phone adapters serve here too. */
+/** expo-sqlite, expo-localization and expo-keep-awake run in a browser, so their phone adapters serve here too. */
 export const browserDevice: Device = {
   async openDatabase() {
     const sql = await openSqliteConnection();
     const seed = getRequestedSeed();
-    if (seed) await seedDatabase(sql, seed, createId);
+    const isSeeded = seed !== undefined && (await seedDatabase(sql, seed, createId));
+    if (isSeeded && seed.hasModel) await seedModel(sql, modelStorage, await getModelRelease());
     return sql;
   },
   getNow,
@@ -25,4 +29,10 @@ export const browserDevice: Device = {
   showNotice,
   playSelectionHaptic: () => undefined,
   DateTimePicker,
+  lifecycle,
+  llama: llamaEngine,
+  modelStorage,
+  getModelRelease,
+  // The page keeps no copy of a shared or picked file.
+  deleteTemporaryFiles: async () => undefined,
 };

@@ -21,7 +21,7 @@ export function getNow(): Date {
 export function getRequestedSeed(): Seed | undefined {
   const monday = getFirstDateOfWeek(toIsoDate(getNow()), 'mon');
   const sampleName = new URLSearchParams(location.search).get('sample');
-  if (sampleName === 'cafe') return createCafeSeed(monday);
-  if (sampleName === 'ward') return createWardSeed(monday);
+  if (sampleName === 'cafe') return { ...createCafeSeed(monday), hasModel: true };
+  if (sampleName === 'ward') return { ...createWardSeed(monday), hasModel: true };
   return options.seed;
 }

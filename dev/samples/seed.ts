@@ -19,12 +19,14 @@ export interface Seed {
   presets?: Preset[];
   roles?: Role[];
   needs?: Need[];
+  /** Starts with the released model installed. The caller does that with `seedModel`. */
+  hasModel?: boolean;
 }
 
-/** Fills a new database and marks onboarding as done. A database that has been used is left alone. */
-export async function seedDatabase(sql: SqlConnection, seed: Seed, createId: () => string): Promise<void> {
+/** Fills a new database and marks onboarding as done. Resolves false for a used one, which it leaves alone. */
+export async function seedDatabase(sql: SqlConnection, seed: Seed, createId: () => string): Promise<boolean> {
   await openDatabase(sql);
-  if ((await readSettings(sql)).onboarded) return;
+  if ((await readSettings(sql)).onboarded) return false;
 
   const draft = new Draft(await readSnapshot(sql, {}), { now: SEED_TIMESTAMP, createId });
   for (const employee of seed.employees ?? []) {
@@ -39,4 +41,5 @@ export async function seedDatabase(sql: SqlConnection, seed: Seed, createId: () 
     await writeChangeSet(sql, draft.getChangeSet());
     await writeSettings(sql, { onboarded: true, teamId: createId(), ...seed.settings });
   });
+  return true;
 }

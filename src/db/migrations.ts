@@ -63,7 +63,8 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE employeeLinks (
     id TEXT PRIMARY KEY,
     teamId TEXT NOT NULL,
-    employeeId TEXT NOT NULL REFERENCES employees (id) DEFERRABLE INITIALLY DEFERRED
+    employeeId TEXT NOT NULL REFERENCES employees (id) DEFERRABLE INITIALLY DEFERRED,
+    name TEXT NOT NULL
   ) STRICT;
 
   CREATE TABLE importRecords (
@@ -75,6 +76,18 @@ export const MIGRATIONS: readonly string[] = [
     changes TEXT NOT NULL
   ) STRICT;
   CREATE INDEX importRecordsByWeek ON importRecords (weekStart);
+
+  CREATE TABLE modelInstalls (
+    id TEXT PRIMARY KEY,
+    displayName TEXT NOT NULL,
+    sizeBytes INTEGER NOT NULL,
+    version TEXT NOT NULL,
+    state TEXT NOT NULL CHECK (state IN ('absent', 'downloading', 'ready', 'failed')),
+    progress REAL NOT NULL,
+    localPath TEXT,
+    problem TEXT,
+    hasUnfinishedLoad INTEGER NOT NULL
+  ) STRICT;
 
   CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
   `,

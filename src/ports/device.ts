@@ -1,7 +1,10 @@
 import type { ComponentType } from 'react';
 
 import type { DateTimePickerProps, Notice, ShowDialog } from './interaction';
+import type { Lifecycle } from './lifecycle';
+import type { LlamaEngine } from './llama';
 import type { DeviceLocale } from './locale';
+import type { ModelRelease, ModelStorage } from './model';
 import type { SqlConnection } from './sql';
 
 /** Everything that the app needs from a device. An entry point builds it and hands it to `<App>`. */
@@ -14,4 +17,11 @@ export interface Device {
   showNotice: (notice: Notice) => void;
   playSelectionHaptic: () => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  lifecycle: Lifecycle;
+  llama: LlamaEngine;
+  modelStorage: ModelStorage;
+  /** Null in a build that names no model. */
+  getModelRelease: () => Promise<ModelRelease | null>;
+  /** Deletes cached exports and the system's copies of picked and received files. */
+  deleteTemporaryFiles: () => Promise<void>;
 }

@@ -7,6 +7,7 @@ import { isLanguage } from '../schedule/languages';
 import type { Settings } from '../schedule/settings';
 import { loadMissingWeeks } from './calendarThunks';
 import { databaseLoaded } from './events';
+import { initializeModel } from './model/installThunks';
 import { DEFAULT_SETTINGS } from './settingsSlice';
 import { type AppStore, type AppThunk, createAppStore } from './store';
 
@@ -43,7 +44,7 @@ export function loadDatabase(): AppThunk {
 
 export async function openStore(device: Device): Promise<AppStore> {
   const database = await openDatabase(await device.openDatabase());
-  const store = createAppStore({ device, database });
-  await store.dispatch(loadDatabase());
+  const store = createAppStore({ device, database, modelHandles: { session: null, download: null } });
+  await Promise.all([store.dispatch(loadDatabase()), store.dispatch(initializeModel())]);
   return store;
 }

@@ -11,6 +11,8 @@ import type { Database } from '../db/database';
 import type { Device } from '../ports/device';
 import { calendarReducer } from './calendarReducer';
 import { historySlice } from './historySlice';
+import type { ModelHandles } from './model/modelHandles';
+import { modelSlice } from './model/modelSlice';
 import { settingsSlice } from './settingsSlice';
 import { teamSlice } from './teamSlice';
 
@@ -18,6 +20,7 @@ import { teamSlice } from './teamSlice';
 export interface Services {
   device: Device;
   database: Database;
+  modelHandles: ModelHandles;
 }
 
 const rootReducer = combineReducers({
@@ -25,6 +28,7 @@ const rootReducer = combineReducers({
   team: teamSlice.reducer,
   calendar: calendarReducer,
   history: historySlice.reducer,
+  model: modelSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

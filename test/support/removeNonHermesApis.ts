@@ -10,3 +10,6 @@ const NON_HERMES_APIS = [
 for (const [owner, propertyNames] of NON_HERMES_APIS) {
   for (const propertyName of propertyNames) Reflect.deleteProperty(owner, propertyName);
 }
+
+// The reverse case: React Native defines `self`, and joi's browser build reads it on import.
+globalThis.self ??= globalThis;

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { nodeLlamaEngine } from '../../dev/llama/nodeEngine';
 import { seedDatabase } from '../../dev/samples/seed';
+import { seedModel } from '../../dev/samples/seedModel';
+import { createTestLifecycle } from './lifecycle';
+import { createTestModelStorage, getModelRelease } from './modelStorage';
 import { MONDAY_MORNING } from './seeds';
 import { openTestConnection } from './sqlite';
 
@@ -29,7 +33,13 @@ export async function createTestDevice(seed, { now = MONDAY_MORNING, ...override
       }),
     showNotice: (notice) => device.notices.push(notice),
     playSelectionHaptic: () => undefined,
+    lifecycle: createTestLifecycle(),
+    llama: nodeLlamaEngine,
+    modelStorage: createTestModelStorage(),
+    getModelRelease,
+    deleteTemporaryFiles: async () => undefined,
     ...overrides,
   };
+  if (seed?.hasModel) await seedModel(sql, device.modelStorage, await device.getModelRelease());
   return device;
 }
