@@ -8,9 +8,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 
 import { useFormatter } from '../i18n/FormatterContext';
+import { useAppSelector } from '../store/hooks';
 import { SheetHost } from '../ui/sheet/SheetHost';
 import { type Theme, useTheme } from '../ui/theme';
+import { ModelsScreen } from './models/ModelsScreen';
+import { OnboardingScreen } from './onboarding/OnboardingScreen';
 import type { Routes } from './routes';
+import { SettingsScreen } from './settings/SettingsScreen';
 import { WeekScreen } from './week/WeekScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -33,6 +37,7 @@ function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 export function RootNavigator(): ReactNode {
   const theme = useTheme();
   const { t, direction } = useFormatter();
+  const isOnboarded = useAppSelector((state) => state.settings.onboarded);
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   return (
     <NavigationContainer theme={navigationTheme} direction={direction}>
@@ -47,11 +52,27 @@ export function RootNavigator(): ReactNode {
             contentStyle: { direction },
           }}
         >
-          <Stack.Screen
-            name="Week"
-            component={WeekScreen}
-            options={{ title: t('week.title'), headerShown: false }}
-          />
+          {isOnboarded ? (
+            <>
+              <Stack.Screen
+                name="Week"
+                component={WeekScreen}
+                options={{ title: t('week.title'), headerShown: false }}
+              />
+              <Stack.Screen
+                name="Settings"
+                component={SettingsScreen}
+                options={{ title: t('settings.title') }}
+              />
+              <Stack.Screen name="Models" component={ModelsScreen} options={{ title: t('models.title') }} />
+            </>
+          ) : (
+            <Stack.Screen
+              name="Onboarding"
+              component={OnboardingScreen}
+              options={{ title: t('onboarding.title'), headerShown: false }}
+            />
+          )}
         </Stack.Navigator>
       </SheetHost>
     </NavigationContainer>

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { IsoDate } from '../schedule/types';
 
 export type Routes = {
+  Onboarding: undefined;
   Week: undefined;
   Day: { date: IsoDate };
   Employees: undefined;

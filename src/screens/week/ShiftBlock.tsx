@@ -13,7 +13,7 @@ import type { Tint } from '../../ui/tint';
 const MAX_FULL_SIZE_LENGTH = 5;
 
 interface ShiftBlockProps {
-  shift: Shift;
+  shift: Pick<Shift, 'kind' | 'start' | 'end' | 'status' | 'crossesMidnight'>;
   tint: Tint;
   hasWarning?: boolean;
   /** A change that a request proposes, or the saved shift that it would replace. */
