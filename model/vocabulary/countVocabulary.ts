@@ -7,7 +7,7 @@ import {
   type Word,
 } from '../../src/requests/find/splitText';
 import { getLexicon } from '../../src/requests/words/lexicon';
-import type { Vocabulary } from '../../src/requests/words/vocabulary';
+import { listEdgePatterns, type Vocabulary } from '../../src/requests/words/vocabulary';
 import { type Language, LANGUAGES } from '../../src/schedule/languages';
 
 const PERSON = /\[P\d+ (?:[^\]|]*\|)?([^\]]*)\]|\{P\d+\}~?/g;
@@ -23,8 +23,21 @@ const MIN_LANGUAGE_SHARE = 0.12;
 /** The share of a token's occurrences that must be beside a name for it to suggest one. */
 const MIN_NEIGHBOR_SHARE = 0.3;
 
+const MIN_ORDINARY_COUNT = 15;
+const MAX_ORDINARY_NAME_SHARE = 0.02;
+
 type Counts = Map<string, number>;
-type LanguageCounts = Record<keyof Vocabulary | 'tokens' | 'letters' | 'mentionWords', Counts>;
+type LanguageCounts = Record<
+  | 'commonWords'
+  | 'names'
+  | 'nameLetters'
+  | 'beforeName'
+  | 'afterName'
+  | 'tokens'
+  | 'letters'
+  | 'mentionWords',
+  Counts
+>;
 
 function increment(counts: Counts, keys: Iterable<string>): void {
   for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
@@ -60,7 +73,7 @@ function countRequest(request: string, language: Language, counts: LanguageCount
   );
   for (const word of text.words) {
     increment(counts.commonWords, listUnits(word, language));
-    increment(counts.letters, word.text);
+    if (!isSpacedScript(word.script)) increment(counts.letters, word.text);
     increment(counts.tokens, getTokenAt(text, word.start) === word.text ? [word.text] : word.text);
   }
   for (const { index } of text.folded.matchAll(new RegExp(PERSON_MARK, 'g'))) {
@@ -92,10 +105,28 @@ function joinKeys(counts: Counts, isKept: (key: string, count: number) => boolea
     .join(' ');
 }
 
+function isOrdinary(count: number, nameCount = 0): boolean {
+  return count >= MIN_ORDINARY_COUNT && nameCount <= count * MAX_ORDINARY_NAME_SHARE;
+}
+
+/** Counts each distinct word once. */
+function countEdges(wordCounts: Counts): Counts {
+  const counts: Counts = new Map();
+  const words = splitText([...wordCounts.keys()].join(' ')).words.filter((word) =>
+    isSpacedScript(word.script),
+  );
+  increment(
+    counts,
+    words.flatMap((word) => listEdgePatterns(word.text)),
+  );
+  return counts;
+}
+
 function selectWords(
   counts: LanguageCounts,
   allCounts: readonly LanguageCounts[],
 ): Record<keyof Vocabulary, string> {
+  const nameEdges = countEdges(counts.names);
   function isCommon(word: string, count: number): boolean {
     const maxCount = Math.max(...allCounts.map((other) => other.commonWords.get(word) ?? 0));
     return (
@@ -113,6 +144,12 @@ function selectWords(
     nameLetters: joinKeys(
       counts.nameLetters,
       (letter, count) => count >= (counts.letters.get(letter) ?? 0) * MIN_NEIGHBOR_SHARE,
+    ),
+    ordinaryLetters: joinKeys(counts.letters, (letter, count) =>
+      isOrdinary(count, counts.nameLetters.get(letter)),
+    ),
+    ordinaryEdges: joinKeys(countEdges(counts.commonWords), (pattern, count) =>
+      isOrdinary(count, nameEdges.get(pattern)),
     ),
     beforeName: joinKeys(counts.beforeName, suggestsName),
     afterName: joinKeys(counts.afterName, suggestsName),

@@ -4,7 +4,7 @@ import { type Candidate, spansOverlap } from './candidates';
 import type { Category, Chart } from './chart';
 import { skipSeparators } from './splitText';
 
-const LIST_CONNECTORS: Category[] = ['and', 'article', 'dayCue', 'dot'];
+const LIST_CONNECTORS: Category[] = ['and', 'article', 'dayCue', 'dateCue', 'dot'];
 const NEIGHBOR_CONNECTORS: Category[] = [
   'and',
   'dayLink',

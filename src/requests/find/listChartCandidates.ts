@@ -53,7 +53,7 @@ function listDayCandidates(item: Item<DayExpression>, chart: Chart): Candidate[]
     chart.text.wordAt[item.start]?.isCapitalized && !isSentenceStart(chart.text, item.start);
   const isWholeLine =
     /^\n?$/.test(chart.text.folded.charAt(item.start - 1)) && chart.text.folded[item.next] === '\n';
-  if (hasCue || isProperNoun || isWholeLine) return [candidate];
+  if (hasCue || isWholeLine || (isProperNoun && item.value.kind !== 'month')) return [candidate];
   return item.value.kind === 'month' ? [] : [{ ...candidate, needsNeighbor: true }];
 }
 

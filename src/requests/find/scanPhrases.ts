@@ -86,10 +86,10 @@ function isShadowed({ phrase, value, category }: Entry, betterLexicons: readonly
   );
 }
 
-function addEntry(chart: Chart, entry: Entry, start: number, end: number): void {
+function addEntry(chart: Chart, entry: Entry, start: number, end: number, isWeak = entry.isWeak): void {
   const hasDot = entry.isAbbreviation && chart.text.folded[end] === '.';
   const next = skipSeparators(chart.text, hasDot ? end + 1 : end);
-  chart.addItem(entry.category, { start, end, next, value: entry.value, isWeak: entry.isWeak });
+  chart.addItem(entry.category, { start, end, next, value: entry.value, isWeak });
 }
 
 /** Adds the entries of `lexicon` that start at `start`, and those attached to them. */
@@ -105,7 +105,12 @@ function scanOffset(chart: Chart, start: number, lexicon: Lexicon, betterLexicon
 
     const rest = getRestOfWord(text, end);
     if (rest === '' || (entry.isStem && lexicon.lists.endings.has(rest))) {
-      addEntry(chart, entry, start, end + rest.length);
+      // Marco and Noel are people unless the text is mainly Portuguese or French.
+      const mayBeName =
+        betterLexicons.length > 0 &&
+        lexicon.language !== 'en' &&
+        (entry.category === 'month' || entry.category === 'holiday');
+      addEntry(chart, entry, start, end + rest.length, entry.isWeak || mayBeName);
     } else if (isSuffixChain(rest, lexicon.lists.suffixes) && !entry.isAbbreviation) {
       addEntry(chart, entry, start, end);
       if (chart.hasItemAt('suffix', end)) continue;
@@ -119,7 +124,7 @@ function scanAffixes(chart: Chart, lexicon: Lexicon, betterLexicons: readonly Le
   const { prefixes, suffixes } = lexicon.lists;
   for (const { text, start, end } of chart.text.words) {
     if (suffixes.has(text)) chart.addItem('suffix', { start, end, value: true });
-    if (lexicon.phrases.has(text)) continue;
+
     for (const prefix of prefixes) {
       if (!text.startsWith(prefix) || text === prefix) continue;
       const stemStart = start + prefix.length;

@@ -1,7 +1,7 @@
 import type { Entry, Lexicon } from '../words/lexicon';
 import { isInVocabulary } from '../words/vocabulary';
 import type { Category, Chart } from './chart';
-import { isTypoOf } from './spelling';
+import { isSlipOf } from './spelling';
 import { isSpacedScript } from './splitText';
 
 /** Months are left out: too many names are one letter from them. */
@@ -26,7 +26,7 @@ export function scanTypos(chart: Chart, lexicons: readonly Lexicon[]): void {
           (candidate) =>
             candidate.phrase.length >= MIN_PHRASE_LENGTH &&
             CORRECTED_CATEGORIES.includes(candidate.category) &&
-            listSpellings(candidate, lexicon).some((spelling) => isTypoOf(text, spelling)),
+            listSpellings(candidate, lexicon).some((spelling) => isSlipOf(text, spelling)),
         );
       if (entry) chart.addItem(entry.category, { start, end, value: entry.value, isWeak: true });
     }

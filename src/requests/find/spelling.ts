@@ -38,16 +38,6 @@ function areAdjacentKeys(first: string, second: string): boolean {
   return KEYBOARD_ROWS.some((row) => row.includes(first + second) || row.includes(second + first));
 }
 
-/** One letter added, dropped or changed inside the word, or two swapped. */
-export function isTypoOf(word: string, expected: string): boolean {
-  if (Math.abs(word.length - expected.length) > 1) return false;
-  const difference = findDifference(word, expected);
-  return (
-    isTransposition(difference) ||
-    (!difference.isAtEnd && difference.typed.length <= 1 && difference.expected.length <= 1)
-  );
-}
-
 /** One plain slip of the keyboard. A changed first letter or final vowel makes another name: Mason, Carl, Mario. */
 export function isSlipOf(word: string, name: string): boolean {
   if (Math.abs(word.length - name.length) > 1 || name.length < MIN_TRANSPOSITION_LENGTH) return false;

@@ -8,6 +8,10 @@ export interface Vocabulary {
   names: Set<string>;
   /** Han, kana and Hangul characters that are typical of names. */
   nameLetters: Set<string>;
+  /** Those that are frequent elsewhere and rare in names. */
+  ordinaryLetters: Set<string>;
+  /** Beginnings and endings that many words have and few names do: "^un", "ing$". */
+  ordinaryEdges: Set<string>;
   /** Words that often stand directly before a name. For Chinese, single characters. */
   beforeName: Set<string>;
   afterName: Set<string>;
@@ -21,6 +25,8 @@ function buildVocabulary(language: Language): Vocabulary {
     commonWords: new Set(lists.commonWords.split(' ')),
     names: new Set(lists.names.split(' ')),
     nameLetters: new Set(lists.nameLetters.split(' ')),
+    ordinaryLetters: new Set(lists.ordinaryLetters.split(' ')),
+    ordinaryEdges: new Set(lists.ordinaryEdges.split(' ')),
     beforeName: new Set(lists.beforeName.split(' ')),
     afterName: new Set(lists.afterName.split(' ')),
   };
@@ -36,4 +42,8 @@ export function isInVocabulary(
   languages: readonly Language[],
 ): boolean {
   return languages.some((language) => getVocabulary(language)[list].has(text));
+}
+
+export function listEdgePatterns(word: string): string[] {
+  return [2, 3].flatMap((length) => [`^${word.slice(0, length)}`, `${word.slice(-length)}$`]);
 }

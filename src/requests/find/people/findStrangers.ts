@@ -58,7 +58,14 @@ function joinFullNames(scanner: NameScanner, names: readonly UnknownName[]): Unk
         end: name.end,
         score: Math.max(previous.score, name.score),
       };
+    } else if (
+      /\b[a-z]'$/.test(text.folded.slice(0, name.start)) &&
+      text.wordAt[name.start - 2]?.isCapitalized &&
+      languages[0] !== 'fr'
+    ) {
+      joined.push({ ...name, start: name.start - 2 });
     } else if (previousWord?.script === 'arabic' && isInList('nameParticles', previousWord.text, lexicons)) {
+      if (previous?.start === previousWord.start) joined.pop();
       joined.push({ ...name, start: previousWord.start, score: SURE_SCORE });
     } else {
       joined.push(name);
@@ -103,8 +110,14 @@ function listSimilarMembers({ team }: NameScanner, name: string): string[] {
 export function findStrangers(scanner: NameScanner, selected: readonly Candidate[]): Candidate[] {
   const { text } = scanner;
   const unknownNames = listFreeWords(scanner, selected).flatMap((word) => listUnknownNames(scanner, word));
+  // In a request of familiar words, the one or two others are probably names.
+  const rarityScore = unknownNames.length <= 2 ? 1 : 0;
   const scoredNames = joinFullNames(scanner, unknownNames)
-    .map((name) => ({ ...name, mention: null, score: name.score + scoreContext(scanner, name, selected) }))
+    .map((name) => ({
+      ...name,
+      mention: null,
+      score: name.score + rarityScore + scoreContext(scanner, name, selected),
+    }))
     .filter(({ score }) => score >= MIN_SCORE);
   const strangers = selectCandidates(scoredNames)
     .sort((first, second) => second.score - first.score)
@@ -112,12 +125,19 @@ export function findStrangers(scanner: NameScanner, selected: readonly Candidate
     .map((name): Candidate => {
       const titled = includeTitles(scanner, name);
       const { start, end } = selected.some((candidate) => spansOverlap(candidate, titled)) ? name : titled;
+      // 王姐 is what she is called; 王 alone would name nobody.
+      const isSurnameAlone =
+        scanner.isChinese && name.end - name.start === 1 && text.wordAt[name.start]?.script === 'han';
       const similarEmployeeIds = listSimilarMembers(scanner, text.folded.slice(name.start, name.end));
       return {
         start,
         end,
         score: name.score,
-        mention: { type: 'stranger', name: sliceOriginal(text, name), similarEmployeeIds },
+        mention: {
+          type: 'stranger',
+          name: sliceOriginal(text, isSurnameAlone ? { start, end } : name),
+          similarEmployeeIds,
+        },
       };
     });
   // A title can make two strangers overlap.

@@ -35,10 +35,16 @@ export function createNameScanner(
     languages,
     lexicons: languages.map(getLexicon),
     isChinese: languages.find((language) => language === 'zh' || language === 'ja') !== 'ja',
-    hasCapitals: text.words.some(
-      (word) => word.isCapitalized && word.text.length > 1 && !isSentenceStart(text, word.start),
-    ),
+    hasCapitals:
+      text.original !== text.original.toUpperCase() &&
+      text.words.some(
+        (word) => word.isCapitalized && word.text.length > 1 && !isSentenceStart(text, word.start),
+      ),
   };
+}
+
+export function sliceFolded({ text }: NameScanner, { start, end }: Span): string {
+  return text.folded.slice(start, end);
 }
 
 /** True for a frequent word, or one of the word tables. */

@@ -131,7 +131,9 @@ export const DAY_RULES: readonly Rule[] = [
 export const PAST_RULES: readonly Rule[] = [
   defineRule('pastFrame', ['previous', 'periodUnit'], () => true),
   defineRule('pastFrame', ['periodUnit', 'trailingPrevious'], () => true),
-  defineRule('ignored', ['previous', 'weeklyDay'], () => true),
+  defineRule('ignored', ['previous', 'weeklyDay'], ([, day], chart) =>
+    chart.hasItemAt('frame', day.next) ? null : true,
+  ),
   defineRule('ignored', ['weeklyDay', 'trailingPrevious'], () => true),
   defineRule('ignored', ['pastFrame', 'possessive?', 'weekday'], () => true),
   defineRule('ignored', ['weekday', 'of?', 'article?', 'pastFrame'], () => true),

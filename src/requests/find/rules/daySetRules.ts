@@ -247,14 +247,14 @@ export const RANGE_RULES: readonly Rule[] = [
     },
     { score: 0.3 },
   ),
-  defineRule('day', ['dayNumber', 'dayTo', 'dayNumber'], ([from, , to]) =>
-    createDateRange({ day: from.value }, { day: to.value }),
-  ),
   defineRule(
     'day',
-    ['dottedNumber', 'dayRangeLink', 'dottedNumber'],
+    ['dayNumber', 'dayTo', 'dayNumber'],
     ([from, , to]) => createDateRange({ day: from.value }, { day: to.value }),
-    { score: 1 },
+    { score: ([, link]) => 1 + cancelCoverage(link) },
+  ),
+  defineRule('day', ['dottedNumber', 'dayRangeLink', 'dottedNumber'], ([from, , to]) =>
+    createDateRange({ day: from.value }, { day: to.value }),
   ),
   defineRule(
     'day',
