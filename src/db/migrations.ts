@@ -77,6 +77,18 @@ export const MIGRATIONS: readonly string[] = [
   ) STRICT;
   CREATE INDEX importRecordsByWeek ON importRecords (weekStart);
 
+  CREATE TABLE aiCommands (
+    id TEXT PRIMARY KEY,
+    inputText TEXT NOT NULL,
+    inputMode TEXT NOT NULL CHECK (inputMode IN ('voice', 'text')),
+    detectedLang TEXT NOT NULL,
+    referenceDate TEXT NOT NULL,
+    operations TEXT NOT NULL,
+    state TEXT NOT NULL CHECK (state IN ('parsed', 'applied', 'discarded', 'failed')),
+    error TEXT,
+    createdAt TEXT NOT NULL
+  ) STRICT;
+
   CREATE TABLE modelInstalls (
     id TEXT PRIMARY KEY,
     displayName TEXT NOT NULL,

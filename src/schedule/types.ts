@@ -107,6 +107,8 @@ export interface EmployeeLink {
   id: string;
   teamId: string;
   employeeId: string;
+  /** The name in the latest file. It tells a rename by the sender from one made on this device. */
+  name: string;
 }
 
 /** `before` is null for an insert and `after` is null for a delete. */
@@ -156,7 +158,7 @@ export interface Operation {
   otherEmployeeId: string | null;
   mode: 'exchange' | 'reassign' | null;
   status: ShiftStatus;
-  /** On `set_shift`: what happens to other work of that day. Absent means `replace`. */
+  /** What happens to the day's other work, or other breaks. Absent means `replace` for work and `add` for a break. */
   placement?: 'replace' | 'add';
   /** The saved shift that is changed, confirmed, deleted or swapped. Absent means the whole day. */
   targetShiftId?: string;
@@ -168,4 +170,9 @@ export interface Operation {
   movedShiftId?: string;
   /** The preset that supplied the times. */
   presetId?: string;
+  /** On `set_off`: who takes that day's work. Null leaves it as open shifts; absent removes it. */
+  coverEmployeeId?: string | null;
+  /** Set only in the form, never from the request's text. Absent keeps the saved value. */
+  note?: string;
+  roleId?: string | null;
 }

@@ -2,6 +2,7 @@ import { addDays } from '../dates';
 import type { Draft } from '../draft';
 import { createFinding } from '../rules/finding';
 import { isBreak, isBreakInside, isConfirmedOff, isWork, listBreaks } from '../shifts';
+import type { DatedTimeRange } from '../times';
 import type { Shift, TimedShift } from '../types';
 import { insertShiftRow, type NewShift, type ShiftPatch, updateShiftRow } from './shiftRows';
 
@@ -10,11 +11,20 @@ export function listOwnBreaks(draft: Draft, shift: Shift): TimedShift[] {
   return isWork(shift) ? listBreaks(shift, draft.listShifts(shift.employeeId, shift.date)) : [];
 }
 
+/** The person's work around a break: on the break's date, or in the night before it. */
+export function findContainingWork(
+  draft: Draft,
+  employeeId: string | null,
+  breakRange: DatedTimeRange,
+): TimedShift | undefined {
+  return [breakRange.date, addDays(breakRange.date, -1)]
+    .flatMap((date) => draft.listShifts(employeeId, date).filter(isWork))
+    .find((candidate) => isBreakInside(breakRange, candidate));
+}
+
 /** Gives a break the date of the work that contains it, or makes it pending when no work does. */
 function attachBreakToWork(draft: Draft, breakShift: TimedShift): void {
-  const work = [breakShift.date, addDays(breakShift.date, -1)]
-    .flatMap((date) => draft.listShifts(breakShift.employeeId, date).filter(isWork))
-    .find((candidate) => isBreakInside(breakShift, candidate));
+  const work = findContainingWork(draft, breakShift.employeeId, breakShift);
   updateShiftRow(draft, breakShift.id, work ? { date: work.date } : { status: 'pending' });
 }
 
