@@ -14,7 +14,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/model'],
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/model', '<rootDir>/plugins'],
   transform: expoPreset.transform,
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
