@@ -2,7 +2,7 @@
 import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { describeModel, RELEASED_MODEL_PATH } from '../plugins/modelRelease';
+import { describeModel, RELEASED_MODEL_PATH } from '../plugins/withModelRelease';
 import { MODEL_URL, RELEASE_URL, WASM_URL } from './browser/modelUrls';
 
 const PUBLIC_DIRECTORY = join(__dirname, 'public');

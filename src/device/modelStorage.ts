@@ -41,7 +41,7 @@ export const modelStorage: ModelStorage = {
   },
 };
 
-/** app.config.ts validates the release and writes it to `extra` at build time. */
+/** plugins/withModelRelease.ts validates the release and writes it to `extra` at build time. */
 export async function getModelRelease(): Promise<ModelRelease | null> {
   return (Constants.expoConfig?.extra?.modelRelease as ModelRelease | undefined) ?? null;
 }

@@ -75,3 +75,10 @@ test('the bytes are erased even when VACUUM fails', async () => {
   await expect(store.dispatch(deleteAllData())).rejects.toThrow('disk is full');
   expect(listPrivateTextsInFile(device)).toEqual([]);
 });
+
+test('the WAL is left empty', async () => {
+  const { store, device } = await openUsedStore();
+  await store.dispatch(deleteAllData());
+
+  expect(await device.sql.executeQuery('PRAGMA wal_checkpoint')).toMatchObject([{ log: 0 }]);
+});

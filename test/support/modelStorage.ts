@@ -4,7 +4,7 @@ import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { isAbsolute, join } from 'node:path';
 
-import { describeModel, RELEASED_MODEL_PATH } from '../../plugins/modelRelease';
+import { describeModel, RELEASED_MODEL_PATH } from '../../plugins/withModelRelease';
 
 const rootDirectory = join(tmpdir(), `shift-scheduler-${randomUUID()}`);
 globalThis.afterAll?.(() => fs.rmSync(rootDirectory, { recursive: true, force: true }));

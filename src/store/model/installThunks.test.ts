@@ -1,4 +1,4 @@
-import { describeModel } from '../../../plugins/modelRelease';
+import { describeModel } from '../../../plugins/withModelRelease';
 import { startModelServer } from '../../../test/support/modelServer';
 import { openTestStore } from '../../../test/support/testStore';
 import { readModelInstall } from '../../db/modelInstallTable';

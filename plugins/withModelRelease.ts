@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import type { ConfigPlugin } from 'expo/config-plugins';
 import Joi from 'joi';
 
 import type { ModelRelease } from '../src/ports/model';
@@ -53,3 +54,10 @@ export function readModelRelease(environment: Record<string, string | undefined>
   if (displayName && sizeBytes && sha256) return { displayName, url, sizeBytes, sha256 };
   return describeModel(readFileSync(RELEASED_MODEL_PATH), url);
 }
+
+const withModelRelease: ConfigPlugin = (config) => ({
+  ...config,
+  extra: { ...config.extra, modelRelease: readModelRelease(process.env) },
+});
+
+export default withModelRelease;
