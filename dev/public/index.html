@@ -23,6 +23,10 @@
       [dir='rtl'] [class*='-fdjqy7'] {
         text-align: right;
       }
+      /* A browser scrolls hidden overflow to reveal a focused field, which would displace a sheet. A phone only clips. */
+      [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
       dialog {
         width: min(300px, 78vw);
         padding: 20px 20px 8px;

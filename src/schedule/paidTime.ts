@@ -1,12 +1,11 @@
-import { addDays } from './dates';
-import { isWork, listBreaks } from './shifts';
+import { isWork, listBreaks, toDatedBreak } from './shifts';
 import { getElapsedMinutes, MINUTES_PER_HOUR, toInterval } from './times';
 import type { Employee, Shift, TimedShift } from './types';
 
 /** Elapsed minutes of the breaks in `work`. Minutes in two overlapping breaks count once. */
 export function getBreakMinutes(work: TimedShift, shifts: readonly Shift[]): number {
   const ranges = listBreaks(work, shifts)
-    .map(({ start, end }) => ({ date: start < work.start ? addDays(work.date, 1) : work.date, start, end }))
+    .map((breakShift) => toDatedBreak(breakShift, work))
     .sort((first, second) => toInterval(first).start - toInterval(second).start);
 
   const mergedRanges: typeof ranges = [];

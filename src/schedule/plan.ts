@@ -30,7 +30,7 @@ export interface PlanEnvironment extends DraftEnvironment {
   settings: RuleSettings;
 }
 
-const CHECKED_FIELDS = ['employeeId', 'date', 'start', 'end', 'kind', 'status', 'roleId'] as const;
+const CHECKED_FIELDS = ['employeeId', 'date', 'start', 'end', 'kind', 'status'] as const;
 
 /** The rows to read before planning an edit with this scope. */
 export function addRuleWindow(scope: Scope): Scope {
@@ -38,9 +38,11 @@ export function addRuleWindow(scope: Scope): Scope {
 }
 
 function listShiftsToCheck(changes: readonly RowChange<Shift>[]): Shift[] {
-  return changes.flatMap(({ before, after }) =>
-    after && CHECKED_FIELDS.some((field) => before?.[field] !== after[field]) ? [after] : [],
-  );
+  return changes.flatMap(({ before, after }) => {
+    if (!after) return [];
+    const requiresNewRole = after.roleId !== null && after.roleId !== before?.roleId;
+    return requiresNewRole || CHECKED_FIELDS.some((field) => before?.[field] !== after[field]) ? [after] : [];
+  });
 }
 
 /** Outside the scope the snapshot looks empty, and every rule would pass. A break may move to the previous date. */

@@ -1,7 +1,9 @@
+import { addDays } from './dates';
 import { type DatedTimeRange, MINUTES_PER_DAY, toInterval } from './times';
 import type { Shift, ShiftSummary, TimeRange } from './types';
 
 type ShiftTiming = Pick<Shift, 'kind' | 'start' | 'end'>;
+type PlacedShift = ShiftTiming & Pick<Shift, 'employeeId' | 'date'>;
 
 export function isTimed<Entry extends ShiftTiming>(shift: Entry): shift is Entry & TimeRange {
   return shift.start !== null && shift.end !== null;
@@ -31,9 +33,14 @@ export function isBreakInside(breakRange: DatedTimeRange, work: DatedTimeRange):
   return breakInterval.start + offset >= workInterval.start && breakInterval.end + offset <= workInterval.end;
 }
 
+/** The break with the calendar date on which it starts, which after midnight is the day after its work's. */
+export function toDatedBreak({ start, end }: TimeRange, work: DatedTimeRange): DatedTimeRange {
+  return { date: start < work.start ? addDays(work.date, 1) : work.date, start, end };
+}
+
 /** The breaks among `shifts` that belong to `work`. */
-export function listBreaks<Entry extends ShiftSummary>(
-  work: ShiftSummary & TimeRange,
+export function listBreaks<Entry extends PlacedShift>(
+  work: PlacedShift & TimeRange,
   shifts: readonly Entry[],
 ): (Entry & TimeRange)[] {
   const breaks = shifts

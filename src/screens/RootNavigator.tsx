@@ -11,10 +11,17 @@ import { useFormatter } from '../i18n/FormatterContext';
 import { useAppSelector } from '../store/hooks';
 import { SheetHost } from '../ui/sheet/SheetHost';
 import { type Theme, useTheme } from '../ui/theme';
+import { DayScreen } from './day/DayScreen';
+import { EmployeeScreen } from './employees/EmployeeScreen';
+import { EmployeesScreen } from './employees/EmployeesScreen';
+import { ImportScreen } from './import/ImportScreen';
+import { useInboxSubscription } from './import/useFileInbox';
 import { ModelsScreen } from './models/ModelsScreen';
+import { MyShiftsScreen } from './myShifts/MyShiftsScreen';
 import { OnboardingScreen } from './onboarding/OnboardingScreen';
 import type { Routes } from './routes';
 import { SettingsScreen } from './settings/SettingsScreen';
+import { SetupScreen } from './setup/SetupScreen';
 import { WeekScreen } from './week/WeekScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -39,6 +46,7 @@ export function RootNavigator(): ReactNode {
   const { t, direction } = useFormatter();
   const isOnboarded = useAppSelector((state) => state.settings.onboarded);
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  useInboxSubscription();
   return (
     <NavigationContainer theme={navigationTheme} direction={direction}>
       <SheetHost>
@@ -64,6 +72,18 @@ export function RootNavigator(): ReactNode {
                 component={SettingsScreen}
                 options={{ title: t('settings.title') }}
               />
+              <Stack.Screen name="Day" component={DayScreen} options={{ title: t('day.title') }} />
+              <Stack.Screen
+                name="Employees"
+                component={EmployeesScreen}
+                options={{ title: t('employees.title') }}
+              />
+              <Stack.Screen
+                name="Employee"
+                component={EmployeeScreen}
+                options={({ route }) => ({ title: route.params.employee.name })}
+              />
+              <Stack.Screen name="Setup" component={SetupScreen} options={{ title: t('setup.title') }} />
               <Stack.Screen name="Models" component={ModelsScreen} options={{ title: t('models.title') }} />
             </>
           ) : (

@@ -1,15 +1,18 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { IsoDate } from '../schedule/types';
+import type { Employee, IsoDate } from '../schedule/types';
 
 export type Routes = {
   Onboarding: undefined;
   Week: undefined;
   Day: { date: IsoDate };
   Employees: undefined;
-  Presets: undefined;
+  Employee: { employee: Employee };
+  Setup: undefined;
   Share: undefined;
+  Import: undefined;
+  MyShifts: undefined;
   Settings: undefined;
   Models: undefined;
 };

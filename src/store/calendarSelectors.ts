@@ -1,7 +1,8 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { type DayCoverage, getDayCoverage } from '../schedule/coverage';
-import { addDays, DAYS_PER_WEEK, getWeekRange, listDates } from '../schedule/dates';
+import { addDays, DAYS_PER_WEEK, getFirstDateOfWeek, getWeekRange, listDates } from '../schedule/dates';
+import type { Cell } from '../schedule/edits/shiftEdits';
 import { groupBy } from '../schedule/groupBy';
 import { sumPaidMinutes } from '../schedule/paidTime';
 import { checkShifts } from '../schedule/rules/checkShifts';
@@ -10,7 +11,13 @@ import type { RuleSettings } from '../schedule/settings';
 import type { Employee, Shift } from '../schedule/types';
 import type { WeekShifts } from './calendarReducer';
 import type { RootState } from './store';
-import { selectEmployee, selectEmployees, selectEmployeesById, selectPresets } from './teamSelectors';
+import {
+  selectEmployee,
+  selectEmployees,
+  selectEmployeesById,
+  selectNeeds,
+  selectPresets,
+} from './teamSelectors';
 
 const NO_SHIFTS: readonly Shift[] = [];
 const NO_FINDINGS: readonly Finding[] = [];
@@ -55,6 +62,14 @@ export const selectRowIds = createSelector(
 
 export function selectRowShifts(state: RootState, employeeId: string | null): readonly Shift[] {
   return selectWeek(state).get(employeeId) ?? NO_SHIFTS;
+}
+
+/** The person's shifts in the week that contains the cell, which may be a loaded week beside the one on screen. */
+export function selectShiftsAroundCell(
+  { calendar }: RootState,
+  { employeeId, date }: Cell,
+): readonly Shift[] {
+  return calendar.weeks[getFirstDateOfWeek(date, calendar.weekStart)]?.get(employeeId) ?? NO_SHIFTS;
 }
 
 // These caches are keyed by a row's array, which an edit replaces only for the people that it touches.
@@ -122,13 +137,7 @@ export const selectRowPreviews = createSelector(
 );
 
 export const selectWeekCoverage = createSelector(
-  [
-    selectWeekShifts,
-    selectWeekDates,
-    selectPresets,
-    (state: RootState) => state.team.needs,
-    selectEmployeesById,
-  ],
+  [selectWeekShifts, selectWeekDates, selectPresets, selectNeeds, selectEmployeesById],
   (shifts, dates, presets, needs, employeesById): DayCoverage[] => {
     const shiftsByDate = groupBy(shifts, (shift) => shift.date);
     return dates.map((date) =>

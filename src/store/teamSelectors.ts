@@ -43,3 +43,14 @@ export const selectPresets = createSelector([(state: RootState) => state.team.pr
     (first, second) => compareText(first.start, second.start) || compareText(first.end, second.end),
   ),
 );
+
+/** In the order of the presets, each preset's total before its roles. */
+export const selectNeeds = createSelector(
+  [(state: RootState) => state.team.needs, selectPresets],
+  (needs, presets) =>
+    presets.flatMap((preset) =>
+      needs
+        .filter((need) => need.presetId === preset.id)
+        .sort((first, second) => compareText(first.roleId ?? '', second.roleId ?? '')),
+    ),
+);

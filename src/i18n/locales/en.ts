@@ -1,10 +1,14 @@
 import * as calendar from './en/calendar';
 import * as common from './en/common';
+import * as files from './en/files';
 import * as settings from './en/settings';
+import * as team from './en/team';
 
 /** The source catalogue. Each export of a file under en/ is one top-level section. */
 export const en = {
   ...common,
   ...calendar,
+  ...team,
   ...settings,
+  ...files,
 } as const;

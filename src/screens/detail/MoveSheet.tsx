@@ -4,33 +4,26 @@ import { describeDatedHours } from '../../i18n/describe';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { addDays } from '../../schedule/dates';
 import { type Cell, copyShift, moveShift } from '../../schedule/edits/shiftEdits';
-import type { Edit } from '../../schedule/plan';
 import type { Shift } from '../../schedule/types';
 import { useAppSelector, usePlan } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { DateField } from '../../ui/DateField';
 import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
-import { useCurrentSheet, useSheets } from '../../ui/sheet/sheetContexts';
-import { useSingleFlight } from '../../ui/useSingleFlight';
+import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { EmployeeField } from '../shared/EmployeeField';
 import { FindingsCallout } from '../shared/FindingsCallout';
-import { useSubmitEdit } from '../shared/useSubmitEdit';
+import { useSubmitAndClose } from '../shared/useSubmitAndClose';
 
 /** What dragging a block does, for those who cannot or prefer not to drag. */
 export function MoveSheet({ shift }: { shift: Shift }): ReactNode {
   const formatter = useFormatter();
   const { t } = formatter;
-  const submitEdit = useSubmitEdit();
-  const { closeAllSheets } = useSheets();
+  const submitAndClose = useSubmitAndClose();
   const weekStart = useAppSelector((state) => state.settings.weekStart);
   const [target, setTarget] = useState<Cell>({ employeeId: shift.employeeId, date: addDays(shift.date, 1) });
   const moveEdit = useMemo(() => moveShift(shift, target), [shift, target]);
   const { data: plan } = usePlan(useCurrentSheet().isClosing ? null : moveEdit);
-
-  const submitAndClose = useSingleFlight(async (edit: Edit) => {
-    if (await submitEdit(edit)) closeAllSheets();
-  });
 
   const hasErrors = Boolean(plan?.errors.length);
   const footer = (

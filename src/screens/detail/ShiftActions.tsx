@@ -13,7 +13,7 @@ import type { Edit } from '../../schedule/plan';
 import { isWork, listBreaks } from '../../schedule/shifts';
 import type { Shift } from '../../schedule/types';
 import { guessBreakHours } from '../../schedule/usualHours';
-import { selectRowShifts } from '../../store/calendarSelectors';
+import { selectShiftsAroundCell } from '../../store/calendarSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
@@ -32,7 +32,7 @@ export function ShiftActions({ shift, onSubmit }: ShiftActionsProps): ReactNode 
   const formatter = useFormatter();
   const { t } = formatter;
   const { openSheet } = useSheets();
-  const rowShifts = useAppSelector((state) => selectRowShifts(state, shift.employeeId));
+  const rowShifts = useAppSelector((state) => selectShiftsAroundCell(state, shift));
   const cell = { employeeId: shift.employeeId, date: shift.date };
   const isAssigned = shift.employeeId !== null;
 

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 
 import { useFormatter } from '../../i18n/FormatterContext';
 import { confirmShift, deleteShift } from '../../schedule/edits/shiftEdits';
-import type { Edit } from '../../schedule/plan';
 import { isWork } from '../../schedule/shifts';
 import type { Shift } from '../../schedule/types';
 import { selectRowFindings } from '../../store/calendarSelectors';
@@ -11,29 +10,24 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
 import { useSheets } from '../../ui/sheet/sheetContexts';
-import { useSingleFlight } from '../../ui/useSingleFlight';
 import { EntrySheet } from '../entry/EntrySheet';
 import { FindingsCallout } from '../shared/FindingsCallout';
 import { useEmployeeName } from '../shared/useEmployeeName';
-import { useSubmitEdit } from '../shared/useSubmitEdit';
+import { useSubmitAndClose } from '../shared/useSubmitAndClose';
 import { ShiftActions } from './ShiftActions';
 import { ShiftSummaryCard } from './ShiftSummaryCard';
 
 export function ShiftDetailSheet({ shift }: { shift: Shift }): ReactNode {
   const { t, formatDate } = useFormatter();
   const getEmployeeName = useEmployeeName();
-  const submitEdit = useSubmitEdit();
-  const { openSheet, closeAllSheets } = useSheets();
+  const submitAndClose = useSubmitAndClose();
+  const { openSheet } = useSheets();
   const findings = useAppSelector((state) => selectRowFindings(state, shift.employeeId)).filter((finding) =>
     finding.shifts.some(({ id }) => id === shift.id),
   );
   // A coworker only views a received shift, until they choose Edit.
   const [isReadOnly, setIsReadOnly] = useState(shift.originTeamId !== null && !shift.editedLocally);
   const canConfirm = shift.status === 'pending' && !findings.some(({ rule }) => rule === 'breakOutsideWork');
-
-  const submitAndClose = useSingleFlight(async (edit: Edit) => {
-    if (await submitEdit(edit)) closeAllSheets();
-  });
 
   const openEditor = (): void => {
     setIsReadOnly(false);

@@ -9,7 +9,7 @@ import type { Edit } from '../../schedule/plan';
 import { isConfirmedOff, isWork } from '../../schedule/shifts';
 import { intervalsOverlap, toInterval } from '../../schedule/times';
 import type { Employee, TimedShift } from '../../schedule/types';
-import { selectRowShifts } from '../../store/calendarSelectors';
+import { selectShiftsAroundCell } from '../../store/calendarSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveEmployees } from '../../store/teamSelectors';
 import { Chip, ChipGroup } from '../../ui/Chip';
@@ -17,10 +17,8 @@ import { ColorDot } from '../../ui/ColorDot';
 import { ListRow } from '../../ui/ListRow';
 import { MAX_ROWS_WITHOUT_SEARCH, SearchBox } from '../../ui/sheet/OptionSheet';
 import { Sheet, SheetList } from '../../ui/sheet/Sheet';
-import { useSheets } from '../../ui/sheet/sheetContexts';
-import { useSingleFlight } from '../../ui/useSingleFlight';
 import { useEmployeeName } from '../shared/useEmployeeName';
-import { useSubmitEdit } from '../shared/useSubmitEdit';
+import { useSubmitAndClose } from '../shared/useSubmitAndClose';
 
 interface SwapRowProps {
   work: TimedShift;
@@ -30,9 +28,9 @@ interface SwapRowProps {
 
 function SwapRow({ work, employee: { id, name, colorHex }, onSubmit }: SwapRowProps): ReactNode {
   const { t, formatTimeRange } = useFormatter();
-  const dayShifts = useAppSelector((state) => selectRowShifts(state, id)).filter(
-    (shift) => shift.date === work.date,
-  );
+  const dayShifts = useAppSelector((state) =>
+    selectShiftsAroundCell(state, { employeeId: id, date: work.date }),
+  ).filter((shift) => shift.date === work.date);
   const otherWork = dayShifts.filter(isWork);
   const canReassign = !otherWork.some((other) => intervalsOverlap(toInterval(other), toInterval(work)));
   const reassignChip = canReassign && (
@@ -75,16 +73,11 @@ export function SwapSheet({ work }: { work: TimedShift }): ReactNode {
   const formatter = useFormatter();
   const { t } = formatter;
   const getEmployeeName = useEmployeeName();
-  const submitEdit = useSubmitEdit();
-  const { closeAllSheets } = useSheets();
+  const submitAndClose = useSubmitAndClose();
   const [query, setQuery] = useState('');
   const coworkers = useAppSelector(selectActiveEmployees).filter(
     (employee) => employee.id !== work.employeeId,
   );
-
-  const submitAndClose = useSingleFlight(async (edit: Edit) => {
-    if (await submitEdit(edit)) closeAllSheets();
-  });
 
   return (
     <Sheet

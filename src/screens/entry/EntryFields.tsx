@@ -5,19 +5,17 @@ import type { ShiftFormValues } from '../../schedule/edits/shiftEdits';
 import { getWallClockMinutes, hasSameTimes } from '../../schedule/times';
 import type { ShiftKind, TimeRange } from '../../schedule/types';
 import { useAppSelector } from '../../store/hooks';
-import { selectRoles } from '../../store/teamSelectors';
-import { Chip, ChipGroup } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/Chip';
 import { DateField } from '../../ui/DateField';
-import { Field } from '../../ui/Field';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { TimeRangeField } from '../../ui/TimeRangeField';
 import { EmployeeField } from '../shared/EmployeeField';
+import { RoleField } from '../shared/RoleField';
+import { StatusField } from '../shared/StatusField';
 import { QuickHoursChip } from './QuickHoursChip';
 import { useQuickHours } from './useQuickHours';
-
-const STATUSES = ['confirmed', 'pending'] as const;
 
 /** The times are kept while the kind is Off, so that switching back restores them. */
 export type EntryValues = ShiftFormValues & TimeRange & { breakRange: TimeRange | null };
@@ -40,7 +38,6 @@ export function EntryFields({
 }: EntryFieldsProps): ReactNode {
   const { t, formatDuration, formatTimeRange } = useFormatter();
   const weekStart = useAppSelector((state) => state.settings.weekStart);
-  const roles = useAppSelector(selectRoles);
   const quickHours = useQuickHours();
   const kinds: ShiftKind[] = values.employeeId === null ? ['work', 'break'] : ['work', 'break', 'off'];
 
@@ -85,28 +82,10 @@ export function EntryFields({
           ))}
         </ChipGroup>
       )}
-      {values.kind === 'work' && roles.length > 0 && (
-        <Field label={t('shift.field.role')}>
-          <ChipGroup>
-            {[{ id: null, name: t('shift.anyRole') }, ...roles].map(({ id, name }) => (
-              <Chip
-                key={id ?? ''}
-                label={name}
-                isSelected={values.roleId === id}
-                onPress={() => onChange({ roleId: id })}
-              />
-            ))}
-          </ChipGroup>
-        </Field>
+      {values.kind === 'work' && (
+        <RoleField value={values.roleId} onChange={(roleId) => onChange({ roleId })} />
       )}
-      <Field label={t('shift.field.status')}>
-        <SegmentedControl
-          label={t('shift.field.status')}
-          options={STATUSES.map((status) => ({ value: status, label: t(`shift.status.${status}`) }))}
-          value={values.status}
-          onChange={(status) => onChange({ status })}
-        />
-      </Field>
+      <StatusField value={values.status} onChange={(status) => onChange({ status })} />
       <TextField
         label={t('shift.field.note')}
         value={values.note}

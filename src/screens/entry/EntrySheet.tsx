@@ -16,13 +16,12 @@ import type { Shift, ShiftKind } from '../../schedule/types';
 import { previewEdit } from '../../store/editThunks';
 import { useAppStore, usePlan } from '../../store/hooks';
 import type { RootState } from '../../store/store';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
 import { useDevice } from '../../ui/DeviceContext';
 import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
 import { useCurrentSheet, useSheets } from '../../ui/sheet/sheetContexts';
 import { useSingleFlight } from '../../ui/useSingleFlight';
 import { FindingsCallout } from '../shared/FindingsCallout';
+import { SaveFooter } from '../shared/SaveFooter';
 import { useRunThunk } from '../shared/useRunThunk';
 import { useSubmitEdit } from '../shared/useSubmitEdit';
 import { guessEntryHours } from './entryDefaults';
@@ -115,10 +114,7 @@ export function EntrySheet({ initialValues, shift }: EntrySheetProps): ReactNode
 
   const hasErrors = Boolean(plan?.errors.length);
   const footer = (
-    <ButtonRow>
-      {shift && <Button variant="danger" label={t('common.delete')} onPress={deleteEntry} />}
-      <Button label={t('common.save')} disabled={isNoteTooLong || hasErrors} onPress={saveEntry} />
-    </ButtonRow>
+    <SaveFooter canSave={!isNoteTooLong && !hasErrors} onSave={saveEntry} onDelete={shift && deleteEntry} />
   );
 
   return (

@@ -52,7 +52,7 @@ export function DragArea({ listRef, touchedShiftRef, children }: DragAreaProps):
       <View collapsable={false} style={styles.area}>
         {children}
         {drag?.target && (
-          <View style={[styles.target, drag.target.frame]}>
+          <View testID="dragged-shift" style={[styles.target, drag.target.frame]}>
             <ShiftBlock
               shift={{ ...drag.shift, status: 'confirmed' }}
               tint={{ fill: colors.accent, text: colors.onAccent }}

@@ -63,7 +63,7 @@ export function PaintBar({ brushRef, onDone }: PaintBarProps): ReactNode {
             isSelected={brush === 'eraser'}
             onPress={() => setSelectedKey('eraser')}
           />
-          <Chip icon={Pencil} label={t('week.editPresets')} onPress={() => navigation.navigate('Presets')} />
+          <Chip icon={Pencil} label={t('week.editPresets')} onPress={() => navigation.navigate('Setup')} />
         </ChipGroup>
       </ScrollView>
       <View style={styles.footer}>

@@ -11,6 +11,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { createStylesHook } from '../../ui/theme';
+import { useImportNavigation, usePickFile } from '../import/useFileInbox';
+import { NextShiftBar } from '../myShifts/NextShiftBar';
 import type { ScreenProps } from '../routes';
 import { UndoBar } from '../shared/UndoBar';
 import { DayHeader } from './DayHeader';
@@ -31,7 +33,9 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
   const hasRows = useAppSelector((state) => selectRowIds(state).length > 0);
   const [isPainting, setIsPainting] = useState(false);
   const brushRef = useRef<Brush | null>(null);
+  const pickFile = usePickFile();
   useTodayRefresh();
+  useImportNavigation();
 
   const stopPainting = (): void => {
     dispatch(undoBarDismissed());
@@ -43,6 +47,7 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <GridLayoutContext value={gridLayout}>
           <WeekHeader />
+          <NextShiftBar />
           <DayHeader />
           <View style={styles.fill}>
             {hasRows ? (
@@ -54,6 +59,7 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
                     label={t('week.addFirstEmployee')}
                     onPress={() => navigation.navigate('Employees')}
                   />
+                  <Button variant="plain" label={t('importing.openRoster')} onPress={pickFile} />
                 </EmptyState>
               </ScrollView>
             )}

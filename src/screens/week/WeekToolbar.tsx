@@ -13,6 +13,7 @@ import { useSheets } from '../../ui/sheet/sheetContexts';
 import { Text } from '../../ui/Text';
 import { createStylesHook, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { CopySheet } from '../copy/CopySheet';
 import { ProblemsSheet } from '../problems/ProblemsSheet';
 import { useShowWeek } from '../shared/useShowWeek';
 import { HistoryButtons } from './HistoryButtons';
@@ -83,7 +84,7 @@ export function WeekToolbar({ onPaint }: { onPaint: () => void }): ReactNode {
     <View style={styles.toolbar}>
       <ToolButton icon={CalendarDays} caption={t('common.today')} onPress={() => showWeek(today)} />
       <ToolButton icon={Paintbrush} caption={t('week.paint')} onPress={onPaint} />
-      <ToolButton icon={Copy} caption={t('week.copy')} onPress={() => openSheet(<ProblemsSheet />)} />
+      <ToolButton icon={Copy} caption={t('week.copy')} onPress={() => openSheet(<CopySheet />)} />
       <ProblemsButton />
       <HistoryButtons />
     </View>

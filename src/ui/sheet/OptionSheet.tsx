@@ -13,7 +13,7 @@ import { useCurrentSheet } from './sheetContexts';
 
 /** A list longer than this gets a search field. */
 export const MAX_ROWS_WITHOUT_SEARCH = 15;
-const HEADER_HEIGHT = 84;
+const HEADER_HEIGHT = 100;
 const ROW_HEIGHT = 51;
 
 export interface Option<Value> {
@@ -24,6 +24,7 @@ export interface Option<Value> {
 
 interface OptionSheetProps<Value> {
   title: string;
+  subtitle?: string;
   options: readonly Option<Value>[];
   selectedValue?: Value;
   onSelect: (value: Value) => void;
@@ -52,6 +53,7 @@ export function SearchBox({
 /** Picks one value from a list, and closes. */
 export function OptionSheet<Value>({
   title,
+  subtitle,
   options,
   selectedValue,
   onSelect,
@@ -60,7 +62,7 @@ export function OptionSheet<Value>({
   const { close } = useCurrentSheet();
   const [query, setQuery] = useState('');
   return (
-    <Sheet title={title} height={HEADER_HEIGHT + options.length * ROW_HEIGHT}>
+    <Sheet title={title} subtitle={subtitle} height={HEADER_HEIGHT + options.length * ROW_HEIGHT}>
       {options.length > MAX_ROWS_WITHOUT_SEARCH && <SearchBox query={query} onChange={setQuery} />}
       <SheetList
         items={options.filter((option) => matchesSearch(option.label, query))}

@@ -131,3 +131,9 @@ export const cover = {
   leaveOpen: 'Leave as an open shift',
   nobody: 'Everyone else is off or already working then.',
 } as const;
+
+export const preview = {
+  warnings: 'Warnings',
+  understaffed: 'Short of staff afterwards',
+  more: 'And {{number}} more',
+} as const;

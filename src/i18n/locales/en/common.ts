@@ -29,7 +29,9 @@ export const common = {
   saveFailed: 'Not saved. Free some storage and try again.',
   loadFailed: 'Couldn’t read your data. Try again.',
   name: {
+    label: 'Name',
     empty: 'Enter a name.',
+    taken: 'That name is already in use.',
     tooLong: 'Use 40 characters or fewer.',
   },
 } as const;

@@ -1,0 +1,14 @@
+import type { DateRange, Rows } from './types';
+
+/** The row type of each table that holds the user's data, besides the settings. */
+export type UserRows = Rows;
+
+export type UserTableName = keyof UserRows;
+
+/** How much a backup or a database holds. */
+export interface DataTotals {
+  employeeCount: number;
+  workCount: number;
+  /** The dates of the first and the last work. */
+  range: DateRange | null;
+}

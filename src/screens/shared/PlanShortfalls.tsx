@@ -1,0 +1,60 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { useFormatter } from '../../i18n/FormatterContext';
+import { applyRowChanges, type ChangeSet } from '../../schedule/changeSet';
+import { getDayCoverage, isUnderstaffed } from '../../schedule/coverage';
+import { getEnclosingRange } from '../../schedule/dates';
+import { groupBy } from '../../schedule/groupBy';
+import { useAppSelector, useSnapshot } from '../../store/hooks';
+import { selectNeeds, selectPresets } from '../../store/teamSelectors';
+import { CappedSection } from './CappedSection';
+import { useNeedName } from './useNeedName';
+
+/** The needs left unmet on the dates that a plan changes. Nothing for a team without needs. */
+export function PlanShortfalls({ changes }: { changes: ChangeSet }): ReactNode {
+  const { t, formatDate } = useFormatter();
+  const getNeedName = useNeedName();
+  const presets = useAppSelector(selectPresets);
+  const needs = useAppSelector(selectNeeds);
+  const dates = useMemo(
+    () =>
+      [
+        ...new Set(
+          changes.shifts
+            .flatMap(({ before, after }) => [before, after])
+            .flatMap((shift) => shift?.date ?? []),
+        ),
+      ].sort(),
+    [changes],
+  );
+  const scope = useMemo(
+    () => (needs.length > 0 && dates.length > 0 ? { range: getEnclosingRange(dates) } : null),
+    [needs, dates],
+  );
+  const { data: snapshot, isLoading } = useSnapshot(scope);
+
+  const shortfalls = useMemo(() => {
+    if (!snapshot || isLoading) return [];
+    const employeesById = new Map(
+      applyRowChanges(snapshot.employees, changes.employees).map((employee) => [employee.id, employee]),
+    );
+    const shiftsByDate = groupBy(applyRowChanges(snapshot.shifts, changes.shifts), (shift) => shift.date);
+    return dates.flatMap((date) =>
+      getDayCoverage(date, shiftsByDate.get(date) ?? [], { presets, needs, employeesById })
+        .needs.filter(isUnderstaffed)
+        .map((coverage) => ({ ...coverage, date })),
+    );
+  }, [snapshot, isLoading, changes, dates, presets, needs]);
+
+  return (
+    <CappedSection
+      title={t('preview.understaffed')}
+      items={shortfalls}
+      getRowProps={({ need, date, scheduledCount, requiredCount }) => ({
+        title: getNeedName(need),
+        value: formatDate(date),
+        subtitle: t('problems.understaffed', { scheduled: scheduledCount, required: requiredCount }),
+      })}
+    />
+  );
+}
