@@ -6,6 +6,8 @@ import { App } from './src/App';
 import { DateTimePicker } from './src/device/DateTimePicker';
 import { showDialog } from './src/device/dialogs';
 import { createPrivateDirectories, deleteTemporaryFiles } from './src/device/directories';
+import { fileInbox } from './src/device/fileInbox';
+import { fileOutbox } from './src/device/fileOutbox';
 import { lifecycle } from './src/device/lifecycle';
 import { llamaEngine } from './src/device/llama';
 import { getDeviceLocale } from './src/device/locale';
@@ -27,6 +29,8 @@ const device: Device = {
   playSelectionHaptic,
   DateTimePicker,
   lifecycle,
+  inbox: fileInbox,
+  outbox: fileOutbox,
   llama: llamaEngine,
   modelStorage,
   getModelRelease,

@@ -6,6 +6,8 @@ import { seedDatabase } from '../samples/seed';
 import { seedModel } from '../samples/seedModel';
 import { DateTimePicker } from './DateTimePicker';
 import { showDialog, showNotice } from './dialogs';
+import { browserFileInbox } from './fileInbox';
+import { browserFileOutbox } from './fileOutbox';
 import { getModelRelease, llamaEngine, modelStorage } from './modelStorage';
 import { getNow, getRequestedSeed } from './options';
 
@@ -30,6 +32,8 @@ export const browserDevice: Device = {
   playSelectionHaptic: () => undefined,
   DateTimePicker,
   lifecycle,
+  inbox: browserFileInbox,
+  outbox: browserFileOutbox,
   llama: llamaEngine,
   modelStorage,
   getModelRelease,

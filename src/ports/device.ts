@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { FileInbox, FileOutbox } from './documents';
 import type { DateTimePickerProps, Notice, ShowDialog } from './interaction';
 import type { Lifecycle } from './lifecycle';
 import type { LlamaEngine } from './llama';
@@ -18,6 +19,8 @@ export interface Device {
   playSelectionHaptic: () => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   lifecycle: Lifecycle;
+  inbox: FileInbox;
+  outbox: FileOutbox;
   llama: LlamaEngine;
   modelStorage: ModelStorage;
   /** Null in a build that names no model. */

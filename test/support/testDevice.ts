@@ -7,6 +7,8 @@ import { createTestLifecycle } from './lifecycle';
 import { createTestModelStorage, getModelRelease } from './modelStorage';
 import { MONDAY_MORNING } from './seeds';
 import { openTestConnection } from './sqlite';
+import { createTestInbox } from './testInbox';
+import { createTestOutbox } from './testOutbox';
 
 /** A device of stand-ins that records what the app showed. Without `seed` it is a fresh install. */
 export async function createTestDevice(seed, { now = MONDAY_MORNING, ...overrides } = {}) {
@@ -34,6 +36,8 @@ export async function createTestDevice(seed, { now = MONDAY_MORNING, ...override
     showNotice: (notice) => device.notices.push(notice),
     playSelectionHaptic: () => undefined,
     lifecycle: createTestLifecycle(),
+    inbox: createTestInbox(),
+    outbox: createTestOutbox(),
     llama: nodeLlamaEngine,
     modelStorage: createTestModelStorage(),
     getModelRelease,
