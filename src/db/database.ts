@@ -12,11 +12,15 @@ export interface Database {
   runExclusive: <Result>(task: (sql: SqlConnection) => Promise<Result>) => Promise<Result>;
 }
 
-export async function runTransaction(sql: SqlConnection, write: () => Promise<void>): Promise<void> {
+export async function runTransaction<Result>(
+  sql: SqlConnection,
+  write: () => Promise<Result>,
+): Promise<Result> {
   await sql.executeScript('BEGIN IMMEDIATE');
   try {
-    await write();
+    const result = await write();
     await sql.executeScript('COMMIT');
+    return result;
   } catch (error) {
     // After SQLITE_FULL or an I/O error SQLite has rolled back already, and ROLLBACK fails.
     await sql.executeScript('ROLLBACK').catch(() => undefined);

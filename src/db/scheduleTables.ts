@@ -52,6 +52,7 @@ export const SCHEDULE_TABLES: { [Name in TableName]: Table<Rows[Name]> } = {
     id: 'scalar',
     teamId: 'scalar',
     employeeId: 'scalar',
+    name: 'scalar',
   }),
   importRecords: defineTable<Rows['importRecords']>('importRecords', {
     id: 'scalar',

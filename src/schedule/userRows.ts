@@ -1,7 +1,10 @@
+import type { AiCommand } from './aiCommand';
 import type { DateRange, Rows } from './types';
 
 /** The row type of each table that holds the user's data, besides the settings. */
-export type UserRows = Rows;
+export interface UserRows extends Rows {
+  aiCommands: AiCommand;
+}
 
 export type UserTableName = keyof UserRows;
 

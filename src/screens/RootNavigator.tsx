@@ -84,6 +84,16 @@ export function RootNavigator(): ReactNode {
                 options={({ route }) => ({ title: route.params.employee.name })}
               />
               <Stack.Screen name="Setup" component={SetupScreen} options={{ title: t('setup.title') }} />
+              <Stack.Screen
+                name="Import"
+                component={ImportScreen}
+                options={{ title: t('importing.title') }}
+              />
+              <Stack.Screen
+                name="MyShifts"
+                component={MyShiftsScreen}
+                options={{ title: t('myShifts.title') }}
+              />
               <Stack.Screen name="Models" component={ModelsScreen} options={{ title: t('models.title') }} />
             </>
           ) : (

@@ -8,10 +8,14 @@ import type { IsoDate } from '../schedule/types';
 export type CommitCause = 'edit' | 'undo' | 'redo';
 export type TeamRows = Pick<Snapshot, 'employees' | 'presets' | 'roles' | 'needs'>;
 
+export interface StartupState {
+  settings: Settings;
+  team: TeamRows;
+  today: IsoDate;
+}
+
 /** The database was read afresh: at launch, after a restore, or after it was erased. */
-export const databaseLoaded = createAction<{ settings: Settings; team: TeamRows; today: IsoDate }>(
-  'databaseLoaded',
-);
+export const databaseLoaded = createAction<StartupState>('databaseLoaded');
 
 export const changesCommitted = createAction<{ changes: ChangeSet; cause: CommitCause }>('changesCommitted');
 

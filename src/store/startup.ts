@@ -2,11 +2,12 @@ import { openDatabase } from '../db/database';
 import { readSnapshot } from '../db/readSnapshot';
 import { readSettings } from '../db/settingsTable';
 import type { Device } from '../ports/device';
+import type { SqlConnection } from '../ports/sql';
 import { toIsoDate } from '../schedule/dates';
 import { isLanguage } from '../schedule/languages';
 import type { Settings } from '../schedule/settings';
 import { loadMissingWeeks } from './calendarThunks';
-import { databaseLoaded } from './events';
+import { databaseLoaded, type StartupState } from './events';
 import { initializeModel } from './model/installThunks';
 import { DEFAULT_SETTINGS } from './settingsSlice';
 import { type AppStore, type AppThunk, createAppStore } from './store';
@@ -22,21 +23,19 @@ export function createDefaultSettings(device: Device): Settings {
   };
 }
 
+export async function readStartupState(sql: SqlConnection, device: Device): Promise<StartupState> {
+  const settings = { ...createDefaultSettings(device), ...(await readSettings(sql)) };
+  const { employees, presets, roles, needs } = await readSnapshot(sql, {
+    tables: ['presets', 'roles', 'needs'],
+  });
+  return { settings, team: { employees, presets, roles, needs }, today: toIsoDate(device.getNow()) };
+}
+
 /** Replaces the store's contents with what is stored, and clears the undo history. */
 export function loadDatabase(): AppThunk {
   return async (dispatch, _getState, { database, device }) => {
     await database.runExclusive(async (sql) => {
-      const settings = { ...createDefaultSettings(device), ...(await readSettings(sql)) };
-      const { employees, presets, roles, needs } = await readSnapshot(sql, {
-        tables: ['presets', 'roles', 'needs'],
-      });
-      dispatch(
-        databaseLoaded({
-          settings,
-          team: { employees, presets, roles, needs },
-          today: toIsoDate(device.getNow()),
-        }),
-      );
+      dispatch(databaseLoaded(await readStartupState(sql, device)));
     });
     await dispatch(loadMissingWeeks());
   };

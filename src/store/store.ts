@@ -11,6 +11,7 @@ import type { Database } from '../db/database';
 import type { Device } from '../ports/device';
 import { calendarReducer } from './calendarReducer';
 import { historySlice } from './historySlice';
+import { inboxReducer } from './inboxReducer';
 import type { ModelHandles } from './model/modelHandles';
 import { modelSlice } from './model/modelSlice';
 import { settingsSlice } from './settingsSlice';
@@ -29,6 +30,7 @@ const rootReducer = combineReducers({
   calendar: calendarReducer,
   history: historySlice.reducer,
   model: modelSlice.reducer,
+  inbox: inboxReducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -5,7 +5,9 @@ import { useFormatter } from '../../i18n/FormatterContext';
 import { useAppSelector } from '../../store/hooks';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
+import { FilesSection } from '../backup/FilesSection';
 import { selectModelStatus } from '../models/modelStatus';
+import { OwnEmployeeSection } from '../myShifts/OwnEmployeeSection';
 import type { ScreenProps } from '../routes';
 import { Screen } from '../shared/Screen';
 import { AiLanguageRow, LanguageRow, TimeFormatRow, WeekStartRow } from './PreferenceRows';
@@ -33,6 +35,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <AiLanguageRow />
       </Section>
       <WarningsSection />
+      <OwnEmployeeSection />
+      <FilesSection />
       <PrivacySection />
     </Screen>
   );

@@ -1,0 +1,38 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import Joi from 'joi';
+
+import { isDateInRange, isValidDate } from '../schedule/dates';
+import { countCharacters, MAX_NOTE_LENGTH } from '../schedule/limits';
+import { validateName } from '../schedule/names';
+import { ALL_DATES } from '../schedule/snapshot';
+import { isValidTime } from '../schedule/times';
+
+const MAX_ID_LENGTH = 500;
+/** SQLite does not give back a NUL or an unpaired surrogate as it was written. */
+const STORABLE_TEXT = /^[^\0\p{Cs}]*$/u;
+
+function createTextSchema(isValidText: (text: string) => boolean): Joi.StringSchema {
+  return Joi.string().custom((text: string, helpers) =>
+    isValidText(text) ? text : helpers.error('any.invalid'),
+  );
+}
+
+function isStorableDate(text: string): boolean {
+  return isValidDate(text) && isDateInRange(text, ALL_DATES);
+}
+
+/** The values that roster and backup files have in common. */
+export const FIELD_SCHEMAS = {
+  id: Joi.string().max(MAX_ID_LENGTH).pattern(STORABLE_TEXT),
+  name: createTextSchema((text) => validateName(text) === null).pattern(STORABLE_TEXT),
+  colorHex: Joi.string().pattern(/^#([\da-f]{3}){1,2}$/i),
+  date: createTextSchema(isStorableDate),
+  time: createTextSchema(isValidTime),
+  timestamp: createTextSchema((text) => isStorableDate(text.slice(0, 10)) && isValid(parseISO(text))),
+  kind: Joi.valid('work', 'break', 'off'),
+  status: Joi.valid('confirmed', 'pending'),
+  note: createTextSchema((text) => countCharacters(text) <= MAX_NOTE_LENGTH)
+    .pattern(STORABLE_TEXT)
+    .allow(''),
+};

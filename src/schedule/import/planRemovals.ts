@@ -1,0 +1,59 @@
+import { isDateInRange } from '../dates';
+import type { Draft } from '../draft';
+import { listOwnBreaks } from '../edits/placement';
+import type { DateRange, Shift } from '../types';
+import type { IncomingShift } from './incomingSchedule';
+import { getShiftKey } from './shiftKeys';
+
+export type ImportMode = 'replace' | 'merge';
+
+export interface RemovalPolicy {
+  mode: ImportMode;
+  range: DateRange;
+  /** Null for a spreadsheet. */
+  teamId: string | null;
+  /** The saved ids of the file's people. */
+  employeeIds: ReadonlySet<string>;
+  isOlderThanLastImport: boolean;
+  removesOtherShifts: boolean;
+}
+
+export interface Removals {
+  removedShifts: Set<Shift>;
+  /** The shifts in the range that Replace removes only on request. */
+  otherShifts: Shift[];
+}
+
+/** Decides what becomes of `unmatchedShifts`, the saved shifts that the file lacks. */
+export function planRemovals(
+  draft: Draft,
+  unmatchedShifts: ReadonlySet<Shift>,
+  incomingShifts: readonly IncomingShift[],
+  policy: RemovalPolicy,
+): Removals {
+  const isSpreadsheet = policy.teamId === null;
+  // A spreadsheet without a single break says nothing about breaks.
+  const coversBreaks = !isSpreadsheet || incomingShifts.some(({ kind }) => kind === 'break');
+  const incomingKeys = new Set(incomingShifts.map(getShiftKey));
+
+  const isFromSender = (shift: Shift): boolean => !isSpreadsheet && shift.originTeamId === policy.teamId;
+  const isCovered = (shift: Shift): boolean =>
+    isFromSender(shift) || (shift.employeeId !== null && policy.employeeIds.has(shift.employeeId));
+  const shouldRemove = (shift: Shift): boolean => {
+    const isDuplicate = shift.employeeId !== null && incomingKeys.has(getShiftKey(shift));
+    if (isDuplicate) return true;
+    if (policy.mode === 'merge')
+      return isFromSender(shift) && !shift.editedLocally && !policy.isOlderThanLastImport;
+    return isCovered(shift) ? shift.kind !== 'break' || coversBreaks : policy.removesOtherShifts;
+  };
+
+  const shiftsInRange = [...unmatchedShifts].filter(({ date }) => isDateInRange(date, policy.range));
+  const removedShifts = shiftsInRange
+    .filter(shouldRemove)
+    .flatMap((shift) => [shift, ...listOwnBreaks(draft, shift)])
+    .filter((shift) => unmatchedShifts.has(shift));
+  return {
+    removedShifts: new Set(removedShifts),
+    otherShifts: shiftsInRange.filter((shift) => !isCovered(shift)),
+  };
+}
