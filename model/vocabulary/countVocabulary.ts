@@ -20,8 +20,8 @@ const MENTION_MARK = '\ue001';
 const MIN_COUNT = 2;
 /** A word with less than this share of its count in another language comes from a row that mixes the two. */
 const MIN_LANGUAGE_SHARE = 0.12;
-/** The share of a token's occurrences that must be beside a name for it to suggest one. */
-const MIN_NEIGHBOR_SHARE = 0.3;
+/** How often a token must be in or beside a name, relative to its other uses, to suggest one. */
+const MIN_NAME_SHARE = 0.3;
 
 const MIN_ORDINARY_COUNT = 15;
 const MAX_ORDINARY_NAME_SHARE = 0.02;
@@ -136,14 +136,17 @@ function selectWords(
     );
   }
   function suggestsName(token: string, count: number): boolean {
-    return count >= MIN_COUNT && count >= (counts.tokens.get(token) ?? Infinity) * MIN_NEIGHBOR_SHARE;
+    return count >= MIN_COUNT && count >= (counts.tokens.get(token) ?? Infinity) * MIN_NAME_SHARE;
   }
   return {
     commonWords: joinKeys(counts.commonWords, isCommon),
-    names: joinKeys(counts.names, (name, count) => count >= (counts.commonWords.get(name) ?? 0)),
+    names: joinKeys(
+      counts.names,
+      (name, count) => count >= (counts.commonWords.get(name) ?? 0) * MIN_NAME_SHARE,
+    ),
     nameLetters: joinKeys(
       counts.nameLetters,
-      (letter, count) => count >= (counts.letters.get(letter) ?? 0) * MIN_NEIGHBOR_SHARE,
+      (letter, count) => count >= (counts.letters.get(letter) ?? 0) * MIN_NAME_SHARE,
     ),
     ordinaryLetters: joinKeys(counts.letters, (letter, count) =>
       isOrdinary(count, counts.nameLetters.get(letter)),

@@ -75,6 +75,8 @@ export type DayExpression =
     }
   /** "a week from Friday", "two days after tomorrow" */
   | { kind: 'offset'; base: DayExpression; duration: DayDuration }
+  /** "the Monday after Christmas": the first `day` on or after `earliest`. */
+  | { kind: 'following'; day: DayExpression; earliest: DayExpression }
   /** "Mon-Thu", "12 to 15 March" */
   | { kind: 'range'; from: DayExpression; to: DayExpression }
   /** "the rest of the week" */

@@ -6,6 +6,10 @@ export type ExpressionOf<Kind extends DayExpression['kind']> = Extract<DayExpres
 
 const MAX_DAYS_BY_MONTH = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
+export function createWeekday(weekday: Weekday): DayExpression {
+  return { kind: 'weekday', weekday };
+}
+
 /** True when some year has such a date. */
 export function isPossibleDate({ day, month = 1 }: SpokenDate): boolean {
   return day >= 1 && day <= (MAX_DAYS_BY_MONTH[month - 1] ?? 0);

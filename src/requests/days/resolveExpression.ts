@@ -214,6 +214,10 @@ export function resolveExpression(
       return resolveExpression(expression.base, context).map((date) =>
         addDuration(date, expression.duration, context),
       );
+    case 'following':
+      return resolveExpression(expression.earliest, context).flatMap((date) =>
+        resolveExpression(expression.day, context, date),
+      );
     case 'range':
       return listRange(resolveExpression(expression.from, context, earliest)[0], expression.to, context);
     case 'list':

@@ -36,6 +36,8 @@ interface PhraseValues {
   /** "14." */
   dottedNumber: number;
   dateSeparator: true;
+  /** "3-20", which is nearly always hours. */
+  dashedDate: SpokenDate;
   date: SpokenDate;
   periodUnit: 'week' | 'month' | 'year';
   /** A week, month or year that other days can lie in. */

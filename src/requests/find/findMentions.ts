@@ -9,7 +9,7 @@ import { findMembers } from './people/findMembers';
 import { findStrangers } from './people/findStrangers';
 import { createNameScanner } from './people/nameScanner';
 import { getTeamIndex } from './people/teamIndex';
-import { scoreHomonyms } from './scoreHomonyms';
+import { settleHomonyms } from './settleHomonyms';
 import { splitText, toOriginalSpan } from './splitText';
 
 /** The people, days, hours and lengths that `request` mentions. It errs towards finding too much. */
@@ -25,7 +25,7 @@ export function findMentions(request: string, context: RequestContext): FoundMen
 
   const chartCandidates = listChartCandidates(chart, languages);
   const names = [...findMembers(scanner), ...findPresets(text, context.presets, scanner.lexicons)];
-  const known = selectCandidates([...scoreHomonyms(names, chartCandidates, chart), ...chartCandidates]);
+  const known = selectCandidates([...settleHomonyms(names, chartCandidates, chart), ...chartCandidates]);
   const strangers = findStrangers(scanner, known);
   const selected = removeUnsupported(
     [...known, ...strangers].sort((first, second) => first.start - second.start),

@@ -12,6 +12,7 @@ const MIN_STEM_LENGTH = 3;
 enum Fit {
   WholeName,
   Stem,
+  PartOfName,
   Synonym,
 }
 
@@ -76,9 +77,8 @@ function matchPreset(
   lexicons: readonly Lexicon[],
 ): PresetMatch[] {
   const name = splitText(preset.name.trim());
-  const keywords = name.words.filter(
-    (word) => word.text.length > 1 && !isInList('shiftWords', word.text, lexicons),
-  );
+  const significantWords = name.words.filter((word) => !isInList('shiftWords', word.text, lexicons));
+  const keywords = significantWords.filter((word) => word.text.length > 1);
   const stems = keywords.flatMap((word) => listStems(word.text, lexicons)).filter((stem) => stem.length > 1);
   const languages = lexicons.map((lexicon) => lexicon.language);
 
@@ -113,7 +113,10 @@ function matchPreset(
   }
   return [
     ...toMatches(nameSpans, Fit.WholeName),
-    ...toMatches([...letterSpans, ...stemSpans, ...unspacedStemSpans], Fit.Stem),
+    ...toMatches(
+      [...letterSpans, ...stemSpans, ...unspacedStemSpans],
+      significantWords.length > 1 ? Fit.PartOfName : Fit.Stem,
+    ),
     ...toMatches(synonymSpans, Fit.Synonym),
   ];
 }

@@ -32,29 +32,32 @@ function isWholeWord({ start, end }: Item, chart: Chart): boolean {
   return first.start === start && endsWord && !/\d/.test(folded.charAt(start - 1));
 }
 
-function listDayCandidates(item: Item<DayExpression>, chart: Chart): Candidate[] {
-  const candidate = createCandidate(item, { type: 'day', expression: item.value });
-  if (!item.isWeak) return [candidate];
-  if (!isWholeWord(item, chart)) return [];
-  const hasCue = chart.hasItemBefore('dayCue', item.start);
+function isLineStart({ start }: Item, { text }: Chart): boolean {
+  return /\n[ *•・-]*$/.test(text.folded.slice(Math.max(0, start - 4), start));
+}
+
+/** Judges a day whose words usually mean something else: "may", "so", "first", 月. */
+function judgeWeakDay(item: Item<DayExpression>, chart: Chart): 'accepted' | 'needsNeighbor' | 'rejected' {
+  const { text } = chart;
+  if (!isWholeWord(item, chart)) return 'rejected';
+  const articles = chart.listItemsBefore('article', item.start);
+  if ([item, ...articles].some(({ start }) => chart.hasItemBefore('dayCue', start))) return 'accepted';
+  if (item.value.kind === 'month') return 'rejected';
   if (item.value.kind === 'date') {
     // "the first", but not "first" or "the first aid course"
-    const articles = chart.listItemsBefore('article', item.start);
-    const hasCuedArticle = articles.some((article) => chart.hasItemBefore('dayCue', article.start));
-    if (!hasCue && articles.length === 0) return [];
-    return [
-      {
-        ...candidate,
-        needsNeighbor: !hasCue && !hasCuedArticle && chart.text.wordAt[item.next] !== undefined,
-      },
-    ];
+    if (articles.length === 0) return 'rejected';
+    return text.wordAt[item.next] ? 'needsNeighbor' : 'accepted';
   }
-  const isProperNoun =
-    chart.text.wordAt[item.start]?.isCapitalized && !isSentenceStart(chart.text, item.start);
-  const isWholeLine =
-    /^\n?$/.test(chart.text.folded.charAt(item.start - 1)) && chart.text.folded[item.next] === '\n';
-  if (hasCue || isWholeLine || (isProperNoun && item.value.kind !== 'month')) return [candidate];
-  return item.value.kind === 'month' ? [] : [{ ...candidate, needsNeighbor: true }];
+  const isProperNoun = text.wordAt[item.start]?.isCapitalized && !isSentenceStart(text, item.start);
+  return isProperNoun || isLineStart(item, chart) || chart.hasItemAt('absence', item.next)
+    ? 'accepted'
+    : 'needsNeighbor';
+}
+
+function listDayCandidates(item: Item<DayExpression>, chart: Chart): Candidate[] {
+  const verdict = item.isWeak ? judgeWeakDay(item, chart) : 'accepted';
+  const candidate = createCandidate(item, { type: 'day', expression: item.value });
+  return verdict === 'rejected' ? [] : [{ ...candidate, needsNeighbor: verdict === 'needsNeighbor' }];
 }
 
 function hasSameSpan(category: Category, { start, end }: Item, chart: Chart): boolean {
@@ -62,6 +65,7 @@ function hasSameSpan(category: Category, { start, end }: Item, chart: Chart): bo
 }
 
 function listTimeCandidates(item: Item<SpokenTime>, chart: Chart): Candidate[] {
+  if (item.isWeak && item.value.hour > 24) return [];
   const hasCue = chart.hasItemBefore('timeCue', item.start) || chart.hasItemAt('trailingTimeCue', item.next);
   const candidate = createCandidate(item, { type: 'time', time: item.value }, hasCue ? CUE_SCORE : 0);
   if (hasCue) return [candidate];
@@ -70,7 +74,9 @@ function listTimeCandidates(item: Item<SpokenTime>, chart: Chart): Candidate[] {
   if (!item.isWeak || chart.hasItemBefore('weakTimeCue', item.start)) return [candidate];
   if (!startsWithDigit(item)) return item.value.minute === 0 ? [] : [candidate];
   // "Ben in 9, out 5"
-  return isCount(item, chart) || item.text.length > 2 ? [] : [candidate];
+  return (isCount(item, chart) && !chart.hasItemBefore('day', item.start)) || item.text.length > 2
+    ? []
+    : [candidate];
 }
 
 /** "8h" and "une heure" are times as well as lengths. */
@@ -93,7 +99,14 @@ function isInsideCommonWord(
   languages: readonly Language[],
 ): boolean {
   const word = chart.text.wordAt[start];
-  if (!word || end > word.end || end - start === word.text.length || word.script === 'han') return false;
+  if (
+    !word ||
+    end > word.end ||
+    end - start === word.text.length ||
+    word.script === 'han' ||
+    word.script === 'arabic'
+  )
+    return false;
   return isInVocabulary('commonWords', word.text, languages);
 }
 

@@ -3,13 +3,16 @@ import type { CalendarContext } from '../days/calendar';
 import { isMonthFirst } from '../days/regions';
 import { getLexicon } from '../words/lexicon';
 import { Chart } from './chart';
+import { BARE_NUMBER_RULES } from './rules/bareNumberRules';
 import { DATE_RULES } from './rules/dateRules';
-import { DAY_RULES, PAST_RULES } from './rules/dayRules';
-import { DAY_LINK_RULES, DAY_PART_RULES, RANGE_RULES, REPEAT_RULES } from './rules/daySetRules';
+import { DAY_PART_RULES, DAY_RULES, PAST_RULES } from './rules/dayRules';
+
 import { FRAME_PART_RULES, FRAME_RULES } from './rules/frameRules';
 import { HOURS_RULES } from './rules/hoursRules';
 import { LENGTH_RULES } from './rules/lengthRules';
 import { NUMBER_RULES } from './rules/numberRules';
+import { DAY_LINK_RULES, RANGE_RULES } from './rules/rangeRules';
+import { REPEAT_RULES } from './rules/repeatRules';
 import { TIME_RULES } from './rules/timeRules';
 import { scanNumerals } from './scanNumerals';
 import { scanPhrases } from './scanPhrases';
@@ -30,6 +33,7 @@ const RULES = [
   ...DAY_LINK_RULES,
   ...REPEAT_RULES,
   ...RANGE_RULES,
+  ...BARE_NUMBER_RULES,
   ...DAY_PART_RULES,
 ];
 

@@ -6,8 +6,21 @@ import type { Chart } from './chart';
 /** Japanese counts the hours after midnight on from 24. */
 export const MAX_HOUR = 30;
 
-const NUMERAL =
-  /\d{4}-\d\d?-\d\d?(?!\d)|\d\d?-\d\d?-(?:20\d\d|2[5-9])(?![\d:-])|\d\d?(?::\d\d)+|\d\d?,(?:00|30|45)(?!\d)|\d,[27]?5(?![\d:.,-])|\d+(?:\.\d+)+|\d+(?:\/\d+(?![\d:]))*/g;
+const NUMERAL = new RegExp(
+  [
+    /\d{4}-\d\d?-\d\d?(?!\d)/, // 2027-03-14
+    /\d\d?-\d\d?-(?:20\d\d|2[5-9])(?![:-]?\d)/, // 14-03-27
+    /\d\d?(?::\d\d)+/, // 9:30
+    /\d\d?[,;](?:00|30|45)(?!\d)/, // 9,30
+    /\d,[27]?5(?![\d:.,-])/, // 1,5
+    /\d+(?:\.\d+)+/, // 9.30, 14.3.2027
+    /\d+(?:\/\d+(?!:?\d))*/, // 9, 14/3
+  ]
+    .map((pattern) => pattern.source)
+    .join('|'),
+  'g',
+);
+const DASHED_PAIR = /\b\d\d?-\d\d?\b(?![:.-]\d)/g;
 /** The header of a pasted chat message: "[12/01, 7:20 pm]", "12.01.27, 19:20 - ". */
 const CHAT_TIMESTAMP =
   /\[[^\]\n:-]{0,14}\d(:\d\d)+[^\]\n:-]{0,14}\]|^\d+([./])\d+\2\d+,? \d+:\d\d( [ap]m)?(?= - \D)/gm;
@@ -85,12 +98,16 @@ export function scanNumerals(chart: Chart, conventions: Conventions): void {
   for (const { 0: timestamp, index } of chart.text.folded.matchAll(CHAT_TIMESTAMP)) {
     chart.addItem('ignored', { start: index, end: index + timestamp.length, value: true, score: 1 });
   }
+  for (const { 0: pair, index } of chart.text.folded.matchAll(DASHED_PAIR)) {
+    const date = readDate(pair.split('-'), conventions.isMonthFirst);
+    if (date) chart.addItem('dashedDate', { start: index, end: index + pair.length, value: date });
+  }
   for (const { 0: numeral, index } of chart.text.folded.matchAll(NUMERAL)) {
     const span = { start: index, end: index + numeral.length };
     const parts = numeral.split(/\D/);
     if (parts.length === 1) {
       addInteger(chart, span, numeral);
-    } else if (/:|,(00|30|45)/.test(numeral)) {
+    } else if (/:|[,;](00|30|45)/.test(numeral)) {
       const clock = readClock(parts[0] ?? '', parts[1] ?? '');
       if (clock) chart.addItem('clock', { ...span, value: clock });
     } else if (numeral.includes(',')) {

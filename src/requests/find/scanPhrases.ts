@@ -75,14 +75,21 @@ function startsLongerUnit(
   );
 }
 
+/** The 日 of 7日 and the 월 of 3월 are no weekdays. */
+function isDateUnit({ folded }: SplitText, { phrase, category }: Entry, start: number): boolean {
+  return category === 'weekday' && /^\d[日月일월]$/.test(folded.charAt(start - 1) + phrase);
+}
+
 /** True when a language that fits the text better has its own use for the entry's phrase. */
 function isShadowed({ phrase, value, category }: Entry, betterLexicons: readonly Lexicon[]): boolean {
-  const isMarker = value === true;
+  const isNoMentionAlone = value === true || category === 'trailingDayPart';
+  // A connector is harmless without the two times that it joins.
+  if (category === 'to' || category === 'through' || category === 'timeTo') return false;
   // "Tu" and "Do" are weekdays only in a text that is mainly English or German.
   if (betterLexicons.length > 0 && category === 'weekday' && /^[a-z]{2}$/.test(phrase)) return true;
   return betterLexicons.some(
     ({ phrases, language }) =>
-      phrases.has(phrase) || (!isMarker && getVocabulary(language).commonWords.has(phrase)),
+      phrases.has(phrase) || (!isNoMentionAlone && getVocabulary(language).commonWords.has(phrase)),
   );
 }
 
@@ -101,7 +108,7 @@ function scanOffset(chart: Chart, start: number, lexicon: Lexicon, betterLexicon
     if (splitsNumber(text, end) || isStraySyllable(chart, entry, start) || isShadowed(entry, betterLexicons))
       continue;
 
-    if (startsLongerUnit(text, entry, start, lexicon)) continue;
+    if (startsLongerUnit(text, entry, start, lexicon) || isDateUnit(text, entry, start)) continue;
 
     const rest = getRestOfWord(text, end);
     if (rest === '' || (entry.isStem && lexicon.lists.endings.has(rest))) {

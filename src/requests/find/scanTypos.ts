@@ -12,7 +12,7 @@ function listSpellings({ phrase, isStem }: Entry, lexicon: Lexicon): string[] {
   return isStem ? [phrase, ...[...lexicon.lists.endings].map((ending) => phrase + ending)] : [phrase];
 }
 
-/** Adds a weak reading for each unknown word that is one slip from the name of a day: "Donnerstga". */
+/** Adds a reading for each unknown word that is one slip from the name of a day: "Donnerstga". */
 export function scanTypos(chart: Chart, lexicons: readonly Lexicon[]): void {
   const languages = lexicons.map((lexicon) => lexicon.language);
   for (const { text, script, start, end } of chart.text.words) {
@@ -28,7 +28,13 @@ export function scanTypos(chart: Chart, lexicons: readonly Lexicon[]): void {
             CORRECTED_CATEGORIES.includes(candidate.category) &&
             listSpellings(candidate, lexicon).some((spelling) => isSlipOf(text, spelling)),
         );
-      if (entry) chart.addItem(entry.category, { start, end, value: entry.value, isWeak: true });
+      if (entry)
+        chart.addItem(entry.category, {
+          start,
+          end,
+          value: entry.value,
+          isWeak: text.length <= MIN_PHRASE_LENGTH,
+        });
     }
   }
 }

@@ -57,6 +57,11 @@ export function isSpacedScript(script: Script): boolean {
   return script !== 'han' && script !== 'hiragana' && script !== 'katakana' && script !== 'hangul';
 }
 
+/** False in a script without case. */
+export function isLowerCase({ text, isCapitalized }: Word): boolean {
+  return !isCapitalized && text !== text.toUpperCase();
+}
+
 /** The offset of the next token at or after `offset`. An apostrophe separates tokens as a space does. */
 export function skipSeparators({ folded }: SplitText, offset: number): number {
   let next = offset;

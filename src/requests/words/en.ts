@@ -5,7 +5,7 @@ export const en: WordTable = {
     number: numberGroups(
       0,
       `zero? | one, oh one | two, oh two | three, oh three | four, oh four | five, oh five, o five, zero five |
-      six, oh six, zero six | seven, oh seven, zero seven | eight, oh eight, zero eight | nine, oh nine, zero nine | ten | eleven | twelve | thirteen |
+      six, oh six, zero six | seven, oh seven, zero seven | eight, ate, oh eight, zero eight | nine, oh nine, zero nine | ten | eleven | twelve | thirteen |
       fourteen | fifteen | sixteen | seventeen | eighteen | nineteen`,
     ),
     tens: { ...numberGroups(20, 'twenty | thirty | forty, fourty | fifty | sixty', 10), 90: 'ninety' },
@@ -63,10 +63,10 @@ export const en: WordTable = {
       '12-31': "new year's eve, new year eve, nye, hogmanay",
     },
     dayOffset: {
-      0: 'today, todays, 2day, tday, tdy, todya, toady',
+      0: 'to-day, todays, 2day, tday, tdy, todya, toady',
       1: `tomorrow, tomorrows, tomorow, tommorow, tommorrow, tomorrw, tomoro, tomorro, tomoz, tomo, tmrw, tmr, tmw, tmro, tmrrw,
         2moro, 2morrow, 2mrw, the morra`,
-      2: 'overmorrow',
+      2: 'overmorrow, day after next',
       7: 'this day next week, this time next week, today next week',
       14: 'two weeks today, 2 weeks today, a fortnight today',
     },
@@ -86,7 +86,7 @@ export const en: WordTable = {
     dayPart: {
       morning: '(in the) morning(s), (early) morning, morn',
       afternoon: '(in the) afternoon(s), arvo',
-      evening: '(in the) evening(s), eve',
+      evening: '(in the) evening(s)',
       night: '(at) night(s), overnight, nite',
     },
     trailingDayPart: {
@@ -134,7 +134,7 @@ export const en: WordTable = {
     this: 'this, current',
     next: 'next, nxt, (this) coming, (this) upcoming, following, this next',
     trailingNext: 'coming',
-    trailingAfterNext: 'after next',
+    trailingAfterNext: 'after next, after next week',
     previous: 'last, (this) past, previous',
     whole: 'all, whole, entire, throughout',
     trailingWhole: 'long',
@@ -142,15 +142,15 @@ export const en: WordTable = {
     weekOf: 'week of, week commencing, week beginning, week starting (on), w/c, wc',
     startOf: 'start, beginning',
     middleOf: 'middle, mid',
-    endOf: 'end',
-    in: 'in',
+    endOf: 'end, last of',
+    in: 'in, after',
     trailingAgo: 'ago',
-    fromNow: 'from now, time, hence',
+    fromNow: 'from now, time, hence, later?',
     after: 'after',
     before: 'before',
     from: 'from',
     article: 'the',
-    of: 'of, in, during, day of',
+    of: 'of, in?, during?, for?, throughout?, day of',
     and: 'and, n, plus',
     to: 'to',
     through: 'through (to), thru, until, untill, till, til, up to, up until',
@@ -165,16 +165,18 @@ export const en: WordTable = {
     trailingLengthCue:
       'earlier, later, longer, shorter, early, late, more, less, extra, break, shift, from, starting',
     dayCue: 'on, in, for, until, till, off, of, from, except, all',
-    timeTo: 'while, tae',
+    timeTo: 'while, tae, to about, to around, till about, until about, until around',
     absence: 'off, leave, holiday, vacation, away, sick',
     possessive: 's',
     trailingEndOf: 'end',
     centuryPrefix: 'twenty, two thousand (and)',
+    numberSuffix: 'ish',
     label:
       'table, room, ward, bed, floor, aisle, bay, gate, number, route, bus, line, unit, lane, party of, size, level, section, zone',
     ignored: `good morning, good afternoon, good evening, good night, last night, yesterday morning, a day off, the sun,
       all day, a minute, a second, one second, no one, this one, that one, 24/7, twice a week, once a week, days a week, hours a week, hours a day,
-      easter monday, easter sunday, good friday, ash wednesday, black friday, holiday monday`,
+      easter monday, easter sunday, good friday, ash wednesday, black friday, holiday monday,
+      will you, may i`,
   },
   lists: {
     nameSuffixes: 's',
@@ -185,6 +187,7 @@ export const en: WordTable = {
     shiftWords: 'shift(s), duty, turn, the',
     presetEndings: 's, es, y, ies, ys, e, ing',
   },
+  soundAlikes: { ai: 'a', ay: 'a', ea: 'i', ei: 'i' },
   shiftNames: {
     early: 'early, earlies',
     morning: 'morning(s)',

@@ -5,7 +5,7 @@ export const es: WordTable = {
     number: {
       ...numberGroups(
         0,
-        `cero | uno, una | dos | tres | cuatro | cinco | seis | siete | ocho | nueve | diez | once | doce |
+        `cero | uno, una | dos | tres | cuatro | cinco, sinco | seis | siete | ocho | nueve, nuebe | diez, dies | once | doce, dose |
         trece | catorce | quince | dieciséis | diecisiete | dieciocho | diecinueve`,
       ),
       ...numberGroups(
@@ -87,9 +87,10 @@ export const es: WordTable = {
     length: { 75: 'hora y cuarto', 90: 'hora y media' },
     dayCount: { 15: 'una quincena' },
     weekdayInitial: numberGroups(0, 'd | l | m | x | j | v | s'),
+    weekOffset: { 1: 'la otra semana' },
   },
   markers: {
-    minuteUnit: 'minuto(s), minutito(s), min(s)',
+    minuteUnit: 'minuto(s), minutito(s), minutico(s), min(s)',
     hourUnit: 'hora(s), horita(s), h, hs, hr(s)',
     dayUnit: 'día(s), noches',
     workdayUnit: 'día(s) hábil(es), día(s) laborable(s)',
@@ -127,14 +128,14 @@ export const es: WordTable = {
     weekOf: 'semana del',
     startOf: 'principio(s), inicio(s), comienzo(s), primeros',
     middleOf: 'mediados',
-    endOf: 'fin, final(es)',
+    endOf: 'fin, final(es), último de(l)',
     in: 'en, dentro de, de aquí a',
     ago: 'hace',
     after: 'después de(l)',
     before: 'antes de(l)',
     numberLink: 'y',
     article: 'el, la, los, las, er',
-    of: 'de, del, en, durante',
+    of: 'de, del, en?, durante?',
     and: 'y, e',
     to: 'a, al',
     through: 'hasta, asta',
@@ -147,9 +148,12 @@ export const es: WordTable = {
     dateCue: 'el, del, al, er, (este) próximo, este',
     absence: 'vacaciones, baja, libra, libre',
     centuryPrefix: 'dos mil',
+    fromNow: 'después?, más tarde?',
+    dateListCue: 'los',
     label: 'mesa, habitación, sala, cama, planta, piso, caja, número, pasillo, línea, ruta, box',
     ignored: `buenos días, buenas tardes, buenas noches, la mañana, todo el día, un día libre, los dos, ayer por la mañana,
-      jueves santo, viernes santo, semana santa, lunes de pascua, domingo de ramos`,
+      jueves santo, viernes santo, semana santa, lunes de pascua, domingo de ramos,
+      más tarde, ese día, mismo día`,
   },
   lists: {
     nameParticles: 'de, del, la, los, las, y, el, san',
@@ -158,6 +162,7 @@ export const es: WordTable = {
     shiftWords: 'turno(s), jornada, horario, guardia, de, del, la, el',
     presetEndings: 's, es, o, a, os, as',
   },
+  soundAlikes: { ce: 'se', ci: 'si', j: '', h: '', v: 'b', ll: 'y', qu: 'k' },
   shiftNames: {
     morning: 'mañana(s), la mañana, matutino, matinal',
     day: 'diurno, día',

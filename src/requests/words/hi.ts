@@ -6,7 +6,7 @@ export const hi: WordTable = {
       ...numberGroups(
         1,
         `एक, ek | दो, do | तीन, teen | चार, char, chaar | पाँच, पाच, paanch, panch | छह, छः, छे, छ, छै, chhe, che, chhah, cheh |
-        सात, saat | आठ, aath, ath | नौ, nau | दस, das, dus | ग्यारह, gyarah, gyara | बारह, barah, baarah, bara | तेरह, terah |
+        सात, saat | आठ, aath, ath | नौ, नौं, nau | दस, das, dus | ग्यारह, gyarah, gyara | बारह, barah, baarah, bara | तेरह, terah |
         चौदह, chaudah | पंद्रह, पन्द्रह, pandrah | सोलह, solah | सत्रह, सतरह, satrah | अठारह, अट्ठारह, atharah | उन्नीस, unnis |
         बीस, bees | इक्कीस, ikkis | बाईस, बाइस, bais | तेईस, तेइस, teis | चौबीस, chaubis | पच्चीस, पचीस, pachchis, pachis |
         छब्बीस, chhabbis | सत्ताईस, सत्ताइस, sattais | अट्ठाईस, अट्ठाइस, अठाईस, atthais | उनतीस, उन्तीस, untis | तीस, tees |
@@ -37,7 +37,7 @@ export const hi: WordTable = {
     },
     weekday: numberGroups(
       0,
-      `रविवार, इतवार, रवि?, संडे, सन्डे, ravivar, raviwar, ravivaar, itwar, itvar, itwaar |
+      `रविवार, इतवार, ऐतवार, रवि?, संडे, सन्डे, ravivar, raviwar, ravivaar, itwar, itvar, itwaar |
       सोमवार, सोम, पीर, मंडे, somvar, somwar, somvaar, somwaar, som? |
       मंगलवार, मंगल, ट्यूज़डे, ट्यूसडे, mangalvar, mangalwar, mangalvaar, mangalwaar, mangal |
       बुधवार, बुद्धवार, बुध, वेडनसडे, वेडनेसडे, budhvar, budhwar, budhvaar, budhwaar, budh |

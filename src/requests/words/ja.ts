@@ -39,7 +39,7 @@ export const ja: WordTable = {
       2: '明後日, あさって',
       3: '明々後日, 明明後日, しあさって',
     },
-    weekOffset: numberGroups(0, '今週, こんしゅう | 来週, らいしゅう, 次週 | 再来週, さらいしゅう'),
+    weekOffset: numberGroups(0, '今週, こんしゅう | 来週, らいしゅう, 次週, 翌週 | 再来週, さらいしゅう'),
     monthOffset: numberGroups(0, '今月, こんげつ | 来月, らいげつ | 再来月'),
     yearOffset: numberGroups(0, '今年 | 来年'),
     weekPrefix: numberGroups(0, '今 | 来 | 再来'),

@@ -45,6 +45,7 @@ export interface Lexicon {
   words: Set<string>;
   lists: Record<ListName, Set<string>>;
   shiftNameByPhrase: Map<string, string>;
+  soundAlikes: [spelling: string, replacement: string][];
 }
 
 function expandSpellings(phrase: string): string[] {
@@ -105,6 +106,7 @@ function buildLexicon(language: Language): Lexicon {
     words: new Set(entries.flatMap((entry) => entry.phrase.split(' '))),
     lists: Object.fromEntries(lists) as Lexicon['lists'],
     shiftNameByPhrase: new Map(shiftNames),
+    soundAlikes: Object.entries(table.soundAlikes ?? {}),
   };
 }
 

@@ -4,7 +4,7 @@ export const pt: WordTable = {
   values: {
     number: numberGroups(
       0,
-      `zero? | uma, um? | dois, duas | três | quatro | cinco | seis | sete | oito | nove | dez | onze | doze | treze |
+      `zero? | uma, um? | dois, duas | três | quatro | cinco, sinco | seis | sete | oito | nove | dez | onze | doze | treze |
       catorze, quatorze | quinze | dezesseis, dezasseis | dezessete, dezassete | dezoito | dezenove, dezanove`,
     ),
     tens: { ...numberGroups(20, 'vinte | trinta | quarenta | cinquenta | sessenta', 10), 90: 'noventa' },
@@ -43,12 +43,12 @@ export const pt: WordTable = {
       '12-31': 'véspera de ano-novo, noite de ano-novo, réveillon, passagem de ano, virada do ano',
     },
     dayOffset: { 0: 'hoje, hj, oje', 1: 'amanhã, amnh, amn, amanhan', 2: 'depois de amanhã, dps de amanhã' },
-    weekOffset: { 1: 'para a semana' },
+    weekOffset: { 1: 'para a semana, na outra semana' },
     leadingDayOffset: {
       1: 'dia depois de, dia depois do, dia seguinte a(o)',
       '-1': 'véspera de, véspera do, dia antes de, dia antes do',
     },
-    trailingDayOffset: { 7: 'a oito dias' },
+    trailingDayOffset: { 7: 'a oito (dias)' },
     todayPart: {
       morning: '(n)esta manhã, (n)essa manhã',
       afternoon: '(n)esta tarde, (n)essa tarde, logo à tarde',
@@ -118,11 +118,11 @@ export const pt: WordTable = {
     before: 'antes de, antes do',
     numberLink: 'e',
     article: 'o, os, a?, as?',
-    of: 'de, do, da, em, no, na, durante',
+    of: 'de, do, da, em?, no?, na?, durante?',
     and: 'e',
     to: 'a, ao',
     through: 'até (a), até ao, té',
-    timeTo: 'às, até às, pras',
+    timeTo: 'às, até às, pras, x',
     rangeEnd: 'inclusive',
     between: 'entre (as), entre o(s), entre a',
     timeCue: 'às, à, das, da, até, pelas, a partir de, pras, por volta de, umas',
@@ -133,9 +133,11 @@ export const pt: WordTable = {
     absence: 'férias, folga, atestado, licença, baixa, afastado, afastada',
     weakTimeCue: 'entra, sai, chega, começa',
     centuryPrefix: 'dois mil e',
+    fromNow: 'depois?',
     label: 'mesa, quarto, sala, leito, cama, andar, caixa, número, linha, loja, posto',
     ignored: `bom dia, boa tarde, boa noite, bom fim de semana, o dia todo, ontem à noite, segunda vez, um dia de folga, as duas coisas,
-      sexta-feira santa, domingo de páscoa, quarta-feira de cinzas`,
+      sexta-feira santa, domingo de páscoa, quarta-feira de cinzas,
+      nesse dia, esse dia, mesmo dia`,
   },
   lists: {
     nameParticles: 'de, da, do, dos, das, e',
@@ -144,6 +146,7 @@ export const pt: WordTable = {
     shiftWords: 'turno, plantão, horário, escala, de, da, do',
     presetEndings: 's, o, a, os, as',
   },
+  soundAlikes: { ce: 'se', ci: 'si', ge: 'je', gi: 'ji', h: '' },
   shiftNames: {
     morning: 'manhã(s), matutino',
     day: 'diurno',

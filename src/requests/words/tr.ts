@@ -8,7 +8,7 @@ export const tr: WordTable = {
       ...numberGroups(1, 'ilk, birinci | ikinci | üçüncü | dördüncü | beşinci'),
       '-1': 'son, sonuncu',
     },
-    quantity: { 0.25: 'çeyrek', 0.5: 'yarım' },
+    quantity: { 0.25: 'çeyrek', 0.5: 'yarım, yarımşar', 1: 'birer', 2: 'ikişer' },
     weekday: numberGroups(
       0,
       `pazar (günü), paz., pzr., pazar günkü | pazartesi (günü), pzt., ptesi, pztesi, pazartesi günkü | salı (günü), sal.?, salı günkü |
@@ -38,7 +38,7 @@ export const tr: WordTable = {
       1: 'yarın, yrn, yarn',
       2: 'öbür-gün, yarından sonra, yarından sonraki gün, öbürsü gün, yarın değil öbür gün',
     },
-    weekOffset: { 1: 'haftaya', 2: 'öbür hafta, haftaya değil öbür hafta' },
+    weekOffset: { 1: 'haftaya, ertesi hafta', 2: 'öbür hafta, haftaya değil öbür hafta' },
     todayPart: {
       morning: 'bu sabah',
       midday: 'bu öğlen',
@@ -106,7 +106,7 @@ export const tr: WordTable = {
     centuryPrefix: 'iki bin',
     label: 'masa, oda, kat, kasa, numara, no, hat, peron',
     ignored: `iyi akşamlar, iyi geceler, dün akşam, dün gece, bütün gün, tüm gün, biri, birine, birini, birinin, ikisi, ikisini, ikisine, ikisinin, üçü, onu, onun, ona?, ondan?, bir de?, birde?, birden?, birebir,
-      öne, nişanı`,
+      öne`,
   },
   lists: {
     prefixes: 'on, yirmi, otuz, kırk, elli',
@@ -121,6 +121,7 @@ export const tr: WordTable = {
     shiftWords: 'vardiya, vardiyası, nöbet, nöbeti, mesai, mesaisi',
     presetEndings: 'a, e, ya, ye, da, de, ta, te, ci, cu, i, yi, leri, ları, dan, den',
   },
+  soundAlikes: { b$: 'p', d$: 't' },
   shiftNames: {
     morning: 'sabah, sabahçı',
     day: 'gündüz',

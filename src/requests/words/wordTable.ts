@@ -166,6 +166,7 @@ export type Marker =
   | 'dayCue' // "on" Sat
   | 'trailingDayCue' // 3日"に"
   | 'dateCue' // "le" 14
+  | 'dateListCue' // "les" 11 et 12
   | 'trailingDateCue' // 14 "को"
   | 'absence' // "off" 12-15
   | 'label' // "table" 12
@@ -178,6 +179,8 @@ export interface WordTable {
   values: { [Category in keyof WordValues]?: Partial<Record<WordValues[Category], Phrases>> };
   markers: Partial<Record<Marker, Phrases>>;
   lists: Partial<Record<ListName, Phrases>>;
+  /** Spellings that dictation confuses in names, and the one that stands for each. `$` is the end of the name. */
+  soundAlikes?: Record<string, string>;
   /** Words for the same shift, so that "noite" finds a preset named "Noturno". */
   shiftNames: Partial<Record<ShiftName, Phrases>>;
 }

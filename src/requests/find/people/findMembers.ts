@@ -2,18 +2,14 @@ import type { TeamMember } from '../../mentions';
 import { narrowByPreferences } from '../../narrowByPreferences';
 import { isInList } from '../../words/lexicon';
 import { type Candidate, scoreCoverage } from '../candidates';
-import { isSpacedScript, sliceOriginal } from '../splitText';
+import { isLowerCase, isSentenceStart, isSpacedScript, sliceOriginal } from '../splitText';
 import { matchNameParts, type NameMatch } from './matchNameParts';
-import { includeTitles, isOrdinaryWord, type NameScanner } from './nameScanner';
+import { includeTitles, isOrdinaryWord, isTitleWord, type NameScanner, sliceFolded } from './nameScanner';
 
 function areAdjacent({ text }: NameScanner, end: number, start: number): boolean {
-  return (
-    start >= end &&
-    start - end <= 2 &&
-    /^[ '・·-]?$/.test(
-      text.folded.slice(end, start).replace(/^\./, text.wordAt[end - 1]?.text.length === 1 ? '' : '.'),
-    )
-  );
+  if (start < end || start > end + 2) return false;
+  const isAfterInitial = text.wordAt[end - 1]?.text.length === 1;
+  return (isAfterInitial ? /^\.?[ '・·-]?$/ : /^[ '・·-]?$/).test(text.folded.slice(end, start));
 }
 
 /** "Sam" and "Lee" → "Sam Lee", for the members who have both parts. */
@@ -38,20 +34,13 @@ function joinMatches(first: NameMatch, second: NameMatch): NameMatch | null {
 
 /** "Sam L": an initial that tells two members apart. */
 function matchInitial(scanner: NameScanner, match: NameMatch): NameMatch[] {
-  const word = scanner.text.wordAt[match.end + 1];
-  if (
-    !word ||
-    word.text.length > 1 ||
-    scanner.text.folded[match.end] !== ' ' ||
-    (scanner.text.folded.startsWith("'", word.end) && !word.isCapitalized)
-  )
+  const { text, team } = scanner;
+  const word = text.folded[match.end] === ' ' ? text.wordAt[match.end + 1] : undefined;
+  if (!word || word.text.length > 1 || !isSpacedScript(word.script)) return [];
+  // The "y" and "a" of "sam y ana" and "sam a las 9" are words.
+  if (!word.isCapitalized && (match.parts.length < 2 || scanner.lexicons[0]?.phrases.has(word.text)))
     return [];
-  if (
-    !isSpacedScript(word.script) ||
-    (!word.isCapitalized && (match.parts.length < 2 || scanner.chart.isItemBoundary(word.start)))
-  )
-    return [];
-  const parts = (scanner.team.partsByInitial.get(word.text) ?? []).filter((part) => !part.isFirst);
+  const parts = (team.partsByInitial.get(word.text) ?? []).filter((part) => !part.isFirst);
   return [{ start: word.start, end: word.end, parts, isInflected: false, isApproximate: false }];
 }
 
@@ -68,24 +57,49 @@ function addJoinedMatches(scanner: NameScanner, wordMatches: readonly NameMatch[
   return matches;
 }
 
-/** False for "van" alone, and for the second word of "Will will work" or "a long day" beside Kim Long. */
-function isUsedAsName(scanner: NameScanner, match: NameMatch, capitalizesNames: boolean): boolean {
-  const { text, lexicons } = scanner;
+/** "van", "Dr" and an initial name nobody by themselves. */
+function isOnlyParticle(scanner: NameScanner, match: NameMatch): boolean {
+  const { text, lexicons, team } = scanner;
   const word = text.wordAt[match.start];
-  if (!word || !isSpacedScript(word.script) || match.end > word.end) return true;
-  const isFullName = match.parts.some((part) => scanner.team.fullNames.get(part.member) === part.text);
-  const isParticle =
-    word.text.length === 1 ||
-    (['nameParticles', 'titles', 'trailingTitles'] as const).some((list) =>
-      isInList(list, text.folded.slice(match.start, match.end), lexicons),
-    );
-  if (isParticle && !isFullName) return false;
-  const isLowerCaseAmongCapitals =
-    capitalizesNames && !word.isCapitalized && word.text !== word.text.toUpperCase();
-  if (!isOrdinaryWord(scanner, word.text)) return !(match.isApproximate && isLowerCaseAmongCapitals);
-  if (isLowerCaseAmongCapitals || text.folded.endsWith(`${word.text} `, word.start)) return false;
+  if (
+    !word ||
+    !isSpacedScript(word.script) ||
+    match.parts.some((part) => team.fullNames.get(part.member) === part.text)
+  )
+    return false;
+  const spelling = sliceFolded(scanner, match);
   return (
-    word.isCapitalized || match.parts.some((part) => part.isFirst) || includeTitles(scanner, match).hasTitle
+    spelling.length === 1 || isInList('nameParticles', spelling, lexicons) || isTitleWord(scanner, spelling)
+  );
+}
+
+/** True for the verbs of "Will will work" and "Mark Ana off", and for "a long day" beside Kim Long. */
+function isUsedAsWord(scanner: NameScanner, match: NameMatch, matches: readonly NameMatch[]): boolean {
+  const { text, chart } = scanner;
+  const word = text.wordAt[match.start];
+  if (!word || !isSpacedScript(word.script) || match.end > word.end) return false;
+  const capitalizesNames =
+    scanner.hasCapitals && matches.some((other) => text.wordAt[other.start]?.isCapitalized);
+  const lacksCapital = capitalizesNames && isLowerCase(word);
+  if (!isOrdinaryWord(scanner, word.text)) return match.isApproximate && lacksCapital;
+  if (lacksCapital) return true;
+
+  const isOtherName = (other: NameMatch): boolean => !isOrdinaryWord(scanner, sliceFolded(scanner, other));
+  const followsName = matches.some((other) => other.end === word.start - 1 && text.folded[other.end] === ' ');
+  const precedesName = matches.some(
+    (other) => other.start === word.end + 1 && text.folded[word.end] === ' ' && isOtherName(other),
+  );
+  const isDay = chart.hasItemAt('day', word.start);
+  if (
+    word.script === 'latin' &&
+    !isDay &&
+    ((followsName && !word.isCapitalized) || (precedesName && isSentenceStart(text, word.start)))
+  )
+    return true;
+  return (
+    !word.isCapitalized &&
+    !match.parts.some((part) => part.isFirst) &&
+    !includeTitles(scanner, match).hasTitle
   );
 }
 
@@ -104,10 +118,8 @@ function chooseMembers({ team }: NameScanner, { parts }: NameMatch): TeamMember[
 export function findMembers(scanner: NameScanner): Candidate[] {
   const { text } = scanner;
   const matches = addJoinedMatches(scanner, matchNameParts(scanner));
-  const capitalizesNames =
-    scanner.hasCapitals && matches.some((match) => text.wordAt[match.start]?.isCapitalized);
   return matches
-    .filter((match) => isUsedAsName(scanner, match, capitalizesNames))
+    .filter((match) => !isOnlyParticle(scanner, match) && !isUsedAsWord(scanner, match, matches))
     .map((match) => {
       const { start, end } = includeTitles(scanner, match);
       const { isApproximate, isInflected } = match;

@@ -1,12 +1,13 @@
 import type { Span } from '../../mentions';
 import { isInList } from '../../words/lexicon';
 import { isInVocabulary, listEdgePatterns } from '../../words/vocabulary';
-import { getTokenAt, isSentenceStart, isSpacedScript, type Word } from '../splitText';
+import { getTokenAt, isLowerCase, isSentenceStart, isSpacedScript, type Word } from '../splitText';
 import {
   findTitleEnd,
   isKnownName,
   isNameEnd,
   isOrdinaryWord,
+  isTitleWord,
   listNameSpans,
   type NameScanner,
   sliceFolded,
@@ -48,15 +49,17 @@ function hasArabicPrefix({ text, team }: NameScanner, word: Word): boolean {
 }
 
 function readSpacedWord(scanner: NameScanner, word: Word): UnknownName[] {
-  const { text, languages, lexicons } = scanner;
+  const { text, languages } = scanner;
   // German capitalizes every noun.
   const isProperNoun =
     word.isCapitalized && !isSentenceStart(text, word.start) && languages[0] !== 'de' && scanner.hasCapitals;
   if (word.text.length < 2 || /\d/.test(text.folded.charAt(word.start - 1))) return [];
+  if (isTitleWord(scanner, word.text) || scanner.team.partsByText.has(word.text)) return [];
   if (isOrdinaryWord(scanner, word.text)) {
-    const isTitle =
-      isInList('titles', word.text, lexicons) || isInList('trailingTitles', word.text, lexicons);
-    return isProperNoun && !isTitle ? [{ start: word.start, end: word.end, score: 0 }] : [];
+    const isAlsoName = isKnownName(scanner, word.text) && !isLowerCase(word);
+    return isProperNoun || isAlsoName
+      ? [{ start: word.start, end: word.end, score: isProperNoun ? -0.5 : -3 }]
+      : [];
   }
   // The ending of "Ali'nin" or "we'll"
   if (
@@ -68,8 +71,13 @@ function readSpacedWord(scanner: NameScanner, word: Word): UnknownName[] {
   const span = findNameInWord(scanner, word);
   if (!span) return [];
 
-  const isLowerCase = !word.isCapitalized && word.text !== word.text.toUpperCase();
-  const caseScore = isProperNoun ? 3 : isLowerCase && scanner.hasCapitals ? -3 : word.isCapitalized ? 1 : 0;
+  const caseScore = isProperNoun
+    ? 3
+    : isLowerCase(word) && scanner.hasCapitals
+      ? -3
+      : word.isCapitalized
+        ? 1
+        : 0;
   const looksOrdinary =
     word.text.length > 10 ||
     listEdgePatterns(sliceFolded(scanner, span)).some((pattern) =>

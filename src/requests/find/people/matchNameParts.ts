@@ -12,7 +12,7 @@ import {
 } from './nameScanner';
 import { listRussianNominatives } from './russianForms';
 import { isSlipOf } from '../spelling';
-import { findPartsBySound, type NamePart } from './teamIndex';
+import { findPartsByLooseSound, findPartsBySound, type NamePart } from './teamIndex';
 
 /** A span of the folded text, and the parts of members' names that it fits. */
 export interface NameMatch extends Span {
@@ -25,6 +25,19 @@ function createMatch({ start, end }: Span, parts: NamePart[], flags: Partial<Nam
   return parts.length > 0 ? [{ start, end, parts, isInflected: false, isApproximate: false, ...flags }] : [];
 }
 
+/** "Andreas Schicht" may be Andrea's, but "Andreas hat frei" is about Andreas. */
+function mayHaveAffix(scanner: NameScanner, word: Word): boolean {
+  const next = scanner.text.words[word.index + 1];
+  if (
+    word.isCapitalized &&
+    /[ao]s$/.test(word.text) &&
+    !next?.isCapitalized &&
+    !isInList('shiftWords', next?.text ?? '', scanner.lexicons)
+  )
+    return false;
+  return !isKnownName(scanner, word.text) && (word.isCapitalized || !isOrdinaryWord(scanner, word.text));
+}
+
 function matchExactly(scanner: NameScanner, word: Word): NameMatch[] {
   const { partsByText } = scanner.team;
   const wholeWordParts = partsByText.get(word.text);
@@ -33,9 +46,7 @@ function matchExactly(scanner: NameScanner, word: Word): NameMatch[] {
     const parts = listRussianNominatives(word.text).flatMap((name) => partsByText.get(name) ?? []);
     return createMatch(word, parts, { isInflected: true });
   }
-  // "Andreas" is not Andrea with an ending.
-  if (isKnownName(scanner, word.text) || (!word.isCapitalized && isOrdinaryWord(scanner, word.text)))
-    return [];
+  if (!mayHaveAffix(scanner, word)) return [];
   return listNameSpans(scanner, word)
     .flatMap((span) =>
       createMatch(span, partsByText.get(scanner.text.folded.slice(span.start, span.end)) ?? []),
@@ -43,37 +54,63 @@ function matchExactly(scanner: NameScanner, word: Word): NameMatch[] {
     .slice(0, 1);
 }
 
+/** A name that dictation wrote as two words: "i laria", "عبد الله". */
+function matchWordPair({ text, team }: NameScanner, word: Word): NameMatch[] {
+  const next = text.words[word.index + 1];
+  if (!next || text.folded.slice(word.end, next.start) !== ' ' || word.text.length + next.text.length < 5)
+    return [];
+  return createMatch({ start: word.start, end: next.end }, team.partsByText.get(word.text + next.text) ?? []);
+}
+
 function findSimilarParts(scanner: NameScanner, spelling: string, word: Word): NamePart[] {
-  const equalSoundingParts = findPartsBySound(scanner.team, spelling, word.script).filter(
+  const { team, lexicons } = scanner;
+  const equalSoundingParts = findPartsBySound(team, spelling, word.script).filter(
     (part) => part.text.length > 1,
   );
+  // A spelling that is a name of its own is no slip: Marta is not Maria.
   if (equalSoundingParts.length > 0 || isKnownName(scanner, spelling) || isKnownName(scanner, word.text))
     return equalSoundingParts;
-  return (scanner.team.partsByInitial.get(spelling.charAt(0)) ?? []).filter((part) =>
+  const slips = (team.partsByInitial.get(spelling.charAt(0)) ?? []).filter((part) =>
     isSlipOf(spelling, part.text),
   );
+  return slips.length > 0 || spelling.length < 4
+    ? slips
+    : lexicons.slice(0, 1).flatMap((lexicon) => findPartsByLooseSound(team, spelling, lexicon));
 }
 
 function matchApproximately(scanner: NameScanner, word: Word): NameMatch[] {
-  if (word.text.length < 2 || word.script === 'han' || isOrdinaryWord(scanner, word.text)) return [];
-  for (const span of listNameSpans(scanner, word)) {
+  if (word.text.length < 2 || word.script === 'han') return [];
+  if (isOrdinaryWord(scanner, word.text)) {
+    // पूजा means "worship", and is also how Pooja is written.
+    const parts =
+      word.script === 'devanagari' && word.text.length >= 4
+        ? findPartsBySound(scanner.team, word.text, word.script).filter(
+            (part) => part.isFirst && part.script === 'latin' && part.text.length >= 5,
+          )
+        : [];
+    return createMatch(word, parts, { isApproximate: true });
+  }
+  // Hiragana runs on into its particle.
+  const spans =
+    word.script === 'hiragana' ? listNameSpans(scanner, word).reverse() : listNameSpans(scanner, word);
+  for (const span of spans) {
     const spelling = scanner.text.folded.slice(span.start, span.end);
     if (isOrdinaryWord(scanner, spelling)) return [];
-    // Korean syllables that sound alike in Latin letters make different names.
-    const parts = findSimilarParts(scanner, spelling, word).filter(
-      (part) => word.script !== 'hangul' || part.script !== 'hangul',
-    );
+    const parts = findSimilarParts(scanner, spelling, word);
     if (parts.length > 0) return createMatch(span, parts, { isApproximate: true });
   }
   const nominatives = word.script === 'cyrillic' ? listRussianNominatives(word.text) : [];
-  const parts = nominatives.flatMap((name) => findSimilarParts(scanner, name, word));
+  const knownNames = nominatives.filter((name) => isKnownName(scanner, name));
+  const parts = (knownNames.length > 0 ? knownNames : nominatives).flatMap((name) =>
+    findSimilarParts(scanner, name, word),
+  );
   return createMatch(word, parts, { isApproximate: true, isInflected: true });
 }
 
 /** In a script without spaces a name's letters also occur inside other words and names. */
 function standsAlone(scanner: NameScanner, part: NamePart, word: Word, span: Span): boolean {
   const { text, chart, lexicons } = scanner;
-  const { hasTitle } = includeTitles(scanner, span);
+  const { hasTitle, start: titleStart } = includeTitles(scanner, span);
   const isAtStart = span.start === word.start || chart.isItemBoundary(span.start);
   const isAtEnd =
     isNameEnd(scanner, span.end) ||
@@ -81,10 +118,16 @@ function standsAlone(scanner: NameScanner, part: NamePart, word: Word, span: Spa
     findTitleEnd(scanner, span.end) > span.end;
   const isChinese = word.script === 'han' && scanner.isChinese;
 
-  if (part.text.length === 1 && part.isFragment) return hasTitle && (isAtStart || isChinese);
   // 李小明 is not 王小明.
-  if (isChinese && part.isFragment)
-    return !part.isFirst && !isInList('surnames', text.folded.charAt(span.start - 1), lexicons);
+  if (
+    isChinese &&
+    part.isFragment &&
+    !part.isFirst &&
+    isInList('surnames', text.folded.charAt(titleStart - 1), lexicons)
+  )
+    return false;
+  if (part.text.length === 1 && part.isFragment) return hasTitle && (isAtStart || isChinese);
+  if (isChinese && part.isFragment) return !part.isFirst;
   if (isChinese) return part.text.length > 1 || hasTitle || (isAtStart && isAtEnd);
   if (word.script === 'hiragana')
     return (
@@ -124,7 +167,7 @@ function matchInsideWord(scanner: NameScanner, word: Word): NameMatch[] {
 export function matchNameParts(scanner: NameScanner): NameMatch[] {
   return scanner.text.words.flatMap((word) => {
     const matches = isSpacedScript(word.script)
-      ? matchExactly(scanner, word)
+      ? [...matchExactly(scanner, word), ...matchWordPair(scanner, word)]
       : matchInsideWord(scanner, word);
     return matches.length > 0 ? matches : matchApproximately(scanner, word);
   });

@@ -47,13 +47,17 @@ export function sliceFolded({ text }: NameScanner, { start, end }: Span): string
   return text.folded.slice(start, end);
 }
 
+export function isTitleWord({ lexicons }: NameScanner, word: string): boolean {
+  return isInList('titles', word, lexicons) || isInList('trailingTitles', word, lexicons);
+}
+
 /** True for a frequent word, or one of the word tables. */
-export function isOrdinaryWord({ languages, lexicons }: NameScanner, word: string): boolean {
+export function isOrdinaryWord(scanner: NameScanner, word: string): boolean {
+  const { languages, lexicons } = scanner;
   return (
     isInVocabulary('commonWords', word, languages) ||
-    lexicons.some(
-      ({ phrases, lists }) => phrases.has(word) || lists.titles.has(word) || lists.trailingTitles.has(word),
-    )
+    lexicons.some(({ phrases }) => phrases.has(word)) ||
+    isTitleWord(scanner, word)
   );
 }
 

@@ -1,3 +1,4 @@
+import type { Lexicon } from '../../words/lexicon';
 import type { Script } from '../splitText';
 
 /** Pairs of a folded letter and its Latin spelling. */
@@ -102,4 +103,13 @@ export function getSoundKey(word: string, script: Script): string {
 /** What is left of `soundKey` when it is written in `script`. */
 export function reduceSoundKey(soundKey: string, script: Script): string {
   return applyReplacements(soundKey, LOSSES_BY_SCRIPT[script === 'hiragana' ? 'katakana' : script] ?? []);
+}
+
+/** A looser key, equal for the spellings that one language pronounces alike: Javier and Havier. */
+export function getLooseSoundKey(word: string, { soundAlikes }: Lexicon): string {
+  const respelled = soundAlikes.reduce(
+    (result, [spelling, replacement]) => result.replaceAll(spelling, replacement),
+    `${word}$`,
+  );
+  return applyReplacements(respelled.replace('$', ''), SOUND_REPLACEMENTS);
 }

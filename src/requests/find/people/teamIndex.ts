@@ -1,7 +1,8 @@
 import type { TeamMember } from '../../mentions';
 import { appendToGroup } from '../../words/appendToGroup';
-import { isSpacedScript, type Script, splitText, type Word } from '../splitText';
-import { getSoundKey, reduceSoundKey } from './soundKey';
+import type { Lexicon } from '../../words/lexicon';
+import { type Script, splitText, type Word } from '../splitText';
+import { getLooseSoundKey, getSoundKey, reduceSoundKey } from './soundKey';
 
 /** One word of a member's name or alias. */
 export interface NamePart {
@@ -20,8 +21,8 @@ export interface TeamIndex {
   partsByInitial: Map<string, NamePart[]>;
   /** Each member's folded name, without spaces or punctuation. */
   fullNames: Map<TeamMember, string>;
-  /** Built for a script when a word in it is first looked up by sound. */
-  partsBySound: Map<Script, Map<string, NamePart[]>>;
+  /** By kind of sound key. Each is built when a word is first looked up in it. */
+  partsBySound: Map<string, Map<string, NamePart[]>>;
   scripts: Set<Script>;
 }
 
@@ -48,7 +49,9 @@ function listNameParts(member: TeamMember, words: readonly Word[]): NamePart[] {
   const [first] = parts;
   const [firstWord] = words;
   if (!first || !firstWord) return [];
-  if (words.length > 1) return [...parts, { ...first, text: joinWords(words) }];
+  // "Mary Ann Lee" is also "Maryann", and "田中 太郎" is also "田中太郎".
+  const joinedTexts = new Set([joinWords(words.slice(0, 2)), joinWords(words)]);
+  if (words.length > 1) return [...parts, ...[...joinedTexts].map((text) => ({ ...first, text }))];
   return [
     first,
     ...listFragments(firstWord).map((text) => ({
@@ -92,26 +95,44 @@ export function getTeamIndex(team: readonly TeamMember[]): TeamIndex {
   return index;
 }
 
-function getPartsBySound(index: TeamIndex, script: Script): Map<string, NamePart[]> {
-  const cached = index.partsBySound.get(script);
+function getPartsBySound(
+  index: TeamIndex,
+  keyKind: string,
+  getKey: (part: NamePart) => string,
+): Map<string, NamePart[]> {
+  const cached = index.partsBySound.get(keyKind);
   if (cached) return cached;
   const partsBySound = new Map<string, NamePart[]>();
-  for (const part of index.parts)
-    appendToGroup(partsBySound, reduceSoundKey(getSoundKey(part.text, part.script), script), part);
-  index.partsBySound.set(script, partsBySound);
+  for (const part of index.parts) appendToGroup(partsBySound, getKey(part), part);
+  index.partsBySound.set(keyKind, partsBySound);
   return partsBySound;
+}
+
+function findPartsByKey(index: TeamIndex, soundKey: string, script: Script): NamePart[] {
+  const parts = getPartsBySound(index, script, (part) =>
+    reduceSoundKey(getSoundKey(part.text, part.script), script),
+  );
+  return parts.get(reduceSoundKey(soundKey, script)) ?? [];
 }
 
 /** The parts that sound like `text`, in its own script or, failing that, in another. */
 export function findPartsBySound(index: TeamIndex, text: string, script: Script): NamePart[] {
   const soundKey = getSoundKey(text, script);
-  // Arabic names that sound alike in Latin letters are different names.
-  const equalParts = script === 'arabic' ? undefined : getPartsBySound(index, 'latin').get(soundKey);
-  if (equalParts) return equalParts;
+  // Arabic or Korean names that are spelled alike in Latin letters are still different names.
+  const isDistinct = script === 'arabic' || script === 'hangul';
+  const equalParts = findPartsByKey(index, soundKey, 'latin').filter(
+    (part) => !isDistinct || part.script !== script,
+  );
+  if (equalParts.length > 0) return equalParts;
   return [...index.scripts].flatMap((partScript) => {
     if (partScript === script || (partScript !== 'latin' && script !== 'latin')) return [];
-    const lossyScript = script === 'latin' ? partScript : script;
-    const parts = getPartsBySound(index, lossyScript).get(reduceSoundKey(soundKey, lossyScript)) ?? [];
-    return parts.filter((part) => part.script === partScript);
+    return findPartsByKey(index, soundKey, script === 'latin' ? partScript : script).filter(
+      (part) => part.script === partScript,
+    );
   });
+}
+
+export function findPartsByLooseSound(index: TeamIndex, text: string, lexicon: Lexicon): NamePart[] {
+  const parts = getPartsBySound(index, lexicon.language, (part) => getLooseSoundKey(part.text, lexicon));
+  return parts.get(getLooseSoundKey(text, lexicon)) ?? [];
 }

@@ -2,10 +2,32 @@ import { addDays, getWeekday } from '../../../schedule/dates';
 import type { Weekday } from '../../../schedule/types';
 import { findDate } from '../../days/calendar';
 import { isPossibleDate } from '../../days/expressions';
-import type { SpokenDate } from '../../mentions';
-import { type Chart, type Item, startsWithDigit } from '../chart';
+import type { Span, SpokenDate } from '../../mentions';
+import { spansOverlap } from '../candidates';
+import { type Category, type Chart, type Item, startsWithDigit } from '../chart';
 import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
 import { isCount } from './numberRules';
+
+const DAY_CATEGORIES: Category[] = [
+  'weekday',
+  'pluralWeekday',
+  'weekend',
+  'date',
+  'holiday',
+  'dayOffset',
+  'todayPart',
+  'tomorrowPart',
+  'frame',
+];
+
+/** A request needs a day, so doubtful readings count as days when it has no plain one. */
+export function hasPlainDay(chart: Chart, besides?: Span): boolean {
+  return DAY_CATEGORIES.some((category) =>
+    chart
+      .listItems(category)
+      .some((item) => (!item.isWeak || category === 'weekday') && !(besides && spansOverlap(item, besides))),
+  );
+}
 
 function checkDate(date: SpokenDate): SpokenDate | null {
   return isPossibleDate(date) ? date : null;
@@ -16,7 +38,7 @@ function addYear(date: SpokenDate, year: number): SpokenDate | null {
 }
 
 /** In "Saturday 3 people are off" the number is no date. It is one when a coming 3rd is a Saturday. */
-function isComingDate(day: number, weekday: Weekday, { today }: Chart): boolean {
+export function isComingDate(day: number, weekday: Weekday, { today }: Chart): boolean {
   const first = findDate({ day }, today);
   const second = first && day > 12 && findDate({ day }, addDays(first, 1));
   return [first, second].some((date) => date && getWeekday(date) === weekday);
@@ -26,6 +48,7 @@ function readWeekdayAndNumber(weekday: Item<Weekday>, number: Item<number>, char
   const date = checkDate({ day: number.value, weekday: weekday.value });
   if (!date || number.isWeak || weekday.end === number.start || chart.hasItemAt('suffix', number.next))
     return null;
+  if (weekday.isWeak && chart.hasItemAt('hours', number.start)) return null;
   const isWholeText = weekday.start === 0 && number.next >= chart.text.folded.length;
   const hasDateCue = chart.hasItemBefore('dateCue', weekday.start);
   return isWholeText ||
@@ -40,18 +63,17 @@ function isDayCount(number: Item<number>, suffix: Item, chart: Chart): boolean {
   if (number.value > 10 || !chart.hasItemAt('dayUnit', suffix.start)) return false;
   if (chart.hasItemAt('rangeEnd', suffix.next) || chart.hasItemAt('trailingDayCue', suffix.next))
     return false;
+  if (chart.hasItemBefore('lengthCue', number.start) || chart.hasItemAt('trailingLengthCue', suffix.next))
+    return true;
   const links = [
     ...chart.listItemsBefore('to', number.start),
     ...chart.listItemsBefore('through', number.start),
   ];
-  return (
-    chart.hasItemBefore('lengthCue', number.start) ||
-    chart.hasItemAt('trailingLengthCue', suffix.next) ||
-    links.some(
-      (link) =>
-        (chart.hasItemBefore('weekday', link.start) && !chart.hasItemBefore('number', link.start - 1)) ||
-        chart.hasItemBefore('dayOffset', link.start),
-    )
+  const starts = [...links, ...(number.value === 1 ? [number] : [])].map((item) => item.start);
+  return starts.some(
+    (start) =>
+      chart.hasItemBefore('dayOffset', start) ||
+      chart.listItemsBefore('weekday', start).some((weekday) => !weekday.isWeak),
   );
 }
 
@@ -59,9 +81,14 @@ function isWeekdayInitial({ start, end, next }: Item, chart: Chart): boolean {
   const { folded, wordAt } = chart.text;
   if (/['\d]/.test(folded.charAt(start - 1))) return false;
   const isInRange =
-    (folded[end] === '-' && chart.hasItemAt('weekdayInitial', end + 1)) ||
-    (folded[start - 1] === '-' && chart.hasItemBefore('weekdayInitial', start - 1));
+    (/[-/]/.test(folded.charAt(end)) && chart.hasItemAt('weekdayInitial', end + 1)) ||
+    (/[-/]/.test(folded.charAt(start - 1)) && chart.hasItemBefore('weekdayInitial', start - 1));
   return isInRange || (wordAt[start]?.isCapitalized === true && chart.hasItemAt('hours', next));
+}
+
+/** The Portuguese "dez" (ten) and the Spanish "mar" (Tuesday). */
+function isAlsoNumberOrWeekday(month: Item, chart: Chart): boolean {
+  return month.isWeak && (chart.hasItemAt('number', month.start) || chart.hasItemAt('weekday', month.start));
 }
 
 /** The dot of a German or Turkish ordinal, as opposed to a full stop. */
@@ -167,16 +194,30 @@ export const DATE_RULES: readonly Rule[] = [
     { followedBy: 'trailingDateCue' },
   ),
 
+  // "les 11 et 12"
+  defineRule(
+    'date',
+    ['number'],
+    ([day], chart) =>
+      chart.listItemsAt('and', day.next).some((link) => chart.hasItemAt('number', link.next))
+        ? checkDate({ day: day.value })
+        : null,
+    { precededBy: 'dateListCue' },
+  ),
+
   // "14 March", "the 14th of March", "14-Mar", "March the 14th", "3月14日"
   defineUnion('dateSeparator', ['of', 'dash', 'slash']),
   defineRule(
     'date',
     ['dayNumber', 'dateSeparator?', 'month'],
-    ([day, , month]) => checkDate({ day: day.value, month: month.value }),
+    ([day, separator, month]) =>
+      separator?.isWeak ? null : checkDate({ day: day.value, month: month.value }),
     { score: 0.1 },
   ),
-  defineRule('date', ['month', 'possessive?', 'article?', 'dayNumber'], ([month, , , day], chart) =>
-    chart.hasItemBefore('year', day.next) ? null : checkDate({ day: day.value, month: month.value }),
+  defineRule('date', ['month', 'possessive?', 'article?', 'dayNumber'], ([month, , article, day], chart) =>
+    article?.isWeak || chart.hasItemBefore('year', day.next) || isAlsoNumberOrWeekday(month, chart)
+      ? null
+      : checkDate({ day: day.value, month: month.value }),
   ),
   defineRule('date', ['month', 'dateSeparator', 'dayNumber'], ([month, separator, day]) =>
     month.end === separator.start ? checkDate({ day: day.value, month: month.value }) : null,
@@ -200,6 +241,11 @@ export const DATE_RULES: readonly Rule[] = [
         ? checkDate({ day: day.value, month: month.value, year: 2000 + year.value })
         : null,
     { score: 0.6 },
+  ),
+
+  // "dia 14/03"
+  defineRule('date', ['datePrefix', 'date'], ([, date]) =>
+    date.value.month === undefined ? null : date.value,
   ),
 
   // "Friday the 14th", "Freitag, den 14.", "3月14日(金)", "14 Mart Cuma"

@@ -3,10 +3,11 @@ import type { Weekday } from '../../../schedule/types';
 import { describesDate } from '../../days/calendar';
 import type { DayDuration, DayExpression } from '../../mentions';
 import type { Chart, Item } from '../chart';
-import { defineRule, defineUnion, type Rule } from './defineRule';
+import { hasPlainDay } from './dateRules';
+import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
 import { createPeriod } from './frameRules';
 
-export function createRelativeDay(dayOffset: number): DayExpression {
+function createRelativeDay(dayOffset: number): DayExpression {
   return { kind: 'relative', dayOffset };
 }
 
@@ -18,6 +19,10 @@ function addDuration(base: DayExpression, duration: DayDuration): DayExpression 
 
 function addDayCount(base: DayExpression, count: number): DayExpression {
   return addDuration(base, { count, unit: 'day' });
+}
+
+function createFollowingDay(day: DayExpression, base: DayExpression, dayCount: number): DayExpression | null {
+  return base.kind === 'date' ? { kind: 'following', day, earliest: addDayCount(base, dayCount) } : null;
 }
 
 function isWholeWeeks({ count, unit }: DayDuration): boolean {
@@ -91,7 +96,9 @@ export const DAY_RULES: readonly Rule[] = [
 
   // "in three days", "3日後"
   defineRule('delay', ['in', 'duration'], ([, duration]) => duration.value),
-  defineRule('delay', ['duration', 'fromNow'], ([duration]) => duration.value),
+  defineRule('delay', ['duration', 'fromNow'], ([duration, word], chart) =>
+    word.isWeak && hasPlainDay(chart) ? null : duration.value,
+  ),
   defineRule('delay', ['in', 'duration', 'fromNow'], ([, duration]) => duration.value),
   // "morgen in einer Woche", "आज से तीन दिन बाद"
   defineRule(
@@ -124,6 +131,16 @@ export const DAY_RULES: readonly Rule[] = [
       ? null
       : addDayCount(day.value, offset.value),
   ),
+  // "the Monday after Christmas", "the weekend of the 23rd"
+  defineRule('day', ['weeklyDay', 'after', 'article?', 'day'], ([day, , , base]) =>
+    createFollowingDay(day.value, base.value, 1),
+  ),
+  defineRule('day', ['weeklyDay', 'before', 'article?', 'day'], ([day, , , base]) =>
+    createFollowingDay(day.value, base.value, -DAYS_PER_WEEK),
+  ),
+  defineRule('day', ['weekend', 'of', 'article?', 'day'], ([, , , base]) =>
+    createFollowingDay({ kind: 'weekend' }, base.value, -1),
+  ),
   defineRule('day', ['delay'], ([delay]) => addDuration(createRelativeDay(0), delay.value)),
 ];
 
@@ -139,4 +156,21 @@ export const PAST_RULES: readonly Rule[] = [
   defineRule('ignored', ['weekday', 'of?', 'article?', 'pastFrame'], () => true),
   defineRule('ignored', ['ago', 'duration'], () => true),
   defineRule('ignored', ['duration', 'trailingAgo'], () => true),
+];
+
+export const DAY_PART_RULES: readonly Rule[] = [
+  defineRule('dayWithPart', ['todayPart'], ([part]) => ({
+    expression: createRelativeDay(0),
+    dayPart: part.value,
+  })),
+  defineRule('dayWithPart', ['tomorrowPart'], ([part]) => ({
+    expression: createRelativeDay(1),
+    dayPart: part.value,
+  })),
+  defineRule(
+    'dayWithPart',
+    ['day', 'possessive?', 'dayPart'],
+    ([day, , part]) => (part.isWeak ? null : { expression: day.value, dayPart: part.value }),
+    { score: ([, link]) => cancelCoverage(link) },
+  ),
 ];

@@ -1,6 +1,7 @@
 import { MINUTES_PER_HOUR } from '../../../schedule/times';
 import type { SpokenTime } from '../../mentions';
 import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
+import { isComingDate } from './dateRules';
 import { defineLink, defineRule, type Rule } from './defineRule';
 
 const RANGE_SCORE = 0.5;
@@ -8,11 +9,28 @@ const RANGE_SCORE = 0.5;
 const DICTATED_RANGE = /\b(1[0-2]|[1-9])2(1[0-2]|[1-9])\b(?![:./-]\d)/g;
 
 function joinTimes(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): Values['hours'] | null {
+  // "twenty two" is one number.
+  if (chart.listItemsAt('number', from.start).some((number) => number.end > to.start)) return null;
+  // Only the end of an evening shift counts on past 24: "17-25".
+  if ((from.isWeak && from.value.hour > 24) || (to.isWeak && to.value.hour > 24 && from.value.hour < 15))
+    return null;
   // "del 12 al 15" and "du 3 au 7" are dates, but "dalle 9 all'1" is not.
   const startsAsTime =
     chart.hasItemBefore('timeCue', from.start) && !chart.hasItemBefore('dateCue', from.start);
   if (to.isWeak && chart.hasItemBefore('dateCue', to.start) && !startsAsTime) return null;
   return { from: from.value, to: to.value };
+}
+
+/** "el 14 a las 9" and "le jeudi 14 à 9h" are a date and a time. */
+function isDateBeforeTime(from: Item<SpokenTime>, link: Item, chart: Chart): boolean {
+  if (!chart.hasItemAt('timeCue', link.start) || chart.hasItemBefore('timeCue', from.start)) return false;
+  const isTimeAlone =
+    chart.hasItemAt('timeTo', link.start) ||
+    chart.listItemsAt('time', link.next).some((time) => !time.isWeak);
+  const weekdays = chart
+    .listItemsBefore('weekday', from.start)
+    .filter((weekday) => isComingDate(from.value.hour, weekday.value, chart));
+  return isTimeAlone && [from, ...weekdays].some(({ start }) => chart.hasItemBefore('dateCue', start));
 }
 
 /** "9h 17h", "9 17", "nine five": nothing joins the ends, so they must be in the same notation. */
@@ -43,7 +61,8 @@ export const HOURS_RULES: readonly Rule[] = [
   defineRule(
     'hours',
     ['time', 'timeLink', 'time'],
-    ([from, link, to], chart) => (link.isWeak && from.isWeak ? null : joinTimes(from, to, chart)),
+    ([from, link, to], chart) =>
+      from.isWeak && (link.isWeak || isDateBeforeTime(from, link, chart)) ? null : joinTimes(from, to, chart),
     { score: ([, , to]) => (to.text === '00' ? 0 : RANGE_SCORE) },
   ),
   // "十点到明早六点"

@@ -38,6 +38,15 @@ export const LENGTH_RULES: readonly Rule[] = [
   defineRule('duration', ['quantity', 'monthUnit'], ([count, unit]) =>
     unit.isWeak ? null : createDuration(count.value, 'month'),
   ),
+  // "a week and two days"
+  defineRule('duration', ['duration', 'and', 'duration'], ([{ value: weeks }, , { value: days }]) =>
+    weeks.unit === 'day' &&
+    days.unit === 'day' &&
+    weeks.count % DAYS_PER_WEEK === 0 &&
+    days.count < DAYS_PER_WEEK
+      ? createDuration(weeks.count + days.count, 'day')
+      : null,
+  ),
   // "les trois prochains jours"
   defineRule('duration', ['number', 'next', 'dayUnit'], ([count]) => createDuration(count.value, 'day'), {
     precededBy: 'article',

@@ -37,22 +37,36 @@ export function isCount({ next }: Item, chart: Chart): boolean {
   );
 }
 
+/** The 一 of 周一, and the 二十 of 周二十点. */
+export function startsInsideWeekday({ start }: Item, chart: Chart): boolean {
+  return chart.listItemsBefore('weekday', start + 1).some((weekday) => weekday.start < start);
+}
+
+/** Keeps "dix-sept" from being read as 10 to 7. */
+function penalizePartialNumbers(chart: Chart): void {
+  for (const number of chart.listItems('number')) {
+    const others = (['number', 'ordinal'] as const).flatMap((category) => [
+      ...chart.listItemsAt(category, number.start),
+      ...chart.listItemsBefore(category, number.next),
+    ]);
+    const isPartial = others.some(
+      (other) => other.text.length > number.text.length && !startsInsideWeekday(other, chart),
+    );
+    if (isPartial || startsInsideWeekday(number, chart)) number.score -= 0.9;
+  }
+}
+
 export const NUMBER_RULES: readonly Rule[] = [
   // "twenty-one", "treinta y uno", "十二", "خمسة وعشرين"
-  defineRule('number', ['tens', 'dash?', 'number'], ([tens, , unit]) => addUnit(tens, unit), { score: 0.7 }),
-  defineRule('number', ['tens', 'numberLink', 'number'], ([tens, , unit]) => addUnit(tens, unit), {
-    score: 0.7,
-  }),
+  defineRule('number', ['tens', 'dash?', 'number'], ([tens, , unit]) => addUnit(tens, unit)),
+  defineRule('number', ['tens', 'numberLink', 'number'], ([tens, , unit]) => addUnit(tens, unit)),
   defineRule('number', ['number', 'trailingTens'], ([unit, tens], chart) =>
     chart.hasItemBefore('clockPrefix', unit.start) ? null : addUnit(tens, unit),
   ),
-  defineRule('ordinal', ['tens', 'dash?', 'ordinal'], ([tens, , unit]) => addUnit(tens, unit), {
-    score: 0.7,
-  }),
+  defineRule('ordinal', ['tens', 'dash?', 'ordinal'], ([tens, , unit]) => addUnit(tens, unit)),
   defineRule('ordinal', ['ordinal', 'trailingTens'], ([unit, tens]) => addUnit(tens, unit)),
-  defineRule('number', ['tens'], ([tens]) => tens.value, {
-    score: ([tens], chart) => (chart.hasItemAt('number', tens.start) ? -0.8 : 0),
-  }),
+  defineUnion('number', ['tens']),
+  penalizePartialNumbers,
   // "9-ти"
   defineRule('number', ['number', 'dash?', 'numberSuffix'], ([number]) =>
     startsWithDigit(number) ? number.value : null,

@@ -3,16 +3,11 @@ import type { DayPart, SpokenTime } from '../../mentions';
 import { type Chart, type Item, startsWithDigit } from '../chart';
 import { MAX_HOUR } from '../scanNumerals';
 import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
-import { hasUnit } from './numberRules';
+import { hasUnit, startsInsideWeekday } from './numberRules';
 
 function readHour({ value, text }: Item<number>): SpokenTime | null {
   if (value > MAX_HOUR || /^\d{3}/.test(text)) return null;
   return text.startsWith('0') ? { hour: value, minute: 0, is24Hour: true } : { hour: value, minute: 0 };
-}
-
-/** The 一 of 周一. */
-function isPartOfWeekday(number: Item, chart: Chart): boolean {
-  return chart.listItemsBefore('weekday', number.next).some((weekday) => weekday.start < number.start);
 }
 
 function addMinutes({ value }: Item<SpokenTime>, minutes: number): SpokenTime {
@@ -26,6 +21,8 @@ function readBareMinutes(hour: Item<SpokenTime>, minutes: Item<number>): SpokenT
   if (!isAttached && minutes.value % 5 !== 0) return null;
   if (isAttached && (hour.isWeak || (minutes.text.length === 1 && minutes.value < 10))) return null;
   if (hour.isWeak && startsWithDigit(hour) !== startsWithDigit(minutes)) return null;
+  // "14 20" is a range, or a date and a time.
+  if (hour.isWeak && /^[12]0$/.test(minutes.text)) return null;
   // "nine five" is a range; 9:05 is "nine oh five".
   if (hour.isWeak && minutes.value === 5 && !/^0| /.test(minutes.text)) return null;
   return addMinutes(hour, minutes.value);
@@ -36,13 +33,22 @@ function isTimeRatherThanRange(minutes: Item<number>, chart: Chart): boolean {
   return !startsWithDigit(minutes) && (minutes.value > 12 || chart.hasItemBefore('timeCue', minutes.start));
 }
 
+function addTrailingDayPart(time: Item<SpokenTime>, part: Item<DayPart>, chart: Chart): SpokenTime | null {
+  if (part.isWeak && time.end < part.start) return null;
+  const namesTwelve =
+    chart.hasItemAt('midnight', part.start) ||
+    (chart.hasItemAt('noon', part.start) && !chart.hasItemAt('dayPart', part.start));
+  return namesTwelve && time.value.hour !== 12 ? null : { ...time.value, dayPart: part.value };
+}
+
 function addLeadingDayPart(part: Item<DayPart>, time: SpokenTime, chart: Chart): SpokenTime | null {
-  // 晚六点 is 18:00, but 晚一点 is "a little later".
-  if (time.dayPart || (part.isWeak && time.hour < 5)) return null;
   // "morgen" and "mañana" are the morning only after a day.
   const followsDay =
     chart.hasItemBefore('weekday', part.start) || chart.hasItemBefore('dayOffset', part.start);
-  return chart.hasItemAt('dayOffset', part.start) && !followsDay ? null : { ...time, dayPart: part.value };
+  if (chart.hasItemAt('dayOffset', part.start) && !followsDay) return null;
+  if (time.dayPart) return time.dayPart === 'am' || time.dayPart === 'pm' ? time : null;
+  // 晚六点 is 18:00, but 晚一点 is "a little later".
+  return part.isWeak && time.hour < 5 ? null : { ...time, dayPart: part.value };
 }
 
 const HOUR_RULES: readonly Rule[] = [
@@ -50,7 +56,10 @@ const HOUR_RULES: readonly Rule[] = [
     'hour',
     ['number'],
     ([number], chart) =>
-      number.isWeak || number.value > 24 || hasUnit(number, chart) || isPartOfWeekday(number, chart)
+      number.isWeak ||
+      number.value >= MAX_HOUR ||
+      hasUnit(number, chart) ||
+      startsInsideWeekday(number, chart)
         ? null
         : readHour(number),
     { isWeak: true },
@@ -193,7 +202,7 @@ export const TIME_RULES: readonly Rule[] = [
   defineRule(
     'time',
     ['time', 'trailingDayPart'],
-    ([time, part]) => (part.isWeak && time.end < part.start ? null : { ...time.value, dayPart: part.value }),
+    ([time, part], chart) => addTrailingDayPart(time, part, chart),
     { score: ([, part], chart) => (chart.hasItemAt('dayPart', part.start) ? 0.5 : 0.7) },
   ),
   // "abends 9", "夜の9時"

@@ -1,0 +1,89 @@
+import { isPossibleDate } from '../../days/expressions';
+import type { Span } from '../../mentions';
+import { spansOverlap } from '../candidates';
+import { type Chart, type Item, startsWithDigit } from '../chart';
+import { hasPlainDay } from './dateRules';
+import { defineRule, type Rule } from './defineRule';
+import { isCount } from './numberRules';
+import { createDateRange } from './rangeRules';
+
+function listOtherHours(span: Span, chart: Chart): Item[] {
+  return chart.listItems('hours').filter((hours) => !spansOverlap(hours, span));
+}
+
+function hasOtherHours(span: Span, chart: Chart): boolean {
+  return listOtherHours(span, chart).length > 0;
+}
+
+function mentionsAbsence(chart: Chart): boolean {
+  return chart.listItems('absence').length > 0;
+}
+
+function hasDayCue({ start }: Item, chart: Chart): boolean {
+  return (
+    chart.hasItemBefore('dayCue', start) &&
+    !chart.hasItemBefore('timeCue', start) &&
+    !chart.hasItemBefore('weakTimeCue', start)
+  );
+}
+
+function areDates(from: Item<number>, to: Item<number>, chart: Chart): boolean {
+  if (to.value > 24)
+    return mentionsAbsence(chart) || !hasPlainDay(chart) || !chart.hasItemAt('hours', from.start);
+  if (hasPlainDay(chart)) return false;
+  const otherHours = listOtherHours({ start: from.start, end: to.end }, chart);
+  // An absence has no hours.
+  if (otherHours.length === 0) return mentionsAbsence(chart);
+  // "de 4 a 8 das 6 às 2". The halves of a split shift would be written alike.
+  const link = chart.text.folded.slice(from.end, to.start);
+  return (
+    link.trim() !== '-' && otherHours.every((hours) => hours.start > to.end && !hours.text.includes(link))
+  );
+}
+
+function isDate(number: Item<number>, chart: Chart): boolean {
+  if (
+    !startsWithDigit(number) ||
+    !isPossibleDate({ day: number.value }) ||
+    hasPlainDay(chart) ||
+    isCount(number, chart)
+  )
+    return false;
+  return mentionsAbsence(chart)
+    ? chart.hasItemBefore('dayCue', number.start) || chart.hasItemBefore('dayLink', number.start)
+    : hasDayCue(number, chart) && hasOtherHours(number, chart);
+}
+
+/** Numbers that look like times, read as dates where the rest of the request needs a day. */
+export const BARE_NUMBER_RULES: readonly Rule[] = [
+  // "off 12-15"
+  defineRule(
+    'day',
+    ['number', 'dayLink', 'number'],
+    ([from, , to], chart) =>
+      areDates(from, to, chart) ? createDateRange({ day: from.value }, { day: to.value }) : null,
+    { score: 0.6 },
+  ),
+  // "off until 20"
+  defineRule(
+    'day',
+    ['number'],
+    ([day], chart) => (isDate(day, chart) ? { kind: 'date', day: day.value } : null),
+    { score: -0.2 },
+  ),
+  // "01-20 9-5"
+  defineRule(
+    'day',
+    ['dashedDate'],
+    ([date], chart) => {
+      const looksLikeDate =
+        /\b0/.test(date.text) || (hasDayCue(date, chart) && !chart.hasItemBefore('absence', date.start));
+      return looksLikeDate &&
+        !hasPlainDay(chart, date) &&
+        (hasOtherHours(date, chart) || mentionsAbsence(chart))
+        ? { kind: 'date', ...date.value }
+        : null;
+    },
+    { score: 0.7 },
+  ),
+];

@@ -1,0 +1,144 @@
+import {
+  createWeekday,
+  inheritFrame,
+  isAscending,
+  isBareDate,
+  isPossibleDate,
+  isWeekFrame,
+  removeFrame,
+} from '../../days/expressions';
+import type { DayExpression, SpokenDate } from '../../mentions';
+import type { Chart, Item } from '../chart';
+import { cancelCoverage, defineLink, defineRule, type Rule } from './defineRule';
+
+function createRange(from: DayExpression, to: DayExpression): DayExpression | null {
+  if (from.kind === 'repeat' || from.kind === 'range' || from.kind === 'list' || to.kind === 'range')
+    return null;
+  // "the 12th to the 15th of March". A week is shared by the rules for frames, which know the word order.
+  const start = to.kind === 'date' && isAscending(from, to) ? inheritFrame(from, to) : from;
+  return { kind: 'range', from: start, to };
+}
+
+/** A range of dates of which one end is a bare number, so that the other must show that it is no time. */
+export function createDateRange(from: SpokenDate, to: SpokenDate): DayExpression | null {
+  const crossesMonthEnd = from.day > 24 && from.month === undefined;
+  if (!isPossibleDate(from) || !isPossibleDate(to) || (from.day >= to.day && !crossesMonthEnd)) return null;
+  return createRange({ kind: 'date', ...from }, { kind: 'date', ...to });
+}
+
+function isFollowedByRangeEnd({ next }: Item, chart: Chart): boolean {
+  const offsets = [next, ...chart.listItemsAt('suffix', next).map((suffix) => suffix.next)];
+  return offsets.some((offset) => chart.hasItemAt('rangeEnd', offset));
+}
+
+function fitsFrame(days: DayExpression, frame: DayExpression): boolean {
+  if (days.kind === 'repeat' || days.kind === 'list') return true;
+  if (days.kind === 'range')
+    return fitsFrame(days.from, frame) && isAscending(days.from, days.to) && days.to.kind !== 'within';
+  if (isWeekFrame(frame)) return (days.kind === 'weekday' || days.kind === 'weekend') && !days.modifier;
+  if (frame.kind === 'period' && frame.unit === 'year') return days.kind === 'date' && !isBareDate(days);
+  return frame.kind === 'period' && isBareDate(days);
+}
+
+function createWithin(days: DayExpression, frame: DayExpression): DayExpression | null {
+  return fitsFrame(days, frame) ? { kind: 'within', days, frame } : null;
+}
+
+export const DAY_LINK_RULES: readonly Rule[] = [
+  defineLink('dayRangeLink', ['dash', 'through', 'dayTo']),
+  defineLink('dayLink', ['dayRangeLink', 'to']),
+];
+
+const WITHIN_RULES: readonly Rule[] = [
+  // "Friday next week", "the 3rd of next month", "every Monday in March"
+  defineRule(
+    'day',
+    ['day', 'of?', 'article?', 'frame'],
+    ([days, , , frame]) => createWithin(days.value, frame.value),
+    { score: 0.1 },
+  ),
+  // "next week on Friday", "来週の金曜"
+  defineRule(
+    'day',
+    ['frame', 'possessive?', 'dayCue?', 'article?', 'day'],
+    ([frame, , , , days]) => createWithin(days.value, frame.value),
+    { score: 0.1 },
+  ),
+];
+
+export const RANGE_RULES: readonly Rule[] = [
+  ...WITHIN_RULES,
+  defineRule(
+    'day',
+    ['number', 'of', 'article?', 'frame'],
+    ([day, link, , frame], chart) =>
+      link.isWeak || chart.hasItemBefore('timeCue', day.start) || day.value > 31
+        ? null
+        : createWithin({ kind: 'date', day: day.value }, frame.value),
+    { score: ([, link]) => cancelCoverage(link) },
+  ),
+  // "Mon-Thu". "Monday to Thursday" may be a move, so it stays two days unless a closing word follows.
+  defineRule('day', ['day', 'dayRangeLink', 'article?', 'day'], ([from, , , to]) =>
+    createRange(from.value, to.value),
+  ),
+  defineRule('day', ['day', 'to', 'article?', 'day'], ([from, , , to], chart) =>
+    isFollowedByRangeEnd(to, chart) ? createRange(from.value, to.value) : null,
+  ),
+  defineRule(
+    'day',
+    ['day', 'and', 'article?', 'day'],
+    ([from, , , to]) => createRange(from.value, to.value),
+    { precededBy: 'between' },
+  ),
+  defineRule('day', ['day', 'and', 'day'], ([from, , to]) => createRange(from.value, to.value), {
+    followedBy: 'trailingBetween',
+  }),
+  // "周一到五"
+  defineRule(
+    'day',
+    ['day', 'dayRangeLink', 'weekdayNumeral'],
+    ([from, , to]) =>
+      removeFrame(from.value).kind === 'weekday' ? createRange(from.value, createWeekday(to.value)) : null,
+    { score: -0.8 },
+  ),
+  // "12 to 15 March", "April 2-10", "с 12 по 15", "20-27"
+  defineRule(
+    'day',
+    ['dayNumber', 'dayLink', 'article?', 'date'],
+    ([from, link, , to], chart) =>
+      chart.hasItemAt('date', from.start) && !chart.hasItemAt('dayRangeLink', link.start)
+        ? null
+        : createDateRange({ day: from.value }, to.value),
+    { score: 0.1 },
+  ),
+  defineRule(
+    'day',
+    ['date', 'dayLink', 'number'],
+    ([from, link, to], chart) => {
+      const isSpacedDash = link.text === '-' && from.end < link.start;
+      const isMarked = from.value.month !== undefined || chart.hasItemAt('datePrefix', from.start);
+      return isMarked &&
+        !chart.hasItemAt('duration', to.start) &&
+        !chart.hasItemAt('length', to.start) &&
+        !(isSpacedDash && chart.hasItemAt('timeLink', to.next))
+        ? createDateRange(from.value, { day: to.value })
+        : null;
+    },
+    { score: 0.3 },
+  ),
+  defineRule(
+    'day',
+    ['dayNumber', 'dayTo', 'dayNumber'],
+    ([from, , to]) => createDateRange({ day: from.value }, { day: to.value }),
+    { score: ([, link]) => 1 + cancelCoverage(link) },
+  ),
+  defineRule('day', ['dottedNumber', 'dayRangeLink', 'dottedNumber'], ([from, , to]) =>
+    createDateRange({ day: from.value }, { day: to.value }),
+  ),
+  // A second pass frames the ranges: "Mon-Thu next week".
+  ...WITHIN_RULES,
+  // A month alone gives way to one with its dates: "12-15 March".
+  defineRule('day', ['frame'], ([frame]) => frame.value, {
+    score: ([frame]) => (frame.value.kind === 'month' ? -0.6 : 0),
+  }),
+];

@@ -1,0 +1,101 @@
+import type { Span } from '../mentions';
+import { type Candidate, selectCandidates, spansOverlap } from './candidates';
+import type { Chart } from './chart';
+
+const HOMONYM_SCORE = 1;
+
+interface Readings {
+  chart: Chart;
+  /** Members and presets. */
+  names: readonly Candidate[];
+  /** The best reading of the text without them. */
+  others: readonly Candidate[];
+}
+
+function addScore(candidate: Candidate, score: number): Candidate {
+  return { ...candidate, score: candidate.score + score };
+}
+
+function shareClause(first: Span, second: Span, chart: Chart): boolean {
+  const gap = { start: Math.min(first.end, second.end), end: Math.max(first.start, second.start) };
+  return (
+    !/[.;!?\n]/.test(chart.text.folded.slice(gap.start, gap.end)) &&
+    !chart.listItems('and').some((link) => spansOverlap(link, gap))
+  );
+}
+
+function listOtherDays(rival: Candidate, { others }: Readings): Candidate[] {
+  return others.filter((other) => other !== rival && other.mention?.type === 'day' && !other.needsNeighbor);
+}
+
+/** A clause needs a person and a day, so the word is taken for the one that the clause lacks. */
+function isPersonMeant(name: Candidate, rival: Candidate, readings: Readings): boolean {
+  const { chart, names, others } = readings;
+  const hasOtherDay = listOtherDays(rival, readings).some(
+    (day) => rival.needsNeighbor || shareClause(day, name, chart),
+  );
+  const otherPeople = names.filter(
+    (other) =>
+      other.mention?.type === 'person' &&
+      !spansOverlap(other, rival) &&
+      (other.start < name.start || !others.some((day) => spansOverlap(day, other))),
+  );
+  if (chart.hasItemBefore('dayCue', name.start))
+    return hasOtherDay && rival.end === name.end && otherPeople.length === 0;
+  // "Saturday and Sunday"
+  const links = [
+    ...chart.listItemsBefore('and', name.start),
+    ...chart.listItemsBefore('dayLink', name.start),
+  ];
+  if (!hasOtherDay && links.some((link) => chart.hasItemBefore('weekday', link.start))) return false;
+  return (
+    otherPeople.length === 0 ||
+    hasOtherDay ||
+    (rival.end === name.end && chart.hasItemAt('month', name.start))
+  );
+}
+
+/** "Mañana" is the preset when the day is said elsewhere, and is neither listed with it nor the end of a move. */
+function isPresetMeant(name: Candidate, rival: Candidate, readings: Readings): boolean {
+  const { chart, names, others } = readings;
+  const isLinked = ({ start }: Span): boolean =>
+    [start, ...chart.listItemsBefore('article', start).map((article) => article.start)].some(
+      (offset) => chart.hasItemBefore('dayLink', offset) || chart.hasItemBefore('and', offset),
+    );
+  const hasOtherHours = [...names, ...others].some(
+    (other) =>
+      (other.mention?.type === 'hours' || (other.mention?.type === 'preset' && other.start >= name.end)) &&
+      shareClause(other, name, chart),
+  );
+  return !isLinked(name) && !hasOtherHours && listOtherDays(rival, readings).some((day) => !isLinked(day));
+}
+
+function settleHomonym(name: Candidate, readings: Readings): Candidate[] {
+  const rival = readings.others.find((other) => spansOverlap(other, name));
+  if (!rival) return [name];
+  const isPerson = name.mention?.type === 'person';
+  // In "高木 2/9" the 木 is no weekday.
+  if (isPerson && (name.start < rival.start || name.end > rival.end)) return [addScore(name, HOMONYM_SCORE)];
+  if (rival.mention?.type !== 'day') return [addScore(name, isPerson ? 0.1 : 0)];
+  if (name.start === rival.start) {
+    const isMeant = isPerson ? isPersonMeant(name, rival, readings) : isPresetMeant(name, rival, readings);
+    return isMeant ? [addScore(name, HOMONYM_SCORE)] : [];
+  }
+  // A day with its part splits into the day and a preset, whatever joins them: "lunes por la tarde".
+  const dayEnds = readings.chart
+    .listItemsAt('day', rival.start)
+    .map((day) => day.end)
+    .filter((end) => end <= name.start);
+  const isDayPart = !isPerson && rival.mention.dayPart !== undefined && dayEnds.length > 0;
+  return [addScore(name, isDayPart ? name.start - Math.max(...dayEnds) + 0.4 : 0)];
+}
+
+/** Settles the names that are also days: May, Domingo, Sam (samedi), the preset "Mañana". */
+export function settleHomonyms(
+  names: readonly Candidate[],
+  chartCandidates: readonly Candidate[],
+  chart: Chart,
+): Candidate[] {
+  const readings = { chart, names, others: selectCandidates(chartCandidates) };
+  return names.flatMap((name) => settleHomonym(name, readings));
+}
