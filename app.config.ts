@@ -83,6 +83,7 @@ const config: ExpoConfig = {
     './plugins/withLlamaArtifacts.ts',
     './plugins/withLocales.ts',
     './plugins/withModelRelease.ts',
+    './plugins/withOnDeviceSpeech.ts',
   ],
 };
 

@@ -13,6 +13,7 @@ import { llamaEngine } from './src/device/llama';
 import { getDeviceLocale } from './src/device/locale';
 import { getModelRelease, modelStorage } from './src/device/modelStorage';
 import { playSelectionHaptic, showNotice } from './src/device/notices';
+import { speechRecognizer } from './src/device/speech';
 import { openSqliteConnection } from './src/device/sqlite';
 import type { Device } from './src/ports/device';
 
@@ -31,6 +32,7 @@ const device: Device = {
   lifecycle,
   inbox: fileInbox,
   outbox: fileOutbox,
+  speech: speechRecognizer,
   llama: llamaEngine,
   modelStorage,
   getModelRelease,

@@ -10,6 +10,7 @@ import { browserFileInbox } from './fileInbox';
 import { browserFileOutbox } from './fileOutbox';
 import { getModelRelease, llamaEngine, modelStorage } from './modelStorage';
 import { getNow, getRequestedSeed } from './options';
+import { createBrowserRecognizer } from './speech';
 
 function createId(): string {
   return crypto.randomUUID();
@@ -34,6 +35,7 @@ export const browserDevice: Device = {
   lifecycle,
   inbox: browserFileInbox,
   outbox: browserFileOutbox,
+  speech: createBrowserRecognizer(),
   llama: llamaEngine,
   modelStorage,
   getModelRelease,

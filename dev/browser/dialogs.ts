@@ -2,7 +2,7 @@ import type { DialogRequest, Notice } from '../../src/ports/interaction';
 
 const NOTICE_DURATION_MS = 4000;
 
-function createElement<Tag extends keyof HTMLElementTagNameMap>(
+export function createElement<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
   properties: Partial<HTMLElementTagNameMap[Tag]>,
 ): HTMLElementTagNameMap[Tag] {

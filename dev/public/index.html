@@ -73,6 +73,30 @@
         font-size: 14px;
         pointer-events: none;
       }
+      /* A multiline TextInput grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
+      .speech:not([hidden]) {
+        position: fixed;
+        inset: 64px 16px auto;
+        z-index: 9;
+        display: grid;
+        gap: 8px;
+        max-width: 360px;
+        margin: auto;
+        padding: 12px;
+        border: 2px dashed #818c93;
+        border-radius: 12px;
+        background: Canvas;
+        font-size: 13px;
+      }
+      .speech input,
+      .speech select {
+        min-width: 0;
+        min-height: 36px;
+        font: 15px system-ui;
+      }
       .picker {
         min-height: 44px;
         margin-top: 8px;

@@ -6,6 +6,7 @@ import type { Lifecycle } from './lifecycle';
 import type { LlamaEngine } from './llama';
 import type { DeviceLocale } from './locale';
 import type { ModelRelease, ModelStorage } from './model';
+import type { SpeechRecognizer } from './speech';
 import type { SqlConnection } from './sql';
 
 /** Everything that the app needs from a device. An entry point builds it and hands it to `<App>`. */
@@ -21,6 +22,7 @@ export interface Device {
   lifecycle: Lifecycle;
   inbox: FileInbox;
   outbox: FileOutbox;
+  speech: SpeechRecognizer;
   llama: LlamaEngine;
   modelStorage: ModelStorage;
   /** Null in a build that names no model. */

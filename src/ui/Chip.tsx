@@ -11,13 +11,22 @@ interface ChipProps {
   /** A second, smaller line. */
   detail?: string;
   icon?: IconGlyph;
+  leading?: ReactNode;
   /** Leave it out for a chip that performs an action instead of holding a choice. */
   isSelected?: boolean;
   accessibilityLabel?: string;
   onPress: () => void;
 }
 
-export function Chip({ label, detail, icon, isSelected, accessibilityLabel, onPress }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  detail,
+  icon,
+  leading,
+  isSelected,
+  accessibilityLabel,
+  onPress,
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const isAction = isSelected === undefined;
   const unselectedColor = isAction ? 'accent' : 'text';
@@ -31,6 +40,7 @@ export function Chip({ label, detail, icon, isSelected, accessibilityLabel, onPr
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon glyph={icon} size={18} color={color} />}
+      {leading}
       <View style={styles.lines}>
         <Text variant="label" color={color}>
           {label}

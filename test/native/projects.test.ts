@@ -173,3 +173,13 @@ describe('iOS', () => {
     expect({ isUsed, isProvided }).not.toEqual({ isUsed: true, isProvided: false });
   });
 });
+
+test.each([
+  ['ios/ExpoSpeechRecognizer.swift', 'request.requiresOnDeviceRecognition = true'],
+  [
+    'android/src/main/java/expo/modules/speechrecognition/ExpoSpeechService.kt',
+    'fun log(message: String) = Unit',
+  ],
+])('the prebuild patches %s of the speech library', (path, expectedSource) => {
+  expect(readText(`node_modules/expo-speech-recognition/${path}`)).toContain(expectedSource);
+});

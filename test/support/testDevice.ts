@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { nodeLlamaEngine } from '../../dev/llama/nodeEngine';
 import { seedDatabase } from '../../dev/samples/seed';
 import { seedModel } from '../../dev/samples/seedModel';
+import { SimulatedRecognizer } from '../../dev/speech/simulatedRecognizer';
 import { createTestLifecycle } from './lifecycle';
 import { createTestModelStorage, getModelRelease } from './modelStorage';
 import { MONDAY_MORNING } from './seeds';
@@ -38,6 +39,7 @@ export async function createTestDevice(seed, { now = MONDAY_MORNING, ...override
     lifecycle: createTestLifecycle(),
     inbox: createTestInbox(),
     outbox: createTestOutbox(),
+    speech: new SimulatedRecognizer(),
     llama: nodeLlamaEngine,
     modelStorage: createTestModelStorage(),
     getModelRelease,

@@ -1,4 +1,5 @@
 import * as calendar from './en/calendar';
+import * as command from './en/command';
 import * as common from './en/common';
 import * as files from './en/files';
 import * as settings from './en/settings';
@@ -8,6 +9,7 @@ import * as team from './en/team';
 export const en = {
   ...common,
   ...calendar,
+  ...command,
   ...team,
   ...settings,
   ...files,

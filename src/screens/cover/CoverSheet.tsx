@@ -17,18 +17,16 @@ import { useCommitEdit } from '../shared/useCommitEdit';
 import { useEmployeeName } from '../shared/useEmployeeName';
 import { CandidateRow } from './CandidateRow';
 
-interface CoverSheetProps {
+export interface CoverPickerSheetProps {
   work: TimedShift;
-  /** The Off that makes cover necessary. It is committed together with the hand-over. */
-  absenceEdit?: Edit;
+  /** Null leaves the work as an open shift. */
+  onChoose: (employeeId: string | null) => void;
 }
 
-export function CoverSheet({ work, absenceEdit }: CoverSheetProps): ReactNode {
+export function CoverPickerSheet({ work, onChoose }: CoverPickerSheetProps): ReactNode {
   const formatter = useFormatter();
   const { t } = formatter;
   const getEmployeeName = useEmployeeName();
-  const commitEdit = useCommitEdit();
-  const { closeAllSheets } = useSheets();
   const settings = useAppSelector((state) => state.settings);
   const { data: snapshot, hasFailed } = useSnapshot(
     useMemo(() => addRuleWindow({ range: { from: work.date, to: work.date } }), [work.date]),
@@ -38,13 +36,6 @@ export function CoverSheet({ work, absenceEdit }: CoverSheetProps): ReactNode {
     [work, snapshot, settings],
   );
 
-  const assignTo = useSingleFlight(async (employeeId: string | null) => {
-    const edit = absenceEdit
-      ? handOverBefore(absenceEdit, [work], employeeId)
-      : moveShift(work, { employeeId, date: work.date });
-    if (await commitEdit(edit)) closeAllSheets();
-  });
-
   return (
     <Sheet
       title={t('cover.title')}
@@ -52,7 +43,7 @@ export function CoverSheet({ work, absenceEdit }: CoverSheetProps): ReactNode {
       height={600}
       footer={
         work.employeeId !== null && (
-          <Button variant="secondary" label={t('cover.leaveOpen')} onPress={() => assignTo(null)} />
+          <Button variant="secondary" label={t('cover.leaveOpen')} onPress={() => onChoose(null)} />
         )
       }
     >
@@ -65,10 +56,29 @@ export function CoverSheet({ work, absenceEdit }: CoverSheetProps): ReactNode {
           <CandidateRow
             candidate={candidate}
             isBest={index === 0}
-            onPress={() => assignTo(candidate.employee.id)}
+            onPress={() => onChoose(candidate.employee.id)}
           />
         )}
       />
     </Sheet>
   );
+}
+
+interface CoverSheetProps {
+  work: TimedShift;
+  /** The Off that makes cover necessary. It is committed together with the hand-over. */
+  absenceEdit?: Edit;
+}
+
+export function CoverSheet({ work, absenceEdit }: CoverSheetProps): ReactNode {
+  const commitEdit = useCommitEdit();
+  const { closeAllSheets } = useSheets();
+  const assignTo = useSingleFlight(async (employeeId: string | null) => {
+    const edit = absenceEdit
+      ? handOverBefore(absenceEdit, [work], employeeId)
+      : moveShift(work, { employeeId, date: work.date });
+    if (await commitEdit(edit)) closeAllSheets();
+  });
+
+  return <CoverPickerSheet work={work} onChoose={assignTo} />;
 }

@@ -27,6 +27,8 @@ interface EntryFieldsProps {
   noteError: string | null;
   /** Shown under the times, which cause most of them. */
   findings: ReactNode;
+  /** For a request's line, where a null `employeeId` is this person to create and not an open shift. */
+  newEmployeeName?: string;
 }
 
 export function EntryFields({
@@ -35,11 +37,14 @@ export function EntryFields({
   onKindChange,
   noteError,
   findings,
+  newEmployeeName,
 }: EntryFieldsProps): ReactNode {
   const { t, formatDuration, formatTimeRange } = useFormatter();
   const weekStart = useAppSelector((state) => state.settings.weekStart);
   const quickHours = useQuickHours();
-  const kinds: ShiftKind[] = values.employeeId === null ? ['work', 'break'] : ['work', 'break', 'off'];
+  const allowsOpenShift = newEmployeeName === undefined;
+  const kinds: ShiftKind[] =
+    allowsOpenShift && values.employeeId === null ? ['work', 'break'] : ['work', 'break', 'off'];
 
   return (
     <>
@@ -51,7 +56,8 @@ export function EntryFields({
       />
       <EmployeeField
         value={values.employeeId}
-        allowsOpenShift={values.kind !== 'off'}
+        allowsOpenShift={allowsOpenShift && values.kind !== 'off'}
+        newEmployeeName={newEmployeeName}
         onChange={(employeeId) => onChange({ employeeId })}
       />
       <DateField

@@ -5,8 +5,8 @@ import { Chip } from '../../ui/Chip';
 import type { QuickHours } from './useQuickHours';
 
 interface QuickHoursChipProps {
-  hours: QuickHours;
-  isSelected: boolean;
+  hours: Pick<QuickHours, 'name' | 'start' | 'end'>;
+  isSelected?: boolean;
   onPress: () => void;
 }
 

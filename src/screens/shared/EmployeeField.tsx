@@ -9,37 +9,56 @@ import { useSheets } from '../../ui/sheet/sheetContexts';
 import { EmployeeDot } from './EmployeeDot';
 import { useEmployeeName } from './useEmployeeName';
 
-interface EmployeeFieldProps {
-  value: string | null;
+interface EmployeePickerSheetProps {
+  label: string;
+  value?: string | null;
   /** Also offers "Open shift", whose value is null. */
   allowsOpenShift: boolean;
   onChange: (employeeId: string | null) => void;
 }
 
-export function EmployeeField({ value, allowsOpenShift, onChange }: EmployeeFieldProps): ReactNode {
+export function EmployeePickerSheet({
+  label,
+  value,
+  allowsOpenShift,
+  onChange,
+}: EmployeePickerSheetProps): ReactNode {
+  const getEmployeeName = useEmployeeName();
+  const employees = useAppSelector(selectActiveEmployees);
+  const options = [...employees.map((employee) => employee.id), ...(allowsOpenShift ? [null] : [])].map(
+    (employeeId) => ({
+      value: employeeId,
+      label: getEmployeeName(employeeId),
+      leading: <EmployeeDot employeeId={employeeId} />,
+    }),
+  );
+  return <OptionSheet title={label} options={options} selectedValue={value} onSelect={onChange} />;
+}
+
+interface EmployeeFieldProps extends Pick<EmployeePickerSheetProps, 'allowsOpenShift' | 'onChange'> {
+  /** "Employee" unless given. */
+  label?: string;
+  value: string | null;
+  /** Shown for a null `value` instead of "Open shift". */
+  newEmployeeName?: string;
+}
+
+export function EmployeeField({
+  label,
+  value,
+  newEmployeeName,
+  ...pickerProps
+}: EmployeeFieldProps): ReactNode {
   const { t } = useFormatter();
   const { openSheet } = useSheets();
   const getEmployeeName = useEmployeeName();
-  const employees = useAppSelector(selectActiveEmployees);
-  const label = t('shift.field.employee');
-
-  const openPicker = (): void => {
-    const options = [...employees.map((employee) => employee.id), ...(allowsOpenShift ? [null] : [])].map(
-      (employeeId) => ({
-        value: employeeId,
-        label: getEmployeeName(employeeId),
-        leading: <EmployeeDot employeeId={employeeId} />,
-      }),
-    );
-    openSheet(<OptionSheet title={label} options={options} selectedValue={value} onSelect={onChange} />);
-  };
-
+  const fieldLabel = label ?? t('shift.field.employee');
   return (
     <SelectField
-      label={label}
-      valueText={getEmployeeName(value)}
+      label={fieldLabel}
+      valueText={value === null && newEmployeeName ? newEmployeeName : getEmployeeName(value)}
       leading={<EmployeeDot employeeId={value} />}
-      onPress={openPicker}
+      onPress={() => openSheet(<EmployeePickerSheet {...pickerProps} label={fieldLabel} value={value} />)}
     />
   );
 }

@@ -13,6 +13,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { createStylesHook } from '../../ui/theme';
 import { useImportNavigation, usePickFile } from '../import/useFileInbox';
 import { NextShiftBar } from '../myShifts/NextShiftBar';
+import { RequestBar } from '../request/RequestBar';
 import type { ScreenProps } from '../routes';
 import { UndoBar } from '../shared/UndoBar';
 import { DayHeader } from './DayHeader';
@@ -69,7 +70,10 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
         </GridLayoutContext>
         <View style={styles.bottomBar}>
           {isPainting && <PaintBar brushRef={brushRef} onDone={stopPainting} />}
-          {!isPainting && hasRows && <WeekToolbar onPaint={() => setIsPainting(true)} />}
+          <RequestBar
+            isHidden={isPainting}
+            toolbar={hasRows && <WeekToolbar onPaint={() => setIsPainting(true)} />}
+          />
         </View>
       </KeyboardAvoidingView>
     </SafeAreaView>

@@ -1,0 +1,87 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { Formatter } from '../../i18n/formatter';
+import { useFormatter } from '../../i18n/FormatterContext';
+import { getWeekRange, isDateInRange } from '../../schedule/dates';
+import { compareShifts } from '../../schedule/shifts';
+import { selectFirstDate } from '../../store/calendarSelectors';
+import { showCell } from '../../store/calendarThunks';
+import { useAppSelector } from '../../store/hooks';
+import { applyCommand, type ParsedCommand } from '../../store/requests/commandThunks';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
+import { Text } from '../../ui/Text';
+import { useSingleFlight } from '../../ui/useSingleFlight';
+import { useRunThunk } from '../shared/useRunThunk';
+
+interface ApplyFooterProps {
+  /** Null while the request is being read. */
+  parsed: ParsedCommand | null;
+  isRevising: boolean;
+  discardButton: ReactNode;
+  /** Called when the calendar has changed since the preview, and the plan now has errors. */
+  onRefused: () => void;
+}
+
+/** Null when the command can be applied. */
+function describeBlocker(
+  { proposal, hasErrors, hasChanges }: ParsedCommand,
+  { t }: Formatter,
+): string | null {
+  const questionCount = new Set(proposal.lines.flatMap(({ question }) => question?.id ?? [])).size;
+  if (questionCount > 0) return t('command.questionCount', { count: questionCount });
+  if (hasErrors) return t('command.hasErrors');
+  return hasChanges ? null : t('command.nothingToChange');
+}
+
+function countChanges({ reviewsByLineId }: ParsedCommand): number {
+  return [...reviewsByLineId.values()].filter((review) => review?.hasEffect).length;
+}
+
+export function ApplyFooter({ parsed, isRevising, discardButton, onRefused }: ApplyFooterProps): ReactNode {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const runThunk = useRunThunk();
+  const { close, isClosing } = useCurrentSheet();
+  const firstDate = useAppSelector(selectFirstDate);
+  const blocker = parsed && describeBlocker(parsed, formatter);
+  const summary = parsed && (blocker ?? t('command.changeCount', { count: countChanges(parsed) }));
+
+  useEffect(() => {
+    if (summary) AccessibilityInfo.announceForAccessibility(summary);
+  }, [summary]);
+
+  const applyAll = useSingleFlight(async () => {
+    if (!parsed || isClosing) return;
+    const plan = await runThunk(applyCommand(parsed.command));
+    if (!plan) return;
+    if (plan.errors.length > 0) return onRefused();
+    close();
+    const changedShifts = plan.changes.shifts
+      .flatMap(({ before, after }) => after ?? before ?? [])
+      .sort(compareShifts);
+    const shiftToShow =
+      changedShifts.find(({ date }) => isDateInRange(date, getWeekRange(firstDate))) ?? changedShifts[0];
+    if (shiftToShow) await runThunk(showCell(shiftToShow), t('common.loadFailed'));
+  });
+
+  return (
+    <>
+      {summary !== null && (
+        <Text variant="caption" color="secondaryText" isCentered>
+          {summary}
+        </Text>
+      )}
+      <ButtonRow>
+        {discardButton}
+        <Button
+          label={t('command.applyAll')}
+          disabled={!parsed || blocker !== null || isRevising}
+          onPress={applyAll}
+        />
+      </ButtonRow>
+    </>
+  );
+}

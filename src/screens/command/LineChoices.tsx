@@ -1,0 +1,104 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import type { ReactNode } from 'react';
+
+import { describeHours } from '../../i18n/describe';
+import { useFormatter } from '../../i18n/FormatterContext';
+import type { ReadyLine } from '../../requests/proposal';
+import { getPlacement } from '../../schedule/edits/operations/replacements';
+import type { OperationReview } from '../../schedule/edits/operations/reviewOperations';
+import { isWork } from '../../schedule/shifts';
+import type { Operation } from '../../schedule/types';
+import { Chip, ChipGroup } from '../../ui/Chip';
+import { Field } from '../../ui/Field';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useCurrentSheet, useSheets } from '../../ui/sheet/sheetContexts';
+import { CoverPickerSheet, type CoverPickerSheetProps } from '../cover/CoverSheet';
+import { useEmployeeName } from '../shared/useEmployeeName';
+
+interface LineChoicesProps {
+  line: ReadyLine;
+  review: OperationReview;
+  onChange: (operation: Operation) => void;
+}
+
+function LineCoverSheet({ work, onChoose }: CoverPickerSheetProps): ReactNode {
+  const { close } = useCurrentSheet();
+  const chooseCover = (employeeId: string | null): void => {
+    close();
+    onChoose(employeeId);
+  };
+  return <CoverPickerSheet work={work} onChoose={chooseCover} />;
+}
+
+/** The one-tap changes to a ready line: Replace or Add, the other reading of a guess, and cover for an Off. */
+export function LineChoices({
+  line: { operation, alternatives },
+  review,
+  onChange,
+}: LineChoicesProps): ReactNode {
+  const formatter = useFormatter();
+  const { t, formatDate, formatList, formatTimeRange } = formatter;
+  const { openSheet } = useSheets();
+  const getEmployeeName = useEmployeeName();
+  const { coverEmployeeId } = operation;
+  const uncoveredWork = operation.action === 'set_off' ? review.replaced.find(isWork) : undefined;
+  const placementLabel = t('line.otherShifts', {
+    hours: formatList(review.otherShifts.map((shift) => describeHours(shift, formatter))),
+  });
+
+  const describeAlternative = ({ date, start, end }: Operation): string =>
+    t('line.instead', {
+      value: date === operation.date && start && end ? formatTimeRange({ start, end }) : formatDate(date),
+    });
+
+  return (
+    <>
+      {review.otherShifts.length > 0 && (
+        <Field label={placementLabel}>
+          <SegmentedControl
+            label={placementLabel}
+            options={
+              [
+                { value: 'replace', label: t('entry.replace') },
+                { value: 'add', label: t('common.add') },
+              ] as const
+            }
+            value={getPlacement(operation)}
+            onChange={(placement) => onChange({ ...operation, placement })}
+          />
+        </Field>
+      )}
+      {(alternatives.length > 0 || uncoveredWork) && (
+        <ChipGroup>
+          {uncoveredWork && (
+            <Chip
+              icon={UserRoundSearch}
+              label={
+                coverEmployeeId === undefined
+                  ? t('entry.findCover')
+                  : t('line.coveredBy', { name: getEmployeeName(coverEmployeeId) })
+              }
+              onPress={() =>
+                openSheet(
+                  <LineCoverSheet
+                    work={uncoveredWork}
+                    onChoose={(employeeId) => onChange({ ...operation, coverEmployeeId: employeeId })}
+                  />,
+                )
+              }
+            />
+          )}
+          {alternatives.map((alternative, index) => (
+            <Chip
+              key={index}
+              icon={ArrowLeftRight}
+              label={describeAlternative(alternative)}
+              onPress={() => onChange(alternative)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+    </>
+  );
+}

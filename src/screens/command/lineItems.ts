@@ -1,0 +1,43 @@
+import type { ProposalLine } from '../../requests/proposal';
+import type { OperationReview } from '../../schedule/edits/operations/reviewOperations';
+import { groupBy } from '../../schedule/groupBy';
+import type { ParsedCommand } from '../../store/requests/commandThunks';
+
+/** In a longer list, the lines that block Apply come first, so that nobody has to search for them. */
+const MAX_LINES_IN_TEXT_ORDER = 6;
+
+export interface LineItem {
+  line: ProposalLine;
+  review: OperationReview | undefined;
+  /** How many lines this line's question settles. 0 when it has none, or another line shows it. */
+  waitingLineCount: number;
+}
+
+/** The `delete` of a move waits for the new hours too, but they belong to its other line. */
+function isSubjectOfQuestion({ operation, question }: ProposalLine): boolean {
+  return !(question?.kind === 'hours' && operation?.action === 'delete');
+}
+
+function blocksApply({ review, waitingLineCount }: LineItem): boolean {
+  return waitingLineCount > 0 || Boolean(review?.errors.length);
+}
+
+export function listLineItems({ proposal, reviewsByLineId }: ParsedCommand): LineItem[] {
+  const linesByQuestionId = groupBy(
+    proposal.lines.filter(({ question }) => question),
+    ({ question }) => question?.id,
+  );
+  const waitingCountByLine = new Map(
+    [...linesByQuestionId.values()].map((lines) => [
+      lines.find(isSubjectOfQuestion) ?? lines[0],
+      lines.length,
+    ]),
+  );
+  const items = proposal.lines.map((line) => ({
+    line,
+    review: reviewsByLineId.get(line.id),
+    waitingLineCount: waitingCountByLine.get(line) ?? 0,
+  }));
+  if (items.length <= MAX_LINES_IN_TEXT_ORDER) return items;
+  return [...items.filter(blocksApply), ...items.filter((item) => !blocksApply(item))];
+}
