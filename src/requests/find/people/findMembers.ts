@@ -1,5 +1,6 @@
 import type { TeamMember } from '../../mentions';
 import { narrowByPreferences } from '../../narrowByPreferences';
+import { appendToGroup } from '../../words/appendToGroup';
 import { isInList } from '../../words/lexicon';
 import { type Candidate, scoreCoverage } from '../candidates';
 import { isLowerCase, isSentenceStart, isSpacedScript, sliceOriginal } from '../splitText';
@@ -105,13 +106,15 @@ function isUsedAsWord(scanner: NameScanner, match: NameMatch, matches: readonly 
 
 /** Active members come before archived ones, and "Ana" is Ana before it is Ana Maria. */
 function chooseMembers({ team }: NameScanner, { parts }: NameMatch): TeamMember[] {
-  const preferences = [
-    (member: TeamMember) => !member.archived,
-    (member: TeamMember) =>
-      team.fullNames.get(member) ===
-      [...new Set(parts.filter((part) => part.member === member).map((part) => part.text))].join(''),
-  ];
-  return narrowByPreferences([...new Set(parts.map((part) => part.member))], preferences);
+  const textsByMember = new Map<TeamMember, string[]>();
+  for (const { member, text } of parts) appendToGroup(textsByMember, member, text);
+  return narrowByPreferences(
+    [...textsByMember.keys()],
+    [
+      (member) => !member.archived,
+      (member) => team.fullNames.get(member) === [...new Set(textsByMember.get(member))].join(''),
+    ],
+  );
 }
 
 /** The members of the team that the text names. */

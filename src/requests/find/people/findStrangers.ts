@@ -6,12 +6,15 @@ import {
   getTokenAt,
   getTokenBefore,
   isSentenceStart,
+  isSpacedScript,
   skipSeparators,
   sliceOriginal,
   type Word,
 } from '../splitText';
-import { listUnknownNames, type UnknownName } from './listUnknownNames';
-import { includeTitles, isKnownName, type NameScanner } from './nameScanner';
+
+import { includeTitles, isKnownName, type NameScanner, sliceFolded, type UnknownName } from './nameScanner';
+import { listSpacedNames } from './spacedNames';
+import { listChineseNames, listJapaneseOrKoreanNames } from './unspacedNames';
 import { measureSimilarity } from '../spelling';
 
 /** A word with this score is always offered; one below `MIN_SCORE` never. */
@@ -35,38 +38,50 @@ function listFreeWords({ text }: NameScanner, selected: readonly Candidate[]): W
   });
 }
 
-/** "Carl Jones", "عبد الله" */
+function listUnknownNames(scanner: NameScanner, word: Word): UnknownName[] {
+  if (isSpacedScript(word.script)) return listSpacedNames(scanner, word);
+  return word.script === 'han' && scanner.isChinese
+    ? listChineseNames(scanner, word)
+    : listJapaneseOrKoreanNames(scanner, word);
+}
+
+/** "O'Shea", "عبد السلام" */
+function includeParticle({ text, lexicons, languages }: NameScanner, name: UnknownName): UnknownName {
+  const previous = text.wordAt[name.start - 2];
+  const separator = text.folded[name.start - 1];
+  if (
+    separator === ' ' &&
+    previous?.script === 'arabic' &&
+    isInList('nameParticles', previous.text, lexicons)
+  ) {
+    return { ...name, start: previous.start, score: 2 * SURE_SCORE };
+  }
+  const isInitial =
+    separator === "'" && previous?.isCapitalized && previous.text.length === 1 && languages[0] === 'en';
+  return isInitial ? { ...name, start: previous.start } : name;
+}
+
+function isSurnameOf(scanner: NameScanner, first: UnknownName, second: UnknownName): boolean {
+  const { text, languages } = scanner;
+  if (second.start !== first.end + 1 || !/[ '-]/.test(text.folded.charAt(first.end))) return false;
+  if (
+    !text.wordAt[first.start]?.isCapitalized ||
+    !text.wordAt[second.start]?.isCapitalized ||
+    !scanner.hasCapitals
+  )
+    return false;
+  // In German the second word is more likely a noun.
+  if (languages[0] === 'de' && !isKnownName(scanner, sliceFolded(scanner, second))) return false;
+  return second.score > 0 && (first.score >= SURE_SCORE || isKnownName(scanner, sliceFolded(scanner, first)));
+}
+
+/** "Carl" and "Jones" → "Carl Jones" */
 function joinFullNames(scanner: NameScanner, names: readonly UnknownName[]): UnknownName[] {
-  const { text, lexicons, languages } = scanner;
   const joined: UnknownName[] = [];
-  for (const name of names) {
+  for (const name of names.map((part) => includeParticle(scanner, part))) {
     const previous = joined.at(-1);
-    const previousWord = text.folded[name.start - 1] === ' ' ? text.wordAt[name.start - 2] : undefined;
-    const isAdjacent = previous?.end === name.start - 1 && /[ '・-]/.test(text.folded.charAt(previous.end));
-    const areCapitalized =
-      text.wordAt[name.start]?.isCapitalized && text.wordAt[name.start - 2]?.isCapitalized;
-    const isNoun = languages[0] === 'de' && name.score < MIN_SCORE;
-    if (
-      previous &&
-      isAdjacent &&
-      areCapitalized &&
-      !isNoun &&
-      (previous.score >= SURE_SCORE || isKnownName(scanner, text.folded.slice(previous.start, previous.end)))
-    ) {
-      joined[joined.length - 1] = {
-        start: previous.start,
-        end: name.end,
-        score: Math.max(previous.score, name.score),
-      };
-    } else if (
-      /\b[a-z]'$/.test(text.folded.slice(0, name.start)) &&
-      text.wordAt[name.start - 2]?.isCapitalized &&
-      languages[0] !== 'fr'
-    ) {
-      joined.push({ ...name, start: name.start - 2 });
-    } else if (previousWord?.script === 'arabic' && isInList('nameParticles', previousWord.text, lexicons)) {
-      if (previous?.start === previousWord.start) joined.pop();
-      joined.push({ ...name, start: previousWord.start, score: SURE_SCORE });
+    if (previous && isSurnameOf(scanner, previous, name)) {
+      joined[joined.length - 1] = { start: previous.start, end: name.end, score: SURE_SCORE };
     } else {
       joined.push(name);
     }

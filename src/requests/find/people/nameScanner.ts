@@ -20,7 +20,10 @@ export interface NameScanner {
   hasCapitals: boolean;
 }
 
-const MAX_TITLE_LENGTH = 12;
+/** A span of the folded text that could be a name, and how much its own form suggests that. */
+export interface UnknownName extends Span {
+  score: number;
+}
 
 export function createNameScanner(
   chart: Chart,
@@ -85,6 +88,12 @@ export function isNameEnd({ text, lexicons }: NameScanner, offset: number): bool
   );
 }
 
+function getMaxTitleLength({ text }: NameScanner, offset: number): number {
+  const word = text.wordAt[offset];
+  if (!word) return 0;
+  return isSpacedScript(word.script) ? 12 : word.script === 'katakana' ? 6 : 4;
+}
+
 function isTitle(scanner: NameScanner, list: ListName, { start, end }: Span): boolean {
   const word = scanner.text.wordAt[start];
   if (!word || !isInList(list, scanner.text.folded.slice(start, end), scanner.lexicons)) return false;
@@ -98,7 +107,7 @@ function isTitle(scanner: NameScanner, list: ListName, { start, end }: Span): bo
 function findTitleStart(scanner: NameScanner, nameStart: number): number {
   const gap = /\.? ?$/.exec(scanner.text.folded.slice(Math.max(0, nameStart - 2), nameStart));
   const end = nameStart - (gap?.[0].length ?? 0);
-  for (let start = Math.max(0, end - MAX_TITLE_LENGTH); start < end; start++) {
+  for (let start = Math.max(0, end - getMaxTitleLength(scanner, end - 1)); start < end; start++) {
     // Titles can be stacked: "Frau Dr. Weiß".
     if (isTitle(scanner, 'titles', { start, end }))
       return end < nameStart ? findTitleStart(scanner, start) : start;
@@ -108,8 +117,8 @@ function findTitleStart(scanner: NameScanner, nameStart: number): number {
 
 export function findTitleEnd(scanner: NameScanner, nameEnd: number): number {
   const { folded } = scanner.text;
-  const start = /[ -]/.test(folded.charAt(nameEnd)) ? nameEnd + 1 : nameEnd;
-  for (let end = Math.min(folded.length, start + MAX_TITLE_LENGTH); end > start; end--) {
+  const start = folded[nameEnd] === ' ' || folded[nameEnd] === '-' ? nameEnd + 1 : nameEnd;
+  for (let end = Math.min(folded.length, start + getMaxTitleLength(scanner, start)); end > start; end--) {
     if (isTitle(scanner, 'trailingTitles', { start, end })) return end;
   }
   return nameEnd;

@@ -22,15 +22,26 @@ function joinTimes(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): 
 }
 
 /** "el 14 a las 9" and "le jeudi 14 à 9h" are a date and a time. */
-function isDateBeforeTime(from: Item<SpokenTime>, link: Item, chart: Chart): boolean {
+function isDateBeforeTime(from: Item<SpokenTime>, link: Item, to: Item, chart: Chart): boolean {
   if (!chart.hasItemAt('timeCue', link.start) || chart.hasItemBefore('timeCue', from.start)) return false;
-  const isTimeAlone =
-    chart.hasItemAt('timeTo', link.start) ||
-    chart.listItemsAt('time', link.next).some((time) => !time.isWeak);
-  const weekdays = chart
-    .listItemsBefore('weekday', from.start)
-    .filter((weekday) => isComingDate(from.value.hour, weekday.value, chart));
-  return isTimeAlone && [from, ...weekdays].some(({ start }) => chart.hasItemBefore('dateCue', start));
+  if (to.isWeak && !chart.hasItemAt('timeTo', link.start)) return false;
+  if (chart.hasItemBefore('dateCue', from.start)) return from.isWeak || chart.hasItemAt('date', from.start);
+  const weekdays =
+    from.isWeak && !chart.hasItemAt('through', link.start)
+      ? chart.listItemsBefore('weekday', from.start)
+      : [];
+  return weekdays.some((weekday) => isComingDate(from.value.hour, weekday.value, chart));
+}
+
+function readLinkedTimes(
+  from: Item<SpokenTime>,
+  link: Item,
+  to: Item<SpokenTime>,
+  chart: Chart,
+): Values['hours'] | null {
+  return (from.isWeak && link.isWeak) || isDateBeforeTime(from, link, to, chart)
+    ? null
+    : joinTimes(from, to, chart);
 }
 
 /** "9h 17h", "9 17", "nine five": nothing joins the ends, so they must be in the same notation. */
@@ -61,8 +72,7 @@ export const HOURS_RULES: readonly Rule[] = [
   defineRule(
     'hours',
     ['time', 'timeLink', 'time'],
-    ([from, link, to], chart) =>
-      from.isWeak && (link.isWeak || isDateBeforeTime(from, link, chart)) ? null : joinTimes(from, to, chart),
+    ([from, link, to], chart) => readLinkedTimes(from, link, to, chart),
     { score: ([, , to]) => (to.text === '00' ? 0 : RANGE_SCORE) },
   ),
   // "十点到明早六点"
@@ -97,7 +107,7 @@ export const HOURS_RULES: readonly Rule[] = [
     'hours',
     ['time', 'time'],
     ([from, to], chart) => (areAdjacentEnds(from, to, chart) ? joinTimes(from, to, chart) : null),
-    { score: ([from]) => (startsWithDigit(from) ? 0.1 : -0.2), isWeak: false },
+    { score: ([from]) => (from.isWeak && !startsWithDigit(from) ? -0.2 : 0.1), isWeak: false },
   ),
   addDictatedRanges,
 ];
