@@ -1,8 +1,8 @@
-import { addDays } from '../../schedule/dates';
+import { addDays, DAYS_PER_WEEK } from '../../schedule/dates';
 import type { IsoDate } from '../../schedule/types';
 import type { DayDuration, DayExpression } from '../mentions';
-import { type CalendarContext, listDatesBetween, listDatesFor } from './calendar';
-import { inheritFrame, isAscending, isBareDate, isBareWeekday } from './expressions';
+import { type CalendarContext, listDatesBetween, listDatesFor, splitDate } from './calendar';
+import { type ExpressionOf, inheritFrame, isAscending, isBareDate, isBareWeekday } from './expressions';
 import { resolveEnd, resolveExpression, selectDates } from './resolveExpression';
 
 /** Days, or a run from the first of them (or from today) that `until`, `before` or `duration` ends. */
@@ -20,8 +20,9 @@ export interface DaySelection extends DaySet {
   except?: DayExpression[];
 }
 
-/** A date without its month is looked for from this many days before the other day of a move. */
-const HALF_MONTH = 15;
+const EVERY_WEEKEND: DayExpression = { kind: 'repeat', days: 'weekends' };
+/** A move between dates that are further apart than this in one month crosses the end of a month instead. */
+const MAX_MOVE_WITHIN_MONTH = 20;
 
 function hasEnd({ until, before, duration }: DaySet): boolean {
   return Boolean(until ?? before ?? duration);
@@ -96,17 +97,24 @@ function resolveSet(selection: DaySelection, context: CalendarContext): IsoDate[
 /** The dates in ascending order. Empty when the selection names no day, has no end or is too long. */
 export function resolveDays(selection: DaySelection, context: CalendarContext): IsoDate[] {
   const dates = [...new Set(resolveSet(selection, context))].sort();
-  const exceptedDates = new Set(selection.except?.flatMap((day) => selectDates(day, dates, context)));
+  const exceptedDates = new Set(
+    selection.except?.flatMap((day) =>
+      selectDates(day.kind === 'weekend' ? EVERY_WEEKEND : day, dates, context),
+    ),
+  );
   return dates.filter((date) => !exceptedDates.has(date));
 }
 
 function resolveNear(
-  day: DayExpression,
+  date: ExpressionOf<'date'>,
   otherDate: IsoDate | undefined,
   context: CalendarContext,
 ): IsoDate[] {
-  const earliest = otherDate ? addDays(otherDate, -HALF_MONTH) : context.today;
-  return resolveExpression(day, context, earliest > context.today ? earliest : context.today);
+  if (!otherDate) return [];
+  const otherDay = splitDate(otherDate).day;
+  const isSameMonth = Math.abs(date.day - otherDay) <= MAX_MOVE_WITHIN_MONTH;
+  const earliest = addDays(otherDate, isSameMonth ? 1 - otherDay : -2 * DAYS_PER_WEEK);
+  return resolveExpression(date, context, earliest > context.today ? earliest : context.today);
 }
 
 /** The two days of a move. The first one's week, and either one's month, frames the other. */

@@ -23,7 +23,13 @@ import {
   MONTHS_PER_YEAR,
   splitDate,
 } from './calendar';
-import { type ExpressionOf, isBareDate, isBareWeekday, listWeekdaysBetween } from './expressions';
+import {
+  type ExpressionOf,
+  isBareDate,
+  isBareWeekday,
+  listWeekdaysBetween,
+  removeFrame,
+} from './expressions';
 import { getWeekendDays } from './regions';
 
 function listMonths(year: number, month: number, monthCount = 1): IsoDate[] {
@@ -109,6 +115,17 @@ function selectNth(
 /** The days of `to`, as the end of a run that starts on `first`. "Monday to Monday" ends a week later. */
 export function resolveEnd(to: DayExpression, first: IsoDate, context: CalendarContext): IsoDate[] {
   return resolveExpression(to, context, to.kind === 'weekday' ? addDays(first, 1) : first);
+}
+
+/** "The 28th to 2 April" starts on the last 28th before its end. */
+function resolveStart(
+  { from, to }: ExpressionOf<'range'>,
+  context: CalendarContext,
+  earliest: IsoDate,
+): IsoDate | undefined {
+  const [first] = resolveExpression(from, context, earliest);
+  if (!isBareDate(from) || removeFrame(to).kind !== 'date') return first;
+  return selectDates(from, listRange(first, to, context), context).at(-1);
 }
 
 function listRange(first: IsoDate | undefined, to: DayExpression, context: CalendarContext): IsoDate[] {
@@ -219,7 +236,7 @@ export function resolveExpression(
         resolveExpression(expression.day, context, date),
       );
     case 'range':
-      return listRange(resolveExpression(expression.from, context, earliest)[0], expression.to, context);
+      return listRange(resolveStart(expression, context, earliest), expression.to, context);
     case 'list':
       return expression.items.flatMap((item) => resolveExpression(item, context, earliest)).sort();
   }

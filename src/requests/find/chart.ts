@@ -126,6 +126,11 @@ export class Chart {
     return (this.indexes.get(category)?.byNext.get(offset) ?? NO_ITEMS) as readonly Item<Values[Name]>[];
   }
 
+  /** The item of `category` that covers exactly `span`. */
+  findItem<Name extends Category>(category: Name, span: Span): Item<Values[Name]> | undefined {
+    return this.listItemsAt(category, span.start).find((item) => item.end === span.end);
+  }
+
   hasItemAt(category: Category, offset: number): boolean {
     return this.listItemsAt(category, offset).length > 0;
   }

@@ -24,7 +24,7 @@ export function findMentions(request: string, context: RequestContext): FoundMen
   const scanner = createNameScanner(chart, team, languages);
 
   const chartCandidates = listChartCandidates(chart, languages);
-  const names = [...findMembers(scanner), ...findPresets(text, context.presets, scanner.lexicons)];
+  const names = [...findMembers(scanner), ...findPresets(text, context.presets, languages)];
   const known = selectCandidates([...settleHomonyms(names, chartCandidates, chart), ...chartCandidates]);
   const strangers = findStrangers(scanner, known);
   const selected = removeUnsupported(

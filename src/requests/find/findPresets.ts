@@ -1,24 +1,25 @@
+import type { Language } from '../../schedule/languages';
 import type { Preset } from '../../schedule/types';
 import type { Span } from '../mentions';
 import { appendToGroup } from '../words/appendToGroup';
-import { isInList, type Lexicon } from '../words/lexicon';
+import { getLexicon, isInList, type Lexicon } from '../words/lexicon';
 import { isInVocabulary } from '../words/vocabulary';
 import { type Candidate, scoreCoverage } from './candidates';
 import { isSentenceStart, isSpacedScript, type SplitText, splitText, type Word } from './splitText';
 
 const MIN_STEM_LENGTH = 3;
 
-/** In order of preference. */
-enum Fit {
-  WholeName,
-  Stem,
-  PartOfName,
-  Synonym,
-}
-
 interface PresetMatch extends Span {
   presetId: string;
-  fit: Fit;
+  /** Lower is better. Of the presets that one span fits, only the best-ranked count. */
+  rank: number;
+}
+
+interface PresetSearch {
+  text: SplitText;
+  lexicons: readonly Lexicon[];
+  languages: readonly Language[];
+  stemsByWord: readonly string[][];
 }
 
 /** "frühdienst" → "früh", "早番" → "早" */
@@ -55,101 +56,82 @@ function findPhrase(text: SplitText, phrase: string): Span[] {
   return spans;
 }
 
-/** The preset "A" is not the article in "a break", but is in "Ana on A" and "shift a". */
-function isLetterName(text: SplitText, word: Word, lexicons: readonly Lexicon[]): boolean {
-  if (text.folded[word.start - 1] === "'" || text.folded[word.end] === "'") return false;
-  if (
-    !isInVocabulary(
-      'commonWords',
-      word.text,
-      lexicons.slice(0, 1).map((lexicon) => lexicon.language),
-    )
-  )
-    return true;
-  const followsShiftWord = isInList('shiftWords', text.words[word.index - 1]?.text ?? '', lexicons);
-  return followsShiftWord || (word.isCapitalized && !isSentenceStart(text, word.start));
+/** The preset "A" is meant in "Ana on A" and "shift a", but not in "a break". */
+function isOrdinaryLetter({ text, lexicons, languages }: PresetSearch, { start, end }: Span): boolean {
+  const word = text.wordAt[start];
+  if (!word || end - start > 1) return false;
+  if (text.folded[start - 1] === "'" || text.folded[end] === "'") return true;
+  if (isInList('shiftWords', text.words[word.index - 1]?.text ?? '', lexicons)) return false;
+  const isProperNoun = word.isCapitalized && !isSentenceStart(text, start);
+  return !isProperNoun && isInVocabulary('commonWords', word.text, languages.slice(0, 1));
 }
 
-function matchPreset(
-  text: SplitText,
-  preset: Preset,
-  stemsByWord: readonly string[][],
-  lexicons: readonly Lexicon[],
-): PresetMatch[] {
-  const name = splitText(preset.name.trim());
-  const significantWords = name.words.filter((word) => !isInList('shiftWords', word.text, lexicons));
-  const keywords = significantWords.filter((word) => word.text.length > 1);
-  const stems = keywords.flatMap((word) => listStems(word.text, lexicons)).filter((stem) => stem.length > 1);
-  const languages = lexicons.map((lexicon) => lexicon.language);
-
-  const nameSpans = findPhrase(text, name.folded);
-  const letterSpans = name.words
-    .filter((word) => word.text.length === 1 && keywords.length === 0)
-    .flatMap((word) => findPhrase(text, word.text));
-  const stemSpans = text.words.flatMap((word): Span[] => {
-    if (!isSpacedScript(word.script)) return [];
-    if (stemsByWord[word.index]?.some((stem) => stems.includes(stem))) return [word];
-    const isShortened =
-      word.text.length >= MIN_STEM_LENGTH && keywords.some((keyword) => keyword.text.startsWith(word.text));
-    return isShortened && !isInVocabulary('commonWords', word.text, languages) ? [word] : [];
-  });
-  const unspacedStemSpans = keywords
-    .filter((word) => !isSpacedScript(word.script))
-    .map((word) => removeShiftWord(word.text, lexicons))
-    .flatMap((stem) => (stem.length > 1 ? findPhrase(text, stem) : []));
-
-  const keys = [name.folded, ...(keywords.length === 1 ? stems : [])];
-  const shiftNames = new Set(
-    lexicons.flatMap((lexicon) => keys.flatMap((key) => lexicon.shiftNameByPhrase.get(key) ?? [])),
-  );
-  const synonymSpans = lexicons.flatMap((lexicon) =>
-    [...lexicon.shiftNameByPhrase].flatMap(([phrase, shiftName]) =>
-      shiftNames.has(shiftName) ? findPhrase(text, phrase) : [],
-    ),
-  );
-
-  function toMatches(spans: readonly Span[], fit: Fit): PresetMatch[] {
-    return spans.map(({ start, end }) => ({ start, end, fit, presetId: preset.id }));
+/** The words that are an inflected or shortened form of `keyword`. */
+function findForms({ text, lexicons, languages, stemsByWord }: PresetSearch, keyword: Word): Span[] {
+  if (!isSpacedScript(keyword.script)) {
+    const stem = removeShiftWord(keyword.text, lexicons);
+    return stem.length > 1 ? findPhrase(text, stem) : [];
   }
-  return [
-    ...toMatches(nameSpans, Fit.WholeName),
-    ...toMatches(
-      [...letterSpans, ...stemSpans, ...unspacedStemSpans],
-      significantWords.length > 1 ? Fit.PartOfName : Fit.Stem,
-    ),
-    ...toMatches(synonymSpans, Fit.Synonym),
+  const stems = listStems(keyword.text, lexicons);
+  return text.words.filter((word) => {
+    if (stemsByWord[word.index]?.some((stem) => stems.includes(stem))) return true;
+    const isShortened = word.text.length >= MIN_STEM_LENGTH && keyword.text.startsWith(word.text);
+    return isShortened && !isInVocabulary('commonWords', word.text, languages);
+  });
+}
+
+function findSynonyms({ text, lexicons }: PresetSearch, names: readonly string[]): Span[] {
+  const shiftNames = new Set(
+    lexicons.flatMap((lexicon) => names.map((name) => lexicon.shiftNameByPhrase.get(name))),
+  );
+  return lexicons
+    .flatMap((lexicon) => [...lexicon.shiftNameByPhrase])
+    .flatMap(([phrase, shiftName]) => (shiftNames.has(shiftName) ? findPhrase(text, phrase) : []));
+}
+
+function matchPreset(search: PresetSearch, preset: Preset): PresetMatch[] {
+  const name = splitText(preset.name.trim());
+  const keywords = name.words.filter((word) => !isInList('shiftWords', word.text, search.lexicons));
+  const [onlyKeyword] = keywords.length === 1 ? keywords : [];
+  const spansByRank = [
+    findPhrase(search.text, name.folded),
+    onlyKeyword ? findForms(search, onlyKeyword) : [],
+    onlyKeyword
+      ? []
+      : keywords.flatMap((keyword) => (keyword.text.length > 1 ? findForms(search, keyword) : [])),
+    findSynonyms(search, [name.folded, ...(onlyKeyword ? listStems(onlyKeyword.text, search.lexicons) : [])]),
   ];
+  return spansByRank.flatMap((spans, rank) =>
+    spans.map(({ start, end }) => ({ start, end, rank, presetId: preset.id })),
+  );
 }
 
 /** The presets' names in `text`: whole, shortened, inflected or as a synonym. */
 export function findPresets(
   text: SplitText,
   presets: readonly Preset[],
-  lexicons: readonly Lexicon[],
+  languages: readonly Language[],
 ): Candidate[] {
   if (presets.length === 0) return [];
-  const stemsByWord = text.words.map((word) => listStems(word.text, lexicons));
+  const lexicons = languages.map(getLexicon);
+  const search = {
+    text,
+    lexicons,
+    languages,
+    stemsByWord: text.words.map((word) => listStems(word.text, lexicons)),
+  };
   const matches = presets
-    .flatMap((preset) => matchPreset(text, preset, stemsByWord, lexicons))
-    .filter(({ start, end }) => {
-      const word = text.wordAt[start];
-      return end - start > 1 || !word || isLetterName(text, word, lexicons);
-    })
-    .sort((first, second) => first.fit - second.fit);
+    .flatMap((preset) => matchPreset(search, preset))
+    .filter((match) => !isOrdinaryLetter(search, match));
 
   const matchesBySpan = new Map<string, PresetMatch[]>();
   for (const match of matches) appendToGroup(matchesBySpan, `${match.start}-${match.end}`, match);
   return [...matchesBySpan.values()].map((spanMatches): Candidate => {
-    const { start, end, fit } = spanMatches[0] as PresetMatch;
-    const presetIds = [
-      ...new Set(spanMatches.filter((match) => match.fit === fit).map((match) => match.presetId)),
-    ];
-
-    return {
-      start,
-      end,
-      mention: { type: 'preset', presetIds },
-      score: scoreCoverage(text.folded.slice(start, end)),
-    };
+    const { start, end, rank } = spanMatches.reduce((best, match) => (match.rank < best.rank ? match : best));
+    const presetIds = new Set(
+      spanMatches.filter((match) => match.rank === rank).map((match) => match.presetId),
+    );
+    const score = scoreCoverage(text.folded.slice(start, end));
+    return { start, end, mention: { type: 'preset', presetIds: [...presetIds] }, score };
   });
 }

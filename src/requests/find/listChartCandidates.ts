@@ -3,8 +3,8 @@ import { MINUTES_PER_HOUR } from '../../schedule/times';
 import type { DayExpression, SpokenTime } from '../mentions';
 import { isInVocabulary } from '../words/vocabulary';
 import { type Candidate, scoreCoverage } from './candidates';
-import { type Category, type Chart, type Item, startsWithDigit } from './chart';
-import { isCount } from './rules/numberRules';
+import { type Chart, type Item, startsWithDigit } from './chart';
+import { isCount, startsInsideWeekday } from './rules/numberRules';
 import { isSentenceStart, isSpacedScript } from './splitText';
 
 /** A weak reading must lose to any other use of its words. */
@@ -49,9 +49,9 @@ function judgeWeakDay(item: Item<DayExpression>, chart: Chart): 'accepted' | 'ne
     return text.wordAt[item.next] ? 'needsNeighbor' : 'accepted';
   }
   const isProperNoun = text.wordAt[item.start]?.isCapitalized && !isSentenceStart(text, item.start);
-  return isProperNoun || isLineStart(item, chart) || chart.hasItemAt('absence', item.next)
-    ? 'accepted'
-    : 'needsNeighbor';
+  const isOnlyDay =
+    chart.hasItemAt('absence', item.next) && chart.listItems('day').every((day) => day.isWeak);
+  return isProperNoun || isOnlyDay || isLineStart(item, chart) ? 'accepted' : 'needsNeighbor';
 }
 
 function listDayCandidates(item: Item<DayExpression>, chart: Chart): Candidate[] {
@@ -60,17 +60,13 @@ function listDayCandidates(item: Item<DayExpression>, chart: Chart): Candidate[]
   return verdict === 'rejected' ? [] : [{ ...candidate, needsNeighbor: verdict === 'needsNeighbor' }];
 }
 
-function hasSameSpan(category: Category, { start, end }: Item, chart: Chart): boolean {
-  return chart.listItemsAt(category, start).some((item) => item.end === end);
-}
-
 function listTimeCandidates(item: Item<SpokenTime>, chart: Chart): Candidate[] {
   if (item.isWeak && item.value.hour > 24) return [];
   const hasCue = chart.hasItemBefore('timeCue', item.start) || chart.hasItemAt('trailingTimeCue', item.next);
   const candidate = createCandidate(item, { type: 'time', time: item.value }, hasCue ? CUE_SCORE : 0);
   if (hasCue) return [candidate];
   // "три дня" is 15:00 only after a preposition of time.
-  if (hasSameSpan('duration', item, chart)) return [];
+  if (chart.findItem('duration', item)) return [];
   if (!item.isWeak || chart.hasItemBefore('weakTimeCue', item.start)) return [candidate];
   if (!startsWithDigit(item)) return item.value.minute === 0 ? [] : [candidate];
   // "Ben in 9, out 5"
@@ -86,7 +82,7 @@ function listLengthCandidates(item: Item<number>, chart: Chart): Candidate[] {
   const hasCue =
     chart.hasItemBefore('lengthCue', item.start) ||
     (chart.hasItemAt('trailingLengthCue', item.next) && (isShort || !hasTimeCue));
-  if (hasTimeCue && !hasCue && hasSameSpan('time', item, chart)) return [];
+  if (hasTimeCue && !hasCue && chart.findItem('time', item)) return [];
   const isLikely = isShort || (item.value <= 12 * MINUTES_PER_HOUR && !/\d ?h ?(\d|$)/.test(item.text));
   const bonus = hasCue ? CUE_SCORE + 0.1 : isLikely ? 0.1 : -0.1;
   return [createCandidate(item, { type: 'length', minutes: item.value }, bonus)];
@@ -115,7 +111,7 @@ export function listChartCandidates(chart: Chart, languages: readonly Language[]
   return [
     ...chart
       .listItems('ignored')
-      .filter((item) => !chart.hasItemAt('rangeEnd', item.next))
+      .filter((item) => !chart.hasItemAt('rangeEnd', item.next) && !startsInsideWeekday(item, chart))
       .map((item) => createCandidate(item, null, 0.7)),
     ...chart.listItems('day').flatMap((item) => listDayCandidates(item, chart)),
     ...chart.listItems('dayWithPart').map((item) => createCandidate(item, { type: 'day', ...item.value })),

@@ -3,7 +3,7 @@ import type { CalendarContext } from '../days/calendar';
 import { isMonthFirst } from '../days/regions';
 import { getLexicon } from '../words/lexicon';
 import { Chart } from './chart';
-import { BARE_NUMBER_RULES } from './rules/bareNumberRules';
+import { addListedDates, BARE_NUMBER_RULES } from './rules/bareNumberRules';
 import { DATE_RULES } from './rules/dateRules';
 import { DAY_PART_RULES, DAY_RULES, PAST_RULES } from './rules/dayRules';
 
@@ -14,6 +14,7 @@ import { NUMBER_RULES } from './rules/numberRules';
 import { DAY_LINK_RULES, RANGE_RULES } from './rules/rangeRules';
 import { REPEAT_RULES } from './rules/repeatRules';
 import { TIME_RULES } from './rules/timeRules';
+import { WEEKDAY_RULES } from './rules/weekdayRules';
 import { scanNumerals } from './scanNumerals';
 import { scanPhrases } from './scanPhrases';
 import { scanTypos } from './scanTypos';
@@ -23,9 +24,11 @@ import type { SplitText } from './splitText';
 const RULES = [
   ...NUMBER_RULES,
   ...TIME_RULES,
-  ...HOURS_RULES,
   ...LENGTH_RULES,
+  ...HOURS_RULES,
   ...DATE_RULES,
+  ...WEEKDAY_RULES,
+  addListedDates,
   ...FRAME_RULES,
   ...FRAME_PART_RULES,
   ...DAY_RULES,

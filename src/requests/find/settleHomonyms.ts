@@ -31,28 +31,31 @@ function listOtherDays(rival: Candidate, { others }: Readings): Candidate[] {
 /** A clause needs a person and a day, so the word is taken for the one that the clause lacks. */
 function isPersonMeant(name: Candidate, rival: Candidate, readings: Readings): boolean {
   const { chart, names, others } = readings;
-  const hasOtherDay = listOtherDays(rival, readings).some(
-    (day) => rival.needsNeighbor || shareClause(day, name, chart),
-  );
+  // Of two such words the first is the person: "Sunday works Sunday".
   const otherPeople = names.filter(
     (other) =>
       other.mention?.type === 'person' &&
       !spansOverlap(other, rival) &&
       (other.start < name.start || !others.some((day) => spansOverlap(day, other))),
   );
+  const hasOtherDay = listOtherDays(rival, readings).some(
+    (day) =>
+      !otherPeople.some((person) => spansOverlap(person, day)) &&
+      (rival.needsNeighbor || shareClause(day, name, chart)),
+  );
   if (chart.hasItemBefore('dayCue', name.start))
     return hasOtherDay && rival.end === name.end && otherPeople.length === 0;
-  // "Saturday and Sunday"
+  if (otherPeople.length === 0) return true;
+
+  // "Saturday and Sunday", "May 3 to May 7"
   const links = [
     ...chart.listItemsBefore('and', name.start),
     ...chart.listItemsBefore('dayLink', name.start),
   ];
-  if (!hasOtherDay && links.some((link) => chart.hasItemBefore('weekday', link.start))) return false;
-  return (
-    otherPeople.length === 0 ||
-    hasOtherDay ||
-    (rival.end === name.end && chart.hasItemAt('month', name.start))
-  );
+  const continuesDays = links.some((link) => chart.hasItemBefore('day', link.start));
+  if (continuesDays && (!hasOtherDay || (!chart.hasItemBefore('and', name.start) && rival.end > name.end)))
+    return false;
+  return hasOtherDay || (rival.end === name.end && chart.hasItemAt('month', name.start));
 }
 
 /** "Mañana" is the preset when the day is said elsewhere, and is neither listed with it nor the end of a move. */
@@ -76,6 +79,9 @@ function settleHomonym(name: Candidate, readings: Readings): Candidate[] {
   const isPerson = name.mention?.type === 'person';
   // In "高木 2/9" the 木 is no weekday.
   if (isPerson && (name.start < rival.start || name.end > rival.end)) return [addScore(name, HOMONYM_SCORE)];
+  // A preset may be named "2nd shift", which is otherwise ignored.
+  if (!rival.mention && name.start <= rival.start && name.end >= rival.end)
+    return [addScore(name, HOMONYM_SCORE)];
   if (rival.mention?.type !== 'day') return [addScore(name, isPerson ? 0.1 : 0)];
   if (name.start === rival.start) {
     const isMeant = isPerson ? isPersonMeant(name, rival, readings) : isPresetMeant(name, rival, readings);

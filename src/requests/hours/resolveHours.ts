@@ -88,11 +88,15 @@ function getStartInLooseDayPart(from: SpokenTime, to: SpokenTime | undefined, da
 function listEvidence(from: SpokenTime, to: SpokenTime | undefined, clues: HoursClues): Preference[] {
   const { presets, shifts, dayPart, breakWithin } = clues;
   const usualRanges = breakWithin ? [] : [...presets, ...shifts];
+  const isLiteralStart: Preference = ({ start }) =>
+    from.is24Hour === true && toMinutes(start) === getLiteralMinutes(from);
   return [
+    // "06:00-23:00" is too long, and must be refused rather than read as 18:00-23:00.
+    (range) => to !== undefined && to.hour > 12 && !breakWithin && isLiteralStart(range),
     isWithinLimit,
     (range) => breakWithin?.some((work) => containsRange(work, range)) ?? false,
     ({ start }) => dayPart !== undefined && toMinutes(start) === getStartInLooseDayPart(from, to, dayPart),
-    ({ start }) => from.is24Hour === true && toMinutes(start) === getLiteralMinutes(from),
+    isLiteralStart,
     (range) => usualRanges.some((usual) => hasSameTimes(usual, range)),
   ];
 }

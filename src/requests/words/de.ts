@@ -5,11 +5,12 @@ export const de: WordTable = {
     number: {
       ...numberGroups(
         0,
-        `null? | eins, ein? | zwei(e), zwo | drei(e) | vier(e), vieri | fünf(e), fuenf, füfi | sechs(e), sechsi |
-        sieben, sibni | acht, achti | neun(e), nüni | zehn(e), zäni | elf(e), elfi | zwölf(e), zwoelf, zwölfi |
-        dreizehn | vierzehn | fünfzehn, fuenfzehn | sechzehn | siebzehn | achtzehn | neunzehn | zwanzig |
-        einundzwanzig | zweiundzwanzig | dreiundzwanzig | vierundzwanzig | fünfundzwanzig |
-        sechsundzwanzig | siebenundzwanzig | achtundzwanzig | neunundzwanzig | dreißig | einunddreißig`,
+        `null? | eins, ein? | zwei(e), zwo | drei(e) | vier(e), vieri | fünf(e), fuenf, füfi |
+        sechs(e), sechsi | sieben, sibni | acht, achti | neun(e), nüni | zehn(e), zäni | elf(e), elfi |
+        zwölf(e), zwoelf, zwölfi | dreizehn | vierzehn | fünfzehn, fuenfzehn | sechzehn | siebzehn |
+        achtzehn | neunzehn | zwanzig | einundzwanzig | zweiundzwanzig | dreiundzwanzig | vierundzwanzig |
+        fünfundzwanzig | sechsundzwanzig | siebenundzwanzig | achtundzwanzig | neunundzwanzig | dreißig |
+        einunddreißig`,
       ),
       ...numberGroups(
         35,
@@ -20,9 +21,9 @@ export const de: WordTable = {
     },
     ordinal: numberGroups(
       1,
-      `erste*? | zweite*? | dritte*? | vierte* | fünfte* | sechste* | siebte*, siebente* | achte*? | neunte* |
-      zehnte* | elfte* | zwölfte* | dreizehnte* | vierzehnte* | fünfzehnte* | sechzehnte* | siebzehnte* |
-      achtzehnte* | neunzehnte* | zwanzigste* | einundzwanzigste* | zweiundzwanzigste* |
+      `erste*? | zweite*? | dritte*? | vierte* | fünfte* | sechste* | siebte*, siebente* | achte*? |
+      neunte* | zehnte* | elfte* | zwölfte* | dreizehnte* | vierzehnte* | fünfzehnte* | sechzehnte* |
+      siebzehnte* | achtzehnte* | neunzehnte* | zwanzigste* | einundzwanzigste* | zweiundzwanzigste* |
       dreiundzwanzigste* | vierundzwanzigste* | fünfundzwanzigste* | sechsundzwanzigste* |
       siebenundzwanzigste* | achtundzwanzigste* | neunundzwanzigste* | dreißigste* | einunddreißigste*`,
     ),
@@ -36,9 +37,10 @@ export const de: WordTable = {
     },
     weekday: numberGroups(
       0,
-      `sonntag, so.?, sontag, sonntach, sunntig | montag, mo.?, montach, mäntig | dienstag, di.?, dinstag, diensttag, dienstach, zischtig |
-      mittwoch, mi.?, mitwoch, mittw., mittwuch | donnerstag, do.?, donerstag, donnerstach, dunschtig |
-      freitag, fr.?, freitach, fritig, freitg | samstag, sa.?, sonnabend, samstach, samschtig, samschdig`,
+      `sonntag, so.?, sontag, sonntach, sunntig | montag, mo.?, montach, mäntig |
+      dienstag, di.?, dinstag, diensttag, dienstach, zischtig | mittwoch, mi.?, mitwoch, mittw., mittwuch |
+      donnerstag, do.?, donerstag, donnerstach, dunschtig | freitag, fr.?, freitach, fritig, freitg |
+      samstag, sa.?, sonnabend, samstach, samschtig, samschdig`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -47,8 +49,9 @@ export const de: WordTable = {
     ),
     month: numberGroups(
       1,
-      `januar, jänner, jan.? | februar, feber, feb., febr. | märz, maerz, mär., mrz. | april, apr. | mai | juni, jun. |
-      juli, jul. | august, aug. | september, sep., sept. | oktober, okt. | november, nov. | dezember, dez.`,
+      `januar, jänner, jan.? | februar, feber, feb., febr. | märz, maerz, mär., mrz. | april, apr. | mai |
+      juni, jun. | juli, jul. | august, aug. | september, sep., sept. | oktober, okt. | november, nov. |
+      dezember, dez.`,
     ),
     holiday: {
       '01-01': 'neujahr, neujahrstag',
@@ -62,8 +65,8 @@ export const de: WordTable = {
       '12-24': 'heilig-abend, heiligen abend, heiliger abend',
       '12-25':
         'weihnachten, erste(n) weihnachts(feier)tag, erster weihnachts(feier)tag, (1.) weihnachts(feier)tag',
-      '12-26':
-        'zweite(n) weihnachts(feier)tag, zweiter weihnachts(feier)tag, 2. weihnachts(feier)tag, stefanitag, stephanstag',
+      '12-26': `zweite(n) weihnachts(feier)tag, zweiter weihnachts(feier)tag, 2. weihnachts(feier)tag, stefanitag,
+        stephanstag`,
       '12-31': 'silvester, sylvester',
     },
     dayOffset: {
@@ -136,7 +139,7 @@ export const de: WordTable = {
     article: 'der, den, dem, die, das, des',
     of: 'im?, in?, des',
     and: 'und, u., sowie',
-    to: 'auf',
+    moveTo: 'auf (den)',
     through: 'bis',
     dayTo: 'bis zum, bis einschließlich, bis einschl., bis inkl., bis am, bis und mit',
     timeTo: 'bis um, bis ca., bis gegen',
@@ -152,18 +155,18 @@ export const de: WordTable = {
     weekNumberPrefix: 'kw, kalenderwoche',
     fromNow: 'später?',
     label: 'tisch, zimmer, station, raum, bett, kasse, nummer, nr., linie, halle, tor, etage, saal, tour',
-    ignored:
-      'guten morgen, guten abend, gute nacht, guten tag, schönes wochenende, am morgen, gestern morgen, gestern abend, den ganzen tag',
+    ignored: `guten morgen, guten abend, gute nacht, guten tag, schönes wochenende, am morgen, gestern morgen,
+      gestern abend, den ganzen tag`,
   },
   lists: {
     endings: 'n, r, s, m',
-    suffixes:
-      'morgen, früh, vormittag, mittag, nachmittag, abend, nacht, einhalb, stunde, ende, anfang, letzten, schicht, sschicht, dienst, sdienst',
+    suffixes: `morgen, früh, vormittag, mittag, nachmittag, abend, nacht, einhalb, stunde, ende, anfang, letzten,
+      schicht, sschicht, dienst, sdienst`,
     prefixes: 'halb',
     nameSuffixes: 's',
     nameParticles: 'von, van, der, zu, de',
-    titles: `herr, herrn, frau, hr, dr, doktor, prof, schwester, pfleger, kollege, kollegin, oberarzt, chefarzt, azubi,
-      sr`,
+    titles: `herr, herrn, frau, hr, dr, doktor, prof, schwester, pfleger, kollege, kollegin, oberarzt,
+      chefarzt, azubi, sr`,
     shiftWords: '(s)schicht, (s)schichten, (s)dienst, dienste',
     presetEndings: 'e, en, es, s',
   },

@@ -4,8 +4,9 @@ export const en: WordTable = {
   values: {
     number: numberGroups(
       0,
-      `zero? | one, oh one | two, oh two | three, oh three | four, oh four | five, oh five, o five, zero five |
-      six, oh six, zero six | seven, oh seven, zero seven | eight, ate, oh eight, zero eight | nine, oh nine, zero nine | ten | eleven | twelve | thirteen |
+      `zero? | one, oh one | two, oh two | three, oh three | four, oh four |
+      five, oh five, o five, zero five | six, oh six, zero six | seven, oh seven, zero seven |
+      eight, ate, oh eight, zero eight | nine, oh nine, zero nine | ten | eleven | twelve | thirteen |
       fourteen | fifteen | sixteen | seventeen | eighteen | nineteen`,
     ),
     tens: { ...numberGroups(20, 'twenty | thirty | forty, fourty | fifty | sixty', 10), 90: 'ninety' },
@@ -29,10 +30,11 @@ export const en: WordTable = {
     weekday: numberGroups(
       0,
       `sunday, sun., sundy, sundey, sundya, su? | monday, mon., mondy, monady, munday, mondya, mo? |
-      tuesday, tue., tues., teusday, tusday, tuseday, tuesady, tuesdy, tu? |
-      wednesday, wed., weds., wednes., wensday, wendsday, wednsday, wedensday, wendesday, wedesday, wednseday, wenesday |
+      tuesday, tue., tues., teusday, tusday, tuseday, tuesady, tuesdy, tu? | wednesday, wed., weds.,
+      wednes., wensday, wendsday, wednsday, wedensday, wendesday, wedesday, wednseday, wenesday |
       thursday, thu., thur., thurs., thrusday, thurday, thusday, thursdy, thirsday, th? |
-      friday, fri., firday, fridy, frday, fryday, friady, fr? | saturday, sat., saterday, satuday, saturdy, satruday, sa?`,
+      friday, fri., firday, fridy, frday, fryday, friady, fr? |
+      saturday, sat., saterday, satuday, saturdy, satruday, sa?`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -64,8 +66,8 @@ export const en: WordTable = {
     },
     dayOffset: {
       0: 'to-day, todays, 2day, tday, tdy, todya, toady',
-      1: `tomorrow, tomorrows, tomorow, tommorow, tommorrow, tomorrw, tomoro, tomorro, tomoz, tomo, tmrw, tmr, tmw, tmro, tmrrw,
-        2moro, 2morrow, 2mrw, the morra`,
+      1: `tomorrow, tomorrows, tomorow, tommorow, tommorrow, tomorrw, tomoro, tomorro, tomoz, tomo, tmrw,
+      tmr, tmw, tmro, tmrrw, 2moro, 2morrow, 2mrw, the morra`,
       2: 'overmorrow, day after next',
       7: 'this day next week, this time next week, today next week',
       14: 'two weeks today, 2 weeks today, a fortnight today',
@@ -110,7 +112,7 @@ export const en: WordTable = {
   markers: {
     minuteUnit: 'minute(s), min(s), minuets, m?',
     hourUnit: 'hour(s), hr(s), h',
-    dayUnit: 'day(s), nights, straight days, full days',
+    dayUnit: 'day(s), nights?, straight days, full days',
     workdayUnit: 'working day(s), business day(s), work-day(s), week-day(s)',
     weekUnit: 'week(s), wk(s)',
     monthUnit: 'month(s)',
@@ -158,8 +160,8 @@ export const en: WordTable = {
     rangeEnd: 'inclusive, incl',
     between: 'between (the)',
     timeCue: `at, until, untill, till, til, by, around, about, before, after`,
-    weakTimeCue: `from, to, for, make it, make that, actually, sorry, i mean, instead of, not,
-      start(s), starting, finish(es), finishing, end(s), ending, leave(s)`,
+    weakTimeCue: `from, to, for, make it, make that, actually, sorry, i mean, instead of, not, start(s),
+      starting, finish(es), finishing, end(s), ending, leave(s)`,
     trailingTimeCue: 'sharp, instead, start, finish, ish, onwards',
     lengthCue: 'for, by',
     trailingLengthCue:
@@ -171,18 +173,19 @@ export const en: WordTable = {
     trailingEndOf: 'end',
     centuryPrefix: 'twenty, two thousand (and)',
     numberSuffix: 'ish',
-    label:
-      'table, room, ward, bed, floor, aisle, bay, gate, number, route, bus, line, unit, lane, party of, size, level, section, zone',
-    ignored: `good morning, good afternoon, good evening, good night, last night, yesterday morning, a day off, the sun,
-      all day, a minute, a second, one second, no one, this one, that one, 24/7, twice a week, once a week, days a week, hours a week, hours a day,
-      easter monday, easter sunday, good friday, ash wednesday, black friday, holiday monday,
-      will you, may i`,
+    label: `table, room, ward, bed, floor, aisle, bay, gate, number, route, bus, line, unit, lane, party of,
+      size, level, section, zone`,
+    ignored: `good morning, good afternoon, good evening, good night, last night, yesterday morning,
+      a day off, the sun, all day, a minute, a second, one second, no one, this one, that one, 24/7,
+      twice a week, once a week, days a week, hours a week, hours a day, easter monday, easter sunday,
+      good friday, ash wednesday, black friday, holiday monday, will you, may i, 1st shift, 2nd shift,
+      3rd shift`,
   },
   lists: {
     nameSuffixes: 's',
     nameParticles: 'de, van, von, bin, the, of, st, jr, sr',
-    titles:
-      'mr, mrs, ms, miss, mx, mister, dr, doctor, nurse, sister, chef, sir, prof, coach, auntie, aunt, uncle, officer',
+    titles: `mr, mrs, ms, miss, mx, mister, dr, doctor, nurse, sister, chef, sir, prof, coach, auntie, aunt,
+      uncle, officer`,
     trailingTitles: "madam, sir, ma'am",
     shiftWords: 'shift(s), duty, turn, the',
     presetEndings: 's, es, y, ies, ys, e, ing',

@@ -5,8 +5,9 @@ export const es: WordTable = {
     number: {
       ...numberGroups(
         0,
-        `cero | uno, una | dos | tres | cuatro | cinco, sinco | seis | siete | ocho | nueve, nuebe | diez, dies | once | doce, dose |
-        trece | catorce | quince | dieciséis | diecisiete | dieciocho | diecinueve`,
+        `cero | uno, una | dos | tres | cuatro | cinco, sinco | seis | siete | ocho | nueve, nuebe |
+        diez, dies | once | doce, dose | trece | catorce | quince | dieciséis | diecisiete | dieciocho |
+        diecinueve`,
       ),
       ...numberGroups(
         21,
@@ -31,8 +32,9 @@ export const es: WordTable = {
     weekday: numberGroups(
       0,
       `domingo, dom., dgo, domigo | lunes, lun., lune, lnes, lu? | martes, mar.?, mart., ma? |
-      miércoles, mié., miérc., mier., mierc, miercole, miercols, mircoles | jueves, jue., juev., juebes, jueve, ju? |
-      viernes, vie., vier., biernes, vierne, vienres, vi? | sábado, sáb., savado, sabdo, sabao`,
+      miércoles, mié., miérc., mier., mierc, miercole, miercols, mircoles |
+      jueves, jue., juev., juebes, jueve, ju? | viernes, vie., vier., biernes, vierne, vienres, vi? |
+      sábado, sáb., savado, sabdo, sabao`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -40,8 +42,9 @@ export const es: WordTable = {
     ),
     month: numberGroups(
       1,
-      `enero, ene. | febrero, feb. | marzo, mar.?, mzo. | abril, abr. | mayo, may.? | junio, jun. | julio, jul. |
-      agosto, ago. | septiembre, setiembre, sep., sept., set.? | octubre, oct. | noviembre, nov. | diciembre, dic.`,
+      `enero, ene. | febrero, feb. | marzo, mar.?, mzo. | abril, abr. | mayo, may.? | junio, jun. |
+      julio, jul. | agosto, ago. | septiembre, setiembre, sep., sept., set.? | octubre, oct. |
+      noviembre, nov. | diciembre, dic.`,
     ),
     holiday: {
       '01-01': '(día de) año nuevo',
@@ -59,7 +62,7 @@ export const es: WordTable = {
     dayOffset: {
       0: '(día de) hoy, oy, hoy mismo, hoy día',
       1: '(día de) mañana, mñn, mñna, mñana, mañna, maña',
-      2: 'pasado-mañana, pasado mñn, pasao mañana, pasado?',
+      2: 'pasado-mañana, pasado mñn, pasao mañana',
     },
     leadingDayOffset: { 1: 'día después de(l), día siguiente a(l)', '-1': 'día antes de(l), víspera de(l)' },
     trailingDayOffset: { 7: 'en ocho (días)', 14: 'en quince (días)' },
@@ -92,7 +95,7 @@ export const es: WordTable = {
   markers: {
     minuteUnit: 'minuto(s), minutito(s), minutico(s), min(s)',
     hourUnit: 'hora(s), horita(s), h, hs, hr(s)',
-    dayUnit: 'día(s), noches',
+    dayUnit: 'día(s), noches?',
     workdayUnit: 'día(s) hábil(es), día(s) laborable(s)',
     weekUnit: 'semana(s), sem.',
     monthUnit: 'mes(es)',
@@ -112,8 +115,8 @@ export const es: WordTable = {
     weekends: 'fines de semana, findes',
     workdays:
       '(días) entre semana, días laborables, días hábiles, días de semana, días de diario, laborables',
-    everyDay:
-      'todos los días, cada día, a diario, diario, diariamente, todas las noches, todas las mañanas, todas las tardes',
+    everyDay: `todos los días, cada día, a diario, diario, diariamente, todas las noches, todas las mañanas,
+      todas las tardes`,
     every: 'cada, todos (los)',
     trailingEveryOther: 'por medio, alternos, sí y otro no',
     this: 'este, esta, presente',
@@ -151,14 +154,14 @@ export const es: WordTable = {
     fromNow: 'después?, más tarde?',
     dateListCue: 'los',
     label: 'mesa, habitación, sala, cama, planta, piso, caja, número, pasillo, línea, ruta, box',
-    ignored: `buenos días, buenas tardes, buenas noches, la mañana, todo el día, un día libre, los dos, ayer por la mañana,
-      jueves santo, viernes santo, semana santa, lunes de pascua, domingo de ramos,
+    ignored: `buenos días, buenas tardes, buenas noches, la mañana, todo el día, un día libre, los dos,
+      ayer por la mañana, jueves santo, viernes santo, semana santa, lunes de pascua, domingo de ramos,
       más tarde, ese día, mismo día`,
   },
   lists: {
     nameParticles: 'de, del, la, los, las, y, el, san',
-    titles: `don, doña, señor, señora, señorita, sr, sra, srta, doctor, doctora, dr, dra, licenciado, licenciada, lic, enfermero, enfermera, profe, ing,
-      enf`,
+    titles: `don, doña, señor, señora, señorita, sr, sra, srta, doctor, doctora, dr, dra, licenciado,
+      licenciada, lic, enfermero, enfermera, profe, ing, enf`,
     shiftWords: 'turno(s), jornada, horario, guardia, de, del, la, el',
     presetEndings: 's, es, o, a, os, as',
   },

@@ -25,14 +25,15 @@ export const fr: WordTable = {
     weekday: numberGroups(
       0,
       `dimanche, dim., dimache, dimanch | lundi, lun., lundy, lndi | mardi, mar.?, mardy |
-      mercredi, mer.?, merc., mecredi, mercrdi | jeudi, jeu.?, jeudy, jedi | vendredi, ven., vend., vendr., vendrdi, vendedi, vdd |
-      samedi, sam.?, samdi, samedy`,
+      mercredi, mer.?, merc., mecredi, mercrdi | jeudi, jeu.?, jeudy, jedi |
+      vendredi, ven., vend., vendr., vendrdi, vendedi, vdd | samedi, sam.?, samdi, samedy`,
     ),
     pluralWeekday: numberGroups(0, 'dimanches | lundis | mardis | mercredis | jeudis | vendredis | samedis'),
     month: numberGroups(
       1,
-      `janvier, janv., jan.? | février, févr., fév. | mars | avril, avr. | mai | juin | juillet, juil., juill. | août |
-      septembre, sept.?, sep. | octobre, oct. | novembre, nov. | décembre, déc.`,
+      `janvier, janv., jan.? | février, févr., fév. | mars | avril, avr. | mai | juin |
+      juillet, juil., juill. | août | septembre, sept.?, sep. | octobre, oct. | novembre, nov. |
+      décembre, déc.`,
     ),
     holiday: {
       '01-01': "jour de l'an, nouvel an, premier de l'an",
@@ -86,7 +87,7 @@ export const fr: WordTable = {
   markers: {
     minuteUnit: 'minute(s), min(s), mn',
     hourUnit: 'heure(s), h, hr(s)',
-    dayUnit: 'jour(s), journées, jrs, nuits, soirs',
+    dayUnit: 'jour(s), journées, jrs, nuits?, soirs',
     workdayUnit: 'jour(s) ouvré(s), jour(s) ouvrable(s)',
     weekUnit: 'semaine(s), sem.',
     monthUnit: 'mois',
@@ -140,8 +141,9 @@ export const fr: WordTable = {
     fromNow: 'plus tard?',
     dateListCue: 'les',
     label: 'table, chambre, salle, lit, étage, caisse, numéro, n°, ligne, quai, rayon, poste',
-    ignored: `bon week-end, bonne semaine, bonne nuit, bonne soirée, hier soir, hier matin, les deux, les 2, les trois, un jour de congé, un jour de repos,
-      lundi de pâques, lundi de pentecôte, vendredi saint`,
+    ignored: `bon week-end, bonne semaine, bonne nuit, bonne soirée, hier soir, hier matin, les deux,
+      les 2, les trois, un jour de congé, un jour de repos, lundi de pâques, lundi de pentecôte,
+      vendredi saint, ci`,
   },
   lists: {
     nameParticles: 'de, du, le, la, d, des, el',

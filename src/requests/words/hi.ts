@@ -5,12 +5,13 @@ export const hi: WordTable = {
     number: {
       ...numberGroups(
         1,
-        `एक, ek | दो, do | तीन, teen | चार, char, chaar | पाँच, पाच, paanch, panch | छह, छः, छे, छ, छै, chhe, che, chhah, cheh |
-        सात, saat | आठ, aath, ath | नौ, नौं, nau | दस, das, dus | ग्यारह, gyarah, gyara | बारह, barah, baarah, bara | तेरह, terah |
-        चौदह, chaudah | पंद्रह, पन्द्रह, pandrah | सोलह, solah | सत्रह, सतरह, satrah | अठारह, अट्ठारह, atharah | उन्नीस, unnis |
-        बीस, bees | इक्कीस, ikkis | बाईस, बाइस, bais | तेईस, तेइस, teis | चौबीस, chaubis | पच्चीस, पचीस, pachchis, pachis |
-        छब्बीस, chhabbis | सत्ताईस, सत्ताइस, sattais | अट्ठाईस, अट्ठाइस, अठाईस, atthais | उनतीस, उन्तीस, untis | तीस, tees |
-        इकतीस, इकत्तीस, iktis`,
+        `एक, ek | दो, do | तीन, teen | चार, char, chaar | पाँच, पाच, paanch, panch |
+        छह, छः, छे, छ, छै, chhe, che, chhah, cheh | सात, saat | आठ, aath, ath | नौ, नौं, nau | दस, das, dus |
+        ग्यारह, gyarah, gyara | बारह, barah, baarah, bara | तेरह, terah | चौदह, chaudah |
+        पंद्रह, पन्द्रह, pandrah | सोलह, solah | सत्रह, सतरह, satrah | अठारह, अट्ठारह, atharah | उन्नीस, unnis |
+        बीस, bees | इक्कीस, ikkis | बाईस, बाइस, bais | तेईस, तेइस, teis | चौबीस, chaubis |
+        पच्चीस, पचीस, pachchis, pachis | छब्बीस, chhabbis | सत्ताईस, सत्ताइस, sattais |
+        अट्ठाईस, अट्ठाइस, अठाईस, atthais | उनतीस, उन्तीस, untis | तीस, tees | इकतीस, इकत्तीस, iktis`,
       ),
       ...numberGroups(35, 'पैंतीस | चालीस, chalis | पैंतालीस, paintalis | पचास, pachas | पचपन | साठ', 5),
       90: 'नब्बे',
@@ -19,7 +20,8 @@ export const hi: WordTable = {
     position: {
       ...numberGroups(
         1,
-        'पहला, पहले, pehla, pehle | दूसरा, दूसरे, dusra, dusre, doosre | तीसरा, तीसरे, teesra, teesre | चौथा, चौथे, chautha, chauthe',
+        `पहला, पहले, pehla, pehle | दूसरा, दूसरे, dusra, dusre, doosre | तीसरा, तीसरे, teesra, teesre |
+        चौथा, चौथे, chautha, chauthe`,
       ),
       '-1': 'आख़िरी, आखरी, अंतिम, aakhri, akhri, aakhiri',
     },
@@ -40,15 +42,16 @@ export const hi: WordTable = {
       `रविवार, इतवार, ऐतवार, रवि?, संडे, सन्डे, ravivar, raviwar, ravivaar, itwar, itvar, itwaar |
       सोमवार, सोम, पीर, मंडे, somvar, somwar, somvaar, somwaar, som? |
       मंगलवार, मंगल, ट्यूज़डे, ट्यूसडे, mangalvar, mangalwar, mangalvaar, mangalwaar, mangal |
-      बुधवार, बुद्धवार, बुध, वेडनसडे, वेडनेसडे, budhvar, budhwar, budhvaar, budhwaar, budh |
-      गुरुवार, गुरूवार, बृहस्पतिवार, बृहस्पति, वीरवार, गुरु, जुमेरात, थर्सडे, guruvar, guruwar, guruvaar, guruwaar, veervar, veerwar, brihaspativar, guru? |
-      शुक्रवार, सुक्रवार, शुक्कर(वार), शुक्र, जुमा, जुमे, जुम्मा, जुम्मे, फ्राइडे, shukravar, shukrawar, shukravaar, shukrawaar, shukra, jumma |
-      शनिवार, सनिवार, शनि, शनिचर, सैटरडे, shanivar, sanivar, saniwar, shaniwar, shanivaar, shaniwaar, shani`,
+      बुधवार, बुद्धवार, बुध, वेडनसडे, वेडनेसडे, budhvar, budhwar, budhvaar, budhwaar, budh | गुरुवार, गुरूवार,
+      बृहस्पतिवार, बृहस्पति, वीरवार, गुरु, जुमेरात, थर्सडे, guruvar, guruwar, guruvaar, guruwaar, veervar, veerwar,
+      brihaspativar, guru? | शुक्रवार, सुक्रवार, शुक्कर(वार), शुक्र, जुमा, जुमे, जुम्मा, जुम्मे, फ्राइडे, shukravar,
+      shukrawar, shukravaar, shukrawaar, shukra, jumma | शनिवार, सनिवार, शनि, शनिचर, सैटरडे, shanivar,
+      sanivar, saniwar, shaniwar, shanivaar, shaniwaar, shani`,
     ),
     month: numberGroups(
       1,
-      `जनवरी, janvari | फ़रवरी, farvari | मार्च | अप्रैल, अप्रेल | मई | जून | जुलाई | अगस्त, agast | सितंबर, सितम्बर |
-      अक्टूबर, अक्तूबर | नवंबर, नवम्बर | दिसंबर, दिसम्बर`,
+      `जन.?, जनवरी, janvari | फ़र.?, फ़रवरी, farvari | मार्च | अप्रैल, अप्रेल | मई | जून | जुल.?, जुलाई | अग.?, अगस्त, agast | सित.?, सितंबर, सितम्बर |
+      अक्टू., अक्तू., अक्टूबर, अक्तूबर | नव.?, नवंबर, नवम्बर | दिस.?, दिसंबर, दिसम्बर`,
     ),
     holiday: {
       '01-01': 'नए साल (के दिन), नये साल, नया साल, न्यू ईयर, naye saal',
@@ -126,6 +129,7 @@ export const hi: WordTable = {
     absence: 'छुट्टी, chutti, chhutti',
     centuryPrefix: 'दो हज़ार',
     trailingDateCue: 'को, ko',
+    minusMinutes: 'बजने में, bajne mein, bajne me',
     label: 'टेबल, कमरा, रूम, वार्ड, बेड, नंबर, गेट, काउंटर, लाइन',
     ignored: 'शुभ रात्रि, पूरे दिन, शुक्र है, आज कल, कर दो, दे दो, लगा दो, kar do, de do, laga do, daal do, rakh do',
   },

@@ -5,10 +5,10 @@ export const it: WordTable = {
     number: {
       ...numberGroups(
         0,
-        `zero? | una, uno? | due | tre | quattro | cinque | sei | sette | otto | nove | dieci | undici | dodici |
-        tredici | quattordici | quindici | sedici | diciassette | diciotto | diciannove | venti | ventuno |
-        ventidue | ventitré | ventiquattro | venticinque | ventisei | ventisette | ventotto | ventinove |
-        trenta | trentuno`,
+        `zero? | una, uno? | due | tre | quattro | cinque | sei | sette | otto | nove | dieci | undici |
+        dodici | tredici | quattordici | quindici | sedici | diciassette | diciotto | diciannove | venti |
+        ventuno | ventidue | ventitré | ventiquattro | venticinque | ventisei | ventisette | ventotto |
+        ventinove | trenta | trentuno`,
       ),
       ...numberGroups(
         35,
@@ -32,8 +32,9 @@ export const it: WordTable = {
     },
     weekday: numberGroups(
       0,
-      `domenica, dom., domenca | lunedì, lun., lune | martedì, mar.?, mart., marte | mercoledì, mer., merc., mercoldì |
-      giovedì, gio.?, giov., giove | venerdì, ven., vene, venerd | sabato, sab., sabbato`,
+      `domenica, dom., domenca | lunedì, lun., lune | martedì, mar.?, mart., marte |
+      mercoledì, mer., merc., mercoldì | giovedì, gio.?, giov., giove | venerdì, ven., vene, venerd |
+      sabato, sab., sabbato`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -41,8 +42,9 @@ export const it: WordTable = {
     ),
     month: numberGroups(
       1,
-      `gennaio, gen. | febbraio, feb. | marzo, mar.? | aprile, apr. | maggio, mag. | giugno, giu.? | luglio, lug. |
-      agosto, ago.? | settembre, set.?, sett.? | ottobre, ott. | novembre, nov. | dicembre, dic.`,
+      `gennaio, gen. | febbraio, feb. | marzo, mar.? | aprile, apr. | maggio, mag. | giugno, giu.? |
+      luglio, lug. | agosto, ago.? | settembre, set.?, sett.? | ottobre, ott. | novembre, nov. |
+      dicembre, dic.`,
     ),
     holiday: {
       '01-01': "(giorno di) capodanno, primo dell'anno",
@@ -98,7 +100,7 @@ export const it: WordTable = {
   markers: {
     minuteUnit: 'minuti, minuto, min',
     hourUnit: 'ora, ore, oretta, orette, h',
-    dayUnit: 'giorno, giorni, gg, notti, sere',
+    dayUnit: 'giorno, giorni, gg, notti?, sere',
     workdayUnit: 'giorno lavorativo, giorni lavorativi, giorno feriale',
     weekUnit: 'settimana, settimane, sett.',
     monthUnit: 'mese, mesi',
@@ -154,13 +156,14 @@ export const it: WordTable = {
     centuryPrefix: 'duemila',
     fromNow: 'dopo?',
     label: 'tavolo, camera, stanza, sala, letto, piano, cassa, numero, linea, reparto',
-    ignored: `buona sera, buona notte, buon weekend, buon fine settimana, ieri sera, ieri mattina, tutto il giorno, tutti e due, tutte e due,
-      lunedì dell'angelo, venerdì santo, quel giorno, stesso giorno`,
+    ignored: `buona sera, buona notte, buon weekend, buon fine settimana, ieri sera, ieri mattina,
+      tutto il giorno, tutti e due, tutte e due, lunedì dell'angelo, venerdì santo, quel giorno,
+      stesso giorno`,
   },
   lists: {
     nameParticles: 'di, de, del, della, da, la, lo, d',
-    titles:
-      'signor, signore, signora, signorina, sig, sig.ra, dottor, dottore, dottoressa, dott, dott.ssa, dr, chef, suor, don, zio, zia, avvocato, ragionier',
+    titles: `signor, signore, signora, signorina, sig, sig.ra, dottor, dottore, dottoressa, dott, dott.ssa, dr,
+      chef, suor, don, zio, zia, avvocato, ragionier`,
     shiftWords: 'turno, turni, servizio, orario, di, del, della',
     presetEndings: 'a, e, i, o',
   },

@@ -4,8 +4,9 @@ export const pt: WordTable = {
   values: {
     number: numberGroups(
       0,
-      `zero? | uma, um? | dois, duas | três | quatro | cinco, sinco | seis | sete | oito | nove | dez | onze | doze | treze |
-      catorze, quatorze | quinze | dezesseis, dezasseis | dezessete, dezassete | dezoito | dezenove, dezanove`,
+      `zero? | uma, um? | dois, duas | três | quatro | cinco, sinco | seis | sete | oito | nove | dez |
+      onze | doze | treze | catorze, quatorze | quinze | dezesseis, dezasseis | dezessete, dezassete |
+      dezoito | dezenove, dezanove`,
     ),
     tens: { ...numberGroups(20, 'vinte | trinta | quarenta | cinquenta | sessenta', 10), 90: 'noventa' },
     ordinal: { 1: 'primeiro?' },
@@ -17,8 +18,10 @@ export const pt: WordTable = {
     quantity: { 0.25: 'um quarto de', 0.5: 'meia, 1/2', 0.75: 'três quartos de' },
     weekday: numberGroups(
       0,
-      `domingo, dom., domigo | segunda, segunda-feira, seg., 2ª, 2ª-feira, 2a-feira, 2ªf, segnda | terça, terça-feira, ter.?, 3ª, 3ª-feira, 3a-feira, 3ªf |
-      quarta, quarta-feira, qua., qta, 4ª, 4ª-feira, 4a-feira, 4ªf | quinta, quinta-feira, qui., 5ª, 5ª-feira, 5a-feira, 5ªf |
+      `domingo, dom., domigo | segunda, segunda-feira, seg., 2ª, 2ª-feira, 2a-feira, 2ªf, segnda |
+      terça, terça-feira, ter.?, 3ª, 3ª-feira, 3a-feira, 3ªf |
+      quarta, quarta-feira, qua., qta, 4ª, 4ª-feira, 4a-feira, 4ªf |
+      quinta, quinta-feira, qui., 5ª, 5ª-feira, 5a-feira, 5ªf |
       sexta, sexta-feira, sex., sesta, 6ª, 6ª-feira, 6a-feira, 6ªf | sábado, sáb., sabdo`,
     ),
     pluralWeekday: numberGroups(
@@ -28,8 +31,8 @@ export const pt: WordTable = {
     ),
     month: numberGroups(
       1,
-      `janeiro, jan. | fevereiro, fev. | março, mar.? | abril, abr. | maio, mai.? | junho, jun. | julho, jul. |
-      agosto, ago. | setembro, set.? | outubro, out.? | novembro, nov. | dezembro, dez.?`,
+      `janeiro, jan. | fevereiro, fev. | março, mar.? | abril, abr. | maio, mai.? | junho, jun. |
+      julho, jul. | agosto, ago. | setembro, set.? | outubro, out.? | novembro, nov. | dezembro, dez.?`,
     ),
     holiday: {
       '01-01': '(dia de) ano-novo',
@@ -77,7 +80,7 @@ export const pt: WordTable = {
   markers: {
     minuteUnit: 'minuto(s), minutinho(s), min(s)',
     hourUnit: 'hora(s), horinha(s), h, hs, hr(s)',
-    dayUnit: 'dia(s), noites',
+    dayUnit: 'dia(s), noites?',
     workdayUnit: 'dia útil, dias úteis',
     weekUnit: 'semana(s)',
     monthUnit: 'mês, meses',
@@ -96,8 +99,8 @@ export const pt: WordTable = {
     weekend: 'fim-de-semana, final de semana, fds, findi',
     weekends: 'fins-de-semana, finais de semana',
     workdays: '(todos os) dias úteis, dia(s) de semana, durante a semana',
-    everyDay:
-      'todo dia, todos os dias, todos dias, diariamente, cada dia, todas as noites, todas as manhãs, toda noite',
+    everyDay: `todo dia, todos os dias, todos dias, diariamente, cada dia, todas as noites, todas as manhãs,
+      toda noite`,
     every: 'todo, toda, todos os, todas as, cada',
     trailingEveryOther: 'sim outro não, sim outra não',
     this: 'este, esta, esse, essa, neste, nesta, nesse, nessa, deste, desta, desse, dessa',
@@ -135,14 +138,14 @@ export const pt: WordTable = {
     centuryPrefix: 'dois mil e',
     fromNow: 'depois?',
     label: 'mesa, quarto, sala, leito, cama, andar, caixa, número, linha, loja, posto',
-    ignored: `bom dia, boa tarde, boa noite, bom fim de semana, o dia todo, ontem à noite, segunda vez, um dia de folga, as duas coisas,
-      sexta-feira santa, domingo de páscoa, quarta-feira de cinzas,
-      nesse dia, esse dia, mesmo dia`,
+    ignored: `bom dia, boa tarde, boa noite, bom fim de semana, o dia todo, ontem à noite, segunda vez,
+      um dia de folga, as duas coisas, sexta-feira santa, domingo de páscoa, quarta-feira de cinzas,
+      nesse dia, esse dia, mesmo dia, vai ter, pode ter, deve ter, segunda pausa`,
   },
   lists: {
     nameParticles: 'de, da, do, dos, das, e',
-    titles: `seu, dona, senhor, senhora, sr, sra, doutor, doutora, dr, dra, enfermeiro, enfermeira, enf, tia, tio, chef,
-      eng, téc`,
+    titles: `seu, dona, senhor, senhora, sr, sra, doutor, doutora, dr, dra, enfermeiro, enfermeira, enf,
+      tia, tio, chef, eng, téc`,
     shiftWords: 'turno, plantão, horário, escala, de, da, do',
     presetEndings: 's, o, a, os, as',
   },

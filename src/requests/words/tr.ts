@@ -11,18 +11,20 @@ export const tr: WordTable = {
     quantity: { 0.25: 'çeyrek', 0.5: 'yarım, yarımşar', 1: 'birer', 2: 'ikişer' },
     weekday: numberGroups(
       0,
-      `pazar (günü), paz., pzr., pazar günkü | pazartesi (günü), pzt., ptesi, pztesi, pazartesi günkü | salı (günü), sal.?, salı günkü |
-      çarşamba (günü), çar., çrş., çarş., çarşamba günkü | perşembe (günü), per., prş., perş., perşembe günkü | cuma (günü), cum., cuma günkü |
+      `pazar (günü), paz., pzr., pazar günkü | pazartesi (günü), pzt., ptesi, pztesi, pazartesi günkü |
+      salı (günü), sal.?, salı günkü | çarşamba (günü), çar., çrş., çarş., çarşamba günkü |
+      perşembe (günü), per., prş., perş., perşembe günkü | cuma (günü), cum., cuma günkü |
       cumartesi (günü), cmt., cts., ctesi, cmrtesi, cumartesi günkü`,
     ),
     pluralWeekday: numberGroups(
       0,
-      'pazarlar(ı) | pazartesiler(i) | salılar(ı) | çarşambalar(ı) | perşembeler(i) | cumalar(ı) | cumartesiler(i)',
+      `pazarlar(ı) | pazartesiler(i) | salılar(ı) | çarşambalar(ı) | perşembeler(i) | cumalar(ı) |
+      cumartesiler(i)`,
     ),
     month: numberGroups(
       1,
-      `ocak, oca., ocağ | şubat, şub. | mart, mar.? | nisan, nis. | mayıs, may.? | haziran, haz.? | temmuz, tem. |
-      ağustos, ağu. | eylül, eyl. | ekim, eki.? | kasım, kas.? | aralık, aralığ, ara.?`,
+      `ocak, oca., ocağ | şubat, şub. | mart, mar.? | nisan, nis. | mayıs, may.? | haziran, haz.? |
+      temmuz, tem. | ağustos, ağu. | eylül, eyl. | ekim, eki.? | kasım, kas.? | aralık, aralığ, ara.?`,
     ),
     holiday: {
       '01-01': 'yılbaşı (günü), yeni yıl',
@@ -36,6 +38,8 @@ export const tr: WordTable = {
     dayOffset: {
       0: 'bu-gün, bgn',
       1: 'yarın, yrn, yarn',
+      7: 'haftaya bugün',
+      8: 'haftaya yarın',
       2: 'öbür-gün, yarından sonra, yarından sonraki gün, öbürsü gün, yarın değil öbür gün',
     },
     weekOffset: { 1: 'haftaya, ertesi hafta', 2: 'öbür hafta, haftaya değil öbür hafta' },
@@ -105,17 +109,18 @@ export const tr: WordTable = {
     absence: 'izinli, izinde, raporlu',
     centuryPrefix: 'iki bin',
     label: 'masa, oda, kat, kasa, numara, no, hat, peron',
-    ignored: `iyi akşamlar, iyi geceler, dün akşam, dün gece, bütün gün, tüm gün, biri, birine, birini, birinin, ikisi, ikisini, ikisine, ikisinin, üçü, onu, onun, ona?, ondan?, bir de?, birde?, birden?, birebir,
-      öne`,
+    ignored: `iyi akşamlar, iyi geceler, dün akşam, dün gece, bütün gün, tüm gün, biri, birine, birini,
+      birinin, ikisi, ikisini, ikisine, ikisinin, üçü, onu, onun, ona?, ondan?, bir de?,
+      birebir, öne, birden fazla`,
   },
   lists: {
     prefixes: 'on, yirmi, otuz, kırk, elli',
-    suffixes: `a, e, ya, ye, na, ne, da, de, ta, te, nda, nde, dan, den, tan, ten, ndan, nden, i, u, yi, yu, ni, nu, si, su,
-      in, un, nin, nun, la, le, yla, yle, ki, ku, kini, daki, deki, taki, teki, ndaki, ndeki, inde, inda, unde, unda,
-      sinde, sinda, inden, unden, undan, sinden, sindan, ine, une, una, sine, sina, dir, buçuk, buçukta,
-      m, im, um, lar, ler`,
-    nameSuffixes: `a, e, ya, ye, i, u, yi, yu, in, un, nin, nun, da, de, ta, te, dan, den, tan, ten, la, le, yla, yle,
-      inki, ninki, inkini, ninkini, cim, cum`,
+    suffixes: `a, e, ya, ye, na, ne, da, de, ta, te, nda, nde, dan, den, tan, ten, ndan, nden, i, u, yi,
+      yu, ni, nu, si, su, in, un, nin, nun, la, le, yla, yle, ki, ku, kini, daki, deki, taki, teki, ndaki,
+      ndeki, inde, inda, unde, unda, sinde, sinda, inden, unden, undan, sinden, sindan, ine, une, una,
+      sine, sina, dir, buçuk, buçukta, m, im, um, lar, ler`,
+    nameSuffixes: `a, e, ya, ye, i, u, yi, yu, in, un, nin, nun, da, de, ta, te, dan, den, tan, ten, la,
+      le, yla, yle, inki, ninki, inkini, ninkini, cim, cum`,
     titles: 'dr, doktor, hemşire, şef, sayın, bay, bayan, hem, fzt',
     trailingTitles: 'bey, hanım, abi, abla, usta, hoca, hemşire, öğretmen, amca, teyze, şef, hn',
     shiftWords: 'vardiya, vardiyası, nöbet, nöbeti, mesai, mesaisi',

@@ -39,6 +39,8 @@ export interface WordValues {
   holiday: string;
   dayOffset: number;
   weekOffset: number;
+  /** In weeks. */
+  weekendOffset: number;
   monthOffset: number;
   yearOffset: number;
   /** A week offset that is prefixed to a weekday: "下"周五. */
@@ -153,6 +155,7 @@ export type Marker =
   | 'through' // joins two times or two days, always as a range
   | 'timeTo' // joins only times: dalle 9 "alle" 5
   | 'dayTo' // joins only days: с 12 "по" 15
+  | 'moveTo' // always a move: с 12 "на" 15
   | 'misheardTo' // nine "two" five
   | 'rangeEnd' // 月曜から木曜"まで"
   | 'between'

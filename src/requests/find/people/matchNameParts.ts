@@ -93,7 +93,7 @@ function matchApproximately(scanner: NameScanner, word: Word): NameMatch[] {
   // Hiragana runs on into its particle.
   const spans =
     word.script === 'hiragana' ? listNameSpans(scanner, word).reverse() : listNameSpans(scanner, word);
-  for (const span of spans) {
+  for (const span of mayHaveAffix(scanner, word) ? spans : [word]) {
     const spelling = scanner.text.folded.slice(span.start, span.end);
     if (isOrdinaryWord(scanner, spelling)) return [];
     const parts = findSimilarParts(scanner, spelling, word);

@@ -1,11 +1,32 @@
 import { isPossibleDate } from '../../days/expressions';
 import type { Span } from '../../mentions';
 import { spansOverlap } from '../candidates';
-import { type Chart, type Item, startsWithDigit } from '../chart';
-import { hasPlainDay } from './dateRules';
+import { type Category, type Chart, type Item, startsWithDigit } from '../chart';
+
 import { defineRule, type Rule } from './defineRule';
 import { isCount } from './numberRules';
 import { createDateRange } from './rangeRules';
+
+const DAY_CATEGORIES: Category[] = [
+  'weekday',
+  'pluralWeekday',
+  'weekend',
+  'date',
+  'holiday',
+  'dayOffset',
+  'todayPart',
+  'tomorrowPart',
+  'frame',
+];
+
+/** A request needs a day, so doubtful readings count as days when it has no plain one. */
+export function hasPlainDay(chart: Chart, besides?: Span): boolean {
+  return DAY_CATEGORIES.some((category) =>
+    chart
+      .listItems(category)
+      .some((item) => (!item.isWeak || category === 'weekday') && !(besides && spansOverlap(item, besides))),
+  );
+}
 
 function listOtherHours(span: Span, chart: Chart): Item[] {
   return chart.listItems('hours').filter((hours) => !spansOverlap(hours, span));
@@ -87,3 +108,33 @@ export const BARE_NUMBER_RULES: readonly Rule[] = [
     { score: 0.7 },
   ),
 ];
+
+/** Reads the bare numbers of "12, 13 and 14 March", "March 3, 4 and 5" and "с 20 на 22 марта" as dates. */
+export function addListedDates(chart: Chart): void {
+  function addDate(number: Item<number>): void {
+    if (number.isWeak || chart.hasItemAt('date', number.start) || !isPossibleDate({ day: number.value }))
+      return;
+    chart.addItem('date', { ...number, value: { day: number.value }, score: -0.3 });
+  }
+  function listNumbersBefore(link: Category, date: Item): Item<number>[] {
+    return chart
+      .listItemsBefore(link, date.start)
+      .flatMap(({ start }) => chart.listItemsBefore('number', start));
+  }
+
+  // The loop also visits the dates that it adds.
+  for (const date of chart.listItems('date')) {
+    if (date.isWeak) continue;
+    const earlier = listNumbersBefore('and', date).filter(
+      (number) => number.value < date.value.day && !chart.hasItemBefore('timeCue', number.start),
+    );
+    const later = chart.listItemsAt('and', date.next).flatMap((link) => {
+      const numbers = chart
+        .listItemsAt('number', link.next)
+        .filter((number) => number.value > date.value.day);
+      // "on the 3rd, 12 guests" is no list.
+      return link.text === ',' ? numbers.filter((number) => chart.hasItemAt('and', number.next)) : numbers;
+    });
+    for (const number of [...earlier, ...later, ...listNumbersBefore('moveTo', date)]) addDate(number);
+  }
+}

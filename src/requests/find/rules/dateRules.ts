@@ -1,61 +1,14 @@
-import { addDays, getWeekday } from '../../../schedule/dates';
-import type { Weekday } from '../../../schedule/types';
-import { findDate } from '../../days/calendar';
 import { isPossibleDate } from '../../days/expressions';
-import type { Span, SpokenDate } from '../../mentions';
-import { spansOverlap } from '../candidates';
-import { type Category, type Chart, type Item, startsWithDigit } from '../chart';
-import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
-import { isCount } from './numberRules';
+import type { SpokenDate } from '../../mentions';
+import { type Chart, type Item, startsWithDigit } from '../chart';
+import { defineRule, defineUnion, type Rule } from './defineRule';
 
-const DAY_CATEGORIES: Category[] = [
-  'weekday',
-  'pluralWeekday',
-  'weekend',
-  'date',
-  'holiday',
-  'dayOffset',
-  'todayPart',
-  'tomorrowPart',
-  'frame',
-];
-
-/** A request needs a day, so doubtful readings count as days when it has no plain one. */
-export function hasPlainDay(chart: Chart, besides?: Span): boolean {
-  return DAY_CATEGORIES.some((category) =>
-    chart
-      .listItems(category)
-      .some((item) => (!item.isWeak || category === 'weekday') && !(besides && spansOverlap(item, besides))),
-  );
-}
-
-function checkDate(date: SpokenDate): SpokenDate | null {
+export function checkDate(date: SpokenDate): SpokenDate | null {
   return isPossibleDate(date) ? date : null;
 }
 
 function addYear(date: SpokenDate, year: number): SpokenDate | null {
   return date.month !== undefined && date.year === undefined ? { ...date, year } : null;
-}
-
-/** In "Saturday 3 people are off" the number is no date. It is one when a coming 3rd is a Saturday. */
-export function isComingDate(day: number, weekday: Weekday, { today }: Chart): boolean {
-  const first = findDate({ day }, today);
-  const second = first && day > 12 && findDate({ day }, addDays(first, 1));
-  return [first, second].some((date) => date && getWeekday(date) === weekday);
-}
-
-function readWeekdayAndNumber(weekday: Item<Weekday>, number: Item<number>, chart: Chart): SpokenDate | null {
-  const date = checkDate({ day: number.value, weekday: weekday.value });
-  if (!date || number.isWeak || weekday.end === number.start || chart.hasItemAt('suffix', number.next))
-    return null;
-  if (weekday.isWeak && chart.hasItemAt('hours', number.start)) return null;
-  const isWholeText = weekday.start === 0 && number.next >= chart.text.folded.length;
-  const hasDateCue = chart.hasItemBefore('dateCue', weekday.start);
-  return isWholeText ||
-    (hasDateCue && !isCount(number, chart)) ||
-    isComingDate(date.day, weekday.value, chart)
-    ? date
-    : null;
 }
 
 /** 3日 is both "the 3rd" and "three days". It is a count in 明日から3日, unless まで or a particle follows. */
@@ -77,15 +30,6 @@ function isDayCount(number: Item<number>, suffix: Item, chart: Chart): boolean {
   );
 }
 
-function isWeekdayInitial({ start, end, next }: Item, chart: Chart): boolean {
-  const { folded, wordAt } = chart.text;
-  if (/['\d]/.test(folded.charAt(start - 1))) return false;
-  const isInRange =
-    (/[-/]/.test(folded.charAt(end)) && chart.hasItemAt('weekdayInitial', end + 1)) ||
-    (/[-/]/.test(folded.charAt(start - 1)) && chart.hasItemBefore('weekdayInitial', start - 1));
-  return isInRange || (wordAt[start]?.isCapitalized === true && chart.hasItemAt('hours', next));
-}
-
 /** The Portuguese "dez" (ten) and the Spanish "mar" (Tuesday). */
 function isAlsoNumberOrWeekday(month: Item, chart: Chart): boolean {
   return month.isWeak && (chart.hasItemAt('number', month.start) || chart.hasItemAt('weekday', month.start));
@@ -99,43 +43,13 @@ function isOrdinalDot(dot: Item, { text }: Chart): boolean {
     : /[,:\d-]/.test(text.folded.charAt(dot.next));
 }
 
-/** Reads the bare numbers of "12, 13 and 14 March" and "March 3, 4 and 5" as dates. */
-function addListedDates(chart: Chart): void {
-  function addDate(number: Item<number>): void {
-    const isTaken = chart.hasItemAt('date', number.start) || chart.hasItemBefore('timeCue', number.start);
-    if (isTaken || number.isWeak || !isPossibleDate({ day: number.value })) return;
-    chart.addItem('date', { ...number, value: { day: number.value }, score: -0.3 });
-  }
-  // The loop also visits the dates that it adds.
-  for (const date of chart.listItems('date')) {
-    if (date.isWeak) continue;
-    const before = chart
-      .listItemsBefore('and', date.start)
-      .flatMap((link) => chart.listItemsBefore('number', link.start));
-    const after = chart.listItemsAt('and', date.next).flatMap((link) => {
-      const numbers = chart.listItemsAt('number', link.next);
-      // "on the 3rd, 12 guests" is no list.
-      return link.text === ',' ? numbers.filter((number) => chart.hasItemAt('and', number.next)) : numbers;
-    });
-    before.filter((number) => number.value < date.value.day).forEach(addDate);
-    after.filter((number) => number.value > date.value.day).forEach(addDate);
-  }
-}
-
 export const DATE_RULES: readonly Rule[] = [
   // "3月", "2027年"
   defineRule('month', ['number', 'monthSuffix'], ([{ value }]) => (value >= 1 && value <= 12 ? value : null)),
   defineRule('month', ['monthPrefix', 'number'], ([, { value }]) =>
     value >= 1 && value <= 12 ? value : null,
   ),
-  defineRule('weekday', ['dayPrefix', 'weekday'], ([, weekday]) => weekday.value, { score: 0.1 }),
-  // "M-F", "W 12-8"
-  defineRule(
-    'weekday',
-    ['weekdayInitial'],
-    ([initial], chart) => (isWeekdayInitial(initial, chart) ? initial.value : null),
-    { isWeak: true },
-  ),
+
   defineRule('month', ['monthPrefix', 'month'], ([, month]) => month.value),
   // "'27", "twenty twenty-seven"
   defineRule('year', ['number'], ([{ start, end, value }], { text }) =>
@@ -143,6 +57,12 @@ export const DATE_RULES: readonly Rule[] = [
   ),
   defineRule('year', ['centuryPrefix', 'number'], ([, { value }]) =>
     value > 20 && value < 100 ? 2000 + value : null,
+  ),
+  defineRule(
+    'year',
+    ['centuryPrefix', 'number', 'number'],
+    ([, tens, unit]) => 2000 + tens.value * 10 + unit.value,
+    { followedBy: 'yearSuffix' },
   ),
   defineRule('year', ['year', 'yearSuffix'], ([year]) => year.value),
 
@@ -247,44 +167,4 @@ export const DATE_RULES: readonly Rule[] = [
   defineRule('date', ['datePrefix', 'date'], ([, date]) =>
     date.value.month === undefined ? null : date.value,
   ),
-
-  // "Friday the 14th", "Freitag, den 14.", "3月14日(金)", "14 Mart Cuma"
-  defineRule('date', ['weekday', 'comma?', 'article?', 'date'], ([weekday, , , date]) => ({
-    ...date.value,
-    weekday: weekday.value,
-  })),
-  defineRule('date', ['weekday', 'openBracket', 'date', 'closeBracket'], ([weekday, , date]) => ({
-    ...date.value,
-    weekday: weekday.value,
-  })),
-  defineRule(
-    'date',
-    ['number', 'openBracket', 'weekday', 'closeBracket'],
-    ([day, , weekday]) => checkDate({ day: day.value, weekday: weekday.value }),
-    { score: -2 },
-  ),
-  defineRule('date', ['date', 'openBracket', 'weekday', 'closeBracket'], ([date, , weekday]) => ({
-    ...date.value,
-    weekday: weekday.value,
-  })),
-  defineRule(
-    'date',
-    ['date', 'possessive?', 'weekday'],
-    ([date, , weekday]) =>
-      date.isWeak || date.value.weekday !== undefined ? null : { ...date.value, weekday: weekday.value },
-    { score: -0.1 },
-  ),
-  defineRule(
-    'date',
-    ['weekday', 'number'],
-    ([weekday, number], chart) => readWeekdayAndNumber(weekday, number, chart),
-    { score: ([, number]) => 0.3 + cancelCoverage(number) },
-  ),
-  defineRule('date', ['weekday', 'comma?', 'dottedNumber'], ([weekday, , number], chart) =>
-    readWeekdayAndNumber(weekday, number, chart),
-  ),
-  // "next Friday the 14th"
-  defineRule('date', ['next', 'date'], ([, date]) => (date.isWeak ? null : date.value)),
-  defineRule('date', ['this', 'date'], ([, date]) => (date.isWeak ? null : date.value)),
-  addListedDates,
 ];

@@ -3,7 +3,7 @@ import type { Weekday } from '../../../schedule/types';
 import { describesDate } from '../../days/calendar';
 import type { DayDuration, DayExpression } from '../../mentions';
 import type { Chart, Item } from '../chart';
-import { hasPlainDay } from './dateRules';
+import { hasPlainDay } from './bareNumberRules';
 import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
 import { createPeriod } from './frameRules';
 
@@ -85,6 +85,12 @@ export const DAY_RULES: readonly Rule[] = [
       day.isWeak ? null : { kind: 'within', days: day.value, frame: createPeriod('week', offset.value) },
     { score: 0.2 },
   ),
+  defineRule(
+    'day',
+    ['weekendOffset'],
+    ([offset]) => ({ kind: 'within', days: { kind: 'weekend' }, frame: createPeriod('week', offset.value) }),
+    { score: 0.2 },
+  ),
   // "all weekend"
   defineRule('day', ['whole', 'article?', 'day'], ([, , day]) =>
     day.value.kind === 'weekend' ? day.value : null,
@@ -100,6 +106,10 @@ export const DAY_RULES: readonly Rule[] = [
     word.isWeak && hasPlainDay(chart) ? null : duration.value,
   ),
   defineRule('delay', ['in', 'duration', 'fromNow'], ([, duration]) => duration.value),
+  // "через месяц"
+  defineRule('delay', ['in', 'monthUnit'], () => ({ count: 1, unit: 'month' }), {
+    score: ([word]) => cancelCoverage(word),
+  }),
   // "morgen in einer Woche", "आज से तीन दिन बाद"
   defineRule(
     'day',

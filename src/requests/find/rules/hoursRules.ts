@@ -1,8 +1,9 @@
 import { MINUTES_PER_HOUR } from '../../../schedule/times';
 import type { SpokenTime } from '../../mentions';
 import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
-import { isComingDate } from './dateRules';
+
 import { defineLink, defineRule, type Rule } from './defineRule';
+import { isComingDate } from './weekdayRules';
 
 const RANGE_SCORE = 0.5;
 /** "925" and "1026": dictation wrote "to" as a digit. */
@@ -33,24 +34,33 @@ function isDateBeforeTime(from: Item<SpokenTime>, link: Item, to: Item, chart: C
   return weekdays.some((weekday) => isComingDate(from.value.hour, weekday.value, chart));
 }
 
+/** "pause de 1h à midi" and "descanso de una hora a las 2" are a length and a time. */
+function isLengthBeforeTime(from: Item, link: Item, to: Item<SpokenTime>, chart: Chart): boolean {
+  const minutes = chart.findItem('length', from)?.value ?? Infinity;
+  const maxMinutes = chart.hasItemBefore('lengthCue', from.start) ? 120 : 90;
+  if (minutes > maxMinutes || (!chart.hasItemAt('to', link.start) && !chart.hasItemAt('timeTo', link.start)))
+    return false;
+  return (
+    !chart.hasItemBefore('timeCue', from.start) && (to.value.hour >= 10 || !chart.findItem('length', to))
+  );
+}
+
 function readLinkedTimes(
   from: Item<SpokenTime>,
   link: Item,
   to: Item<SpokenTime>,
   chart: Chart,
 ): Values['hours'] | null {
-  return (from.isWeak && link.isWeak) || isDateBeforeTime(from, link, to, chart)
-    ? null
-    : joinTimes(from, to, chart);
+  if (isDateBeforeTime(from, link, to, chart) || isLengthBeforeTime(from, link, to, chart)) return null;
+  return from.isWeak && link.isWeak ? null : joinTimes(from, to, chart);
 }
 
 /** "9h 17h", "9 17", "nine five": nothing joins the ends, so they must be in the same notation. */
 function areAdjacentEnds(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): boolean {
-  // In "13:15 1h" the second is a length.
-  const isLength = chart
-    .listItemsAt('length', to.start)
-    .some((length) => length.value < 2 * MINUTES_PER_HOUR);
-  if (isLength && from.value.hour < 16) return false;
+  // In "13:15 1h" and "a las 8 seis horas" the second is a length.
+  const isLength = to.value.hour <= 12 && chart.findItem('length', to);
+  if (isLength && (!chart.findItem('length', from) || (to.value.hour < 2 && from.value.hour < 16)))
+    return false;
   if (!from.isWeak && !to.isWeak) return true;
   if (startsWithDigit(from) !== startsWithDigit(to) || from.end === to.start || to.text === '00')
     return false;
@@ -67,6 +77,8 @@ function addDictatedRanges(chart: Chart): void {
 
 export const HOURS_RULES: readonly Rule[] = [
   defineLink('timeLink', ['dash', 'to', 'through', 'timeTo']),
+  // "nine-to-five"
+  defineRule('timeLink', ['dash', 'to', 'dash'], () => true),
   // "9 -> 5", "9 -- 5"
   defineRule('timeLink', ['dash', 'timeLink'], ([, link]) => (link.text.length === 1 ? true : null)),
   defineRule(

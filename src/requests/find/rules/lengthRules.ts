@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK } from '../../../schedule/dates';
 import { MINUTES_PER_HOUR } from '../../../schedule/times';
 import type { DayDuration } from '../../mentions';
-import { defineRule, type Rule } from './defineRule';
+import { cancelCoverage, defineRule, type Rule } from './defineRule';
 
 function createDuration(count: number, unit: DayDuration['unit']): DayDuration | null {
   return Number.isInteger(count) && count > 0 ? { count, unit } : null;
@@ -30,7 +30,10 @@ export const LENGTH_RULES: readonly Rule[] = [
   ),
 
   defineRule('duration', ['dayCount'], ([days]) => createDuration(days.value, 'day')),
-  defineRule('duration', ['quantity', 'extra?', 'dayUnit'], ([count]) => createDuration(count.value, 'day')),
+  defineRule('duration', ['quantity', 'extra?', 'dayUnit'], ([count]) => createDuration(count.value, 'day'), {
+    // "7 to 7 nights"
+    score: ([, , unit]) => (unit.isWeak ? cancelCoverage(unit) : 0),
+  }),
   defineRule('duration', ['quantity', 'workdayUnit'], ([count]) => createDuration(count.value, 'workday')),
   defineRule('duration', ['quantity', 'extra?', 'weekUnit'], ([count]) =>
     createDuration(count.value * DAYS_PER_WEEK, 'day'),

@@ -205,6 +205,10 @@ export const TIME_RULES: readonly Rule[] = [
     ([time, part], chart) => addTrailingDayPart(time, part, chart),
     { score: ([, part], chart) => (chart.hasItemAt('dayPart', part.start) ? 0.5 : 0.7) },
   ),
+  // "翌日の朝", "다음날 아침"
+  defineRule('dayPart', ['dayPart', 'possessive?', 'dayPart'], ([first, , second]) =>
+    first.value === 'am' && second.value === 'morning' ? 'am' : null,
+  ),
   // "abends 9", "夜の9時"
   defineRule(
     'time',

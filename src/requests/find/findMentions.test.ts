@@ -1,0 +1,123 @@
+import fc from 'fast-check';
+
+import { createRequestContext, createTeam, describeMentions } from '../../../test/support/mentions';
+import { type Language, LANGUAGES } from '../../schedule/languages';
+import { getLexicon } from '../words/lexicon';
+import { findMentions } from './findMentions';
+
+const team = createTeam(['Ana', 'Ben']);
+
+test('gives spans into the text as it was entered', () => {
+  const text = '😀  Aña works ９－５ on Fri';
+  const { mentions } = findMentions(text, createRequestContext('en', { team }));
+  expect(mentions.map(({ start, end }) => text.slice(start, end))).toEqual(['Aña', '９－５', 'Fri']);
+});
+
+test.each<[Language, string]>([
+  ['es', 'Ana trabaja el viernes de nueve a cinco'],
+  ['fr', 'Ana travaille vendredi de 9h à 17h'],
+  ['de', 'Ana arbeitet am Freitag von neun bis fünf'],
+  ['it', 'Ana lavora venerdì dalle nove alle cinque'],
+  ['pt', 'Ana trabalha na sexta das nove às cinco'],
+  ['ru', 'Ana работает в пятницу с 9 до 5'],
+  ['tr', "Ana cuma günü 9'dan 5'e çalışıyor"],
+  ['ar', 'Ana تعمل الجمعة من 9 إلى 5'],
+  ['hi', 'Ana ko parso 9 se 5 lagao'],
+  ['ja', 'Anaは金曜9時から5時まで'],
+  ['ko', 'Ana 금요일 9시부터 5시까지'],
+  ['zh', 'Ana周五九点到五点上班'],
+])('on Auto, detects and reads %s in an English app', (language, text) => {
+  const context = createRequestContext('en', { team });
+  expect(findMentions(text, context).language).toBe(language);
+  expect(describeMentions(text, context)).toBe('Ana, 01-15, 09:00-17:00');
+});
+
+test('on Auto, reads a mix of two languages', () => {
+  expect(
+    describeMentions('Ana libra mañana and Ben works Friday', createRequestContext('de', { team })),
+  ).toBe('Ana, 01-14, Ben, 01-15');
+});
+
+test('with a fixed language, does not read another', () => {
+  const { mentions } = findMentions(
+    'Ana libra mañana',
+    createRequestContext('de', { team, detectLanguage: false }),
+  );
+  expect(mentions.filter(({ type }) => type === 'day')).toEqual([]);
+});
+
+test.each<Language>(['de', 'tr', 'hi', 'it', 'es'])(
+  'in an app set to %s, English short words are no mentions',
+  (language) => {
+    const text = 'so can Ana do the one that is due on Friday for once';
+    expect(describeMentions(text, createRequestContext(language, { team }))).toBe('Ana, 01-15');
+  },
+);
+
+test.each<[Language, string | null, string]>([
+  ['en', null, '03-04'],
+  ['en', 'GB', '04-03'],
+  ['es', null, '04-03'],
+  ['es', 'US', '03-04'],
+])('reads 3/4 in %s with the region %s as %s', (language, region, expected) => {
+  expect(describeMentions('3/4', createRequestContext(language, { region }))).toBe(expected);
+});
+
+test.each([
+  'table 12',
+  'room 204',
+  'call 555-1234',
+  'good morning',
+  'last Friday',
+  'two days ago',
+  '[12/01, 7:20 pm]',
+])('finds nothing in "%s"', (text) => {
+  expect(describeMentions(text, createRequestContext('en'))).toBe('');
+});
+
+test('keeps the parts of a date as they were said', () => {
+  expect(findMentions('Mon 3/1', createRequestContext('en')).mentions).toMatchObject([
+    { expression: { kind: 'date', weekday: 1, month: 3, day: 1 } },
+  ]);
+});
+
+test.each(LANGUAGES)('%s: knows the month and weekday names of CLDR', (language) => {
+  const context = createRequestContext(language);
+  for (let monthIndex = 0; monthIndex < 12; monthIndex++) {
+    for (const width of ['long', 'short'] as const) {
+      const date = new Date(2027, monthIndex, 20);
+      const text = new Intl.DateTimeFormat(language, {
+        weekday: width,
+        day: 'numeric',
+        month: width,
+        year: 'numeric',
+      }).format(date);
+      const expression = { weekday: date.getDay(), day: 20, month: monthIndex + 1, year: 2027 };
+      expect({ text, ...findMentions(text, context) }).toMatchObject({ text, mentions: [{ expression }] });
+    }
+  }
+});
+
+test.each(LANGUAGES)('%s: any sequence of table words gives ordered mentions that resolve', (language) => {
+  const context = createRequestContext(language, { team });
+  const token = fc.oneof(
+    fc.constantFrom(...getLexicon(language).phrases),
+    fc.nat(40).map(String),
+    fc.constantFrom('Ana', '-', '/', '.', ':', '2027', '999'),
+  );
+  const request = fc
+    .tuple(fc.array(token, { maxLength: 12 }), fc.constantFrom(' ', ''))
+    .map(([tokens, separator]) => tokens.join(separator));
+  fc.assert(
+    fc.property(request, (text) => {
+      const offsets = [
+        0,
+        ...findMentions(text, context).mentions.flatMap(({ start, end }) => [start, end]),
+        text.length,
+      ];
+      expect(offsets).toEqual([...offsets].sort((first, second) => first - second));
+      expect(describeMentions(text, context)).not.toMatch(/NaN|undefined/);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+});
