@@ -24,3 +24,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 72 }),
   };
 });
+
+// Where it sees Node's Buffer, @exodus/bytes takes Expo's UTF-8-only TextDecoder for Node's. A phone has no Buffer.
+jest.mock('../../node_modules/@exodus/bytes/fallback/platform.native.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const platform = jest.requireActual('../../node_modules/@exodus/bytes/fallback/platform.native.js');
+  globalThis.Buffer = Buffer;
+  return platform;
+});

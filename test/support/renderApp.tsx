@@ -69,3 +69,10 @@ export async function answerDialog(device, label) {
   await flushPendingWork();
   return dialog;
 }
+
+/** Opens a file in the running app, as another app would. */
+export async function openFile(device, bytes, name) {
+  const file = await act(async () => device.inbox.openFile(bytes, name));
+  await flushPendingWork();
+  return file;
+}
