@@ -1,10 +1,10 @@
 import { inheritFrame, isAscending } from '../days/expressions';
 import type { DayExpression, DayPart } from '../mentions';
 import { type Candidate, spansOverlap } from './candidates';
-import type { Category, Chart } from './chart';
-import { skipSeparators } from './splitText';
+import type { Category, Chart, Item } from './chart';
+import { isSpacedScript, skipSeparators } from './splitText';
 
-const LIST_CONNECTORS: Category[] = ['and', 'article', 'dayCue', 'dateCue', 'dot'];
+const LIST_CONNECTORS: Category[] = ['and', 'article', 'on', 'dateCue', 'dot'];
 const NEIGHBOR_CONNECTORS: Category[] = [
   'and',
   'dayLink',
@@ -15,8 +15,10 @@ const NEIGHBOR_CONNECTORS: Category[] = [
   'openBracket',
   'closeBracket',
 ];
+const HOURS_PREPOSITIONS: Category[] = ['timeCue', 'weakTimeCue', 'of', 'colon', 'openBracket'];
 /** In characters: "le soir à partir de 6h". */
 const MAX_DAY_PART_DISTANCE = 16;
+const MAX_UNSPACED_DAY_PART_DISTANCE = 3;
 
 type DayCandidate = Candidate & { mention: { type: 'day'; expression: DayExpression } };
 
@@ -82,37 +84,42 @@ export function includeArticles(selected: readonly Candidate[], chart: Chart): v
   });
 }
 
-function findNearbyDayPart(
-  candidate: Candidate,
+function isNearbyDayPart(
+  part: Item,
+  hours: Candidate,
   selected: readonly Candidate[],
   chart: Chart,
-): DayPart | undefined {
-  const nearbyPart = chart.listItems('dayPart').find((part) => {
-    const gap = { start: Math.min(part.end, candidate.end), end: Math.max(part.start, candidate.start) };
-    const gapText = chart.text.folded.slice(gap.start, gap.end);
-    const isLeading = part.start < candidate.start;
-    if (
-      part.isWeak ||
-      gapText.length > (isLeading ? MAX_DAY_PART_DISTANCE : 1) ||
-      /[.;!?\n]|,.{5}/.test(gapText)
-    )
-      return false;
-    // A part of the day that another mention owns, or that lies beyond other hours, says nothing of these.
-    return !selected.some((other) => {
-      const type = other.mention?.type;
-      return spansOverlap(other, part)
-        ? type !== 'preset'
-        : (type === 'hours' || type === 'time') && spansOverlap(other, gap);
-    });
-  });
-  return nearbyPart?.value;
+): boolean {
+  const { text } = chart;
+  const gap = { start: Math.min(part.end, hours.end), end: Math.max(part.start, hours.start) };
+  const gapText = text.folded.slice(gap.start, gap.end);
+  if (part.isWeak || gapText.length > MAX_DAY_PART_DISTANCE || /[.;!?\n]|,.{5}/.test(gapText)) return false;
+  const owner = selected.find((other) => spansOverlap(other, part));
+  if (owner && owner.mention?.type !== 'preset') return false;
+  if (part.start >= hours.end) return gapText.trim() === '';
+
+  const typesBetween = selected
+    .filter((other) => spansOverlap(other, gap))
+    .map((other) => other.mention?.type);
+  const word = text.wordAt[part.start];
+  // A preset further away is what the hours replace, and a lone 夜 is more likely part of another word.
+  if (owner)
+    return (
+      areConnected(chart, owner.end, hours.start, HOURS_PREPOSITIONS) &&
+      !chart.hasItemBefore('dayLink', hours.start) &&
+      !chart.hasItemBefore('moveTo', hours.start)
+    );
+  if (word && !isSpacedScript(word.script)) return gapText.length <= MAX_UNSPACED_DAY_PART_DISTANCE;
+  return !typesBetween.includes('hours') && !typesBetween.includes('time');
 }
 
 export function attachNearbyDayParts(selected: readonly Candidate[], chart: Chart): void {
   for (const candidate of selected) {
     const { mention } = candidate;
     if (mention?.type !== 'hours' && mention?.type !== 'time') continue;
-    const dayPart = findNearbyDayPart(candidate, selected, chart);
-    if (dayPart) mention.nearbyDayPart = dayPart;
+    const nearbyPart = chart
+      .listItems('dayPart')
+      .find((part) => isNearbyDayPart(part, candidate, selected, chart));
+    if (nearbyPart) mention.nearbyDayPart = nearbyPart.value;
   }
 }

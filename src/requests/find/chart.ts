@@ -55,6 +55,7 @@ interface PhraseValues {
   weekdayList: Weekday[];
   /** A weekday in the singular or the plural. */
   anyWeekday: Weekday;
+  listedWeekday: Weekday;
   /** "next four" */
   repeatCount: number;
   day: DayExpression;

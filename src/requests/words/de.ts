@@ -154,6 +154,7 @@ export const de: WordTable = {
     absence: 'urlaub, krank, frei, krankgeschrieben',
     weekNumberPrefix: 'kw, kalenderwoche',
     fromNow: 'später?',
+    on: 'am',
     label: 'tisch, zimmer, station, raum, bett, kasse, nummer, nr., linie, halle, tor, etage, saal, tour',
     ignored: `guten morgen, guten abend, gute nacht, guten tag, schönes wochenende, am morgen, gestern morgen,
       gestern abend, den ganzen tag`,

@@ -34,7 +34,7 @@ export const en: WordTable = {
       wednes., wensday, wendsday, wednsday, wedensday, wendesday, wedesday, wednseday, wenesday |
       thursday, thu., thur., thurs., thrusday, thurday, thusday, thursdy, thirsday, th? |
       friday, fri., firday, fridy, frday, fryday, friady, fr? |
-      saturday, sat., saterday, satuday, saturdy, satruday, sa?`,
+      saturday, sat., sat'day, saterday, satuday, saturdy, satruday, sa?`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -131,7 +131,7 @@ export const en: WordTable = {
     workdays: 'week-days, work-days, working days, business days',
     everyDay:
       'every-day, each day, daily, every single day, all days, every night, every morning, every evening',
-    every: 'every, each, all (the)',
+    every: 'every, each, all (the)?',
     everyOther: 'every other, every second, alternate, alternating',
     this: 'this, current',
     next: 'next, nxt, (this) coming, (this) upcoming, following, this next',
@@ -173,6 +173,7 @@ export const en: WordTable = {
     trailingEndOf: 'end',
     centuryPrefix: 'twenty, two thousand (and)',
     numberSuffix: 'ish',
+    on: 'on',
     label: `table, room, ward, bed, floor, aisle, bay, gate, number, route, bus, line, unit, lane, party of,
       size, level, section, zone`,
     ignored: `good morning, good afternoon, good evening, good night, last night, yesterday morning,

@@ -154,7 +154,7 @@ export const es: WordTable = {
     fromNow: 'después?, más tarde?',
     dateListCue: 'los',
     label: 'mesa, habitación, sala, cama, planta, piso, caja, número, pasillo, línea, ruta, box',
-    ignored: `buenos días, buenas tardes, buenas noches, la mañana, todo el día, un día libre, los dos,
+    ignored: `buenos días, buenas tardes, buenas noches, la mañana, todo el día, un día libre,
       ayer por la mañana, jueves santo, viernes santo, semana santa, lunes de pascua, domingo de ramos,
       más tarde, ese día, mismo día`,
   },

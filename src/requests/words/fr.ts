@@ -115,7 +115,7 @@ export const fr: WordTable = {
     whole: 'tout, toute, tte',
     trailingWhole: 'entier, entière, complète, -ci',
     rest: '(tout le) reste, restant',
-    weekOf: 'semaine du',
+    weekOf: 'semaine du, sem. du',
     startOf: 'début',
     middleOf: 'mi, milieu',
     endOf: 'fin',

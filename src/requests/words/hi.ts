@@ -130,6 +130,7 @@ export const hi: WordTable = {
     centuryPrefix: 'दो हज़ार',
     trailingDateCue: 'को, ko',
     minusMinutes: 'बजने में, bajne mein, bajne me',
+    datePrefix: 'दिनांक',
     label: 'टेबल, कमरा, रूम, वार्ड, बेड, नंबर, गेट, काउंटर, लाइन',
     ignored: 'शुभ रात्रि, पूरे दिन, शुक्र है, आज कल, कर दो, दे दो, लगा दो, kar do, de do, laga do, daal do, rakh do',
   },

@@ -155,6 +155,7 @@ export const it: WordTable = {
     absence: 'ferie, malattia',
     centuryPrefix: 'duemila',
     fromNow: 'dopo?',
+    on: 'di',
     label: 'tavolo, camera, stanza, sala, letto, piano, cassa, numero, linea, reparto',
     ignored: `buona sera, buona notte, buon weekend, buon fine settimana, ieri sera, ieri mattina,
       tutto il giorno, tutti e due, tutte e due, lunedì dell'angelo, venerdì santo, quel giorno,

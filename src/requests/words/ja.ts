@@ -101,6 +101,7 @@ export const ja: WordTable = {
     lengthCue: 'あと',
     trailingLengthCue: 'ほど, くらい, 連続, 続けて',
     centuryPrefix: '二〇',
+    trailingEvery: 'ごと',
     ignored: `一時的, 一時間違, 十分に, 十分な, 十分です, 一日中, 1日中, 丸一日, 丸1日, 昨日の夜, ごじゃ,
       さんじゃ, よじゃ, くじゃ, きょうだい, きょうし`,
   },

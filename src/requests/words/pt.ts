@@ -137,6 +137,7 @@ export const pt: WordTable = {
     weakTimeCue: 'entra, sai, chega, começa',
     centuryPrefix: 'dois mil e',
     fromNow: 'depois?',
+    on: 'na, no, nas, nos, às, aos',
     label: 'mesa, quarto, sala, leito, cama, andar, caixa, número, linha, loja, posto',
     ignored: `bom dia, boa tarde, boa noite, bom fim de semana, o dia todo, ontem à noite, segunda vez,
       um dia de folga, as duas coisas, sexta-feira santa, domingo de páscoa, quarta-feira de cinzas,

@@ -84,7 +84,7 @@ export const tr: WordTable = {
     weekends: 'hafta-sonları',
     workdays: 'hafta-içi (her gün), hafta içleri, hafta içi günleri, iş günleri',
     everyDay: 'her-gün, her sabah, her akşam, her gece',
-    every: 'her (hafta), tüm, bütün',
+    every: 'her (hafta), tüm?, bütün?',
     trailingEvery: 'günleri',
     everyOther: 'iki haftada bir',
     this: 'bu',

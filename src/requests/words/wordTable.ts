@@ -85,6 +85,7 @@ export type Marker =
   | 'numberSuffix' // 9-"ти"
   | 'extra' // two "more" hours
   | 'counter' // 四"个"周五
+  | 'numeralCompound' // makes a word with a numeral: 一"起", 一"天"
   // Clock times
   | 'noon'
   | 'midnight'
@@ -149,6 +150,7 @@ export type Marker =
   | 'numberLink' // treinta "y" uno
   | 'article'
   | 'of'
+  | 'on' // next week "on" Friday
   | 'possessive' // 来週"の"月曜
   | 'and'
   | 'to' // joins two times; between two days it is a range or a move

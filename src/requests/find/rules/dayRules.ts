@@ -120,7 +120,7 @@ export const DAY_RULES: readonly Rule[] = [
   defineRule('day', ['weekday', 'of?', 'delay'], ([weekday, , delay]) =>
     readWeekdayInWeeks(weekday.value, delay.value),
   ),
-  defineRule('day', ['delay', 'possessive?', 'dayCue?', 'weekday'], ([delay, , , weekday]) =>
+  defineRule('day', ['delay', 'possessive?', 'on?', 'weekday'], ([delay, , , weekday]) =>
     readWeekdayInWeeks(weekday.value, delay.value),
   ),
   // "two days after tomorrow", "a week from Friday", "Tuesday week"

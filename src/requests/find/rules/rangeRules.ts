@@ -31,6 +31,11 @@ function isFollowedByRangeEnd({ next }: Item, chart: Chart): boolean {
   return offsets.some((offset) => chart.hasItemAt('rangeEnd', offset));
 }
 
+/** The "Monday" of "every Monday until March" starts no range. */
+function endsRepeat({ next }: Item, chart: Chart): boolean {
+  return chart.listItemsBefore('day', next).some((day) => day.value.kind === 'repeat');
+}
+
 function fitsFrame(days: DayExpression, frame: DayExpression): boolean {
   if (days.kind === 'repeat' || days.kind === 'list') return true;
   if (days.kind === 'range')
@@ -60,7 +65,7 @@ const WITHIN_RULES: readonly Rule[] = [
   // "next week on Friday", "来週の金曜"
   defineRule(
     'day',
-    ['frame', 'possessive?', 'dayCue?', 'article?', 'day'],
+    ['frame', 'possessive?', 'on?', 'article?', 'day'],
     ([frame, , , , days]) => createWithin(days.value, frame.value),
     { score: 0.1 },
   ),
@@ -78,11 +83,11 @@ export const RANGE_RULES: readonly Rule[] = [
     { score: ([, link]) => cancelCoverage(link) },
   ),
   // "Mon-Thu". "Monday to Thursday" may be a move, so it stays two days unless a closing word follows.
-  defineRule('day', ['day', 'dayRangeLink', 'article?', 'day'], ([from, , , to]) =>
-    createRange(from.value, to.value),
+  defineRule('day', ['day', 'dayRangeLink', 'article?', 'day'], ([from, , , to], chart) =>
+    endsRepeat(from, chart) ? null : createRange(from.value, to.value),
   ),
   defineRule('day', ['day', 'to', 'article?', 'day'], ([from, , , to], chart) =>
-    isFollowedByRangeEnd(to, chart) ? createRange(from.value, to.value) : null,
+    isFollowedByRangeEnd(to, chart) && !endsRepeat(from, chart) ? createRange(from.value, to.value) : null,
   ),
   defineRule(
     'day',
@@ -106,7 +111,7 @@ export const RANGE_RULES: readonly Rule[] = [
     'day',
     ['dayNumber', 'dayLink', 'article?', 'date'],
     ([from, link, , to], chart) =>
-      chart.hasItemAt('date', from.start) && !chart.hasItemAt('dayRangeLink', link.start)
+      !from.isWeak && chart.hasItemAt('date', from.start) && !chart.hasItemAt('dayRangeLink', link.start)
         ? null
         : createDateRange({ day: from.value }, to.value),
     { score: 0.1 },

@@ -8,6 +8,7 @@ import {
   removeFrame,
 } from '../../days/expressions';
 import type { DayExpression } from '../../mentions';
+import { startsWithDigit } from '../chart';
 import { defineRule, defineUnion, type Rule } from './defineRule';
 
 /** "周一三五" and "下周六日": further weekdays that share the first one's 周 and its week. */
@@ -32,9 +33,10 @@ function countItems(expression: DayExpression): number {
 
 export const REPEAT_RULES: readonly Rule[] = [
   defineUnion('anyWeekday', ['weekday', 'pluralWeekday']),
+  defineUnion('listedWeekday', ['anyWeekday', 'weekdayNumeral']),
   defineRule('weekdayList', ['anyWeekday'], ([weekday]) => [weekday.value]),
   ...repeatForWeek((itemCount) =>
-    defineRule('weekdayList', ['weekdayList', 'and?', 'anyWeekday'], ([list, , weekday]) =>
+    defineRule('weekdayList', ['weekdayList', 'and?', 'listedWeekday'], ([list, , weekday]) =>
       list.value.length === itemCount && !list.value.includes(weekday.value)
         ? [...list.value, weekday.value]
         : null,
@@ -55,7 +57,7 @@ export const REPEAT_RULES: readonly Rule[] = [
       'day',
       ['day', 'comma?', 'weekdayNumeral'],
       ([day, , weekday], chart) =>
-        countItems(day.value) === itemCount && !chart.hasItemAt('counter', weekday.next)
+        countItems(day.value) === itemCount && !chart.hasItemAt('numeralCompound', weekday.next)
           ? appendWeekdayNumeral(day.value, weekday.value)
           : null,
       { score: -0.8 },
@@ -77,7 +79,9 @@ export const REPEAT_RULES: readonly Rule[] = [
     from: createWeekday(from.value),
     to: createWeekday(to.value),
   })),
-  defineRule('day', ['every', 'weekend'], () => ({ kind: 'repeat', days: 'weekends' })),
+  defineRule('day', ['every', 'weekend'], () => ({ kind: 'repeat', days: 'weekends' }), {
+    score: ([every]) => (every.isWeak ? -0.1 : 0.1),
+  }),
   defineRule('day', ['every', 'workdayUnit'], () => ({ kind: 'repeat', days: 'workdays' })),
   defineRule('day', ['everyOther', 'weekdayList'], ([, list]) => ({
     kind: 'repeat',
@@ -96,7 +100,14 @@ export const REPEAT_RULES: readonly Rule[] = [
   defineRule('repeatCount', ['next', 'quantity', 'counter?'], ([, count]) =>
     Number.isInteger(count.value) && count.value > 1 ? count.value : null,
   ),
-  defineRule('repeatCount', ['number', 'next'], ([count]) => count.value, { precededBy: 'article' }),
+  defineRule('repeatCount', ['number', 'next'], ([count], chart) =>
+    chart.hasItemBefore('timeLink', count.start) ||
+    chart.hasItemBefore('timeCue', count.start) ||
+    count.value < 2 ||
+    (startsWithDigit(count) && !chart.hasItemBefore('article', count.start))
+      ? null
+      : count.value,
+  ),
   defineRule('day', ['repeatCount', 'anyWeekday'], ([count, weekday]) => ({
     kind: 'repeat',
     days: [weekday.value],

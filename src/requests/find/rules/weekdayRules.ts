@@ -28,6 +28,13 @@ function readWeekdayAndNumber(weekday: Item<Weekday>, number: Item<number>, char
     : null;
 }
 
+/** In "Saturday, 2nd attempt" the ordinal is no date, unless the calendar agrees. */
+function addWeekday(date: Item<SpokenDate>, weekday: Weekday, chart: Chart): SpokenDate | null {
+  const { day, month } = date.value;
+  const isDoubtful = month === undefined && day <= 3 && chart.text.wordAt[date.next] !== undefined;
+  return isDoubtful && !isComingDate(day, weekday, chart) ? null : { ...date.value, weekday };
+}
+
 function isWeekdayInitial({ start, end, next }: Item, chart: Chart): boolean {
   const { folded, wordAt } = chart.text;
   if (/['\d]/.test(folded.charAt(start - 1))) return false;
@@ -49,10 +56,9 @@ export const WEEKDAY_RULES: readonly Rule[] = [
   ),
 
   // "Friday the 14th", "Freitag, den 14.", "3月14日(金)", "14 Mart Cuma"
-  defineRule('date', ['weekday', 'comma?', 'article?', 'date'], ([weekday, , , date]) => ({
-    ...date.value,
-    weekday: weekday.value,
-  })),
+  defineRule('date', ['weekday', 'comma?', 'article?', 'date'], ([weekday, , , date], chart) =>
+    addWeekday(date, weekday.value, chart),
+  ),
   defineRule('date', ['weekday', 'openBracket', 'date', 'closeBracket'], ([weekday, , date]) => ({
     ...date.value,
     weekday: weekday.value,
@@ -70,8 +76,8 @@ export const WEEKDAY_RULES: readonly Rule[] = [
   defineRule(
     'date',
     ['date', 'possessive?', 'weekday'],
-    ([date, , weekday]) =>
-      date.isWeak || date.value.weekday !== undefined ? null : { ...date.value, weekday: weekday.value },
+    ([date, , weekday], chart) =>
+      date.isWeak || date.value.weekday !== undefined ? null : addWeekday(date, weekday.value, chart),
     { score: -0.1 },
   ),
   defineRule(
