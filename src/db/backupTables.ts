@@ -3,6 +3,7 @@ import type { IsoDate } from '../schedule/types';
 import type { DataTotals, UserRows, UserTableName } from '../schedule/userRows';
 import { AI_COMMAND_TABLE } from './aiCommandTable';
 import { SCHEDULE_TABLES } from './scheduleTables';
+import { SHARE_RECORD_TABLE } from './shareRecordTable';
 import type { Table } from './table';
 
 export const ROWS_PER_PAGE = 2000;
@@ -11,6 +12,7 @@ export const ROWS_PER_PAGE = 2000;
 export const BACKUP_TABLES: { [Name in UserTableName]: Table<UserRows[Name]> } = {
   ...SCHEDULE_TABLES,
   aiCommands: AI_COMMAND_TABLE,
+  shareRecords: SHARE_RECORD_TABLE,
 };
 
 /** They describe files on this device, so a backup leaves them out and a restore leaves them alone. */

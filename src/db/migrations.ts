@@ -77,6 +77,16 @@ export const MIGRATIONS: readonly string[] = [
   ) STRICT;
   CREATE INDEX importRecordsByWeek ON importRecords (weekStart);
 
+  CREATE TABLE shareRecords (
+    id TEXT PRIMARY KEY,
+    employeeId TEXT,
+    "from" TEXT NOT NULL,
+    "to" TEXT NOT NULL,
+    sharedAt TEXT NOT NULL,
+    people TEXT NOT NULL,
+    shifts TEXT NOT NULL
+  ) STRICT;
+
   CREATE TABLE aiCommands (
     id TEXT PRIMARY KEY,
     inputText TEXT NOT NULL,

@@ -54,6 +54,12 @@ export function listBreaks<Entry extends PlacedShift>(
   return breaks.filter((shift, index) => breaks.findIndex((other) => other.start === shift.start) === index);
 }
 
+/** Drops the note and every other field that a coworker does not see. */
+export function toShiftSummary(shift: ShiftSummary): ShiftSummary {
+  const { id, employeeId, date, start, end, kind, status } = shift;
+  return { id, employeeId, date, start, end, kind, status };
+}
+
 const KIND_ORDER = { off: 0, work: 1, break: 2 } as const;
 
 /** By date; within a date Off, then work, then breaks, each by start. */

@@ -22,6 +22,8 @@ import { OnboardingScreen } from './onboarding/OnboardingScreen';
 import type { Routes } from './routes';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { SetupScreen } from './setup/SetupScreen';
+import { ExportScreen } from './share/ExportScreen';
+import { ShareScreen } from './share/ShareScreen';
 import { WeekScreen } from './week/WeekScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -66,6 +68,12 @@ export function RootNavigator(): ReactNode {
                 name="Week"
                 component={WeekScreen}
                 options={{ title: t('week.title'), headerShown: false }}
+              />
+              <Stack.Screen name="Share" component={ShareScreen} options={{ title: t('share.title') }} />
+              <Stack.Screen
+                name="Export"
+                component={ExportScreen}
+                options={({ route }) => ({ title: t(`share.format.${route.params.format}`) })}
               />
               <Stack.Screen
                 name="Settings"

@@ -2,6 +2,7 @@ import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Employee, IsoDate } from '../schedule/types';
+import type { ExportFormat } from './share/exportFormats';
 
 export type Routes = {
   Onboarding: undefined;
@@ -11,6 +12,7 @@ export type Routes = {
   Employee: { employee: Employee };
   Setup: undefined;
   Share: undefined;
+  Export: { format: ExportFormat };
   Import: undefined;
   MyShifts: undefined;
   Settings: undefined;

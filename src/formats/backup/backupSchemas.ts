@@ -6,12 +6,13 @@ import { RULE_WINDOW_DAYS, type Settings } from '../../schedule/settings';
 import type { UserRows, UserTableName } from '../../schedule/userRows';
 import { FIELD_SCHEMAS } from '../fieldSchemas';
 
-const { id, name, colorHex, date, time, kind, status, note } = FIELD_SCHEMAS;
+const { text, id, name, colorHex, date, time, kind, status, note } = FIELD_SCHEMAS;
 /** Exactly as `toISOString` writes it, since stored timestamps are compared as text. */
 const timestamp = FIELD_SCHEMAS.timestamp.pattern(/^.{10}T\d\d:\d\d:\d\d\.\d{3}Z$/);
 const nullableId = id.allow(null);
 const nullableTime = time.allow(null);
-const text = Joi.string().allow('');
+/** Text that is stored inside JSON, which can hold any string. */
+const jsonText = Joi.string().allow('');
 const amount = Joi.number().min(0).unsafe();
 const count = Joi.number().integer().min(0);
 const timeRange = Joi.object({ start: time, end: time });
@@ -37,7 +38,7 @@ export const SETTING_SCHEMAS: Record<keyof Settings, Joi.Schema> = {
   clock24: Joi.boolean(),
   onboarded: Joi.boolean(),
   teamId: id,
-  senderLabel: text,
+  senderLabel: jsonText,
   ownEmployeeId: nullableId,
   lastBackupAt: timestamp.allow(null),
 };
@@ -48,7 +49,7 @@ export const COLUMN_SCHEMAS: { [Name in UserTableName]: Record<keyof UserRows[Na
     id,
     name,
     colorHex,
-    aliases: Joi.array().items(text),
+    aliases: Joi.array().items(jsonText),
     archived: Joi.boolean(),
     roleIds: Joi.array().items(id),
     contractMinutes: count.allow(null),
@@ -99,6 +100,15 @@ export const COLUMN_SCHEMAS: { [Name in UserTableName]: Record<keyof UserRows[Na
     exportedAt: timestamp,
     importedAt: timestamp,
     changes: Joi.array().items({ before: shiftSummary.allow(null), after: shiftSummary.allow(null) }),
+  },
+  shareRecords: {
+    id,
+    employeeId: nullableId,
+    from: date,
+    to: date,
+    sharedAt: timestamp,
+    people: Joi.array().items({ id, name }),
+    shifts: Joi.array().items(shiftSummary),
   },
   aiCommands: {
     id,

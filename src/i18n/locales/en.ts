@@ -3,6 +3,7 @@ import * as command from './en/command';
 import * as common from './en/common';
 import * as files from './en/files';
 import * as settings from './en/settings';
+import * as share from './en/share';
 import * as team from './en/team';
 
 /** The source catalogue. Each export of a file under en/ is one top-level section. */
@@ -13,4 +14,5 @@ export const en = {
   ...team,
   ...settings,
   ...files,
+  ...share,
 } as const;

@@ -1,0 +1,50 @@
+import type { Formatter } from '../../i18n/formatter';
+import { listDates } from '../../schedule/dates';
+import { balancePages, estimateLineCount, sumValues } from './pagination';
+import type { RotaEntry, RotaTable } from './rotaTable';
+import { type GridRow, listGridRows } from './weekGrid';
+
+/**
+ * In points. Chat apps scale a photo's longer side down to as little as 1280 pixels. A picture of at
+ * most 9:16 then keeps times 20 pixels high, and fills a phone's screen without zooming.
+ */
+export const PICTURE = {
+  width: 560,
+  maxHeight: 995,
+  /** The title, the day header and the legend. */
+  frameHeight: 190,
+  padding: 14,
+  nameWidth: 126,
+  fontSize: 16,
+  lineHeight: 19,
+  smallFontSize: 13,
+  smallLineHeight: 17,
+  blockHeight: 42,
+  rowPadding: 3,
+  gap: 2,
+} as const;
+
+function getEntryHeight({ breaks, roleName }: RotaEntry): number {
+  const smallLineCount = breaks.length + (roleName === null ? 0 : 1);
+  return PICTURE.blockHeight + PICTURE.gap + smallLineCount * (PICTURE.smallLineHeight + PICTURE.gap);
+}
+
+function estimateRowHeight({ name, cells, notes }: GridRow): number {
+  const nameHeight = estimateLineCount(name, PICTURE.nameWidth / PICTURE.fontSize) * PICTURE.lineHeight;
+  const cellHeights = cells.map((entries) => sumValues(entries.map(getEntryHeight)));
+  const noteLineCounts = notes.map((note) => estimateLineCount(note, PICTURE.width / PICTURE.smallFontSize));
+  return (
+    Math.max(PICTURE.blockHeight, nameHeight, ...cellHeights) +
+    sumValues(noteLineCounts) * PICTURE.smallLineHeight +
+    2 * PICTURE.rowPadding
+  );
+}
+
+/** The rows of each picture of a one-week `rota`. */
+export function layOutPictures(rota: RotaTable, formatter: Formatter): GridRow[][] {
+  const rows = listGridRows(rota, listDates(rota.range), formatter);
+  return balancePages(
+    rows.map((row) => ({ ...row, height: estimateRowHeight(row) })),
+    PICTURE.maxHeight - PICTURE.frameHeight,
+  );
+}
