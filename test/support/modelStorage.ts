@@ -13,7 +13,6 @@ let releasedModel;
 
 /** The released file, with its path on this computer as `url`. */
 export async function getModelRelease() {
-  if (!fs.existsSync(RELEASED_MODEL_PATH)) return getStandInRelease();
   releasedModel ??= describeModel(fs.readFileSync(RELEASED_MODEL_PATH), RELEASED_MODEL_PATH);
   return releasedModel;
 }

@@ -5,7 +5,7 @@ import { seedDatabase } from '../../dev/samples/seed';
 import { seedModel } from '../../dev/samples/seedModel';
 import { SimulatedRecognizer } from '../../dev/speech/simulatedRecognizer';
 import { createTestLifecycle } from './lifecycle';
-import { createTestModelStorage, getModelRelease } from './modelStorage';
+import { createTestModelStorage, getModelRelease, getStandInRelease } from './modelStorage';
 import { MONDAY_MORNING } from './seeds';
 import { openTestConnection } from './sqlite';
 import { createTestInbox } from './testInbox';
@@ -42,7 +42,7 @@ export async function createTestDevice(seed, { now = MONDAY_MORNING, ...override
     speech: new SimulatedRecognizer(),
     llama: nodeLlamaEngine,
     modelStorage: createTestModelStorage(),
-    getModelRelease,
+    getModelRelease: seed?.hasModel ? getModelRelease : getStandInRelease,
     deleteTemporaryFiles: async () => undefined,
     ...overrides,
   };
