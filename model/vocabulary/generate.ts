@@ -2,8 +2,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Language } from '../../src/schedule/languages';
 import { countVocabulary } from './countVocabulary';
+import type { Language } from '../../src/schedule/languages';
 
 const EXAMPLES_DIRECTORY = path.join(__dirname, '../examples');
 const OUTPUT_PATH = path.join(__dirname, '../../src/requests/words/vocabulary.generated.json');

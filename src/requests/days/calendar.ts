@@ -89,8 +89,9 @@ export function addDuration(date: IsoDate, { count, unit }: DayDuration, context
 
 /** The days that `duration` covers when it starts on `first`. */
 export function listDatesFor(first: IsoDate, duration: DayDuration, context: CalendarContext): IsoDate[] {
-  if (duration.unit !== 'workday')
+  if (duration.unit !== 'workday') {
     return listDatesBetween(first, addDays(addDuration(first, duration, context), -1));
+  }
   const last = addDuration(addDays(first, -1), duration, context);
   return listDatesBetween(first, last).filter((date) => isWorkday(date, context));
 }

@@ -126,8 +126,9 @@ export function resolveMove(
 ): { from: IsoDate; to: IsoDate } | null {
   let [fromDate] = resolveInFrame(from, within, context);
   let [toDate] = resolveInFrame(isBareWeekday(to) ? inheritFrame(to, from) : to, within, context);
-  if (!within && isBareDate(from) && to.kind === 'date' && !isBareDate(to))
+  if (!within && isBareDate(from) && to.kind === 'date' && !isBareDate(to)) {
     [fromDate] = resolveNear(from, toDate, context);
+  }
   if (!within && isBareDate(to) && !isBareDate(from)) [toDate] = resolveNear(to, fromDate, context);
   return fromDate && toDate ? { from: fromDate, to: toDate } : null;
 }

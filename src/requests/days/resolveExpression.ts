@@ -63,11 +63,7 @@ function listWeekendStarts(dates: readonly IsoDate[], context: CalendarContext):
 }
 
 /** All days of a week, month or year, past ones included. */
-export function listFrameDates(
-  frame: DayExpression,
-  context: CalendarContext,
-  earliest = context.today,
-): IsoDate[] {
+function listFrameDates(frame: DayExpression, context: CalendarContext, earliest = context.today): IsoDate[] {
   if (frame.kind === 'month') {
     const { year, month } = splitDate(earliest);
     return listMonths(frame.year ?? (frame.month < month ? year + 1 : year), frame.month);
@@ -104,8 +100,9 @@ function selectNth(
 ): IsoDate[] {
   const index = ordinal > 0 ? ordinal - 1 : ordinal;
   if (unit === 'week') return dates.slice(index * DAYS_PER_WEEK).slice(0, DAYS_PER_WEEK);
-  if (unit === 'weekend')
+  if (unit === 'weekend') {
     return listWeekendStarts(dates, context).slice(index).slice(0, 1).flatMap(listWeekend);
+  }
   const matches = dates.filter(
     (date) => unit === 'day' || (unit === 'workday' ? isWorkday(date, context) : getWeekday(date) === unit),
   );

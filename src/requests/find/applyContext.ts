@@ -28,8 +28,9 @@ function areConnected(chart: Chart, from: number, to: number, connectors: readon
   // The loop also visits the offsets that it adds.
   for (const offset of offsets) {
     if (offset >= to) return true;
-    for (const connector of connectors)
+    for (const connector of connectors) {
       chart.listItemsAt(connector, offset).forEach((item) => offsets.add(item.next));
+    }
   }
   return false;
 }
@@ -38,8 +39,9 @@ export function removeUnsupported(selected: readonly Candidate[], chart: Chart):
   return selected.filter((candidate, index) => {
     if (!candidate.needsNeighbor) return true;
     const [previous, next] = [selected[index - 1], selected[index + 1]];
-    if (previous?.mention && areConnected(chart, previous.end, candidate.start, NEIGHBOR_CONNECTORS))
+    if (previous?.mention && areConnected(chart, previous.end, candidate.start, NEIGHBOR_CONNECTORS)) {
       return true;
+    }
     return next?.mention && areConnected(chart, candidate.end, next.start, NEIGHBOR_CONNECTORS);
   });
 }
@@ -79,8 +81,9 @@ export function includeArticles(selected: readonly Candidate[], chart: Chart): v
   selected.forEach((candidate, index) => {
     if (candidate.mention?.type !== 'day' && candidate.mention?.type !== 'dayCount') return;
     const [article] = chart.listItemsBefore('article', candidate.start);
-    if (article && !article.isWeak && article.start >= (selected[index - 1]?.end ?? 0))
+    if (article && !article.isWeak && article.start >= (selected[index - 1]?.end ?? 0)) {
       candidate.start = article.start;
+    }
   });
 }
 
@@ -103,12 +106,13 @@ function isNearbyDayPart(
     .map((other) => other.mention?.type);
   const word = text.wordAt[part.start];
   // A preset further away is what the hours replace, and a lone 夜 is more likely part of another word.
-  if (owner)
+  if (owner) {
     return (
       areConnected(chart, owner.end, hours.start, HOURS_PREPOSITIONS) &&
       !chart.hasItemBefore('dayLink', hours.start) &&
       !chart.hasItemBefore('moveTo', hours.start)
     );
+  }
   if (word && !isSpacedScript(word.script)) return gapText.length <= MAX_UNSPACED_DAY_PART_DISTANCE;
   return !typesBetween.includes('hours') && !typesBetween.includes('time');
 }

@@ -27,24 +27,26 @@ export function spansOverlap(first: Span, second: Span): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
-interface Selection {
+interface Selection<Option> {
   score: number;
-  last: Candidate;
-  rest: Selection | undefined;
+  last: Option;
+  rest: Selection<Option> | undefined;
 }
 
 /** The candidates without overlap that have the highest total score, in order (weighted interval scheduling). */
-export function selectCandidates(candidates: readonly Candidate[]): Candidate[] {
+export function selectCandidates<Option extends Span & { score: number }>(
+  candidates: readonly Option[],
+): Option[] {
   // The best selection among the candidates that end at or before each offset.
-  const bestByOffset: (Selection | undefined)[] = [];
-  let best: Selection | undefined;
+  const bestByOffset: (Selection<Option> | undefined)[] = [];
+  let best: Selection<Option> | undefined;
   for (const candidate of [...candidates].sort((first, second) => first.end - second.end)) {
     while (bestByOffset.length < candidate.end) bestByOffset.push(best);
     const rest = bestByOffset[candidate.start];
     const score = candidate.score + (rest?.score ?? 0);
     if (score > (best?.score ?? 0)) best = { score, last: candidate, rest };
   }
-  const selected: Candidate[] = [];
+  const selected: Option[] = [];
   for (let selection = best; selection; selection = selection.rest) selected.push(selection.last);
   return selected.reverse();
 }

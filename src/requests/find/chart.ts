@@ -1,8 +1,8 @@
 import type { IsoDate, Weekday } from '../../schedule/types';
 import type { DayDuration, DayExpression, DayPart, Span, SpokenDate, SpokenTime } from '../mentions';
+import { skipSeparators, type SplitText } from './splitText';
 import { appendToGroup } from '../words/appendToGroup';
 import type { Marker, WordValues } from '../words/wordTable';
-import { skipSeparators, type SplitText } from './splitText';
 
 /** The categories that scanners and rules produce, besides those of the word tables. */
 interface PhraseValues {

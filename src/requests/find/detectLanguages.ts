@@ -1,12 +1,12 @@
 import type { Language } from '../../schedule/languages';
 import type { RequestContext } from '../mentions';
+import type { Script, Word } from './splitText';
 import { appendToGroup } from '../words/appendToGroup';
 import { getLexicon } from '../words/lexicon';
 import { getVocabulary } from '../words/vocabulary';
-import type { Script, Word } from './splitText';
 
-/** The default language of each script comes first. */
-export const LANGUAGES_BY_SCRIPT: Record<Script, readonly Language[]> = {
+/** A tie goes to the language that is listed first. */
+const LANGUAGES_BY_SCRIPT: Record<Script, readonly Language[]> = {
   latin: ['en', 'es', 'fr', 'de', 'it', 'pt', 'tr', 'hi'],
   cyrillic: ['ru'],
   arabic: ['ar'],

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
+import { findMentions } from './findMentions';
 import { createRequestContext, createTeam, describeMentions } from '../../../test/support/mentions';
 import { type Language, LANGUAGES } from '../../schedule/languages';
 import { getLexicon } from '../words/lexicon';
-import { findMentions } from './findMentions';
 
 const team = createTeam(['Ana', 'Ben']);
 

@@ -1,11 +1,11 @@
+import { type Candidate, scoreCoverage } from './candidates';
 import type { Language } from '../../schedule/languages';
 import type { Preset } from '../../schedule/types';
 import type { Span } from '../mentions';
+import { isSentenceStart, isSpacedScript, type SplitText, splitText, type Word } from './splitText';
 import { appendToGroup } from '../words/appendToGroup';
 import { getLexicon, isInList, type Lexicon } from '../words/lexicon';
 import { isInVocabulary } from '../words/vocabulary';
-import { type Candidate, scoreCoverage } from './candidates';
-import { isSentenceStart, isSpacedScript, type SplitText, splitText, type Word } from './splitText';
 
 const MIN_STEM_LENGTH = 3;
 

@@ -1,11 +1,11 @@
 import type { Language } from '../../schedule/languages';
 import { MINUTES_PER_HOUR } from '../../schedule/times';
 import type { DayExpression, SpokenTime } from '../mentions';
-import { isInVocabulary } from '../words/vocabulary';
 import { type Candidate, scoreCoverage } from './candidates';
 import { type Chart, type Item, startsWithDigit } from './chart';
 import { isCount, startsInsideWeekday } from './rules/numberRules';
 import { isSentenceStart, isSpacedScript } from './splitText';
+import { isInVocabulary } from '../words/vocabulary';
 
 /** A weak reading must lose to any other use of its words. */
 const WEAK_SCORE_FACTOR = 0.05;
@@ -101,8 +101,9 @@ function isInsideCommonWord(
     end - start === word.text.length ||
     word.script === 'han' ||
     word.script === 'arabic'
-  )
+  ) {
     return false;
+  }
   return isInVocabulary('commonWords', word.text, languages);
 }
 

@@ -1,12 +1,11 @@
+import { Chart } from './chart';
 import type { Language } from '../../schedule/languages';
 import type { CalendarContext } from '../days/calendar';
 import { isMonthFirst } from '../days/regions';
 import { getLexicon } from '../words/lexicon';
-import { Chart } from './chart';
 import { addListedDates, BARE_NUMBER_RULES } from './rules/bareNumberRules';
 import { DATE_RULES } from './rules/dateRules';
 import { DAY_PART_RULES, DAY_RULES, PAST_RULES } from './rules/dayRules';
-
 import { FRAME_PART_RULES, FRAME_RULES } from './rules/frameRules';
 import { HOURS_RULES } from './rules/hoursRules';
 import { LENGTH_RULES } from './rules/lengthRules';
@@ -20,7 +19,10 @@ import { scanPhrases } from './scanPhrases';
 import { scanTypos } from './scanTypos';
 import type { SplitText } from './splitText';
 
-/** Each rule runs once, and sees what the rules before it added. */
+/**
+ * Each rule runs once, and sees what the rules before it added. Rules only add readings: `selectCandidates`
+ * later keeps those that cover the most text, so a rule's `score` of less than 1 only breaks a tie.
+ */
 const RULES = [
   ...NUMBER_RULES,
   ...TIME_RULES,

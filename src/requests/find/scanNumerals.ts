@@ -66,8 +66,9 @@ function addDottedNumeral(chart: Chart, span: Span, parts: string[], conventions
   const [first = '', second = ''] = parts;
   const clock = parts.length === 2 ? readClock(first, second) : null;
   if (clock) chart.addItem('clock', { ...span, value: clock, score: clock.minute % 5 === 0 ? 0 : -1 });
-  if (parts.length === 2)
+  if (parts.length === 2) {
     chart.addItem('quantity', { ...span, value: Number(`${first}.${second}`), score: -0.1 });
+  }
 
   const date = readDate(parts, conventions.isMonthFirst);
   if (!date) return;

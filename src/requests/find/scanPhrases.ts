@@ -1,7 +1,7 @@
-import type { Entry, Lexicon } from '../words/lexicon';
-import { getVocabulary } from '../words/vocabulary';
 import type { Category, Chart } from './chart';
 import { isSpacedScript, skipSeparators, type SplitText } from './splitText';
+import type { Entry, Lexicon } from '../words/lexicon';
+import { getVocabulary } from '../words/vocabulary';
 
 const PUNCTUATION: Partial<Record<string, Category[]>> = {
   '-': ['dash'],
@@ -33,6 +33,9 @@ const UNIT_CATEGORIES: Category[] = [
   'monthSuffix',
   'weekday',
 ];
+
+/** Harmless in any language, since they only join two times. */
+const TIME_LINKS: Category[] = ['to', 'through', 'timeTo'];
 
 function splitsNumber({ folded }: SplitText, offset: number): boolean {
   return offset > 0 && /^\d\d/.test(folded.slice(offset - 1, offset + 1));
@@ -81,15 +84,27 @@ function isDateUnit({ folded }: SplitText, { phrase, category }: Entry, start: n
 }
 
 /** True when a language that fits the text better has its own use for the entry's phrase. */
-function isShadowed({ phrase, value, category }: Entry, betterLexicons: readonly Lexicon[]): boolean {
-  const isNoMentionAlone = value === true || category === 'trailingDayPart';
-  // A connector is harmless without the two times that it joins.
-  if (category === 'to' || category === 'through' || category === 'timeTo') return false;
+function isShadowed(
+  { phrase, value, category }: Entry,
+  followsDigit: boolean,
+  betterLexicons: readonly Lexicon[],
+): boolean {
+  if (betterLexicons.length === 0 || TIME_LINKS.includes(category)) return false;
+  // "9am" in a German text
+  if (category === 'trailingDayPart' && followsDigit && phrase.length > 1) return false;
   // "Tu" and "Do" are weekdays only in a text that is mainly English or German.
-  if (betterLexicons.length > 0 && category === 'weekday' && /^[a-z]{2}$/.test(phrase)) return true;
+  if (category === 'weekday' && /^[a-z]{2}$/.test(phrase)) return true;
+  const isMentionAlone = value === true ? category === 'weekend' : category !== 'trailingDayPart';
   return betterLexicons.some(
     ({ phrases, language }) =>
-      phrases.has(phrase) || (!isNoMentionAlone && getVocabulary(language).commonWords.has(phrase)),
+      phrases.has(phrase) || (isMentionAlone && getVocabulary(language).commonWords.has(phrase)),
+  );
+}
+
+/** Marco and Noel are people unless the text is mainly Portuguese or French. */
+function mayBeName({ category }: Entry, lexicon: Lexicon, betterLexicons: readonly Lexicon[]): boolean {
+  return (
+    betterLexicons.length > 0 && lexicon.language !== 'en' && (category === 'month' || category === 'holiday')
   );
 }
 
@@ -105,19 +120,19 @@ function scanOffset(chart: Chart, start: number, lexicon: Lexicon, betterLexicon
   for (const entry of lexicon.entriesByInitial.get(text.folded.charAt(start)) ?? []) {
     if (!text.folded.startsWith(entry.phrase, start)) continue;
     const end = start + entry.phrase.length;
-    if (splitsNumber(text, end) || isStraySyllable(chart, entry, start) || isShadowed(entry, betterLexicons))
-      continue;
-
+    if (splitsNumber(text, end) || isStraySyllable(chart, entry, start)) continue;
+    if (isShadowed(entry, /\d/.test(text.folded.charAt(start - 1)), betterLexicons)) continue;
     if (startsLongerUnit(text, entry, start, lexicon) || isDateUnit(text, entry, start)) continue;
 
     const rest = getRestOfWord(text, end);
     if (rest === '' || (entry.isStem && lexicon.lists.endings.has(rest))) {
-      // Marco and Noel are people unless the text is mainly Portuguese or French.
-      const mayBeName =
-        betterLexicons.length > 0 &&
-        lexicon.language !== 'en' &&
-        (entry.category === 'month' || entry.category === 'holiday');
-      addEntry(chart, entry, start, end + rest.length, entry.isWeak || mayBeName);
+      addEntry(
+        chart,
+        entry,
+        start,
+        end + rest.length,
+        entry.isWeak || mayBeName(entry, lexicon, betterLexicons),
+      );
     } else if (isSuffixChain(rest, lexicon.lists.suffixes) && !entry.isAbbreviation) {
       addEntry(chart, entry, start, end);
       if (chart.hasItemAt('suffix', end)) continue;
@@ -152,8 +167,9 @@ export function scanPhrases(chart: Chart, lexicons: readonly Lexicon[]): void {
     const character = text.folded.charAt(start);
     if (character === ' ' || getRestOfWord(text, start) !== '' || splitsNumber(text, start)) continue;
     tokenStarts.push(start);
-    for (const category of PUNCTUATION[character] ?? [])
+    for (const category of PUNCTUATION[character] ?? []) {
       chart.addItem(category, { start, end: start + 1, value: true });
+    }
   }
   lexicons.forEach((lexicon, index) => {
     const betterLexicons = lexicons.slice(0, index);

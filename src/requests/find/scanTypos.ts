@@ -1,8 +1,8 @@
-import type { Entry, Lexicon } from '../words/lexicon';
-import { isInVocabulary } from '../words/vocabulary';
 import type { Category, Chart } from './chart';
 import { isSlipOf } from './spelling';
 import { isSpacedScript } from './splitText';
+import type { Entry, Lexicon } from '../words/lexicon';
+import { isInVocabulary } from '../words/vocabulary';
 
 /** Months are left out: too many names are one letter from them. */
 const CORRECTED_CATEGORIES: Category[] = ['weekday', 'dayOffset', 'todayPart', 'weekend'];
@@ -28,13 +28,14 @@ export function scanTypos(chart: Chart, lexicons: readonly Lexicon[]): void {
             CORRECTED_CATEGORIES.includes(candidate.category) &&
             listSpellings(candidate, lexicon).some((spelling) => isSlipOf(text, spelling)),
         );
-      if (entry)
+      if (entry) {
         chart.addItem(entry.category, {
           start,
           end,
           value: entry.value,
           isWeak: text.length <= MIN_PHRASE_LENGTH,
         });
+      }
     }
   }
 }

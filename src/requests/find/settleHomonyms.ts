@@ -43,8 +43,9 @@ function isPersonMeant(name: Candidate, rival: Candidate, readings: Readings): b
       !otherPeople.some((person) => spansOverlap(person, day)) &&
       (rival.needsNeighbor || shareClause(day, name, chart)),
   );
-  if (chart.hasItemBefore('dayCue', name.start))
+  if (chart.hasItemBefore('dayCue', name.start)) {
     return hasOtherDay && rival.end === name.end && otherPeople.length === 0;
+  }
   if (otherPeople.length === 0) return true;
 
   // "Saturday and Sunday", "May 3 to May 7"
@@ -53,8 +54,9 @@ function isPersonMeant(name: Candidate, rival: Candidate, readings: Readings): b
     ...chart.listItemsBefore('dayLink', name.start),
   ];
   const continuesDays = links.some((link) => chart.hasItemBefore('day', link.start));
-  if (continuesDays && (!hasOtherDay || (!chart.hasItemBefore('and', name.start) && rival.end > name.end)))
+  if (continuesDays && (!hasOtherDay || (!chart.hasItemBefore('and', name.start) && rival.end > name.end))) {
     return false;
+  }
   return hasOtherDay || (rival.end === name.end && chart.hasItemAt('month', name.start));
 }
 
@@ -80,8 +82,9 @@ function settleHomonym(name: Candidate, readings: Readings): Candidate[] {
   // In "高木 2/9" the 木 is no weekday.
   if (isPerson && (name.start < rival.start || name.end > rival.end)) return [addScore(name, HOMONYM_SCORE)];
   // A preset may be named "2nd shift", which is otherwise ignored.
-  if (!rival.mention && name.start <= rival.start && name.end >= rival.end)
+  if (!rival.mention && name.start <= rival.start && name.end >= rival.end) {
     return [addScore(name, HOMONYM_SCORE)];
+  }
   if (rival.mention?.type !== 'day') return [addScore(name, isPerson ? 0.1 : 0)];
   if (name.start === rival.start) {
     const isMeant = isPerson ? isPersonMeant(name, rival, readings) : isPresetMeant(name, rival, readings);

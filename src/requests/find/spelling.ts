@@ -20,8 +20,9 @@ function findDifference(word: string, name: string): Difference {
   while (
     offset + endLength < sharedLength &&
     word[word.length - 1 - endLength] === name[name.length - 1 - endLength]
-  )
+  ) {
     endLength++;
+  }
   return {
     offset,
     typed: word.slice(offset, word.length - endLength),
@@ -49,8 +50,9 @@ export function isSlipOf(word: string, name: string): boolean {
     typed.length > 1 ||
     expected.length > 1 ||
     offset === 0
-  )
+  ) {
     return false;
+  }
   const vowelCount = [...typed, ...expected].filter((letter) => VOWELS.includes(letter)).length;
   if (isAtEnd && (vowelCount > 0 || name.length < 7)) return false;
   return (

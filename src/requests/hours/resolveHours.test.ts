@@ -1,6 +1,6 @@
+import { type HoursClues, resolveNewEdge, resolveRange, resolveStartAndLength } from './resolveHours';
 import { createRequestContext } from '../../../test/support/mentions';
 import { findMentions } from '../find/findMentions';
-import { type HoursClues, resolveNewEdge, resolveRange, resolveStartAndLength } from './resolveHours';
 
 const NO_CLUES: HoursClues = { presets: [], shifts: [] };
 

@@ -65,8 +65,8 @@ export const de: WordTable = {
       '12-24': 'heilig-abend, heiligen abend, heiliger abend',
       '12-25':
         'weihnachten, erste(n) weihnachts(feier)tag, erster weihnachts(feier)tag, (1.) weihnachts(feier)tag',
-      '12-26': `zweite(n) weihnachts(feier)tag, zweiter weihnachts(feier)tag, 2. weihnachts(feier)tag, stefanitag,
-        stephanstag`,
+      '12-26': `zweite(n) weihnachts(feier)tag, zweiter weihnachts(feier)tag, 2. weihnachts(feier)tag,
+      stefanitag, stephanstag`,
       '12-31': 'silvester, sylvester',
     },
     dayOffset: {
@@ -156,13 +156,13 @@ export const de: WordTable = {
     fromNow: 'später?',
     on: 'am',
     label: 'tisch, zimmer, station, raum, bett, kasse, nummer, nr., linie, halle, tor, etage, saal, tour',
-    ignored: `guten morgen, guten abend, gute nacht, guten tag, schönes wochenende, am morgen, gestern morgen,
-      gestern abend, den ganzen tag`,
+    ignored: `guten morgen, guten abend, gute nacht, guten tag, schönes wochenende, am morgen,
+      gestern morgen, gestern abend, den ganzen tag`,
   },
   lists: {
     endings: 'n, r, s, m',
-    suffixes: `morgen, früh, vormittag, mittag, nachmittag, abend, nacht, einhalb, stunde, ende, anfang, letzten,
-      schicht, sschicht, dienst, sdienst`,
+    suffixes: `morgen, früh, vormittag, mittag, nachmittag, abend, nacht, einhalb, stunde, ende, anfang,
+      letzten, schicht, sschicht, dienst, sdienst`,
     prefixes: 'halb',
     nameSuffixes: 's',
     nameParticles: 'von, van, der, zu, de',

@@ -2,6 +2,10 @@ import { createRequestContext, describeMentions, listWordingCases } from '../../
 
 // Today is Wednesday 13 January 2027.
 const CASES = listWordingCases({
+  '01-29': 'Friday - 29 January',
+  '01-18..01-24, 01-18': 'Next week - Monday',
+  '01-18..01-24, 01-15': 'next week except Friday',
+  'every 1, 03-05': 'every Monday until March 5',
   '01-13': 'today | tonight | this morning | later today | this Wednesday | on Wed.',
   '01-14': `tomorrow | tmrw | tomorrow night | tomorrow, Thursday | on the 14th | the fourteenth |
     Thursday the 14th | Thu 14 | on Thurs | in a day | 1/14 | Thu 1/14`,

@@ -115,8 +115,8 @@ export const es: WordTable = {
     weekends: 'fines de semana, findes',
     workdays:
       '(días) entre semana, días laborables, días hábiles, días de semana, días de diario, laborables',
-    everyDay: `todos los días, cada día, a diario, diario, diariamente, todas las noches, todas las mañanas,
-      todas las tardes`,
+    everyDay: `todos los días, cada día, a diario, diario, diariamente, todas las noches,
+      todas las mañanas, todas las tardes`,
     every: 'cada, todos (los)',
     trailingEveryOther: 'por medio, alternos, sí y otro no',
     this: 'este, esta, presente',

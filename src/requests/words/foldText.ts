@@ -46,8 +46,9 @@ for (const [replacement, variants] of Object.entries(VARIANTS_BY_REPLACEMENT)) {
   for (const variant of variants) foldedCharacters.set(variant, replacement);
 }
 for (const zero of DIGIT_ZEROS) {
-  for (let digit = 0; digit <= 9; digit++)
+  for (let digit = 0; digit <= 9; digit++) {
     foldedCharacters.set(String.fromCharCode(zero + digit), String(digit));
+  }
 }
 
 function foldCharacter(character: string): string {

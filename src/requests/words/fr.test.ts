@@ -2,6 +2,8 @@ import { createRequestContext, describeMentions, listWordingCases } from '../../
 
 // Today is Wednesday 13 January 2027.
 const CASES = listWordingCases({
+  '14 days': 'les deux prochaines semaines',
+  '18:00-23:00': 'le soir de 6 à 11',
   '01-13': "aujourd'hui | aujourd’hui | ce soir | cet après-midi | cette nuit",
   '01-14': 'demain | demain matin | le 14 | jeudi 14 | le quatorze | le 14 de ce mois | 14/01',
   '01-15': 'après-demain | apres demain | vendredi prochain | ce vendredi | dans deux jours | ven. 15 janv.',

@@ -141,9 +141,8 @@ export const fr: WordTable = {
     fromNow: 'plus tard?',
     dateListCue: 'les',
     label: 'table, chambre, salle, lit, étage, caisse, numéro, n°, ligne, quai, rayon, poste',
-    ignored: `bon week-end, bonne semaine, bonne nuit, bonne soirée, hier soir, hier matin, les deux,
-      les 2, les trois, un jour de congé, un jour de repos, lundi de pâques, lundi de pentecôte,
-      vendredi saint, ci`,
+    ignored: `bon week-end, bonne semaine, bonne nuit, bonne soirée, hier soir, hier matin,
+      un jour de congé, un jour de repos, lundi de pâques, lundi de pentecôte, vendredi saint, ci`,
   },
   lists: {
     nameParticles: 'de, du, le, la, d, des, el',

@@ -2,6 +2,7 @@ import { createRequestContext, describeMentions, listWordingCases } from '../../
 
 // Today is Wednesday 13 January 2027.
 const CASES = listWordingCases({
+  'every 3, 06-05': 'i mercoledì fino al 5 giugno',
   '01-13': 'oggi | stasera | stanotte | oggi pomeriggio',
   '01-14': "domani | domattina | il 14 | giovedì 14 | il quattordici | il giorno 14 | giovedi'",
   '01-15': 'dopodomani | venerdì prossimo | il prossimo venerdì | tra due giorni | fra 2 giorni | ven 15/1',

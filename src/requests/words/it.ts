@@ -163,8 +163,8 @@ export const it: WordTable = {
   },
   lists: {
     nameParticles: 'di, de, del, della, da, la, lo, d',
-    titles: `signor, signore, signora, signorina, sig, sig.ra, dottor, dottore, dottoressa, dott, dott.ssa, dr,
-      chef, suor, don, zio, zia, avvocato, ragionier`,
+    titles: `signor, signore, signora, signorina, sig, sig.ra, dottor, dottore, dottoressa, dott, dott.ssa,
+      dr, chef, suor, don, zio, zia, avvocato, ragionier`,
     shiftWords: 'turno, turni, servizio, orario, di, del, della',
     presetEndings: 'a, e, i, o',
   },

@@ -1,4 +1,3 @@
-import type { Language } from '../../schedule/languages';
 import { appendToGroup } from './appendToGroup';
 import { ar } from './ar';
 import { de } from './de';
@@ -22,6 +21,7 @@ import {
   type WordValues,
 } from './wordTable';
 import { zh } from './zh';
+import type { Language } from '../../schedule/languages';
 
 const TABLES: Record<Language, WordTable> = { en, es, fr, de, it, pt, ru, tr, ar, hi, ja, ko, zh };
 

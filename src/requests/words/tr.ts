@@ -110,8 +110,8 @@ export const tr: WordTable = {
     centuryPrefix: 'iki bin',
     label: 'masa, oda, kat, kasa, numara, no, hat, peron',
     ignored: `iyi akşamlar, iyi geceler, dün akşam, dün gece, bütün gün, tüm gün, biri, birine, birini,
-      birinin, ikisi, ikisini, ikisine, ikisinin, üçü, onu, onun, ona?, ondan?, bir de?,
-      birebir, öne, birden fazla`,
+      birinin, ikisi, ikisini, ikisine, ikisinin, üçü, onu, onun, ona?, ondan?, bir de?, birebir, öne,
+      birden fazla`,
   },
   lists: {
     prefixes: 'on, yirmi, otuz, kırk, elli',

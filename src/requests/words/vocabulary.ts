@@ -1,5 +1,5 @@
-import type { Language } from '../../schedule/languages';
 import generatedLists from './vocabulary.generated.json';
+import type { Language } from '../../schedule/languages';
 
 /** Folded word lists, counted from the training examples by `npm run model:vocabulary`. */
 export interface Vocabulary {

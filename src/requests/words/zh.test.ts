@@ -2,6 +2,7 @@ import { createRequestContext, describeMentions, listWordingCases } from '../../
 
 // Today is Wednesday 13 January 2027.
 const CASES = listWordingCases({
+  'every 1,3,5': '每周一三五',
   '01-13': '今天 | 今晚 | 今天下午',
   '01-14': '明天 | 14号 | 十四号 | 1月14日星期四 | 本月14日 | 明早 | 1/14',
   '01-15': '后天 | 这周五 | 星期五 | 礼拜五 | 两天后 | 本周五 | 这个星期五 | 周5 | 過兩天',

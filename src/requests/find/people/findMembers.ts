@@ -4,7 +4,9 @@ import { appendToGroup } from '../../words/appendToGroup';
 import { isInList } from '../../words/lexicon';
 import { type Candidate, scoreCoverage } from '../candidates';
 import { isLowerCase, isSentenceStart, isSpacedScript, sliceOriginal } from '../splitText';
-import { matchNameParts, type NameMatch } from './matchNameParts';
+import { listApproximateMatches } from './approximateMatches';
+import { listExactMatches } from './exactMatches';
+import type { NameMatch } from './nameMatch';
 import { includeTitles, isOrdinaryWord, isTitleWord, type NameScanner, sliceFolded } from './nameScanner';
 
 function areAdjacent({ text }: NameScanner, end: number, start: number): boolean {
@@ -39,8 +41,9 @@ function matchInitial(scanner: NameScanner, match: NameMatch): NameMatch[] {
   const word = text.folded[match.end] === ' ' ? text.wordAt[match.end + 1] : undefined;
   if (!word || word.text.length > 1 || !isSpacedScript(word.script)) return [];
   // The "y" and "a" of "sam y ana" and "sam a las 9" are words.
-  if (!word.isCapitalized && (match.parts.length < 2 || scanner.lexicons[0]?.phrases.has(word.text)))
+  if (!word.isCapitalized && (match.parts.length < 2 || scanner.lexicons[0]?.phrases.has(word.text))) {
     return [];
+  }
   const parts = (team.partsByInitial.get(word.text) ?? []).filter((part) => !part.isFirst);
   return [{ start: word.start, end: word.end, parts, isInflected: false, isApproximate: false }];
 }
@@ -66,8 +69,9 @@ function isOnlyParticle(scanner: NameScanner, match: NameMatch): boolean {
     !word ||
     !isSpacedScript(word.script) ||
     match.parts.some((part) => team.fullNames.get(part.member) === part.text)
-  )
+  ) {
     return false;
+  }
   const spelling = sliceFolded(scanner, match);
   return (
     spelling.length === 1 || isInList('nameParticles', spelling, lexicons) || isTitleWord(scanner, spelling)
@@ -95,8 +99,9 @@ function isUsedAsWord(scanner: NameScanner, match: NameMatch, matches: readonly 
     word.script === 'latin' &&
     !isDay &&
     ((followsName && !word.isCapitalized) || (precedesName && isSentenceStart(text, word.start)))
-  )
+  ) {
     return true;
+  }
   return (
     !word.isCapitalized &&
     !match.parts.some((part) => part.isFirst) &&
@@ -120,7 +125,11 @@ function chooseMembers({ team }: NameScanner, { parts }: NameMatch): TeamMember[
 /** The members of the team that the text names. */
 export function findMembers(scanner: NameScanner): Candidate[] {
   const { text } = scanner;
-  const matches = addJoinedMatches(scanner, matchNameParts(scanner));
+  const wordMatches = text.words.flatMap((word) => {
+    const exactMatches = listExactMatches(scanner, word);
+    return exactMatches.length > 0 ? exactMatches : listApproximateMatches(scanner, word);
+  });
+  const matches = addJoinedMatches(scanner, wordMatches);
   return matches
     .filter((match) => !isOnlyParticle(scanner, match) && !isUsedAsWord(scanner, match, matches))
     .map((match) => {

@@ -11,7 +11,6 @@ import {
   sliceOriginal,
   type Word,
 } from '../splitText';
-
 import { includeTitles, isKnownName, type NameScanner, sliceFolded, type UnknownName } from './nameScanner';
 import { listSpacedNames } from './spacedNames';
 import { listChineseNames, listJapaneseOrKoreanNames } from './unspacedNames';
@@ -64,12 +63,8 @@ function includeParticle({ text, lexicons, languages }: NameScanner, name: Unkno
 function isSurnameOf(scanner: NameScanner, first: UnknownName, second: UnknownName): boolean {
   const { text, languages } = scanner;
   if (second.start !== first.end + 1 || !/[ '-]/.test(text.folded.charAt(first.end))) return false;
-  if (
-    !text.wordAt[first.start]?.isCapitalized ||
-    !text.wordAt[second.start]?.isCapitalized ||
-    !scanner.hasCapitals
-  )
-    return false;
+  const areCapitalized = [first, second].every(({ start }) => text.wordAt[start]?.isCapitalized);
+  if (!areCapitalized || !scanner.hasCapitals) return false;
   // In German the second word is more likely a noun.
   if (languages[0] === 'de' && !isKnownName(scanner, sliceFolded(scanner, second))) return false;
   return second.score > 0 && (first.score >= SURE_SCORE || isKnownName(scanner, sliceFolded(scanner, first)));
@@ -121,40 +116,33 @@ function listSimilarMembers({ team }: NameScanner, name: string): string[] {
   return [...new Set(similarParts.map(({ id }) => id))].slice(0, MAX_SIMILAR_MEMBERS);
 }
 
+function createStranger(scanner: NameScanner, name: UnknownName, selected: readonly Candidate[]): Candidate {
+  const titled = includeTitles(scanner, name);
+  const { start, end } = selected.some((candidate) => spansOverlap(candidate, titled)) ? name : titled;
+  // 王姐 is what she is called; 王 alone would name nobody.
+  const isSurnameAlone = scanner.languages[0] === 'zh' && name.end - name.start === 1;
+  const spokenName = sliceOriginal(scanner.text, isSurnameAlone ? { start, end } : name);
+  const similarEmployeeIds = listSimilarMembers(scanner, sliceFolded(scanner, name));
+  return {
+    start,
+    end,
+    score: name.score,
+    mention: { type: 'stranger', name: spokenName, similarEmployeeIds },
+  };
+}
+
 /** The most name-like words among those that `selected` leaves uncovered. */
 export function findStrangers(scanner: NameScanner, selected: readonly Candidate[]): Candidate[] {
-  const { text } = scanner;
   const unknownNames = listFreeWords(scanner, selected).flatMap((word) => listUnknownNames(scanner, word));
   // In a request of familiar words, the one or two others are probably names.
   const rarityScore = unknownNames.length <= 2 ? 1 : 0;
   const scoredNames = joinFullNames(scanner, unknownNames)
-    .map((name) => ({
-      ...name,
-      mention: null,
-      score: name.score + rarityScore + scoreContext(scanner, name, selected),
-    }))
+    .map((name) => ({ ...name, score: name.score + rarityScore + scoreContext(scanner, name, selected) }))
     .filter(({ score }) => score >= MIN_SCORE);
   const strangers = selectCandidates(scoredNames)
     .sort((first, second) => second.score - first.score)
     .filter(({ score }, rank) => score >= SURE_SCORE || rank < MAX_DOUBTFUL_STRANGERS)
-    .map((name): Candidate => {
-      const titled = includeTitles(scanner, name);
-      const { start, end } = selected.some((candidate) => spansOverlap(candidate, titled)) ? name : titled;
-      // 王姐 is what she is called; 王 alone would name nobody.
-      const isSurnameAlone =
-        scanner.isChinese && name.end - name.start === 1 && text.wordAt[name.start]?.script === 'han';
-      const similarEmployeeIds = listSimilarMembers(scanner, text.folded.slice(name.start, name.end));
-      return {
-        start,
-        end,
-        score: name.score,
-        mention: {
-          type: 'stranger',
-          name: sliceOriginal(text, isSurnameAlone ? { start, end } : name),
-          similarEmployeeIds,
-        },
-      };
-    });
+    .map((name) => createStranger(scanner, name, selected));
   // A title can make two strangers overlap.
   return selectCandidates(strangers);
 }

@@ -72,10 +72,12 @@ export function isKnownName({ languages }: NameScanner, word: string): boolean {
 export function listNameSpans({ lexicons }: NameScanner, word: Word): Span[] {
   const spans: Span[] = [word];
   for (let length = 1; length < word.text.length - 1; length++) {
-    if (isInList('namePrefixes', word.text.slice(0, length), lexicons))
+    if (isInList('namePrefixes', word.text.slice(0, length), lexicons)) {
       spans.push({ start: word.start + length, end: word.end });
-    if (isInList('nameSuffixes', word.text.slice(-length), lexicons))
+    }
+    if (isInList('nameSuffixes', word.text.slice(-length), lexicons)) {
       spans.push({ start: word.start, end: word.end - length });
+    }
   }
   return spans;
 }
@@ -109,8 +111,9 @@ function findTitleStart(scanner: NameScanner, nameStart: number): number {
   const end = nameStart - (gap?.[0].length ?? 0);
   for (let start = Math.max(0, end - getMaxTitleLength(scanner, end - 1)); start < end; start++) {
     // Titles can be stacked: "Frau Dr. Weiß".
-    if (isTitle(scanner, 'titles', { start, end }))
+    if (isTitle(scanner, 'titles', { start, end })) {
       return end < nameStart ? findTitleStart(scanner, start) : start;
+    }
   }
   return nameStart;
 }

@@ -15,7 +15,7 @@ const DECLENSIONS: [nominative: string, otherCases: string[]][] = [
 ];
 
 /** The forms of a folded name outside the nominative, possessives ("Машину смену") included. */
-export function listRussianForms(name: string): string[] {
+function listRussianForms(name: string): string[] {
   const [nominative = '', endings = []] = DECLENSIONS.find(([ending]) => name.endsWith(ending)) ?? [];
   const stem = name.slice(0, name.length - nominative.length);
   return endings.map((ending) => stem + ending);

@@ -49,9 +49,10 @@ const LOSSES_BY_SCRIPT: Partial<Record<Script, [RegExp, string][]>> = {
     [/j/g, 's'],
   ],
   arabic: [
+    [/^u/, 'v'],
     [/^[aeiou]+/, '_'],
     [/(.)[aeiouv]+/g, '$1'],
-    [/^v/, '_'],
+
     [/g/g, 'j'],
     [/p/g, 'b'],
   ],

@@ -17,8 +17,9 @@ import { listRussianNominatives } from './russianForms';
 function findNameInWord(scanner: NameScanner, word: Word): Span | null {
   const spans = listNameSpans(scanner, word).filter((span) => span === word || span.end - span.start > 2);
   // "Hannes" is a name, but "Hannes Schicht" may be Hanne's.
-  if (word.isCapitalized && !isInList('shiftWords', getTokenAt(scanner.text, word.end), scanner.lexicons))
+  if (word.isCapitalized && !isInList('shiftWords', getTokenAt(scanner.text, word.end), scanner.lexicons)) {
     return word;
+  }
   const knownName = spans.find((span) => isKnownName(scanner, sliceFolded(scanner, span)));
   if (knownName) return knownName;
   return !word.isCapitalized && spans.some((span) => isOrdinaryWord(scanner, sliceFolded(scanner, span)))
@@ -53,8 +54,9 @@ export function listSpacedNames(scanner: NameScanner, word: Word): UnknownName[]
     text.folded[word.start - 1] === "'" &&
     text.wordAt[word.start - 2]?.text.length !== 1 &&
     !word.isCapitalized
-  )
+  ) {
     return [];
+  }
   const span = findNameInWord(scanner, word);
   if (!span) return [];
 

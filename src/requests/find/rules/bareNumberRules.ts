@@ -2,7 +2,6 @@ import { isPossibleDate } from '../../days/expressions';
 import type { Span } from '../../mentions';
 import { spansOverlap } from '../candidates';
 import { type Category, type Chart, type Item, startsWithDigit } from '../chart';
-
 import { defineRule, type Rule } from './defineRule';
 import { isCount } from './numberRules';
 import { createDateRange } from './rangeRules';
@@ -49,8 +48,9 @@ function hasDayCue({ start }: Item, chart: Chart): boolean {
 }
 
 function areDates(from: Item<number>, to: Item<number>, chart: Chart): boolean {
-  if (to.value > 24)
+  if (to.value > 24) {
     return mentionsAbsence(chart) || !hasPlainDay(chart) || !chart.hasItemAt('hours', from.start);
+  }
   if (hasPlainDay(chart)) return false;
   const otherHours = listOtherHours({ start: from.start, end: to.end }, chart);
   // An absence has no hours.
@@ -68,8 +68,9 @@ function isDate(number: Item<number>, chart: Chart): boolean {
     !isPossibleDate({ day: number.value }) ||
     hasPlainDay(chart) ||
     isCount(number, chart)
-  )
+  ) {
     return false;
+  }
   return mentionsAbsence(chart)
     ? chart.hasItemBefore('dayCue', number.start) || chart.hasItemBefore('dayLink', number.start)
     : hasDayCue(number, chart) && hasOtherHours(number, chart);
@@ -112,8 +113,9 @@ export const BARE_NUMBER_RULES: readonly Rule[] = [
 /** Reads the bare numbers of "12, 13 and 14 March", "March 3, 4 and 5" and "с 20 на 22 марта" as dates. */
 export function addListedDates(chart: Chart): void {
   function addDate(number: Item<number>): void {
-    if (number.isWeak || chart.hasItemAt('date', number.start) || !isPossibleDate({ day: number.value }))
+    if (number.isWeak || chart.hasItemAt('date', number.start) || !isPossibleDate({ day: number.value })) {
       return;
+    }
     chart.addItem('date', { ...number, value: { day: number.value }, score: -0.3 });
   }
   function listNumbersBefore(link: Category, date: Item): Item<number>[] {

@@ -14,10 +14,12 @@ function addYear(date: SpokenDate, year: number): SpokenDate | null {
 /** 3日 is both "the 3rd" and "three days". It is a count in 明日から3日, unless まで or a particle follows. */
 function isDayCount(number: Item<number>, suffix: Item, chart: Chart): boolean {
   if (number.value > 10 || !chart.hasItemAt('dayUnit', suffix.start)) return false;
-  if (chart.hasItemAt('rangeEnd', suffix.next) || chart.hasItemAt('trailingDayCue', suffix.next))
+  if (chart.hasItemAt('rangeEnd', suffix.next) || chart.hasItemAt('trailingDayCue', suffix.next)) {
     return false;
-  if (chart.hasItemBefore('lengthCue', number.start) || chart.hasItemAt('trailingLengthCue', suffix.next))
+  }
+  if (chart.hasItemBefore('lengthCue', number.start) || chart.hasItemAt('trailingLengthCue', suffix.next)) {
     return true;
+  }
   const links = [
     ...chart.listItemsBefore('to', number.start),
     ...chart.listItemsBefore('through', number.start),

@@ -12,8 +12,9 @@ function createRelativeDay(dayOffset: number): DayExpression {
 }
 
 function addDuration(base: DayExpression, duration: DayDuration): DayExpression {
-  if (base.kind === 'relative' && duration.unit === 'day')
+  if (base.kind === 'relative' && duration.unit === 'day') {
     return createRelativeDay(base.dayOffset + duration.count);
+  }
   return { kind: 'offset', base, duration };
 }
 

@@ -101,8 +101,9 @@ export function cancelCoverage(item: Item | undefined): number {
 export function defineLink(output: Category, inputs: readonly Category[]): Rule {
   return (chart) => {
     for (const input of inputs) {
-      for (const item of chart.listItems(input))
+      for (const item of chart.listItems(input)) {
         chart.addItem(output, { ...item, score: 1 + cancelCoverage(item) });
+      }
     }
   };
 }

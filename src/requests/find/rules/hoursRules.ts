@@ -1,7 +1,6 @@
 import { MINUTES_PER_HOUR } from '../../../schedule/times';
 import type { SpokenTime } from '../../mentions';
 import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
-
 import { defineLink, defineRule, type Rule } from './defineRule';
 import { isComingDate } from './weekdayRules';
 
@@ -13,8 +12,9 @@ function joinTimes(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): 
   // "twenty two" is one number.
   if (chart.listItemsAt('number', from.start).some((number) => number.end > to.start)) return null;
   // Only the end of an evening shift counts on past 24: "17-25".
-  if ((from.isWeak && from.value.hour > 24) || (to.isWeak && to.value.hour > 24 && from.value.hour < 15))
+  if ((from.isWeak && from.value.hour > 24) || (to.isWeak && to.value.hour > 24 && from.value.hour < 15)) {
     return null;
+  }
   // "del 12 al 15" and "du 3 au 7" are dates, but "dalle 9 all'1" is not.
   const startsAsTime =
     chart.hasItemBefore('timeCue', from.start) && !chart.hasItemBefore('dateCue', from.start);
@@ -38,8 +38,12 @@ function isDateBeforeTime(from: Item<SpokenTime>, link: Item, to: Item, chart: C
 function isLengthBeforeTime(from: Item, link: Item, to: Item<SpokenTime>, chart: Chart): boolean {
   const minutes = chart.findItem('length', from)?.value ?? Infinity;
   const maxMinutes = chart.hasItemBefore('lengthCue', from.start) ? 120 : 90;
-  if (minutes > maxMinutes || (!chart.hasItemAt('to', link.start) && !chart.hasItemAt('timeTo', link.start)))
+  if (
+    minutes > maxMinutes ||
+    (!chart.hasItemAt('to', link.start) && !chart.hasItemAt('timeTo', link.start))
+  ) {
     return false;
+  }
   return (
     !chart.hasItemBefore('timeCue', from.start) && (to.value.hour >= 10 || !chart.findItem('length', to))
   );
@@ -59,11 +63,13 @@ function readLinkedTimes(
 function areAdjacentEnds(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): boolean {
   // In "13:15 1h" and "a las 8 seis horas" the second is a length.
   const isLength = to.value.hour <= 12 && chart.findItem('length', to);
-  if (isLength && (!chart.findItem('length', from) || (to.value.hour < 2 && from.value.hour < 16)))
+  if (isLength && (!chart.findItem('length', from) || (to.value.hour < 2 && from.value.hour < 16))) {
     return false;
+  }
   if (!from.isWeak && !to.isWeak) return true;
-  if (startsWithDigit(from) !== startsWithDigit(to) || from.end === to.start || to.text === '00')
+  if (startsWithDigit(from) !== startsWithDigit(to) || from.end === to.start || to.text === '00') {
     return false;
+  }
   return from.isWeak ? to.isWeak : from.value.minute !== 0 && !chart.text.wordAt[to.next];
 }
 

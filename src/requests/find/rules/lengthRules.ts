@@ -1,7 +1,7 @@
+import { cancelCoverage, defineRule, type Rule } from './defineRule';
 import { DAYS_PER_WEEK } from '../../../schedule/dates';
 import { MINUTES_PER_HOUR } from '../../../schedule/times';
 import type { DayDuration } from '../../mentions';
-import { cancelCoverage, defineRule, type Rule } from './defineRule';
 
 function createDuration(count: number, unit: DayDuration['unit']): DayDuration | null {
   return Number.isInteger(count) && count > 0 ? { count, unit } : null;

@@ -12,8 +12,9 @@ import type { Chart, Item } from '../chart';
 import { cancelCoverage, defineLink, defineRule, type Rule } from './defineRule';
 
 function createRange(from: DayExpression, to: DayExpression): DayExpression | null {
-  if (from.kind === 'repeat' || from.kind === 'range' || from.kind === 'list' || to.kind === 'range')
-    return null;
+  if (['repeat', 'range', 'list'].includes(from.kind) || to.kind === 'range') return null;
+  // In "Next week - Monday" the week is a heading.
+  if (isWeekFrame(from) && to.kind === 'weekday') return null;
   // "the 12th to the 15th of March". A week is shared by the rules for frames, which know the word order.
   const start = to.kind === 'date' && isAscending(from, to) ? inheritFrame(from, to) : from;
   return { kind: 'range', from: start, to };
@@ -24,6 +25,31 @@ export function createDateRange(from: SpokenDate, to: SpokenDate): DayExpression
   const crossesMonthEnd = from.day > 24 && from.month === undefined;
   if (!isPossibleDate(from) || !isPossibleDate(to) || (from.day >= to.day && !crossesMonthEnd)) return null;
   return createRange({ kind: 'date', ...from }, { kind: 'date', ...to });
+}
+
+function readNumberToDate(
+  from: Item<number>,
+  link: Item,
+  to: Item<SpokenDate>,
+  chart: Chart,
+): DayExpression | null {
+  // "the 12th to the 15th" may be a move, and its ends can stand as two mentions.
+  const mayBeMove =
+    !from.isWeak && chart.hasItemAt('date', from.start) && !chart.hasItemAt('dayRangeLink', link.start);
+  return mayBeMove ? null : createDateRange({ day: from.value }, to.value);
+}
+
+function readDateToNumber(
+  from: Item<SpokenDate>,
+  link: Item,
+  to: Item<number>,
+  chart: Chart,
+): DayExpression | null {
+  if (from.value.month === undefined && !chart.hasItemAt('datePrefix', from.start)) return null;
+  if (chart.hasItemAt('duration', to.start) || chart.hasItemAt('length', to.start)) return null;
+  // "April 2 - 10-6"
+  const startsHours = link.text === '-' && from.end < link.start && chart.hasItemAt('timeLink', to.next);
+  return startsHours ? null : createDateRange(from.value, { day: to.value });
 }
 
 function isFollowedByRangeEnd({ next }: Item, chart: Chart): boolean {
@@ -38,8 +64,9 @@ function endsRepeat({ next }: Item, chart: Chart): boolean {
 
 function fitsFrame(days: DayExpression, frame: DayExpression): boolean {
   if (days.kind === 'repeat' || days.kind === 'list') return true;
-  if (days.kind === 'range')
+  if (days.kind === 'range') {
     return fitsFrame(days.from, frame) && isAscending(days.from, days.to) && days.to.kind !== 'within';
+  }
   if (isWeekFrame(frame)) return (days.kind === 'weekday' || days.kind === 'weekend') && !days.modifier;
   if (frame.kind === 'period' && frame.unit === 'year') return days.kind === 'date' && !isBareDate(days);
   return frame.kind === 'period' && isBareDate(days);
@@ -106,29 +133,17 @@ export const RANGE_RULES: readonly Rule[] = [
       removeFrame(from.value).kind === 'weekday' ? createRange(from.value, createWeekday(to.value)) : null,
     { score: -0.8 },
   ),
-  // "12 to 15 March", "April 2-10", "с 12 по 15", "20-27"
+  // "12 to 15 March", "April 2-10", "с 12 по 15", "12.-15."
   defineRule(
     'day',
     ['dayNumber', 'dayLink', 'article?', 'date'],
-    ([from, link, , to], chart) =>
-      !from.isWeak && chart.hasItemAt('date', from.start) && !chart.hasItemAt('dayRangeLink', link.start)
-        ? null
-        : createDateRange({ day: from.value }, to.value),
+    ([from, link, , to], chart) => readNumberToDate(from, link, to, chart),
     { score: 0.1 },
   ),
   defineRule(
     'day',
     ['date', 'dayLink', 'number'],
-    ([from, link, to], chart) => {
-      const isSpacedDash = link.text === '-' && from.end < link.start;
-      const isMarked = from.value.month !== undefined || chart.hasItemAt('datePrefix', from.start);
-      return isMarked &&
-        !chart.hasItemAt('duration', to.start) &&
-        !chart.hasItemAt('length', to.start) &&
-        !(isSpacedDash && chart.hasItemAt('timeLink', to.next))
-        ? createDateRange(from.value, { day: to.value })
-        : null;
-    },
+    ([from, link, to], chart) => readDateToNumber(from, link, to, chart),
     { score: 0.3 },
   ),
   defineRule(

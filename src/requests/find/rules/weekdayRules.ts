@@ -16,8 +16,9 @@ export function isComingDate(day: number, weekday: Weekday, { today }: Chart): b
 
 function readWeekdayAndNumber(weekday: Item<Weekday>, number: Item<number>, chart: Chart): SpokenDate | null {
   const date = checkDate({ day: number.value, weekday: weekday.value });
-  if (!date || number.isWeak || weekday.end === number.start || chart.hasItemAt('suffix', number.next))
+  if (!date || number.isWeak || weekday.end === number.start || chart.hasItemAt('suffix', number.next)) {
     return null;
+  }
   if (weekday.isWeak && chart.hasItemAt('hours', number.start)) return null;
   const isWholeText = weekday.start === 0 && number.next >= chart.text.folded.length;
   const hasDateCue = chart.hasItemBefore('dateCue', weekday.start);
@@ -58,6 +59,16 @@ export const WEEKDAY_RULES: readonly Rule[] = [
   // "Friday the 14th", "Freitag, den 14.", "3月14日(金)", "14 Mart Cuma"
   defineRule('date', ['weekday', 'comma?', 'article?', 'date'], ([weekday, , , date], chart) =>
     addWeekday(date, weekday.value, chart),
+  ),
+  // "Friday - 15 January" is one day when the calendar agrees, and otherwise a range.
+  defineRule(
+    'date',
+    ['weekday', 'dash', 'date'],
+    ([weekday, , { value }], { today }) => {
+      const date = findDate(value, today);
+      return date && getWeekday(date) === weekday.value ? { ...value, weekday: weekday.value } : null;
+    },
+    { score: 0.1 },
   ),
   defineRule('date', ['weekday', 'openBracket', 'date', 'closeBracket'], ([weekday, , date]) => ({
     ...date.value,

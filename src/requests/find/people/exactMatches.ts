@@ -1,0 +1,77 @@
+import type { Span } from '../../mentions';
+import { isInList } from '../../words/lexicon';
+import { isSpacedScript, type Word } from '../splitText';
+import { createMatches, listMemberSpans, type NameMatch } from './nameMatch';
+import { includeTitles, isNameEnd, isOrdinaryWord, type NameScanner, sliceFolded } from './nameScanner';
+import { listRussianNominatives } from './russianForms';
+import type { NamePart } from './teamIndex';
+
+const MIN_WORD_PAIR_LENGTH = 5;
+
+function matchWord(scanner: NameScanner, word: Word): NameMatch[] {
+  const { partsByText } = scanner.team;
+  const span = listMemberSpans(scanner, word).find((candidate) =>
+    partsByText.has(sliceFolded(scanner, candidate)),
+  );
+  if (span) return createMatches(span, partsByText.get(sliceFolded(scanner, span)));
+  const nominatives = word.script === 'cyrillic' ? listRussianNominatives(word.text) : [];
+  const parts = nominatives.flatMap((name) => partsByText.get(name) ?? []);
+  return createMatches(word, parts, { isInflected: true });
+}
+
+/** A name that was written as two words: "i laria", "عبد الله". */
+function matchWordPair({ text, team }: NameScanner, word: Word): NameMatch[] {
+  const next = text.folded[word.end] === ' ' ? text.wordAt[word.end + 1] : undefined;
+  if (!next || word.text.length + next.text.length < MIN_WORD_PAIR_LENGTH) return [];
+  return createMatches({ start: word.start, end: next.end }, team.partsByText.get(word.text + next.text));
+}
+
+/** Without spaces a name's letters also occur inside other words, and the shorter the name, the more often. */
+function standsAlone(scanner: NameScanner, part: NamePart, word: Word, span: Span): boolean {
+  const { text, chart, lexicons } = scanner;
+  const { length } = part.text;
+  const titled = includeTitles(scanner, span);
+  const isAtStart = span.start === word.start || chart.isItemBoundary(span.start);
+  const isAtEnd = titled.end > span.end || isNameEnd(scanner, span.end) || chart.isItemBoundary(span.end);
+
+  if (word.script === 'han' && scanner.isChinese) {
+    if (!part.isFragment) return length > 1 || titled.hasTitle || (isAtStart && isAtEnd);
+    // 李小明 is not 王小明.
+    if (!part.isFirst && isInList('surnames', text.folded.charAt(titled.start - 1), lexicons)) return false;
+    return length === 1 ? titled.hasTitle : !part.isFirst;
+  }
+  if (length === 1) return isAtStart && (part.isFragment ? titled.hasTitle : isAtEnd);
+  if (word.script === 'katakana') return isAtStart && isAtEnd;
+  if (length > 2 || word.script === 'han') return true;
+  if (word.script === 'hangul') return isAtStart && (isAtEnd || !isOrdinaryWord(scanner, word.text));
+
+  const isParticle = (offset: number): boolean =>
+    isInList('nameSuffixes', text.folded.charAt(offset), lexicons);
+  return titled.hasTitle || ((isAtStart || isParticle(span.start - 1)) && (isAtEnd || isParticle(span.end)));
+}
+
+function matchInsideWord(scanner: NameScanner, word: Word): NameMatch[] {
+  const { folded } = scanner.text;
+  const matches: NameMatch[] = [];
+  for (let start = word.start; start < word.end; start++) {
+    const parts =
+      scanner.team.partsByInitial
+        .get(folded.charAt(start))
+        ?.filter((part) => folded.startsWith(part.text, start)) ?? [];
+    for (const name of new Set(parts.map((part) => part.text))) {
+      const span = { start, end: start + name.length };
+      const fittingParts = parts.filter(
+        (part) => part.text === name && standsAlone(scanner, part, word, span),
+      );
+      matches.push(...createMatches(span, fittingParts));
+    }
+  }
+  return matches;
+}
+
+/** The names that start in `word` and are spelled as in the team list, endings and particles aside. */
+export function listExactMatches(scanner: NameScanner, word: Word): NameMatch[] {
+  return isSpacedScript(word.script)
+    ? [...matchWord(scanner, word), ...matchWordPair(scanner, word)]
+    : matchInsideWord(scanner, word);
+}
