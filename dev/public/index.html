@@ -76,10 +76,11 @@
       /* A multiline TextInput grows with its text. */
       textarea {
         field-sizing: content;
+        outline-color: light-dark(#08695f, #5bd3c2);
       }
       .speech:not([hidden]) {
         position: fixed;
-        inset: 64px 16px auto;
+        inset: auto 16px 170px;
         z-index: 9;
         display: grid;
         gap: 8px;

@@ -1,10 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { getWeekRange, isDateInRange } from '../../schedule/dates';
-import { compareShifts } from '../../schedule/shifts';
+import { compareText } from '../../schedule/shifts';
 import { selectFirstDate } from '../../store/calendarSelectors';
 import { showCell } from '../../store/calendarThunks';
 import { useAppSelector } from '../../store/hooks';
@@ -46,6 +46,7 @@ export function ApplyFooter({ parsed, isRevising, discardButton, onRefused }: Ap
   const runThunk = useRunThunk();
   const { close, isClosing } = useCurrentSheet();
   const firstDate = useAppSelector(selectFirstDate);
+  const [isApplying, setIsApplying] = useState(false);
   const blocker = parsed && describeBlocker(parsed, formatter);
   const summary = parsed && (blocker ?? t('command.changeCount', { count: countChanges(parsed) }));
 
@@ -55,13 +56,15 @@ export function ApplyFooter({ parsed, isRevising, discardButton, onRefused }: Ap
 
   const applyAll = useSingleFlight(async () => {
     if (!parsed || isClosing) return;
+    setIsApplying(true);
     const plan = await runThunk(applyCommand(parsed.command));
+    setIsApplying(false);
     if (!plan) return;
     if (plan.errors.length > 0) return onRefused();
     close();
     const changedShifts = plan.changes.shifts
       .flatMap(({ before, after }) => after ?? before ?? [])
-      .sort(compareShifts);
+      .sort((first, second) => compareText(first.date, second.date));
     const shiftToShow =
       changedShifts.find(({ date }) => isDateInRange(date, getWeekRange(firstDate))) ?? changedShifts[0];
     if (shiftToShow) await runThunk(showCell(shiftToShow), t('common.loadFailed'));
@@ -79,6 +82,7 @@ export function ApplyFooter({ parsed, isRevising, discardButton, onRefused }: Ap
         <Button
           label={t('command.applyAll')}
           disabled={!parsed || blocker !== null || isRevising}
+          isBusy={isApplying}
           onPress={applyAll}
         />
       </ButtonRow>

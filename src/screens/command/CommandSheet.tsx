@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useReducer, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../i18n/FormatterContext';
@@ -14,26 +14,16 @@ import { ApplyFooter } from './ApplyFooter';
 import { FailureMessage } from './FailureMessage';
 import { ProposalList } from './ProposalList';
 import { Transcript, TranscriptInput } from './Transcript';
-import { type CommandState, useCommand } from './useCommand';
+import { useCommand } from './useCommand';
 
-const BASE_HEIGHT = 250;
-const MIN_CONTENT_HEIGHT = 170;
-const LINE_HEIGHT = 100;
-const QUESTION_LINE_HEIGHT = 200;
+/** The title, a transcript of three lines, and the footer. */
+const BASE_HEIGHT = 285;
+const MIN_CONTENT_HEIGHT = 130;
 
 interface CommandSheetProps {
   initialInput: RequestInput;
   /** Receives the text when the sheet is closed without Apply or Discard, so that it is not lost. */
   onDismiss: (text: string) => void;
-}
-
-function estimateHeight(state: CommandState): number {
-  const lines = state.status === 'parsed' ? state.proposal.lines : [];
-  const linesHeight = lines.reduce(
-    (total, { question }) => total + (question ? QUESTION_LINE_HEIGHT : LINE_HEIGHT),
-    0,
-  );
-  return BASE_HEIGHT + Math.max(MIN_CONTENT_HEIGHT, linesHeight);
 }
 
 /** The AI Command sheet. */
@@ -46,8 +36,10 @@ export function CommandSheet({ initialInput, onDismiss }: CommandSheetProps): Re
   /** Null until the user taps the transcript. */
   const [editedText, setEditedText] = useState<string | null>(null);
   // The sheet only grows, so that an answer does not move the next button from under the thumb.
-  const [height, setHeight] = useState(estimateHeight(state));
-  if (estimateHeight(state) > height) setHeight(estimateHeight(state));
+  const [contentHeight, growContent] = useReducer(
+    (current, height: number) => Math.max(current, height),
+    MIN_CONTENT_HEIGHT,
+  );
 
   const text = editedText ?? input.text;
   const isTextChanged = text.trim() !== input.text;
@@ -86,7 +78,7 @@ export function CommandSheet({ initialInput, onDismiss }: CommandSheetProps): Re
   return (
     <Sheet
       title={t('command.title')}
-      height={height}
+      height={BASE_HEIGHT + contentHeight}
       footer={footer}
       onDismiss={() => {
         discardRequest();
@@ -121,7 +113,12 @@ export function CommandSheet({ initialInput, onDismiss }: CommandSheetProps): Re
         </SheetScrollView>
       )}
       {state.status === 'parsed' && (
-        <ProposalList parsed={state} updateDraft={updateDraft} setReferenceDate={setReferenceDate} />
+        <ProposalList
+          parsed={state}
+          updateDraft={updateDraft}
+          setReferenceDate={setReferenceDate}
+          onHeightChange={growContent}
+        />
       )}
     </Sheet>
   );

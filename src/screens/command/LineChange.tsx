@@ -77,7 +77,7 @@ export function LineChange({
       );
     return written.map((shift) => (
       <ChangeRow key={shift.id}>
-        <Text color="secondaryText">{getReceiverName(shift)}</Text>
+        {operation.mode === 'exchange' && <Text color="secondaryText">{getReceiverName(shift)}</Text>}
         <NewHours shift={shift} />
       </ChangeRow>
     ));

@@ -1,6 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { describeHours } from '../../i18n/describe';
 import { useFormatter } from '../../i18n/FormatterContext';
@@ -8,6 +8,7 @@ import type { ReadyLine } from '../../requests/proposal';
 import { getPlacement } from '../../schedule/edits/operations/replacements';
 import type { OperationReview } from '../../schedule/edits/operations/reviewOperations';
 import { isWork } from '../../schedule/shifts';
+import { hasSameTimes } from '../../schedule/times';
 import type { Operation } from '../../schedule/types';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
@@ -15,6 +16,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useCurrentSheet, useSheets } from '../../ui/sheet/sheetContexts';
 import { CoverPickerSheet, type CoverPickerSheetProps } from '../cover/CoverSheet';
 import { useEmployeeName } from '../shared/useEmployeeName';
+import { patchOperation } from './editedOperation';
 
 interface LineChoicesProps {
   line: ReadyLine;
@@ -32,25 +34,35 @@ function LineCoverSheet({ work, onChoose }: CoverPickerSheetProps): ReactNode {
 }
 
 /** The one-tap changes to a ready line: Replace or Add, the other reading of a guess, and cover for an Off. */
-export function LineChoices({
-  line: { operation, alternatives },
-  review,
-  onChange,
-}: LineChoicesProps): ReactNode {
+export function LineChoices({ line, review, onChange }: LineChoicesProps): ReactNode {
   const formatter = useFormatter();
   const { t, formatDate, formatList, formatTimeRange } = formatter;
   const { openSheet } = useSheets();
   const getEmployeeName = useEmployeeName();
+  // An edited line has no alternatives of its own. These keep the other reading one tap away after a choice.
+  const [keptAlternatives, setKeptAlternatives] = useState<Operation[]>([]);
+  const { operation } = line;
   const { coverEmployeeId } = operation;
+  const alternatives = (line.alternatives.length > 0 ? line.alternatives : keptAlternatives).filter(
+    (other) =>
+      other.action === operation.action && (other.date !== operation.date || !hasSameTimes(other, operation)),
+  );
   const uncoveredWork = operation.action === 'set_off' ? review.replaced.find(isWork) : undefined;
   const placementLabel = t('line.otherShifts', {
     hours: formatList(review.otherShifts.map((shift) => describeHours(shift, formatter))),
   });
 
-  const describeAlternative = ({ date, start, end }: Operation): string =>
-    t('line.instead', {
-      value: date === operation.date && start && end ? formatTimeRange({ start, end }) : formatDate(date),
-    });
+  const patchLine = (patch: Partial<Operation>): void => {
+    if (alternatives.length > 0) setKeptAlternatives([operation, ...alternatives]);
+    onChange(patchOperation(operation, { date: operation.date, ...patch }));
+  };
+
+  const describeAlternative = ({ date, start, end }: Operation): string => {
+    const dateText = date === operation.date ? '' : formatDate(date);
+    const hoursText =
+      start && end && !hasSameTimes({ start, end }, operation) ? formatTimeRange({ start, end }) : '';
+    return t('line.instead', { value: `${dateText} ${hoursText}`.trim() });
+  };
 
   return (
     <>
@@ -65,7 +77,7 @@ export function LineChoices({
               ] as const
             }
             value={getPlacement(operation)}
-            onChange={(placement) => onChange({ ...operation, placement })}
+            onChange={(placement) => patchLine({ placement })}
           />
         </Field>
       )}
@@ -83,7 +95,7 @@ export function LineChoices({
                 openSheet(
                   <LineCoverSheet
                     work={uncoveredWork}
-                    onChoose={(employeeId) => onChange({ ...operation, coverEmployeeId: employeeId })}
+                    onChoose={(employeeId) => patchLine({ coverEmployeeId: employeeId })}
                   />,
                 )
               }
@@ -94,7 +106,9 @@ export function LineChoices({
               key={index}
               icon={ArrowLeftRight}
               label={describeAlternative(alternative)}
-              onPress={() => onChange(alternative)}
+              onPress={() =>
+                patchLine({ date: alternative.date, start: alternative.start, end: alternative.end })
+              }
             />
           ))}
         </ChipGroup>

@@ -52,7 +52,9 @@ export function LineRow({ line, review, waitingLineCount, draft, updateDraft }: 
         <View style={styles.summary}>
           <View style={styles.title}>
             <View style={styles.people}>
-              <EmployeeDot employeeId={operation.employeeId} />
+              <EmployeeDot
+                employeeId={operation.mode === 'reassign' ? operation.otherEmployeeId : operation.employeeId}
+              />
               <Text variant="bodyStrong" style={styles.shrinkable}>
                 {people}
               </Text>

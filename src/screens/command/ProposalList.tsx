@@ -22,13 +22,14 @@ interface ProposalListProps {
   parsed: ParsedCommand;
   updateDraft: UpdateDraft;
   setReferenceDate: (referenceDate: IsoDate) => void;
+  onHeightChange: (height: number) => void;
 }
 
 /** "Monday" is the next Monday. Counted from the first date of the week on screen, it is that week's Monday. */
 function VisibleWeekToggle({
   parsed: { command, proposal },
   setReferenceDate,
-}: Omit<ProposalListProps, 'updateDraft'>): ReactNode {
+}: Pick<ProposalListProps, 'parsed' | 'setReferenceDate'>): ReactNode {
   const { t, formatDateRange } = useFormatter();
   const visibleWeek = getWeekRange(useAppSelector(selectFirstDate));
   const [submissionDate] = useState(command.referenceDate);
@@ -53,7 +54,12 @@ function VisibleWeekToggle({
   );
 }
 
-export function ProposalList({ parsed, updateDraft, setReferenceDate }: ProposalListProps): ReactNode {
+export function ProposalList({
+  parsed,
+  updateDraft,
+  setReferenceDate,
+  onHeightChange,
+}: ProposalListProps): ReactNode {
   const { t, formatList } = useFormatter();
   const items = useMemo(() => listLineItems(parsed), [parsed]);
   const unusedNames = parsed.proposal.unusedPeople.map(({ name }) => name);
@@ -61,6 +67,7 @@ export function ProposalList({ parsed, updateDraft, setReferenceDate }: Proposal
     <SheetList
       items={items}
       getKey={({ line }) => line.id}
+      onContentHeightChange={onHeightChange}
       header={
         <>
           {unusedNames.length > 0 && (

@@ -8,8 +8,7 @@ import { useFormatter } from '../../i18n/FormatterContext';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { createStylesHook, SPACING } from '../../ui/theme';
-import { useBarStyles } from './RequestField';
+import { createStylesHook, RADIUS, SPACING } from '../../ui/theme';
 import type { Recording } from './useVoiceInput';
 
 interface RecordingBarProps {
@@ -24,13 +23,12 @@ export function RecordingBar({
   onStop,
   onCancel,
 }: RecordingBarProps): ReactNode {
-  const barStyles = useBarStyles();
   const styles = useStyles();
   const { t } = useFormatter();
   const scrollRef = useRef<ScrollView>(null);
   return (
-    <View style={barStyles.row}>
-      <View style={[barStyles.pill, styles.pill]}>
+    <View style={styles.row}>
+      <View style={styles.pill}>
         <View style={styles.lines}>
           <ScrollView
             ref={scrollRef}
@@ -54,7 +52,14 @@ export function RecordingBar({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  pill: { backgroundColor: colors.accentFill },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  pill: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.accentFill,
+  },
   lines: { flex: 1, gap: SPACING.xs, paddingStart: SPACING.lg, paddingVertical: SPACING.md },
   transcript: { maxHeight: 96 },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -30,11 +30,11 @@ export function RequestField({
   onSend,
   onSpeak,
 }: RequestFieldProps): ReactNode {
-  const styles = useBarStyles();
+  const styles = useStyles();
   const { t } = useFormatter();
   return (
     <View style={styles.row}>
-      <View style={[styles.pill, !isEnabled && styles.disabled]}>
+      <View style={styles.field}>
         <TextBox
           {...REQUEST_INPUT_PROPS}
           label={t('request.placeholder')}
@@ -46,15 +46,17 @@ export function RequestField({
           onFocus={onFocus}
           onBlur={onBlur}
           onSubmitEditing={onSend}
-          style={styles.input}
+          style={[styles.input, text !== '' && styles.clearable, !isEnabled && styles.disabled]}
         />
         {text !== '' && (
-          <IconButton
-            icon={X}
-            label={t('request.clear')}
-            color="secondaryText"
-            onPress={() => onChange('')}
-          />
+          <View style={styles.clearButton}>
+            <IconButton
+              icon={X}
+              label={t('request.clear')}
+              color="secondaryText"
+              onPress={() => onChange('')}
+            />
+          </View>
         )}
       </View>
       {text === '' ? (
@@ -80,18 +82,13 @@ export function RequestField({
   );
 }
 
-export const useBarStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  pill: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    borderRadius: MIN_TOUCH_SIZE / 2,
-    backgroundColor: colors.fill,
-  },
+  field: { flex: 1 },
+  clearable: { paddingEnd: MIN_TOUCH_SIZE },
+  clearButton: { position: 'absolute', end: 0, bottom: 0 },
   disabled: { backgroundColor: colors.faintFill },
   input: {
-    flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: 120,
     paddingHorizontal: SPACING.lg,
@@ -99,6 +96,6 @@ export const useBarStyles = createStylesHook(({ colors }) => ({
     paddingBottom: SPACING.md,
     borderWidth: 0,
     borderRadius: MIN_TOUCH_SIZE / 2,
-    backgroundColor: 'transparent',
+    backgroundColor: colors.fill,
   },
 }));

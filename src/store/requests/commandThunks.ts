@@ -1,4 +1,5 @@
-import { AI_COMMAND_TABLE } from '../../db/aiCommandTable';
+import { AI_COMMAND_TABLE, markCommandDiscarded } from '../../db/aiCommandTable';
+import type { SqlConnection } from '../../ports/sql';
 import type { FailureReason } from '../../requests/failure';
 import { type Draft, listReadyOperations, type Proposal, type ReadResult } from '../../requests/proposal';
 import type { AiCommand, InputMode } from '../../schedule/aiCommand';
@@ -43,9 +44,8 @@ export interface CommandFailure {
 export type CommandResult = ParsedCommand | (CommandFailure & { command: AiCommand });
 
 /** A history row that a full disk refuses is no reason to refuse the request. */
-function recordCommand(command: AiCommand): AppThunk {
-  return (_dispatch, _getState, { database }) =>
-    database.runExclusive((sql) => AI_COMMAND_TABLE.upsertRows(sql, [command])).catch(() => undefined);
+function writeHistory(write: (sql: SqlConnection) => Promise<void>): AppThunk {
+  return (_dispatch, _getState, { database }) => database.runExclusive(write).catch(() => undefined);
 }
 
 function planCommand(command: AiCommand, result: ReadResult | CommandFailure): AppThunk<CommandResult> {
@@ -91,8 +91,10 @@ export function submitRequest(
     const result = await dispatch(
       planCommand(command, isEmpty ? { status: 'failed', reason: 'noChange' } : readResult),
     );
+    const record: AiCommand = signal.aborted ? { ...command, state: 'discarded' } : result.command;
+    // The history holds no text over the length limit.
     if (result.command.error !== 'tooLong')
-      void dispatch(recordCommand(signal.aborted ? { ...command, state: 'discarded' } : result.command));
+      void dispatch(writeHistory((sql) => AI_COMMAND_TABLE.upsertRows(sql, [record])));
     return result;
   };
 }
@@ -108,7 +110,7 @@ export function reviseCommand(
 }
 
 export function discardCommand(command: AiCommand): AppThunk {
-  return recordCommand({ ...command, state: 'discarded' });
+  return writeHistory((sql) => markCommandDiscarded(sql, command.id));
 }
 
 /** Plans the operations again, and writes them with the command's record in one transaction unless the plan has errors. */

@@ -9,6 +9,7 @@ import type { Language } from '../../schedule/languages';
 import type { IsoDate } from '../../schedule/types';
 import { getModelSession } from '../model/sessionThunks';
 import type { AppThunk, RootState } from '../store';
+import { selectEmployees } from '../teamSelectors';
 
 /** The AI input language; on Auto, the interface language. */
 export function selectRequestLanguage({ settings }: RootState): Language {
@@ -22,7 +23,7 @@ function buildContext(state: RootState, device: Device, referenceDate: IsoDate):
     language: selectRequestLanguage(state),
     detectLanguage: state.settings.aiLang === 'auto',
     region: device.getLocale().region,
-    team: state.team.employees,
+    team: selectEmployees(state),
     presets: state.team.presets,
   };
 }

@@ -159,6 +159,7 @@ interface SheetListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
   header?: ReactElement;
   empty?: ReactElement;
+  onContentHeightChange?: (height: number) => void;
 }
 
 /** A virtualised list of rows, for content that grows with the team. */
@@ -168,6 +169,7 @@ export function SheetList<Item>({
   renderItem,
   header,
   empty,
+  onContentHeightChange,
 }: SheetListProps<Item>): ReactNode {
   return (
     <BottomSheetFlatList
@@ -177,6 +179,7 @@ export function SheetList<Item>({
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
+      onContentSizeChange={(_width: number, height: number) => onContentHeightChange?.(height)}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={15}
       windowSize={5}

@@ -61,7 +61,7 @@ export const line = {
   restores: 'Restores {{name}} to the team',
   approximateName: 'You said “{{name}}”',
   instead: '{{value}} instead',
-  otherShifts: 'Also that day: {{hours}}',
+  otherShifts: 'Already that day: {{hours}}',
   coveredBy: 'Cover: {{name}}',
   noEffect: {
     delete: 'There is no shift to remove that day.',
