@@ -9,8 +9,8 @@ import { ALL_DATES } from '../schedule/snapshot';
 import { isValidTime } from '../schedule/times';
 
 const MAX_ID_LENGTH = 500;
-/** SQLite does not give back a NUL or an unpaired surrogate as it was written. */
-const STORABLE_TEXT = /^[^\0\p{Cs}]*$/u;
+/** SQLite does not give back an unpaired surrogate as it was written. */
+const STORABLE_TEXT = /^\P{Cs}*$/u;
 
 function createTextSchema(isValidText: (text: string) => boolean): Joi.StringSchema {
   return Joi.string().custom((text: string, helpers) =>
@@ -24,7 +24,11 @@ function isStorableDate(text: string): boolean {
 
 /** The values that roster and backup files have in common. */
 export const FIELD_SCHEMAS = {
-  id: Joi.string().max(MAX_ID_LENGTH).pattern(STORABLE_TEXT),
+  text: Joi.string().pattern(STORABLE_TEXT).allow(''),
+  // A NUL would end the id where it is bound as a parameter.
+  id: createTextSchema((text) => !text.includes('\0'))
+    .max(MAX_ID_LENGTH)
+    .pattern(STORABLE_TEXT),
   name: createTextSchema((text) => validateName(text) === null).pattern(STORABLE_TEXT),
   colorHex: Joi.string().pattern(/^#([\da-f]{3}){1,2}$/i),
   date: createTextSchema(isStorableDate),

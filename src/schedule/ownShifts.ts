@@ -1,9 +1,18 @@
-import { getFirstDateOfWeek, toIsoDate } from './dates';
+import { getFirstDateOfWeek, isDateInRange, toIsoDate } from './dates';
 import { groupBy } from './groupBy';
 import { sumPaidMinutes } from './paidTime';
 import { compareShifts, isWork } from './shifts';
 import { toInstants } from './times';
-import type { ImportRecord, IsoDate, RowChange, Shift, ShiftSummary, TimedShift, WeekStart } from './types';
+import type {
+  DateRange,
+  ImportRecord,
+  IsoDate,
+  RowChange,
+  Shift,
+  ShiftSummary,
+  TimedShift,
+  WeekStart,
+} from './types';
 
 export interface UpcomingWeek {
   firstDate: IsoDate;
@@ -60,4 +69,15 @@ export function listOwnChanges({ changes }: ImportRecord, employeeId: string): O
   return ownChanges
     .filter((change) => !followsWork(change))
     .sort((first, second) => compareShifts(first.shift, second.shift));
+}
+
+/** True when a list of `changes` would only repeat that person's `shifts` of the week. */
+export function isWholeWeekAdded(
+  changes: readonly OwnChange[],
+  shifts: readonly Shift[],
+  week: DateRange,
+): boolean {
+  const changedIds = new Set(changes.map(({ shift }) => shift.id));
+  const weekShifts = shifts.filter(({ kind, date }) => kind !== 'break' && isDateInRange(date, week));
+  return changes.every(({ type }) => type === 'added') && weekShifts.every(({ id }) => changedIds.has(id));
 }

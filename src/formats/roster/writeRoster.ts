@@ -4,6 +4,7 @@ import type { Settings } from '../../schedule/settings';
 import { compareShifts } from '../../schedule/shifts';
 import type { Employee, IsoDate, Shift, Timestamp } from '../../schedule/types';
 import { buildFileName } from '../fileName';
+import { encodeJsonText } from '../jsonFile';
 import { ROSTER_EXTENSION, ROSTER_FORMAT_VERSION, type RosterFile, type RosterOpenShift } from './rosterFile';
 
 export interface RosterWeek extends Pick<Settings, 'teamId' | 'senderLabel'> {
@@ -50,6 +51,6 @@ export function writeRosterFile(week: RosterWeek): OutgoingFile {
   return {
     name: buildFileName([week.senderLabel, week.firstDate], ROSTER_EXTENSION),
     mimeType: 'application/octet-stream',
-    bytes: new TextEncoder().encode(JSON.stringify(buildRoster(week), null, 1)),
+    bytes: encodeJsonText(JSON.stringify(buildRoster(week), null, 1)),
   };
 }

@@ -2,7 +2,7 @@ import type { Draft } from '../draft';
 import { listOwnBreaks } from '../edits/placement';
 import { groupBy } from '../groupBy';
 import { isBreak, isBreakInside, isWork } from '../shifts';
-import type { RowChange, Shift, ShiftSummary } from '../types';
+import type { RowChange, Shift, ShiftStatus, ShiftSummary } from '../types';
 import { findConflicts } from './findConflicts';
 import type { IncomingShift } from './incomingSchedule';
 import { matchShifts } from './matchShifts';
@@ -35,9 +35,15 @@ function mergeNote({ note }: IncomingShift, saved: Shift | null): string {
   return note === undefined || (note === '' && !isSendersNote) ? saved.note : note;
 }
 
+/** A spreadsheet without statuses leaves a saved one alone, unless an earlier spreadsheet's conflict caused it. */
+function mergeStatus({ status }: IncomingShift, saved: Shift | null): ShiftStatus {
+  const isFromSpreadsheet = saved?.source === 'import' && saved.originTeamId === null;
+  return status ?? (saved && !isFromSpreadsheet ? saved.status : 'confirmed');
+}
+
 function toUpdate(draft: Draft, incoming: IncomingShift, before: Shift | null): ShiftUpdate {
   const id = incoming.id ?? before?.id ?? draft.createId();
-  const status = incoming.status ?? before?.status ?? 'confirmed';
+  const status = mergeStatus(incoming, before);
   const { employeeId, date, start, end, kind } = incoming;
   return {
     before,
@@ -45,22 +51,16 @@ function toUpdate(draft: Draft, incoming: IncomingShift, before: Shift | null): 
   };
 }
 
-/** Saved breaks that the file lacks follow the work that they lie in. */
-function moveKeptBreaks(
-  draft: Draft,
-  updates: readonly ShiftUpdate[],
-  keptShifts: ReadonlySet<Shift>,
-): Map<Shift, ShiftUpdate> {
-  const breakUpdates = new Map<Shift, ShiftUpdate>();
-  for (const { before: work, after: movedWork } of updates) {
-    if (!work || getShiftKey(work) === getShiftKey(movedWork)) continue;
-    const { employeeId, date } = movedWork;
-    for (const before of listOwnBreaks(draft, work).filter((shift) => keptShifts.has(shift))) {
-      const { id, start, end, kind, status, note } = before;
-      breakUpdates.set(before, { before, after: { id, employeeId, date, start, end, kind, status, note } });
+/** The saved breaks of changed work, by id, each with the person and date that its work now has. */
+function moveBreaksWithWork(draft: Draft, updates: readonly ShiftUpdate[]): Map<string, Shift> {
+  const movedBreaks = new Map<string, Shift>();
+  for (const { before, after } of updates) {
+    if (!before || getShiftKey(before) === getShiftKey(after)) continue;
+    for (const breakShift of listOwnBreaks(draft, before)) {
+      movedBreaks.set(breakShift.id, { ...breakShift, employeeId: after.employeeId, date: after.date });
     }
   }
-  return breakUpdates;
+  return movedBreaks;
 }
 
 /** Ignores the note, which has no bearing on conflicts. */
@@ -111,27 +111,25 @@ export function diffShifts(
   policy: RemovalPolicy,
 ): ShiftDiff {
   const savedShifts = matchShifts(draft, incomingShifts, {
-    range: policy.range,
     matchesByCell: policy.mode === 'replace' && policy.teamId === null,
   });
   const updates = incomingShifts.map((incoming) =>
     toUpdate(draft, incoming, savedShifts.get(incoming) ?? null),
   );
 
-  const keptShifts = new Set(draft.listRows('shifts'));
-  for (const shift of savedShifts.values()) keptShifts.delete(shift);
-  const { removedShifts, otherShifts } = planRemovals(draft, keptShifts, incomingShifts, policy);
-  for (const shift of removedShifts) keptShifts.delete(shift);
-  const breakUpdates = moveKeptBreaks(draft, updates, keptShifts);
-  for (const shift of breakUpdates.keys()) keptShifts.delete(shift);
+  const matchedShifts = new Set(savedShifts.values());
+  const unmatchedShifts = draft.listRows('shifts').filter((shift) => !matchedShifts.has(shift));
+  const movedBreaks = moveBreaksWithWork(draft, updates);
+  const unmatchedAfterMoves = unmatchedShifts.map((shift) => movedBreaks.get(shift.id) ?? shift);
+  const { removedIds, otherShifts } = planRemovals(draft, unmatchedAfterMoves, incomingShifts, policy);
 
-  const removals = [...removedShifts].map((before): ShiftDifference => ({
-    type: 'removed',
-    before,
-    after: null,
-  }));
-  return {
-    differences: [...classifyUpdates([...updates, ...breakUpdates.values()], [...keptShifts]), ...removals],
-    otherShifts,
-  };
+  const removals: ShiftDifference[] = [];
+  const keptShifts: Shift[] = [];
+  for (const before of unmatchedShifts) {
+    const movedBreak = movedBreaks.get(before.id);
+    if (removedIds.has(before.id)) removals.push({ type: 'removed', before, after: null });
+    else if (movedBreak) updates.push({ before, after: movedBreak });
+    else keptShifts.push(before);
+  }
+  return { differences: [...classifyUpdates(updates, keptShifts), ...removals], otherShifts };
 }

@@ -273,6 +273,13 @@ describe('a spreadsheet', () => {
     ]);
   });
 
+  test('settles on Replace the conflict that Merge left', async () => {
+    const receiver = await openWithShifts(ANA_MONDAY);
+    await receiver.merge(spreadsheet);
+    await receiver.replace(spreadsheet);
+    expect(await receiver.readShiftLines()).toEqual([`Ana ${MONDAY} work 10:00-18:00`]);
+  });
+
   test('removes nothing on Merge', async () => {
     const receiver = await openWithShifts();
     await receiver.merge(spreadsheet);

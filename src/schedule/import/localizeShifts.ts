@@ -34,8 +34,7 @@ export function localizeShifts(
     const employeeId = incomingId === null ? null : employeesByIncomingId.get(incomingId)?.id;
     if (employeeId === undefined) throw new RangeError(`schedule.employees lacks the id "${incomingId}"`);
     const neighbours = [...shifts, ...draft.listShifts(employeeId, dateBeforeRange)];
-    return (employeeId === null ? shifts : removeDuplicates(shifts)).map((shift) =>
-      moveBreakToWorkDate({ ...shift, employeeId }, neighbours),
-    );
+    const localShifts = shifts.map((shift) => moveBreakToWorkDate({ ...shift, employeeId }, neighbours));
+    return employeeId === null ? localShifts : removeDuplicates(localShifts);
   });
 }

@@ -1,8 +1,7 @@
-import { isDateInRange } from '../dates';
 import type { Draft } from '../draft';
 import { groupBy } from '../groupBy';
 import { compareShifts } from '../shifts';
-import type { DateRange, Shift } from '../types';
+import type { Shift } from '../types';
 import type { IncomingShift } from './incomingSchedule';
 import { getCellKey, getShiftKey } from './shiftKeys';
 
@@ -13,7 +12,7 @@ import { getCellKey, getShiftKey } from './shiftKeys';
 export function matchShifts(
   draft: Draft,
   incomingShifts: readonly IncomingShift[],
-  { range, matchesByCell }: { range: DateRange; matchesByCell: boolean },
+  { matchesByCell }: { matchesByCell: boolean },
 ): Map<IncomingShift, Shift> {
   const savedShifts = new Map<IncomingShift, Shift>();
   for (const incoming of incomingShifts) {
@@ -21,11 +20,12 @@ export function matchShifts(
     if (saved) savedShifts.set(incoming, saved);
   }
 
-  const shiftsInRange = draft.listRows('shifts').filter(({ date }) => isDateInRange(date, range));
+  const incomingDates = new Set(incomingShifts.map(({ date }) => date));
+  const shiftsOnDates = draft.listRows('shifts').filter(({ date }) => incomingDates.has(date));
   for (const getKey of matchesByCell ? [getShiftKey, getCellKey] : [getShiftKey]) {
     const matchedShifts = new Set(savedShifts.values());
     const candidatesByKey = groupBy(
-      shiftsInRange.filter((shift) => !matchedShifts.has(shift)).sort(compareShifts),
+      shiftsOnDates.filter((shift) => !matchedShifts.has(shift)).sort(compareShifts),
       getKey,
     );
     for (const incoming of incomingShifts.filter((shift) => !savedShifts.has(shift))) {

@@ -19,7 +19,7 @@ export interface RemovalPolicy {
 }
 
 export interface Removals {
-  removedShifts: Set<Shift>;
+  removedIds: Set<string>;
   /** The shifts in the range that Replace removes only on request. */
   otherShifts: Shift[];
 }
@@ -27,7 +27,7 @@ export interface Removals {
 /** Decides what becomes of `unmatchedShifts`, the saved shifts that the file lacks. */
 export function planRemovals(
   draft: Draft,
-  unmatchedShifts: ReadonlySet<Shift>,
+  unmatchedShifts: readonly Shift[],
   incomingShifts: readonly IncomingShift[],
   policy: RemovalPolicy,
 ): Removals {
@@ -47,13 +47,12 @@ export function planRemovals(
     return isCovered(shift) ? shift.kind !== 'break' || coversBreaks : policy.removesOtherShifts;
   };
 
-  const shiftsInRange = [...unmatchedShifts].filter(({ date }) => isDateInRange(date, policy.range));
+  const shiftsInRange = unmatchedShifts.filter(({ date }) => isDateInRange(date, policy.range));
   const removedShifts = shiftsInRange
     .filter(shouldRemove)
-    .flatMap((shift) => [shift, ...listOwnBreaks(draft, shift)])
-    .filter((shift) => unmatchedShifts.has(shift));
+    .flatMap((shift) => [shift, ...listOwnBreaks(draft, shift)]);
   return {
-    removedShifts: new Set(removedShifts),
+    removedIds: new Set(removedShifts.map(({ id }) => id)),
     otherShifts: shiftsInRange.filter((shift) => !isCovered(shift)),
   };
 }

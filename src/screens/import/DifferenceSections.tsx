@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { describeDatedHours, describeFinding } from '../../i18n/describe';
+import { describeDatedHours, describeFinding, describeHours } from '../../i18n/describe';
 import { describeChange } from '../../i18n/describeChange';
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { ShiftDifference } from '../../schedule/import/diffShifts';
@@ -34,9 +35,11 @@ function DifferenceDetails({
   const formatter = useFormatter();
   const { t, formatList } = formatter;
   const { before, after } = difference;
+  const describeConflict = (shift: ShiftSummary): string =>
+    shift.date === after?.date ? describeHours(shift, formatter) : describeDatedHours(shift, formatter);
   return (
     <>
-      <Text variant="caption" color={after ? 'secondaryText' : 'danger'}>
+      <Text variant="caption" color={after ? 'secondaryText' : 'danger'} style={!after && styles.removed}>
         {changeText}
       </Text>
       {after && after.note !== (before?.note ?? '') && (
@@ -47,7 +50,7 @@ function DifferenceDetails({
       {difference.type === 'conflicting' && (
         <Text variant="caption" color="warning">
           {t('importing.conflictsWith', {
-            shifts: formatList(difference.conflicts.map((shift) => describeDatedHours(shift, formatter))),
+            shifts: formatList(difference.conflicts.map(describeConflict)),
           })}
         </Text>
       )}
@@ -106,3 +109,5 @@ export function DifferenceSections({ summary, warnings, employeesById }: Differe
     </>
   );
 }
+
+const styles = StyleSheet.create({ removed: { textDecorationLine: 'line-through' } });

@@ -57,41 +57,28 @@ export function ImportPreview({
   const navigation = useAppNavigation();
   const [choices, setChoices] = useState(DEFAULT_IMPORT_CHOICES);
   const [ownIncomingId, setOwnIncomingId] = useState<string | null>(null);
-  const {
-    data: plan,
-    hasFailed,
-    isLoading,
-  } = usePlan(useMemo(() => compareImportModes(schedule, choices), [schedule, choices]));
+  const { confirmImport, isImporting } = useConfirmImport({ schedule, choices, ownIncomingId });
+  const comparisonEdit = useMemo(() => compareImportModes(schedule, choices), [schedule, choices]);
+  // Without an edit the commit does not start another comparison, which would delay the calendar.
+  const { data: plan, hasFailed, isLoading } = usePlan(isImporting ? null : comparisonEdit);
   const summary = useMemo(() => plan && summarizeImport(plan.result), [plan]);
-  const { confirmImport, runningMode } = useConfirmImport({
-    schedule,
-    comparison: plan?.result,
-    choices,
-    ownIncomingId,
-  });
-  const isDisabled = isBlocked || isLoading || !plan || runningMode !== null;
-  const isOneWeek = getWeekRange(schedule.range.from).to === schedule.range.to;
+  if (isImporting) return <ReadingIndicator label={t('importing.inProgress')} />;
 
+  const isDisabled = isBlocked || isLoading || !plan;
+  const isOneWeek = getWeekRange(schedule.range.from).to === schedule.range.to;
   const footer = (
     <ButtonRow>
-      <Button
-        variant="plain"
-        label={t('common.cancel')}
-        disabled={runningMode !== null}
-        onPress={navigation.goBack}
-      />
+      <Button variant="plain" label={t('common.cancel')} onPress={navigation.goBack} />
       <Button
         variant="secondary"
         label={t(isOneWeek ? 'importing.replaceWeek' : 'importing.replaceDays')}
         disabled={isDisabled}
-        isBusy={runningMode === 'replace'}
-        onPress={() => confirmImport('replace')}
+        onPress={() => plan && confirmImport('replace', plan.result)}
       />
       <Button
         label={t('importing.merge')}
         disabled={isDisabled}
-        isBusy={runningMode === 'merge'}
-        onPress={() => confirmImport('merge')}
+        onPress={() => plan && confirmImport('merge', plan.result)}
       />
     </ButtonRow>
   );

@@ -5,13 +5,13 @@ import { useFormatter } from '../../i18n/FormatterContext';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 
-export function ReadingIndicator(): ReactNode {
+export function ReadingIndicator({ label }: { label?: string }): ReactNode {
   const { t } = useFormatter();
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
       <ActivityIndicator aria-hidden color={colors.accent} />
-      <Text color="secondaryText">{t('importing.reading')}</Text>
+      <Text color="secondaryText">{label ?? t('importing.reading')}</Text>
     </View>
   );
 }

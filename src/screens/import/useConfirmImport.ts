@@ -9,6 +9,7 @@ import {
 } from '../../schedule/import/importSchedule';
 import type { IncomingSchedule } from '../../schedule/import/incomingSchedule';
 import type { ImportMode } from '../../schedule/import/planRemovals';
+import { useAppStore } from '../../store/hooks';
 import { updateSettings } from '../../store/settingsThunks';
 import { useDevice } from '../../ui/DeviceContext';
 import { useSingleFlight } from '../../ui/useSingleFlight';
@@ -20,27 +21,27 @@ import { describeNewerData } from './ImportNotices';
 
 interface ImportRequest {
   schedule: IncomingSchedule;
-  comparison: ImportComparison | undefined;
   choices: ImportChoices;
   ownIncomingId: string | null;
 }
 
 /** Commits the import, after a warning if the file is out of date, and returns to the calendar at its week. */
-export function useConfirmImport({ schedule, comparison, choices, ownIncomingId }: ImportRequest): {
-  confirmImport: (mode: ImportMode) => void;
-  runningMode: ImportMode | null;
+export function useConfirmImport({ schedule, choices, ownIncomingId }: ImportRequest): {
+  confirmImport: (mode: ImportMode, comparison: ImportComparison) => void;
+  isImporting: boolean;
 } {
   const formatter = useFormatter();
   const { t } = formatter;
   const { showDialog } = useDevice();
   const navigation = useAppNavigation();
+  const store = useAppStore();
   const commitEdit = useCommitEdit();
   const runThunk = useRunThunk();
   const showWeek = useShowWeek();
-  const [runningMode, setRunningMode] = useState<ImportMode | null>(null);
+  const [isImporting, setIsImporting] = useState(false);
 
-  const confirmOlderFile = async (): Promise<boolean> => {
-    const message = comparison && describeNewerData(schedule, comparison, formatter);
+  const confirmOlderFile = async (comparison: ImportComparison): Promise<boolean> => {
+    const message = describeNewerData(schedule, comparison, formatter);
     if (!message) return true;
     const answer = await showDialog({
       title: t('importing.olderTitle'),
@@ -51,18 +52,21 @@ export function useConfirmImport({ schedule, comparison, choices, ownIncomingId 
     return answer === true;
   };
 
-  const confirmImport = useSingleFlight(async (mode: ImportMode) => {
-    if (!(await confirmOlderFile())) return;
-    setRunningMode(mode);
+  const confirmImport = useSingleFlight(async (mode: ImportMode, comparison: ImportComparison) => {
+    if (!(await confirmOlderFile(comparison))) return;
+    setIsImporting(true);
+    const importedFile = store.getState().inbox;
     const plan = await commitEdit(importSchedule(schedule, mode, choices));
-    if (!plan) return setRunningMode(null);
+    if (!plan) return setIsImporting(false);
 
     const ownEmployee =
       ownIncomingId === null ? undefined : plan.result.people.employeesByIncomingId.get(ownIncomingId);
     if (ownEmployee) await runThunk(updateSettings({ ownEmployeeId: ownEmployee.id }));
     showWeek(schedule.range.from);
+    const hasLeftPreview = store.getState().inbox !== importedFile;
+    if (hasLeftPreview) return;
     navigation.dispatch(StackActions.popToTop());
     if (ownEmployee) navigation.navigate('MyShifts');
   });
-  return { confirmImport, runningMode };
+  return { confirmImport, isImporting };
 }

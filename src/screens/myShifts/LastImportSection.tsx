@@ -2,16 +2,24 @@ import type { ReactNode } from 'react';
 
 import { describeChange } from '../../i18n/describeChange';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { listOwnChanges } from '../../schedule/ownShifts';
+import { getWeekRange } from '../../schedule/dates';
+import { isWholeWeekAdded, listOwnChanges } from '../../schedule/ownShifts';
+import type { Shift } from '../../schedule/types';
 import { useLastImport } from '../../store/ownShifts';
 import { Callout } from '../../ui/Callout';
 import { CappedSection } from '../shared/CappedSection';
 import { useEmployeeName } from '../shared/useEmployeeName';
 
+interface LastImportSectionProps {
+  employeeId: string;
+  /** That person's shifts. */
+  shifts: readonly Shift[];
+}
+
 /** What the last import changed for one person. Nothing before the first import. */
-export function LastImportSection({ employeeId }: { employeeId: string }): ReactNode {
+export function LastImportSection({ employeeId, shifts }: LastImportSectionProps): ReactNode {
   const formatter = useFormatter();
-  const { t, formatDate, formatTimestamp } = formatter;
+  const { t, formatDate, formatDateRange, formatTimestamp } = formatter;
   const getEmployeeName = useEmployeeName();
   const lastImport = useLastImport(employeeId);
   if (!lastImport) return null;
@@ -19,6 +27,10 @@ export function LastImportSection({ employeeId }: { employeeId: string }): React
   const time = formatTimestamp(lastImport.importedAt);
   const changes = listOwnChanges(lastImport, employeeId);
   if (changes.length === 0) return <Callout tone="info" message={t('myShifts.unchanged', { time })} />;
+  const week = getWeekRange(lastImport.weekStart);
+  if (isWholeWeekAdded(changes, shifts, week)) {
+    return <Callout tone="info" message={t('myShifts.addedWeek', { time, range: formatDateRange(week) })} />;
+  }
   return (
     <CappedSection
       title={t('myShifts.lastImport', { time })}

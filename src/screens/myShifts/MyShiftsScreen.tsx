@@ -1,4 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 
 import { useFormatter } from '../../i18n/FormatterContext';
@@ -10,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
 import { EmptyState } from '../../ui/EmptyState';
 import { usePickFile } from '../import/useFileInbox';
+import { useShareCalendar } from '../share/useShareCalendar';
 import { Screen } from '../shared/Screen';
 import { useCurrentTime } from '../shared/useCurrentTime';
 import { LastImportSection } from './LastImportSection';
@@ -21,11 +23,16 @@ function OwnShifts({ employee }: { employee: Employee }): ReactNode {
   const { t } = useFormatter();
   const now = useCurrentTime();
   const pickFile = usePickFile();
+  const shareCalendar = useShareCalendar(employee.id);
   const { data: shifts, hasFailed } = useUpcomingShifts(employee.id);
   const nextWork = shifts && findNextWork(shifts, now);
 
   return (
-    <Screen>
+    <Screen
+      footer={
+        nextWork && <Button icon={CalendarPlus} label={t('myShifts.addToCalendar')} onPress={shareCalendar} />
+      }
+    >
       {hasFailed && <Callout tone="error" message={t('common.loadFailed')} />}
       {shifts && (
         <>
@@ -36,7 +43,7 @@ function OwnShifts({ employee }: { employee: Employee }): ReactNode {
               <Button label={t('importing.openRoster')} onPress={pickFile} />
             </EmptyState>
           )}
-          <LastImportSection employeeId={employee.id} />
+          <LastImportSection employeeId={employee.id} shifts={shifts} />
           <UpcomingWeeks shifts={shifts} now={now} />
           <OwnEmployeeSection />
         </>

@@ -5,6 +5,7 @@ export const importing = {
   openRoster: 'Open a roster file',
   chooseAnother: 'Choose another file',
   reading: 'Reading the file…',
+  inProgress: 'Importing…',
   unnamedFile: 'Shared rota',
   madeAt: 'Made {{time}}',
   breakCount_one: '{{count}} break',
@@ -115,5 +116,6 @@ export const myShifts = {
   removed: 'Removed',
   changed: 'Changed',
   unchanged: 'The last import, {{time}}, changed nothing for you.',
+  addedWeek: 'The last import, {{time}}, added your week of {{range}}.',
   addToCalendar: 'Add to my calendar',
 } as const;
