@@ -1,5 +1,5 @@
 import { inheritFrame, isAscending } from '../days/expressions';
-import type { DayExpression, DayPart } from '../mentions';
+import type { DayExpression } from '../mentions';
 import { type Candidate, spansOverlap } from './candidates';
 import type { Category, Chart, Item } from './chart';
 import { isSpacedScript, skipSeparators } from './splitText';

@@ -7,9 +7,9 @@ const CASES = listWordingCases({
     el 14 de este mes`,
   '01-15': `pasado mañana | el viernes | el próximo viernes | el viernes que viene | dentro de dos días |
     en 2 días | este viernes | el viernes de esta semana | vie. 15`,
+  '01-20': 'en una semana | de hoy en ocho | dentro de una semana | el próximo miércoles',
   '01-22': `el viernes de la semana que viene | el viernes de la próxima semana |
     la próxima semana el viernes | el viernes en ocho`,
-  '01-20': 'en una semana | de hoy en ocho | dentro de una semana | el próximo miércoles',
   '01-31': 'el último día del mes | a fin de mes | el treinta y uno',
   '02-03': `el 3 del mes que viene | el tres de febrero | 3 feb. | el día 3 del próximo mes | 3/2 |
     febrero 3`,
@@ -18,30 +18,30 @@ const CASES = listWordingCases({
   '03-14': `14/03/2027 | 14-03-2027 | domingo, 14 de marzo de 2027 | el 14 de marzo del 2027 |
     el catorce de marzo de dos mil veintisiete`,
   '12-31': 'en Nochevieja',
+  '01-13..01-17': 'el resto de la semana | lo que queda de semana',
+  '01-15 01-22 01-29 02-05': 'los próximos cuatro viernes | los cuatro próximos viernes',
   '01-16 01-17': 'el fin de semana | este finde',
   '01-18..01-24': 'toda la semana que viene | la próxima semana | la semana entrante',
-  '01-13..01-17': 'el resto de la semana | lo que queda de semana',
-  '03-12, 03-15': 'del 12 al 15 de marzo',
-  '03-12..03-15': 'entre el 12 y el 15 de marzo | desde el 12 hasta el 15 de marzo | 12-15 de marzo',
-  '01-15 01-22 01-29 02-05': 'los próximos cuatro viernes | los cuatro próximos viernes',
   '03-01 03-08 03-15 03-22 03-29': 'todos los lunes de marzo | los lunes de marzo',
+  '03-12..03-15': 'entre el 12 y el 15 de marzo | desde el 12 hasta el 15 de marzo | 12-15 de marzo',
   '03-12, 03-13': 'el 12 y el 13 de marzo | los días 12 y 13 de marzo',
-  '01-15, 09:00-17:00': 'viernes 15 de 9 a 5 | viernes 9 a 5 | el 15 de 9 a 17',
+  '03-12, 03-15': 'del 12 al 15 de marzo',
+  '08:50': 'a las nueve menos diez | diez para las nueve | a las ocho con cincuenta',
+  '08:45-17:30': `de nueve menos cuarto a cinco y media | de un cuarto para las nueve a las cinco y treinta |
+    de ocho cuarenta y cinco a cinco treinta`,
   '09:00-17:00': `de 9 a 5 | de nueve a cinco | desde las 9 hasta las 5 | entre las 9 y las 17 |
     de 9 de la mañana a 5 de la tarde | de 9 a 17 h | 9 a. m. a 5 p. m. | de 9 a 17 horas |
     de 09:00 a 17:00 hs`,
-  '08:45-17:30': `de nueve menos cuarto a cinco y media | de un cuarto para las nueve a las cinco y treinta |
-    de ocho cuarenta y cinco a cinco treinta`,
-  '22:00-06:00': 'de 10 de la noche a 6 de la mañana | por la noche de 10 a 6',
-  '13:00-21:00': 'de una a nueve | de la una a las nueve',
   '12:00-00:00': 'de mediodía a medianoche | del mediodía a la medianoche',
-  '08:50': 'a las nueve menos diez | diez para las nueve | a las ocho con cincuenta',
-  '90 minutes': 'hora y media | una hora y media',
-  '15 minutes': 'un cuarto de hora',
-  '08:00, 360 minutes': 'desde las 8 durante seis horas | a las 8 seis horas',
+  '13:00-21:00': 'de una a nueve | de la una a las nueve',
+  '22:00-06:00': 'de 10 de la noche a 6 de la mañana | por la noche de 10 a 6',
   '01-14, 09:00': 'el 14 a las 9 | el jueves 14 a las nueve',
-  '60 minutes, 02:00': 'descanso de una hora a las 2',
+  '01-15, 09:00-17:00': 'viernes 15 de 9 a 5 | viernes 9 a 5 | el 15 de 9 a 17',
   '01-19, 08:00-16:00': 'mar 8-16',
+  '15 minutes': 'un cuarto de hora',
+  '90 minutes': 'hora y media | una hora y media',
+  '08:00, 360 minutes': 'desde las 8 durante seis horas | a las 8 seis horas',
+  '60 minutes, 02:00': 'descanso de una hora a las 2',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

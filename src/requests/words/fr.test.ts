@@ -2,8 +2,6 @@ import { createRequestContext, describeMentions, listWordingCases } from '../../
 
 // Today is Wednesday 13 January 2027.
 const CASES = listWordingCases({
-  '14 days': 'les deux prochaines semaines',
-  '18:00-23:00': 'le soir de 6 à 11',
   '01-13': "aujourd'hui | aujourd’hui | ce soir | cet après-midi | cette nuit",
   '01-14': 'demain | demain matin | le 14 | jeudi 14 | le quatorze | le 14 de ce mois | 14/01',
   '01-15': 'après-demain | apres demain | vendredi prochain | ce vendredi | dans deux jours | ven. 15 janv.',
@@ -15,27 +13,29 @@ const CASES = listWordingCases({
   '03-01': 'le premier lundi de mars | le 1er mars | le premier mars | le 1er lundi du mois de mars',
   '03-14': 'dimanche 14 mars 2027 | 14.03.2027 | le 14/03/27 | le 14.03',
   '12-31': 'à la Saint-Sylvestre',
+  '01-13..01-17': 'le reste de la semaine',
+  '01-15 01-22 01-29 02-05': 'les quatre prochains vendredis',
   '01-16 01-17': 'ce week-end | le weekend prochain',
   '01-18..01-24': 'toute la semaine prochaine | la semaine du 18',
-  '01-13..01-17': 'le reste de la semaine',
-  '03-12, 03-15': 'du 12 au 15 mars',
-  '03-12..03-15': 'entre le 12 et le 15 mars | 12-15 mars',
-  '01-15 01-22 01-29 02-05': 'les quatre prochains vendredis',
   '03-01 03-08 03-15 03-22 03-29': 'tous les lundis de mars | chaque lundi en mars',
-  '09:00-17:00': `de 9h à 17h | 9h-17h | de 9 h à 17 h | de neuf heures à dix-sept heures | entre 9h et 17h |
-    9h 17h | 9h/17h | de 9 à 17h | de 9h du matin à 5h du soir | de 9h00 jusqu'à 17h00 | de 9h à 5h`,
+  '03-12..03-15': 'entre le 12 et le 15 mars | 12-15 mars',
+  '03-12, 03-15': 'du 12 au 15 mars',
+  '01:00': 'à une heure',
+  '21:00': 'à vingt et une heures',
+  '22:30': 'à vingt-deux heures trente | à dix heures et demie du soir',
+  '05:00-12:00': '5h-12h | de 5h à midi',
   '08:45-17:30': `de neuf heures moins le quart à cinq heures et demie | 8h45-17h30 | de 8 h 45 à 17 h 30 |
     de huit heures quarante-cinq à dix-sept heures trente`,
-  '05:00-12:00': '5h-12h | de 5h à midi',
+  '09:00-17:00': `de 9h à 17h | 9h-17h | de 9 h à 17 h | de neuf heures à dix-sept heures | entre 9h et 17h |
+    9h 17h | 9h/17h | de 9 à 17h | de 9h du matin à 5h du soir | de 9h00 jusqu'à 17h00 | de 9h à 5h`,
   '12:30-00:00': 'de midi et demi à minuit | de midi trente à minuit',
-  '22:30': 'à vingt-deux heures trente | à dix heures et demie du soir',
-  '21:00': 'à vingt et une heures',
-  '01:00': 'à une heure',
-  '60 minutes': 'une heure plus tôt | pendant 1h',
+  '18:00-23:00': 'le soir de 6 à 11',
+  '01-14, 13:00': 'le 14 à 13h | jeudi 14 à 13h',
+  '14 days': 'les deux prochaines semaines',
   '30 minutes': 'une demi-heure | 30 mn',
   '45 minutes': "trois quarts d'heure",
+  '60 minutes': 'une heure plus tôt | pendant 1h',
   '08:00, 360 minutes': 'à partir de 8h pendant 6h | à 8 heures pour six heures',
-  '01-14, 13:00': 'le 14 à 13h | jeudi 14 à 13h',
   '60 minutes, 12:00': "pause d'une heure à midi | pause de 1h à 12h",
 });
 

@@ -5,13 +5,14 @@ export const hi: WordTable = {
     number: {
       ...numberGroups(
         1,
-        `एक, ek | दो, do | तीन, teen | चार, char, chaar | पाँच, पाच, paanch, panch |
-        छह, छः, छे, छ, छै, chhe, che, chhah, cheh | सात, saat | आठ, aath, ath | नौ, नौं, nau | दस, das, dus |
-        ग्यारह, gyarah, gyara | बारह, barah, baarah, bara | तेरह, terah | चौदह, chaudah |
-        पंद्रह, पन्द्रह, pandrah | सोलह, solah | सत्रह, सतरह, satrah | अठारह, अट्ठारह, atharah | उन्नीस, unnis |
-        बीस, bees | इक्कीस, ikkis | बाईस, बाइस, bais | तेईस, तेइस, teis | चौबीस, chaubis |
-        पच्चीस, पचीस, pachchis, pachis | छब्बीस, chhabbis | सत्ताईस, सत्ताइस, sattais |
-        अट्ठाईस, अट्ठाइस, अठाईस, atthais | उनतीस, उन्तीस, untis | तीस, tees | इकतीस, इकत्तीस, iktis`,
+        `एक, ek, वन | दो, do | तीन, teen, थ्री | चार, char, फ़ोर, chaar | पाँच, पाच, फ़ाइव, paanch, panch |
+        छह, छः, सिक्स, छे, छ, छै, chhe, che, chhah, cheh | सात, saat, सेवन | आठ, aath, एट, ath |
+        नौ, नौं, नाइन, nau | दस, das, टेन, dus | ग्यारह, gyarah, इलेवन, gyara |
+        बारह, barah, ट्वेल्व, baarah, bara | तेरह, terah | चौदह, chaudah | पंद्रह, पन्द्रह, pandrah | सोलह, solah |
+        सत्रह, सतरह, satrah | अठारह, अट्ठारह, atharah | उन्नीस, unnis | बीस, bees | इक्कीस, ikkis |
+        बाईस, बाइस, bais | तेईस, तेइस, teis | चौबीस, chaubis | पच्चीस, पचीस, pachchis, pachis |
+        छब्बीस, chhabbis | सत्ताईस, सत्ताइस, sattais | अट्ठाईस, अट्ठाइस, अठाईस, atthais | उनतीस, उन्तीस, untis |
+        तीस, tees | इकतीस, इकत्तीस, iktis`,
       ),
       ...numberGroups(35, 'पैंतीस | चालीस, chalis | पैंतालीस, paintalis | पचास, pachas | पचपन | साठ', 5),
       90: 'नब्बे',
@@ -35,7 +36,7 @@ export const hi: WordTable = {
     leadingFraction: {
       0.25: 'सवा, sawa, sava',
       0.5: 'साढ़े, साडे, sadhe, saadhe, sade, saade, sarhe',
-      '-0.25': 'पौने, पोने, paune, pone',
+      '-0.25': 'पौने, पोने, पावणे, paune, pone',
     },
     weekday: numberGroups(
       0,
@@ -44,7 +45,7 @@ export const hi: WordTable = {
       मंगलवार, मंगल, ट्यूज़डे, ट्यूसडे, mangalvar, mangalwar, mangalvaar, mangalwaar, mangal |
       बुधवार, बुद्धवार, बुध, वेडनसडे, वेडनेसडे, budhvar, budhwar, budhvaar, budhwaar, budh | गुरुवार, गुरूवार,
       बृहस्पतिवार, बृहस्पति, वीरवार, गुरु, जुमेरात, थर्सडे, guruvar, guruwar, guruvaar, guruwaar, veervar, veerwar,
-      brihaspativar, guru? | शुक्रवार, सुक्रवार, शुक्कर(वार), शुक्र, जुमा, जुमे, जुम्मा, जुम्मे, फ्राइडे, shukravar,
+      jumerat, brihaspativar, guru? | शुक्रवार, सुक्रवार, शुक्कर(वार), शुक्र, जुमा, जुमे, जुम्मा, जुम्मे, फ्राइडे, shukravar,
       shukrawar, shukravaar, shukrawaar, shukra, jumma | शनिवार, सनिवार, शनि, शनिचर, सैटरडे, shanivar,
       sanivar, saniwar, shaniwar, shanivaar, shaniwaar, shani`,
     ),
@@ -91,8 +92,8 @@ export const hi: WordTable = {
   },
   markers: {
     minuteUnit: 'मिनट, मिनिट, minat, mint',
-    hourUnit: 'घंटा, घंटे, घण्टा, घण्टे, घन्टे, घंटों, ghanta, ghante',
-    dayUnit: 'दिन, दिनों, din, dino, तारीख़?',
+    hourUnit: 'घंटा, घंटे, घण्टा, घण्टे, घन्टे, घंटों, ghanta, ghante, घं., ghnte',
+    dayUnit: 'दिन, दिनों, din, dino, तारीख़?, रोज़?',
     weekUnit: 'हफ़्ता, हफ़्ते, हफ़्तों, सप्ताह, वीक, hafta, hafte, hafton, saptah',
     monthUnit: 'महीना, महीने, माह, mahina, mahine',
     yearUnit: 'साल, वर्ष, saal',
@@ -129,7 +130,7 @@ export const hi: WordTable = {
     trailingTimeCue: 'से, तक, पर, पे, se, tak, pe, par',
     absence: 'छुट्टी, chutti, chhutti',
     centuryPrefix: 'दो हज़ार',
-    trailingDateCue: 'को, ko',
+    trailingDateCue: 'को, ko, की शिफ़्ट, की ड्यूटी, वाली',
     minusMinutes: 'बजने में, bajne mein, bajne me',
     datePrefix: 'दिनांक',
     label: 'टेबल, कमरा, रूम, वार्ड, बेड, नंबर, गेट, काउंटर, लाइन',
@@ -137,7 +138,7 @@ export const hi: WordTable = {
   },
   lists: {
     nameSuffixes: 'को, ने, जी',
-    titles: 'श्री, श्रीमती, सुश्री, डॉ, डॉक्टर, मिस्टर, मिसेज़, सिस्टर, शेफ़, चाचा, shri, नर्स',
+    titles: `श्री, श्रीमती, सुश्री, डॉ, डॉक्टर, मिस्टर, मिसेज़, सिस्टर, शेफ़, चाचा, shri, नर्स, कु, सि`,
     trailingTitles:
       'जी, भाई, भैया, दीदी, साहब, सर, मैडम, मैम, अंकल, आंटी, काका, बहन, ji, bhai, bhaiya, didi, sahab, saab',
     shiftWords: 'शिफ़्ट, पाली, ड्यूटी, की, वाली',

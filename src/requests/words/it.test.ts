@@ -2,34 +2,34 @@ import { createRequestContext, describeMentions, listWordingCases } from '../../
 
 // Today is Wednesday 13 January 2027.
 const CASES = listWordingCases({
-  'every 3, 06-05': 'i mercoledì fino al 5 giugno',
   '01-13': 'oggi | stasera | stanotte | oggi pomeriggio',
   '01-14': "domani | domattina | il 14 | giovedì 14 | il quattordici | il giorno 14 | giovedi'",
   '01-15': 'dopodomani | venerdì prossimo | il prossimo venerdì | tra due giorni | fra 2 giorni | ven 15/1',
+  '01-20': 'tra una settimana | oggi a otto',
   '01-22': `venerdì della prossima settimana | venerdì della settimana prossima |
     la prossima settimana venerdì`,
-  '01-20': 'tra una settimana | oggi a otto',
   '01-31': "l'ultimo giorno del mese | a fine mese | il trentuno",
   '02-03': 'il 3 del mese prossimo | il tre febbraio | 3 feb',
   '02-08': "l'8 | l'otto febbraio",
   '03-01': 'il primo lunedì di marzo | il primo marzo | il 1° marzo',
   '03-14': 'domenica 14 marzo 2027 | 14/03/2027',
   '08-15': 'a Ferragosto',
+  '01-15 01-22 01-29 02-05': 'i prossimi quattro venerdì',
   '01-16 01-17': 'questo fine settimana | nel weekend',
   '01-18..01-24': 'tutta la settimana prossima',
-  '03-12, 03-15': 'dal 12 al 15 marzo',
-  '03-12..03-15': 'tra il 12 e il 15 marzo',
-  '01-15 01-22 01-29 02-05': 'i prossimi quattro venerdì',
   '03-01 03-08 03-15 03-22 03-29': 'tutti i lunedì di marzo | ogni lunedì di marzo',
-  '09:00-17:00': `dalle 9 alle 17 | dalle nove alle cinque | dalle ore 9 alle ore 17 | tra le 9 e le 17 |
-    9/17 | dalle 9 di mattina alle 5 del pomeriggio | dalle 9.00 fino alle 17.00`,
+  '03-12..03-15': 'tra il 12 e il 15 marzo',
+  '03-12, 03-15': 'dal 12 al 15 marzo',
+  'every 3, 06-05': 'i mercoledì fino al 5 giugno',
+  '08:50': 'alle nove meno dieci | alle otto e cinquanta',
   '08:45-17:30': `dalle nove meno un quarto alle cinque e mezza | 8,45-17,30 |
     dalle otto e tre quarti alle 17 e 30`,
   '09:00-13:00': "dalle 9 all'una",
+  '09:00-17:00': `dalle 9 alle 17 | dalle nove alle cinque | dalle ore 9 alle ore 17 | tra le 9 e le 17 |
+    9/17 | dalle 9 di mattina alle 5 del pomeriggio | dalle 9.00 fino alle 17.00`,
   '12:00-00:00': 'da mezzogiorno a mezzanotte',
-  '08:50': 'alle nove meno dieci | alle otto e cinquanta',
-  '90 minutes': "un'ora e mezza",
   '30 minutes': "mezz'ora | mezzora",
+  '90 minutes': "un'ora e mezza",
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -13,21 +13,21 @@ const CASES = listWordingCases({
   '03-01': 'na primeira segunda-feira de março | primeiro de março | 1º de março | dia 1 de março',
   '03-14': 'domingo, 14 de março de 2027 | 14/03/2027',
   '12-24': 'na véspera de Natal',
+  '01-15 01-22 01-29 02-05': 'nas próximas quatro sextas',
   '01-16 01-17': 'no fim de semana | neste final de semana',
   '01-18..01-24': 'a semana que vem toda | toda a próxima semana',
-  '03-12..03-15': 'de 12 a 15 de março | entre 12 e 15 de março | do dia 12 até o dia 15 de março',
-  '01-15 01-22 01-29 02-05': 'nas próximas quatro sextas',
   '03-01 03-08 03-15 03-22 03-29': 'todas as segundas de março | toda segunda em março',
-  '09:00-17:00': `das 9 às 17 | das 9h às 17h | das nove às cinco | entre as 9 e as 17 |
-    das 9 da manhã às 5 da tarde | das 9 até as 17 horas | de 9 as 5 | 09h00-17h00`,
+  '03-12..03-15': 'de 12 a 15 de março | entre 12 e 15 de março | do dia 12 até o dia 15 de março',
+  '08:00-12:00': 'das 8 ao meio-dia',
   '08:45-17:30': `das quinze para as nove às cinco e meia | das 8h45 às 17h30min |
     das oito e quarenta e cinco às cinco e trinta`,
+  '09:00-17:00': `das 9 às 17 | das 9h às 17h | das nove às cinco | entre as 9 e as 17 |
+    das 9 da manhã às 5 da tarde | das 9 até as 17 horas | de 9 as 5 | 09h00-17h00`,
   '12:30-00:00': 'do meio-dia e meia à meia-noite',
-  '08:00-12:00': 'das 8 ao meio-dia',
   '13:00-21:00': 'da uma às nove',
+  '02-04..02-08, 06:00-14:00': 'de 4 a 8 das 6 às 2',
   '90 minutes': 'uma hora e meia | por 1h30',
   '08:00, 360 minutes': 'a partir das 8 por seis horas | às 8h por 6h',
-  '02-04..02-08, 06:00-14:00': 'de 4 a 8 das 6 às 2',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

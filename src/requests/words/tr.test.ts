@@ -11,25 +11,25 @@ const CASES = listWordingCases({
   '02-03': "gelecek ayın 3'ünde | 3 Şubat'ta | üç şubat | şubatın üçünde | 03.02.2027 | 3/2",
   '03-01': 'martın ilk pazartesi günü | mart ayının ilk pazartesisi | 1 Mart 2027',
   '12-31': 'yılbaşı gecesi',
+  '01-13..01-17': 'haftanın geri kalanı',
+  '01-15 01-22 01-29 02-05': 'önümüzdeki dört cuma',
   '01-16 01-17': 'hafta sonu | bu haftasonu',
   '01-18..01-21': `pazartesiden perşembeye kadar | pazartesi-perşembe | 18-21 Ocak arası |
     ayın 18'inden 21'ine kadar | pazartesi ile perşembe arası | 18 Ocak'tan 21 Ocak'a kadar`,
   '01-18..01-24': 'gelecek hafta boyunca | haftaya',
-  '01-13..01-17': 'haftanın geri kalanı',
-  '01-15 01-22 01-29 02-05': 'önümüzdeki dört cuma',
   '03-01 03-08 03-15 03-22 03-29': `martta her pazartesi | mart ayında her pazartesi |
     mart boyunca pazartesileri`,
-  '09:00-17:00': `9'dan 5'e | dokuzdan beşe kadar | 09.00-17.00 | sabah 9 akşam 5 | 9 ile 17 arası |
-    saat 9'dan 17'ye | 9dan 5e | 09:00'dan 17:00'ye kadar`,
-  '08:30-17:30': 'sekiz buçuktan beş buçuğa',
-  '10:00-18:00': "ondan altıya | on'dan altıya",
-  '14:00-22:00': "ikiden ona | öğleden sonra 2'den 10'a",
-  '11:00-19:00': 'on birden yediye | onbirden yediye',
   '08:45': "dokuza çeyrek kala | 9'a çeyrek var",
   '09:10': 'dokuzu on geçe',
-  '90 minutes': 'bir buçuk saat | 1,5 saat',
-  '30 minutes': 'yarım saat | 30 dk',
   '11:00': 'on birde',
+  '08:30-17:30': 'sekiz buçuktan beş buçuğa',
+  '09:00-17:00': `9'dan 5'e | dokuzdan beşe kadar | 09.00-17.00 | sabah 9 akşam 5 | 9 ile 17 arası |
+    saat 9'dan 17'ye | 9dan 5e | 09:00'dan 17:00'ye kadar`,
+  '10:00-18:00': "ondan altıya | on'dan altıya",
+  '11:00-19:00': 'on birden yediye | onbirden yediye',
+  '14:00-22:00': "ikiden ona | öğleden sonra 2'den 10'a",
+  '30 minutes': 'yarım saat | 30 dk',
+  '90 minutes': 'bir buçuk saat | 1,5 saat',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -24,11 +24,12 @@ function isDayCount(number: Item<number>, suffix: Item, chart: Chart): boolean {
     ...chart.listItemsBefore('to', number.start),
     ...chart.listItemsBefore('through', number.start),
   ];
-  const starts = [...links, ...(number.value === 1 ? [number] : [])].map((item) => item.start);
-  return starts.some(
-    (start) =>
+  // 明日1日 is "all of tomorrow".
+  return [...links, ...(number.value === 1 ? [number] : [])].some(
+    ({ start }) =>
       chart.hasItemBefore('dayOffset', start) ||
-      chart.listItemsBefore('weekday', start).some((weekday) => !weekday.isWeak),
+      chart.hasItemBefore('weekday', start) ||
+      chart.listItemsBefore('date', start).some((date) => date.value.day > number.value),
   );
 }
 

@@ -30,7 +30,8 @@ export const FRAME_RULES: readonly Rule[] = [
   defineRule('frame', ['periodUnit', 'trailingNext'], ([unit]) => createPeriod(unit.value, 1)),
   defineRule('frame', ['periodUnit', 'trailingAfterNext'], ([unit]) => createPeriod(unit.value, 2)),
 
-  defineRule('frame', ['month'], ([month]) => ({ kind: 'month', month: month.value })),
+  // A month alone gives way to one with its dates: "12-15 March".
+  defineRule('frame', ['month'], ([month]) => ({ kind: 'month', month: month.value }), { score: -0.6 }),
   // "the month of March", "mart ayı", "next March"
   defineRule('frame', ['monthUnit', 'of?', 'month'], ([, , month]) => ({
     kind: 'month',

@@ -1,4 +1,3 @@
-import { MINUTES_PER_HOUR } from '../../../schedule/times';
 import type { SpokenTime } from '../../mentions';
 import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
 import { defineLink, defineRule, type Rule } from './defineRule';

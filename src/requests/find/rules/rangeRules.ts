@@ -9,7 +9,7 @@ import {
 } from '../../days/expressions';
 import type { DayExpression, SpokenDate } from '../../mentions';
 import type { Chart, Item } from '../chart';
-import { cancelCoverage, defineLink, defineRule, type Rule } from './defineRule';
+import { cancelCoverage, defineLink, defineRule, defineUnion, type Rule } from './defineRule';
 
 function createRange(from: DayExpression, to: DayExpression): DayExpression | null {
   if (['repeat', 'range', 'list'].includes(from.kind) || to.kind === 'range') return null;
@@ -138,7 +138,7 @@ export const RANGE_RULES: readonly Rule[] = [
     'day',
     ['dayNumber', 'dayLink', 'article?', 'date'],
     ([from, link, , to], chart) => readNumberToDate(from, link, to, chart),
-    { score: 0.1 },
+    { score: 0.25 },
   ),
   defineRule(
     'day',
@@ -157,8 +157,5 @@ export const RANGE_RULES: readonly Rule[] = [
   ),
   // A second pass frames the ranges: "Mon-Thu next week".
   ...WITHIN_RULES,
-  // A month alone gives way to one with its dates: "12-15 March".
-  defineRule('day', ['frame'], ([frame]) => frame.value, {
-    score: ([frame]) => (frame.value.kind === 'month' ? -0.6 : 0),
-  }),
+  defineUnion('day', ['frame']),
 ];
