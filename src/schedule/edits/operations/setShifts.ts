@@ -1,6 +1,5 @@
-import { hasSameTimes } from '../../times';
-import type { Shift } from '../../types';
-import { listOwnBreaks, placeShift, removeShift } from '../placement';
+import type { Operation, Shift, TimeRange } from '../../types';
+import { placeShift, removeShift } from '../placement';
 import type { Deletion } from './deletions';
 import {
   changeRequestedShift,
@@ -27,66 +26,57 @@ function restoreMovedRows({ draft }: RequestDraft, { shift, breaks }: ShiftWithB
 }
 
 /** Writes the operation's work or break: into `reused`, which keeps its id and note, or as a new row. */
-function writeShift(
-  request: RequestDraft,
-  outcome: OperationOutcome,
-  reused: ShiftWithBreaks | undefined,
-): void {
-  const { operation } = outcome;
+function writeShift(request: RequestDraft, operation: Operation, reused: ShiftWithBreaks | undefined): Shift {
   const { action, employeeId, date, start, end, movedShiftId } = operation;
   const keepsStatus = operation.keepsStatus ?? movedShiftId !== undefined;
   const status = keepsStatus && reused?.shift.status === 'pending' ? 'pending' : operation.status;
   const kind = action === 'set_break' ? 'break' : 'work';
   const fields = { kind, employeeId, date, start, end, status, ...getFormFields(operation) } as const;
-  outcome.written.push(
-    reused
-      ? changeRequestedShift(request, reused, fields)
-      : placeShift(request.draft, { ...fields, ...getOrigin(request) }),
-  );
+  return reused
+    ? changeRequestedShift(request, reused, fields)
+    : placeShift(request.draft, { ...fields, ...getOrigin(request) });
 }
 
-function writeShifts(
+/** Writes work with a preset's break, which replaces the breaks of `reused`. Returns both rows. */
+function writeWorkWithBreak(
   request: RequestDraft,
-  outcomes: readonly OperationOutcome[],
-  deletions: readonly Deletion[] = [],
-): void {
-  const { draft } = request;
-  const deletionByShiftId = new Map(deletions.map((deletion) => [deletion.shift.id, deletion]));
-  // All removals come first: after a write, a break could lie inside both an old and a new shift.
-  const writes = outcomes.map((outcome) => {
-    const moved = deletionByShiftId.get(outcome.operation.movedShiftId ?? '');
-    const keptShift = moved ? undefined : outcome.replaced[0];
-    for (const shift of outcome.replaced) if (shift !== keptShift) removeShift(draft, shift.id);
-    return { outcome, moved, keptShift };
-  });
-  const keptRows = writes.map(({ keptShift }) => keptShift && collectBreaks(draft, keptShift));
-  writes.forEach(({ outcome, moved }, index) =>
-    writeShift(request, outcome, moved ? restoreMovedRows(request, moved) : keptRows[index]),
-  );
+  operation: Operation,
+  reused: ShiftWithBreaks | undefined,
+  breakRange: TimeRange,
+): Shift[] {
+  const [keptBreak, ...otherBreaks] = reused?.breaks ?? [];
+  for (const { id } of otherBreaks) request.draft.deleteRow('shifts', id);
+  const work = writeShift(request, operation, reused && { ...reused, breaks: [] });
+  const { employeeId, date } = work;
+  const fields = { kind: 'break', employeeId, date, status: 'confirmed', ...breakRange } as const;
+  const presetBreak = keptBreak
+    ? changeRequestedShift(request, { shift: keptBreak, breaks: [] }, fields)
+    : placeShift(request.draft, { ...fields, ...getOrigin(request) });
+  return [work, presetBreak];
 }
 
-/** A preset's break replaces the shift's earlier ones, unless the request sets a break that day itself. */
-function applyPresetBreaks(request: RequestDraft, outcomes: readonly OperationOutcome[]): void {
-  const { draft } = request;
-  const getCellKey = ({ operation }: OperationOutcome): string => `${operation.employeeId} ${operation.date}`;
-  const cellKeysWithBreak = new Set(filterByAction(request, 'set_break').map(getCellKey));
+/**
+ * Removes what `outcomes` replace, except each one's first row, which is returned for reuse. A move brings its own row.
+ * It runs before any write: afterwards a break could lie inside both an old and a new shift.
+ */
+function removeReplacedRows(
+  { draft }: RequestDraft,
+  outcomes: readonly OperationOutcome[],
+): Map<OperationOutcome, ShiftWithBreaks> {
+  const keptRows = new Map<OperationOutcome, ShiftWithBreaks>();
   for (const outcome of outcomes) {
-    const breakRange = draft.findRow('presets', outcome.operation.presetId ?? '')?.breakRange;
-    const [work] = outcome.written;
-    if (!work || !breakRange || cellKeysWithBreak.has(getCellKey(outcome))) continue;
-
-    const breaks = listOwnBreaks(draft, work);
-    const equalBreak = breaks.find((shift) => hasSameTimes(shift, breakRange));
-    const earlierBreaks = outcome.replaced.slice(0, 1).flatMap((shift) => listOwnBreaks(draft, shift));
-    const outsideBreaks = earlierBreaks.filter(({ status }) => status === 'pending');
-    for (const shift of [...breaks, ...outsideBreaks])
-      if (shift !== equalBreak) draft.deleteRow('shifts', shift.id);
-    const { employeeId, date } = work;
-    outcome.written.push(
-      equalBreak ??
-        placeShift(draft, { kind: 'break', employeeId, date, ...breakRange, ...getOrigin(request) }),
-    );
+    const keptShift = outcome.operation.movedShiftId === undefined ? outcome.replaced[0] : undefined;
+    for (const shift of outcome.replaced) if (shift !== keptShift) removeShift(draft, shift.id);
   }
+  for (const outcome of outcomes) {
+    const keptShift = outcome.replaced.find(({ id }) => draft.findRow('shifts', id));
+    if (keptShift) keptRows.set(outcome, collectBreaks(draft, keptShift));
+  }
+  return keptRows;
+}
+
+function getCellKey({ operation }: OperationOutcome): string {
+  return `${operation.employeeId} ${operation.date}`;
 }
 
 export function applyWork(
@@ -96,12 +86,26 @@ export function applyWork(
 ): void {
   const outcomes = filterByAction(request, 'set_shift');
   assignReplacements(request.draft, outcomes, handedOverIds);
-  writeShifts(request, outcomes, deletions);
-  applyPresetBreaks(request, outcomes);
+  const keptRows = removeReplacedRows(request, outcomes);
+  const deletionByShiftId = new Map(deletions.map((deletion) => [deletion.shift.id, deletion]));
+  const cellKeysWithRequestedBreak = new Set(filterByAction(request, 'set_break').map(getCellKey));
+
+  for (const outcome of outcomes) {
+    const { operation } = outcome;
+    const moved = deletionByShiftId.get(operation.movedShiftId ?? '');
+    const reused = moved ? restoreMovedRows(request, moved) : keptRows.get(outcome);
+    const breakRange = request.draft.findRow('presets', operation.presetId ?? '')?.breakRange;
+    outcome.written =
+      breakRange && !cellKeysWithRequestedBreak.has(getCellKey(outcome))
+        ? writeWorkWithBreak(request, operation, reused, breakRange)
+        : [writeShift(request, operation, reused)];
+  }
 }
 
 export function applyBreaks(request: RequestDraft): void {
   const outcomes = filterByAction(request, 'set_break');
   assignReplacements(request.draft, outcomes);
-  writeShifts(request, outcomes);
+  const keptRows = removeReplacedRows(request, outcomes);
+  for (const outcome of outcomes)
+    outcome.written = [writeShift(request, outcome.operation, keptRows.get(outcome))];
 }
