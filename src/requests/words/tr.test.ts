@@ -30,6 +30,7 @@ const CASES = listWordingCases({
   '14:00-22:00': "ikiden ona | öğleden sonra 2'den 10'a",
   '30 minutes': 'yarım saat | 30 dk',
   '90 minutes': 'bir buçuk saat | 1,5 saat',
+  '02-03, 11:00': "3 Şubat'ta 11'de",
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

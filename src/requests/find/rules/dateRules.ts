@@ -33,9 +33,14 @@ function isDayCount(number: Item<number>, suffix: Item, chart: Chart): boolean {
   );
 }
 
-/** The Portuguese "dez" (ten) and the Spanish "mar" (Tuesday). */
-function isAlsoNumberOrWeekday(month: Item, chart: Chart): boolean {
-  return month.isWeak && (chart.hasItemAt('number', month.start) || chart.hasItemAt('weekday', month.start));
+function readMonthAndDay(month: Item<number>, day: Item<number>, chart: Chart): SpokenDate | null {
+  // The Portuguese "dez" (ten) and the Spanish "mar" (Tuesday)
+  const isOtherWord = chart.hasItemAt('number', month.start) || chart.hasItemAt('weekday', month.start);
+  // In "3 Şubat'ta 11'de" the month has its day already, and 11 is a time.
+  const hasLeadingDay =
+    chart.hasItemBefore('date', month.next) && chart.hasItemAt('trailingTimeCue', day.next);
+  if ((month.isWeak && isOtherWord) || hasLeadingDay || chart.hasItemBefore('year', day.next)) return null;
+  return checkDate({ day: day.value, month: month.value });
 }
 
 /** The dot of a German or Turkish ordinal, as opposed to a full stop. */
@@ -138,9 +143,7 @@ export const DATE_RULES: readonly Rule[] = [
     { score: 0.1 },
   ),
   defineRule('date', ['month', 'possessive?', 'article?', 'dayNumber'], ([month, , article, day], chart) =>
-    article?.isWeak || chart.hasItemBefore('year', day.next) || isAlsoNumberOrWeekday(month, chart)
-      ? null
-      : checkDate({ day: day.value, month: month.value }),
+    article?.isWeak ? null : readMonthAndDay(month, day, chart),
   ),
   defineRule('date', ['month', 'dateSeparator', 'dayNumber'], ([month, separator, day]) =>
     month.end === separator.start ? checkDate({ day: day.value, month: month.value }) : null,
