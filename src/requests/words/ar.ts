@@ -127,7 +127,7 @@ export const ar: WordTable = {
     clockPrefix: '(تمام) الساعة, الساع, تمام, س',
     plusMinutes: 'و',
     minusMinutes: 'إلا, غير',
-    datePrefix: 'يوم, نهار, (ب)تاريخ',
+    datePrefix: 'يوم, نهار, (ب)تاريخ, الموافق',
     dayPrefix: 'يوم, نهار, يومي',
     monthPrefix: 'شهر',
     dateSuffix: 'بالشهر, فالشهر, في الشهر, من الشهر, الشهر, الجاري',

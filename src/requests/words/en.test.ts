@@ -88,6 +88,8 @@ const CASES = listWordingCases({
   '30 minutes, 01:00': `a 30 minute break at 1 | half an hour at one | a half-hour break at 1 |
     a 30-min break at 1`,
   '7 days, 01-15': 'for a week from Friday',
+  '01-22, 09:00-17:00': 'on the 22 from 9 to 5',
+  '09:05-17:35': '5 past 9 to 25 to 6',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -94,7 +94,7 @@ export const en: WordTable = {
     trailingDayPart: {
       am: 'am, a.m., a m, a?',
       pm: 'pm, p.m., p m, p?',
-      morning: 'in the morning, in morning, in the am, (the) next morning, the following morning',
+      morning: 'in the morn(ing), in morning, in the am, (the) next morning, the following morning',
       midday: 'noon, midday',
       afternoon: 'in the afternoon, in afternoon, in the arvo, in the pm',
       evening: 'in the evening, in evening',
@@ -108,6 +108,7 @@ export const en: WordTable = {
     length: { 90: 'hour and a half' },
     dayCount: { 14: '(a) fortnight' },
     weekdayInitial: numberGroups(1, 'm | t | w | th | f'),
+    dayPartAfterDay: { morning: 'am, a.m.', pm: 'pm, p.m.', evening: 'eve' },
   },
   markers: {
     minuteUnit: 'minute(s), min(s), minuets, m?',
@@ -147,7 +148,7 @@ export const en: WordTable = {
     endOf: 'end, last of',
     in: 'in, after',
     trailingAgo: 'ago',
-    fromNow: 'from now, time, hence, later?',
+    fromNow: 'from now, time, hence, later?, s time',
     after: 'after',
     before: 'before',
     from: 'from',

@@ -51,7 +51,7 @@ export const fr: WordTable = {
     dayOffset: {
       0: "aujourd'hui, auj., ajd, ajdh, aujd, ojd, ce jour",
       1: 'demain, 2main, 2m1, dem1, dmain, dmn, demin',
-      2: 'après-demain, après-2main',
+      2: 'après-demain, après-2main, surlendemain',
     },
     weekOffset: { 1: 'semaine pro, sem pro' },
     leadingDayOffset: { 1: 'lendemain de, lendemain du', '-1': 'veille de, veille du' },

@@ -119,7 +119,7 @@ export const hi: WordTable = {
     trailingRest: 'बाक़ी दिन, बाक़ी दिनों, बचे (हुए) दिन, baki din, baaki din',
     trailingStartOf: 'शुरुआत',
     trailingEndOf: 'अंत, आख़िर, end, aakhir',
-    fromNow: '(के) बाद, (ke) baad',
+    fromNow: '(के) बाद, (ke) baad, में?',
     trailingAgo: 'पहले, pehle',
     possessive: 'के, की, का, में, को, ke, ki, ka, me, mein, ko',
     and: 'और, व, तथा, एवं, aur',

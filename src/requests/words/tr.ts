@@ -73,7 +73,7 @@ export const tr: WordTable = {
     monthUnit: 'ay, ayı',
     yearUnit: 'yıl, sene',
     andHalf: 'buçuk',
-    noon: 'öğlen, öğle vakti, öğleye',
+    noon: 'öğlen, öğle vakti, öğleye, öğle?',
     midnight: 'gece-yarısı',
     clockPrefix: 'saat',
     trailingMinus: 'kala, var',

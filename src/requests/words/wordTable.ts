@@ -55,6 +55,8 @@ export interface WordValues {
   tomorrowPart: DayPart;
   /** Stands alone, after a day or before a time. */
   dayPart: DayPart;
+  /** A part of the day only directly after a day: Friday "PM". */
+  dayPartAfterDay: DayPart;
   /** Follows a time. */
   trailingDayPart: DayPart;
   /** An hour that is not said as a number: "час" (1), "डेढ़" (1.5). */

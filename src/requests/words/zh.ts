@@ -39,6 +39,7 @@ export const zh: WordTable = {
       1: '明天, 明日, 明儿(个), 听日, 聽日',
       2: '后天, 後天, 后日, 後日, 后儿(个)',
       3: '大后天, 大後天',
+      4: '大大后天',
     },
     yearOffset: numberGroups(0, '今年 | 明年'),
     weekPrefix: numberGroups(0, '这(个), 這(個), 本, 今(个) | 下(个), 下個 | 下下(个), 下下個'),

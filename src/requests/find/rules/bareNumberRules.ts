@@ -63,17 +63,16 @@ function areDates(from: Item<number>, to: Item<number>, chart: Chart): boolean {
 }
 
 function isDate(number: Item<number>, chart: Chart): boolean {
+  if (!startsWithDigit(number) || !isPossibleDate({ day: number.value })) return false;
+  if (hasPlainDay(chart) || isCount(number, chart)) return false;
   if (
-    !startsWithDigit(number) ||
-    !isPossibleDate({ day: number.value }) ||
-    hasPlainDay(chart) ||
-    isCount(number, chart)
-  ) {
-    return false;
-  }
-  return mentionsAbsence(chart)
-    ? chart.hasItemBefore('dayCue', number.start) || chart.hasItemBefore('dayLink', number.start)
-    : hasDayCue(number, chart) && hasOtherHours(number, chart);
+    chart
+      .listItemsBefore('article', number.start)
+      .some((article) => !article.isWeak && !chart.hasItemAt('clockPrefix', article.start))
+  )
+    return true;
+  if (!mentionsAbsence(chart)) return hasDayCue(number, chart) && hasOtherHours(number, chart);
+  return chart.hasItemBefore('dayCue', number.start) || chart.hasItemBefore('dayLink', number.start);
 }
 
 /** Numbers that look like times, read as dates where the rest of the request needs a day. */
@@ -86,7 +85,7 @@ export const BARE_NUMBER_RULES: readonly Rule[] = [
       areDates(from, to, chart) ? createDateRange({ day: from.value }, { day: to.value }) : null,
     { score: 0.6 },
   ),
-  // "off until 20"
+  // "on the 22", "off until 20"
   defineRule(
     'day',
     ['number'],

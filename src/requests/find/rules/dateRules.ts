@@ -72,6 +72,9 @@ export const DATE_RULES: readonly Rule[] = [
     ([, tens, unit]) => 2000 + tens.value * 10 + unit.value,
     { followedBy: 'yearSuffix' },
   ),
+  defineRule('year', ['centuryPrefix', 'ordinal'], ([, { value }]) => 2000 + value, {
+    followedBy: 'yearSuffix',
+  }),
   defineRule('year', ['year', 'yearSuffix'], ([year]) => year.value),
 
   // "14.", whose dot adds nothing to the score

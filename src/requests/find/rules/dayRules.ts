@@ -174,6 +174,12 @@ export const DAY_PART_RULES: readonly Rule[] = [
     expression: createRelativeDay(0),
     dayPart: part.value,
   })),
+  defineRule(
+    'dayWithPart',
+    ['day', 'dayPartAfterDay'],
+    ([day, part]) => (/\d$/.test(day.text) ? null : { expression: day.value, dayPart: part.value }),
+    { score: ([, part]) => 0.1 + cancelCoverage(part) },
+  ),
   defineRule('dayWithPart', ['tomorrowPart'], ([part]) => ({
     expression: createRelativeDay(1),
     dayPart: part.value,

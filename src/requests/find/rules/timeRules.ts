@@ -30,7 +30,8 @@ function readBareMinutes(hour: Item<SpokenTime>, minutes: Item<number>): SpokenT
 
 /** "ten to six" is a range, but "at ten to six" and "twenty to six" are times. */
 function isTimeRatherThanRange(minutes: Item<number>, chart: Chart): boolean {
-  return !startsWithDigit(minutes) && (minutes.value > 12 || chart.hasItemBefore('timeCue', minutes.start));
+  if (startsWithDigit(minutes)) return minutes.value > 24;
+  return minutes.value > 12 || chart.hasItemBefore('timeCue', minutes.start);
 }
 
 function addTrailingDayPart(time: Item<SpokenTime>, part: Item<DayPart>, chart: Chart): SpokenTime | null {
