@@ -162,9 +162,9 @@ describe('Settings', () => {
     ['Language: English', 'Deutsch', { uiLang: 'de' }],
     ['AI input language: Auto', 'Español', { aiLang: 'es' }],
     ['Time format: 24-hour', '12-hour', { clock24: false }],
-    ['Least rest between shifts: 11 h', 'Off', { minRestHours: 0 }],
-    ['Most days in a row: 6', '5', { maxConsecutiveDays: 5 }],
-    ['Most hours in a week: 48 h', '35 h', { maxWeeklyHours: 35 }],
+    ['Minimum rest between shifts: 11 h', 'Off', { minRestHours: 0 }],
+    ['Maximum days in a row: 6', '5', { maxConsecutiveDays: 5 }],
+    ['Maximum hours a week: 48 h', '35 h', { maxWeeklyHours: 35 }],
   ])('"%s" set to "%s" is stored', async (rowName, optionName, expected) => {
     const device = await renderWithServer({});
     await pressButton('Settings');

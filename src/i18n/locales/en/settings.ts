@@ -1,6 +1,7 @@
 export const onboarding = {
   title: 'Change the rota by saying it',
   message: 'Speak or type a change, check it, and apply. No account, and it all stays on this phone.',
+  /** The illustration shows its result, so a translation keeps the days and hours and uses the two names below. */
   exampleRequest: 'Ana is off Tuesday, Ben works 10 to 6 Wednesday',
   exampleFirstName: 'Ana',
   exampleSecondName: 'Ben',
@@ -67,9 +68,9 @@ export const settings = {
   auto: 'Auto',
   warningsSection: 'Warnings',
   warningsHint: 'A warning never stops you from saving a shift.',
-  minRestHours: 'Least rest between shifts',
-  maxConsecutiveDays: 'Most days in a row',
-  maxWeeklyHours: 'Most hours in a week',
+  minRestHours: 'Minimum rest between shifts',
+  maxConsecutiveDays: 'Maximum days in a row',
+  maxWeeklyHours: 'Maximum hours a week',
   limitOff: 'Off',
   privacySection: 'Privacy',
   privacyTitle: 'Your data stays on this phone',
