@@ -23,10 +23,13 @@ export function getRotaFileName(rota: RotaTable, extension: string, suffix = '')
   return buildFileName([rota.teamName, rota.employeeName ?? '', rota.range.from, suffix], extension);
 }
 
+export function appendStatus(text: string, { status }: ShiftSummary, { t }: Formatter): string {
+  return status === 'pending' ? `${text} (${t('shift.status.pending')})` : text;
+}
+
 /** "09:00–17:00", or "09:00–17:00 (Pending)". */
 export function describeShift(shift: ShiftSummary, formatter: Formatter): string {
-  const hours = describeHours(shift, formatter);
-  return shift.status === 'pending' ? `${hours} (${formatter.t('shift.status.pending')})` : hours;
+  return appendStatus(describeHours(shift, formatter), shift, formatter);
 }
 
 export function describeBreaks({ breaks }: RotaEntry, formatter: Formatter): string[] {

@@ -1,18 +1,22 @@
-/** Widths in em, at the upper end of what system fonts use. */
+/** In em, at the upper end of what system fonts use. */
 const DEFAULT_CHARACTER_WIDTH = 0.6;
-const CAPITAL_WIDTH = 0.8;
-const FULL_WIDTH = 1;
-const FULL_WIDTH_PATTERN = /[\u2E80-\uD7AF\uFF00-\uFF60]/g;
+const SPACE_WIDTH = 0.32;
+const CHARACTER_WIDTHS = [
+  { pattern: /[ :.,il]/g, width: SPACE_WIDTH },
+  { pattern: /[\p{Lu}mw]/gu, width: 0.85 },
+  // Chinese, Japanese and Korean.
+  { pattern: /[\u2E80-\uD7AF\uFF00-\uFF20]/g, width: 1 },
+];
 
 export function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
-function estimateWidth(word: string): number {
-  const capitalCount = word.match(/\p{Lu}/gu)?.length ?? 0;
-  const fullWidthCount = word.match(FULL_WIDTH_PATTERN)?.length ?? 0;
-  const otherCount = word.length - capitalCount - fullWidthCount;
-  return capitalCount * CAPITAL_WIDTH + fullWidthCount * FULL_WIDTH + otherCount * DEFAULT_CHARACTER_WIDTH;
+function estimateWidth(text: string): number {
+  const corrections = CHARACTER_WIDTHS.map(
+    ({ pattern, width }) => (text.match(pattern)?.length ?? 0) * (width - DEFAULT_CHARACTER_WIDTH),
+  );
+  return text.length * DEFAULT_CHARACTER_WIDTH + sumValues(corrections);
 }
 
 /** Pages are split before any text is drawn, so wrapping is estimated. `lineWidth` is in em. */
@@ -26,7 +30,7 @@ export function estimateLineCount(text: string, lineWidth: number): number {
       lineCount += wordLineCount;
       freeWidth = wordLineCount * lineWidth;
     }
-    freeWidth -= wordWidth + DEFAULT_CHARACTER_WIDTH;
+    freeWidth -= wordWidth + SPACE_WIDTH;
   }
   return lineCount;
 }

@@ -2,7 +2,7 @@ import type { Formatter } from '../../i18n/formatter';
 import { DAYS_PER_WEEK, getWeekRange, listDates } from '../../schedule/dates';
 import { isTimed, isWork } from '../../schedule/shifts';
 import type { DateRange, Shift } from '../../schedule/types';
-import { getRotaTitle } from './describeRota';
+import { appendStatus, getRotaTitle } from './describeRota';
 import { balancePages, estimateLineCount, fillPages, sumValues } from './pagination';
 import type { RotaEntry, RotaTable } from './rotaTable';
 import { type GridRow, listGridRows } from './weekGrid';
@@ -70,22 +70,23 @@ function formatHours(shift: Shift, { formatCompactTime }: Formatter): string {
   return isTimed(shift) ? `${formatCompactTime(shift.start)}–${formatCompactTime(shift.end)}` : '';
 }
 
-function listDetails(shift: Shift, formatter: Formatter): string[] {
-  const { t } = formatter;
+/** "Off", or "Break 13:00–13:30". */
+function describeNonWork(shift: Shift, formatter: Formatter): string {
+  return `${formatter.t(`shift.kind.${shift.kind}`)} ${formatHours(shift, formatter)}`.trim();
+}
+
+function listDetails(entry: RotaEntry, formatter: Formatter): string[] {
   return [
-    ...(shift.kind === 'work'
-      ? []
-      : [`${t(`shift.kind.${shift.kind}`)} ${formatHours(shift, formatter)}`.trim()]),
-    ...(shift.status === 'pending' ? [t('shift.status.pending')] : []),
-  ];
+    entry.kind === 'work' ? entry.roleName : describeNonWork(entry, formatter),
+    entry.status === 'pending' ? formatter.t('shift.status.pending') : null,
+    ...entry.breaks.map((shift) => appendStatus(describeNonWork(shift, formatter), shift, formatter)),
+  ].filter((detail) => detail !== null);
 }
 
 function buildBlock(entry: RotaEntry, formatter: Formatter): PdfBlock {
-  const details = [entry, ...entry.breaks].flatMap((shift) => listDetails(shift, formatter));
   return {
     hours: isWork(entry) ? formatHours(entry, formatter) : null,
-    // Pending work and its pending break get one label.
-    details: [...(entry.roleName === null ? [] : [entry.roleName]), ...new Set(details)],
+    details: listDetails(entry, formatter),
     isNight: isWork(entry) && entry.crossesMidnight,
     isPending: entry.status === 'pending',
   };

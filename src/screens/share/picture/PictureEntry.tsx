@@ -26,8 +26,10 @@ function BreakBlock({ shift }: { shift: TimedShift }): ReactNode {
   );
 }
 
-export function NightMark(): ReactNode {
-  return <PageText style={entryStyles.nightMark}>+1</PageText>;
+/** A night is inverted, which stays visible in a thumbnail where a small mark would not. */
+function getBlockTint(entry: RotaEntry, personTint: Tint): Tint {
+  if (entry.kind === 'off') return { fill: colors.faintFill, text: colors.secondaryText };
+  return entry.crossesMidnight ? { fill: personTint.text, text: colors.surface } : personTint;
 }
 
 export function PictureEntry({ entry, tint }: { entry: RotaEntry; tint: Tint }): ReactNode {
@@ -35,14 +37,14 @@ export function PictureEntry({ entry, tint }: { entry: RotaEntry; tint: Tint }):
   if (isBreak(entry)) return <BreakBlock shift={entry} />;
   const lines = isWork(entry) ? [entry.start, entry.end].map(formatCompactTime) : [t('shift.kind.off')];
   const isLong = lines.some((line) => line.length > MAX_FULL_SIZE_LENGTH);
-  const color = isWork(entry) ? tint.text : colors.secondaryText;
+  const { fill, text: color } = getBlockTint(entry, tint);
   return (
     <>
       <View
         style={[
           entryStyles.block,
-          isWork(entry) && { backgroundColor: tint.fill },
           entry.status === 'pending' && entryStyles.pending,
+          { backgroundColor: fill, borderColor: color },
         ]}
       >
         <PageText
@@ -60,11 +62,6 @@ export function PictureEntry({ entry, tint }: { entry: RotaEntry; tint: Tint }):
             {entry.roleName}
           </PageText>
         )}
-        {entry.crossesMidnight && (
-          <View style={entryStyles.corner}>
-            <NightMark />
-          </View>
-        )}
       </View>
       {entry.breaks.map((breakShift) => (
         <BreakBlock key={breakShift.id} shift={breakShift} />
@@ -80,16 +77,4 @@ export const entryStyles = StyleSheet.create({
   text: { fontSize: PICTURE.fontSize, lineHeight: PICTURE.lineHeight },
   smallText: { fontSize: PICTURE.smallFontSize, lineHeight: PICTURE.smallLineHeight },
   bold: { fontWeight: '600' },
-  corner: { position: 'absolute', end: -2, top: 15 },
-  nightMark: {
-    paddingHorizontal: 1,
-    overflow: 'hidden',
-    borderRadius: 4,
-    fontSize: 10,
-    lineHeight: 12,
-    fontWeight: '700',
-    writingDirection: 'ltr',
-    color: colors.inverseText,
-    backgroundColor: colors.inverseSurface,
-  },
 });

@@ -7,10 +7,10 @@ import type { RotaTable } from '../../../formats/exports/rotaTable';
 import type { GridRow } from '../../../formats/exports/weekGrid';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { listDates } from '../../../schedule/dates';
-import { LIGHT_THEME, SPACING } from '../../../ui/theme';
+import { LIGHT_THEME, RADIUS, SPACING } from '../../../ui/theme';
 import { getTint } from '../../../ui/tint';
 import { PageText } from '../PageText';
-import { entryStyles, NightMark, PictureEntry } from './PictureEntry';
+import { entryStyles, PictureEntry } from './PictureEntry';
 
 const { colors } = LIGHT_THEME;
 
@@ -27,7 +27,7 @@ const PictureRow = memo(function PictureRow({ row }: { row: GridRow }): ReactNod
           {row.name}
         </PageText>
         {row.cells.map((entries, dayIndex) => (
-          <View key={dayIndex} style={styles.day}>
+          <View key={dayIndex} style={[styles.day, styles.cell]}>
             {entries.map((entry) => (
               <PictureEntry key={entry.id} entry={entry} tint={tint} />
             ))}
@@ -59,7 +59,7 @@ function Legend({ rows, stamp }: { rows: readonly GridRow[]; stamp: string }): R
     <View style={styles.legend}>
       {entries.some(({ crossesMidnight }) => crossesMidnight) && (
         <LegendItem label={t('exported.night')}>
-          <NightMark />
+          <View style={[styles.nightSwatch, styles.swatch]} />
         </LegendItem>
       )}
       {shifts.some(({ kind }) => kind === 'break') && (
@@ -134,6 +134,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: PICTURE.gap },
   name: { width: PICTURE.nameWidth, alignSelf: 'center' },
   day: { flex: 1, gap: PICTURE.gap },
+  cell: { minHeight: PICTURE.blockHeight, borderRadius: RADIUS.block, backgroundColor: colors.faintFill },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -142,5 +143,6 @@ const styles = StyleSheet.create({
     marginTop: SPACING.md,
   },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  nightSwatch: { backgroundColor: colors.inverseSurface },
   swatch: { width: 22, height: 14, borderRadius: 4 },
 });
