@@ -4,6 +4,7 @@ import * as common from './en/common';
 import * as files from './en/files';
 import * as settings from './en/settings';
 import * as share from './en/share';
+import * as spreadsheet from './en/spreadsheet';
 import * as team from './en/team';
 
 /** The source catalogue. Each export of a file under en/ is one top-level section. */
@@ -15,4 +16,5 @@ export const en = {
   ...settings,
   ...files,
   ...share,
+  ...spreadsheet,
 } as const;

@@ -1,0 +1,58 @@
+export const spreadsheet = {
+  /** `code` is what a cell of the user's rota says, such as "E". */
+  whatIsCode: 'What is {{code}}?',
+  /** `address` is a cell's address, such as "C4". */
+  codeUse_one: 'In {{count}} cell: {{address}}',
+  codeUse_other: 'In {{count}} cells, first in {{address}}',
+  otherHours: 'Other hours',
+  ignore: 'Ignore',
+  ignoreRest: 'Ignore the rest',
+  answerFirst: 'Say what these mean, and then you can import.',
+  whichMonth: 'Which month is this rota for?',
+  whichMonthHint: 'The days that start at {{address}} have no month. Choose the month of the first one.',
+  whichWeek: 'Which week is this rota for?',
+  whichWeekHint: 'The days that start at {{address}} have no dates. Choose the date of the first one.',
+  earlier: 'Earlier',
+  later: 'Later',
+  changeDates: 'Change dates',
+  inferredYear: 'The sheet gives no year, so it was read as {{year}}.',
+  dayFirst: 'Dates were read with the day before the month, as only that order fits this sheet.',
+  monthFirst: 'Dates were read with the month before the day, as only that order fits this sheet.',
+  wrongWeekday: 'The weekday at {{address}} doesn’t fit its date. It was read as {{date}}.',
+  skippedSheets: 'Sheets left out, being hidden or without a rota: {{names}}',
+  assumedHours: 'Check how these hours were read',
+  unreadCells_one: '{{count}} cell couldn’t be read and is left out',
+  unreadCells_other: '{{count}} cells couldn’t be read and are left out',
+  unreadReason: {
+    unclear: 'Not clear as hours or a day off',
+    errorValue: 'A formula without a result',
+    incomplete: 'The start or the end is missing',
+    tooLong: 'Longer than 16 hours',
+    noName: 'No name goes with it',
+    noDate: 'No valid date goes with it',
+    nameTooLong: 'The name is longer than 40 characters',
+    noteTooLong: 'The note is longer than 200 characters',
+    onlyNumbers: 'Has only numbers, with no start or end',
+  },
+  refusalTitle: 'Can’t read this spreadsheet',
+  refusal: {
+    tooLarge: 'It is larger than {{limit}} MB. Save only the weeks you need as a new file.',
+    unpacksTooLarge: 'It holds more than {{limit}} MB of data. Save only the weeks you need as a new file.',
+    tooManyRows: 'It has more than {{limit}} rows. Save only the weeks you need as a new file.',
+    tooManyCells: 'It has more than {{limit}} cells. Save only the weeks you need as a new file.',
+    tooManyTexts: 'It has more than {{limit}} different values. Save only the rota as a new file.',
+    tooManyShifts: 'It has more than {{limit}} shifts. Save only the weeks you need as a new file.',
+    tooManyPeople: 'It has more than {{limit}} people. Save only your team as a new file.',
+    tooManyInDay: 'It has more than {{limit}} entries for one person on {{date}}.',
+    tooManyDays:
+      'Its dates run from {{from}} to {{to}}. Check the years, or import up to two years at a time.',
+    wrongEncoding:
+      'Its text is in an old encoding, so names would come out wrong. Save it as “CSV UTF-8” or as .xlsx.',
+    brokenQuotes:
+      'A quotation mark in row {{row}} isn’t closed properly. Correct it, or save the sheet as .xlsx.',
+    otherFormat: 'It has a password, or is not an .xlsx or .csv file. Save it as .xlsx without a password.',
+    damaged: 'The file is damaged or incomplete. Save or send it again.',
+    noRota:
+      'No shifts were found. A rota needs names, dates and hours: a row for each person, for each day or for each shift.',
+  },
+} as const;
