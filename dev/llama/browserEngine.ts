@@ -7,7 +7,9 @@ import type {
   LlamaEngine,
   TokenProbabilities,
 } from '../../src/ports/llama';
-import { assertGgufMagic, GGUF_MAGIC_LENGTH, guardContext } from './guardContext';
+import { guardContext } from './guardContext';
+
+const GGUF_MAGIC = 'GGUF';
 
 export interface BrowserEngineOptions {
   /** Rejects when there is no such file. */
@@ -87,7 +89,8 @@ export function createBrowserLlamaEngine({ readModel, wasmUrl }: BrowserEngineOp
     isSupported: async () => typeof WebAssembly === 'object',
     async createContext(modelPath, params) {
       const model = await readModel(modelPath);
-      assertGgufMagic(new Uint8Array(await model.slice(0, GGUF_MAGIC_LENGTH).arrayBuffer()));
+      if ((await model.slice(0, GGUF_MAGIC.length).text()) !== GGUF_MAGIC)
+        throw new Error('Failed to load model');
       const wllama = new Wllama({ default: wasmUrl }, { suppressNativeLog: true });
       // The default fetches a compatibility build from a CDN.
       wllama.setCompat(null);

@@ -1,13 +1,5 @@
 import type { LlamaContext } from '../../src/ports/llama';
 
-const GGUF_MAGIC = 'GGUF';
-export const GGUF_MAGIC_LENGTH = GGUF_MAGIC.length;
-
-/** llama.rn rejects a file that is not a model, where llama.node would crash the process. */
-export function assertGgufMagic(firstBytes: Uint8Array): void {
-  if (String.fromCharCode(...firstBytes) !== GGUF_MAGIC) throw new Error('Failed to load model');
-}
-
 /** Makes a stand-in fail as llama.rn does when it is busy or has been released. */
 export function guardContext(context: LlamaContext): LlamaContext {
   let runningCompletion: Promise<unknown> | null = null;

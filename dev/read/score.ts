@@ -30,10 +30,9 @@ runCommand(async () => {
 
   const cases = positionals.flatMap((path) => readCaseFile(resolveArgumentPath(path)));
   const outcomes: Outcome[] = [];
-  await answerCases(cases, resolveArgumentPath(values.model), (answer) => {
-    const testCase = cases[outcomes.length];
-    if (testCase) outcomes.push({ testCase, answer });
-  });
+  await answerCases(cases, resolveArgumentPath(values.model), (answer, testCase) =>
+    outcomes.push({ testCase, answer }),
+  );
 
   if (values.misses) outcomes.filter((outcome) => judgeOutcome(outcome) !== 'right').forEach(printMiss);
   printScores(outcomes, (testCase) => testCase.tags);

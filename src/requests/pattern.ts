@@ -1,5 +1,6 @@
 import type { DayExpression, Mention } from './mentions';
 import { getLabelType, LABEL_COUNTS, type Label, type LabelType } from './plan/vocabulary';
+import { foldText } from './words/foldText';
 
 /** Mentions of the same person share a label. */
 export type LabelledMention = Mention & { label: Label };
@@ -53,6 +54,7 @@ export function isInVocabulary(label: Label): boolean {
 export function isPeriod(expression: DayExpression): boolean {
   return (
     expression.kind === 'period' ||
+    expression.kind === 'weekOf' ||
     expression.kind === 'month' ||
     (expression.kind === 'nth' && expression.unit === 'week')
   );
@@ -75,35 +77,24 @@ export function isSingleDay(expression: DayExpression): boolean {
   }
 }
 
-/** Applied in order to decomposed, lower-case text. */
+/** Applied in order to folded text. */
 const REPLACEMENTS: [RegExp, string][] = [
-  // Accents, Arabic vowel signs and tatweel, the nukta, variation selectors and invisible format characters.
-  [/[\u0300-\u036f]|[\u064b-\u065f]|\u0640|\u093c|[\ufe00-\ufe0f]|\p{Cf}/gu, ''],
-  [/ı/g, 'i'],
-  [/ß/g, 'ss'],
-  [/ة/g, 'ه'],
-  [/ى/g, 'ي'],
-  [/\u0901/g, '\u0902'],
   [/<[-=]+>|[⇄⇆⇔]/g, '↔'],
   [/[-=]*>|[⇒➡➔]/g, '→'],
-  [/[、،]/g, ','],
-  [/[。।]|\.+/g, '.'],
-  [/؟/g, '?'],
-  [/؛/g, ';'],
-  [/[‘’`]/g, "'"],
-  [/[\p{Pd}•·・*~]+/gu, '-'],
-  [/\p{Nd}+(?:[.:]\p{Nd}+)+|\p{Nd}{2,}/gu, '0'],
+  [/\.+/g, '.'],
+  [/[-•·・]+/g, '-'],
+  [/\d+(?:[.:]\d+)+|\d{2,}/g, '0'],
   // An allowlist, so that no text can spell a label, a marker, a piece of a plan or a control token.
-  [/[^\p{L}\p{M}\p{N}\n',.?!;:()/&+=→↔✅❌-]/gu, ' '],
-  [/[,.?!;:()/&+=→↔✅❌-]/g, ' $& '],
+  [/[^\p{L}\p{M}\d\n',.?!;:()/&+=*→↔✅❌-]/gu, ' '],
+  [/[,.?!;:()/&+=*→↔✅❌-]/g, ' $& '],
   [/\s*\n\s*/g, ` ${MARKERS.lineBreak} `],
 ];
 
-export function normalizeWords(text: string): string {
+function normalizeWords(text: string): string {
   return REPLACEMENTS.reduce(
     (result, [expression, replacement]) => result.replace(expression, replacement),
-    text.normalize('NFKD').toLowerCase(),
-  ).normalize('NFC');
+    foldText(text).folded,
+  );
 }
 
 /** A stranger or a preset may be an ordinary word ("an hour early"), so the model sees the word too. */

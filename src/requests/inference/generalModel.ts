@@ -1,4 +1,5 @@
-import type { ChatMessage, SamplingParams } from '../../ports/llama';
+import type { ChatMessage, CompletionParams, SamplingParams } from '../../ports/llama';
+import { buildPlanGrammar } from '../plan/grammar';
 import type { Plan } from '../plan/vocabulary';
 
 export const GREEDY_SAMPLING: SamplingParams = {
@@ -49,3 +50,12 @@ export function buildChatMessages(pattern: string): ChatMessage[] {
     { role: 'user', content: pattern },
   ];
 }
+
+/** Caches the instructions and examples, which take a general model seconds to evaluate. */
+export const WARM_UP_PARAMS: CompletionParams = {
+  ...GREEDY_SAMPLING,
+  messages: buildChatMessages('hello'),
+  enable_thinking: false,
+  grammar: buildPlanGrammar([]),
+  n_predict: 1,
+};

@@ -6,6 +6,7 @@ import type {
   LlamaEngine,
 } from '../../ports/llama';
 import { RequestError } from '../failure';
+import { WARM_UP_PARAMS } from './generalModel';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -156,6 +157,7 @@ export class ModelSession {
         await this.releaseContext();
         this.context = await engine.createContext(modelPath, params);
       }
+      if (params === GENERAL_CONTEXT_PARAMS) await this.context.completion(WARM_UP_PARAMS);
       return this.context;
     } catch (cause) {
       throw new RequestError('loadFailed', `cannot load modelPath ${modelPath}`, { cause });

@@ -13,9 +13,17 @@ function matchWord(...words: readonly string[]): string {
   return `(${words.map((word) => toLiteral(`,"${word}"`)).join(' | ')})`;
 }
 
+/** Empty for fewer than two labels. */
+function matchDistinctPairs(labels: readonly Label[]): string {
+  if (labels.length < 2) return '';
+  return labels
+    .map((first) => `${matchWord(first)} ${matchWord(...labels.filter((label) => label !== first))}`)
+    .join(' | ');
+}
+
 const DIRECTION = matchWord('earlier', 'later');
 
-/** The alternatives of each rule. `<name>` refers to a label type or to an earlier rule. */
+/** The alternatives of each rule. `<name>` refers to a label type, to `pair` or to an earlier rule. */
 const RULES: Record<string, string[]> = {
   who: ['<P>+', `${matchWord('all')} <P>*`],
   run: ['<D>', `${matchWord('until', 'before')} <D>`, `${matchWord('for')} <N>`],
@@ -28,7 +36,7 @@ const RULES: Record<string, string[]> = {
   body: [
     `${matchAction('shift', 'break')} <who> <days>? <hours>?`,
     `${matchAction('off', 'delete', 'confirm')} <who> <days>?`,
-    `${matchAction('swap', 'cover')} <P> <P> <days>?`,
+    `${matchAction('swap', 'cover')} <pair> <days>?`,
     `${matchAction('start', 'end')} <who> <days>? <change>?`,
     `${matchAction('slide')} <who> <days>? ${DIRECTION} <L>?`,
     `${matchAction('move')} <who> <D> <D> <within>? <hours>?`,
@@ -46,6 +54,9 @@ export function buildPlanGrammar(labels: readonly Label[]): string {
     const labelsOfType = labels.filter((label) => getLabelType(label) === type);
     if (labelsOfType.length > 0) definitions.set(type, matchWord(...labelsOfType));
   }
+
+  const pairs = matchDistinctPairs(labels.filter((label) => getLabelType(label) === 'P'));
+  if (pairs !== '') definitions.set('pair', pairs);
 
   const isSatisfiable = (alternative: string): boolean =>
     [...alternative.matchAll(REFERENCE)].every(

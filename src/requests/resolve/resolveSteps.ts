@@ -72,11 +72,17 @@ function normalizeSteps(parsedSteps: readonly Step[]): Step[] {
   });
 }
 
+/** In "Ana is sick, Ben covers" both steps are about one day of Ana's. */
+function getDayQuestionId({ people }: Step): string {
+  return `day/${people[0] ?? 'all'}`;
+}
+
 export function expandSteps(scope: Scope, plan: Plan, idPrefix: string): ExpandedStep[] {
   return normalizeSteps(plan.map(parseStep)).map((step, index) => {
     const id = `${idPrefix}.${index}`;
-    const answer = findAnswer(scope, `day/${id}`, 'day');
-    const days = answer ? [{ date: answer.date, labels: [] }] : resolveStepDays(scope, step);
+    const answer = findAnswer(scope, getDayQuestionId(step), 'day');
+    const saidDays = resolveStepDays(scope, step);
+    const days = saidDays.length === 0 && answer ? [{ date: answer.date, labels: [] }] : saidDays;
     return { id, step, people: resolveSubjects(scope, step), days };
   });
 }
@@ -108,9 +114,9 @@ function resolveStep(
   if (days.length === 0) {
     return subjects.map((subject) =>
       createLine(
-        subject,
+        { ...subject, id: `${subject.id}/0` },
         { action: handler.operation },
-        { question: { id: `day/${id}`, kind: 'day', options: listDayOptions(subject) } },
+        { question: { id: getDayQuestionId(step), kind: 'day', options: listDayOptions(subject) } },
       ),
     );
   }

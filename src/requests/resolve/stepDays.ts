@@ -1,6 +1,7 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getFirstDateOfWeek } from '../../schedule/dates';
 import type { IsoDate } from '../../schedule/types';
-import { isBareWeekday, resolveDays, resolveMove, type DaySet } from '../days/resolveDays';
+import { isBareWeekday } from '../days/expressions';
+import { resolveDays, resolveMove, type DaySet } from '../days/resolveDays';
 import type { DayExpression, DayPart } from '../mentions';
 import { isPeriod } from '../pattern';
 import { listRunLabels, type DayRun, type Step } from '../plan/step';

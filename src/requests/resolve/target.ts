@@ -45,7 +45,7 @@ function selectQuestion(
 export function createLine(
   subject: Subject & { day?: StepDay },
   fields: Pick<Operation, 'action'> & Partial<Operation>,
-  { idSuffix = '', question: ownQuestion, alternativeHours }: LineDetails = {},
+  { idSuffix = '0', question: ownQuestion, alternativeHours }: LineDetails = {},
 ): OperationLine {
   const { step, person, other, day } = subject;
   const isSwap = fields.action === 'swap';

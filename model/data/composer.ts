@@ -1,0 +1,80 @@
+import { parseStep } from '../../src/requests/plan/step';
+import { getLabelType, type Label, type LabelType } from '../../src/requests/plan/vocabulary';
+import type { Language } from '../../src/schedule/languages';
+import { listConnectors } from './connectors';
+import { listSlots, measureWording, renameLabels } from './editExample';
+import { isSlot, type Example, type Slot } from './examples';
+import type { Random } from './random';
+
+const MAX_SHORT_WORDING = 42;
+const MAX_JOINABLE_WORDING = 130;
+
+function isOneLine({ parts }: Example): boolean {
+  return parts.every((part) => isSlot(part) || !part.includes('\n'));
+}
+
+function isShort(example: Example): boolean {
+  return example.plan.length > 0 && measureWording(example) <= MAX_SHORT_WORDING;
+}
+
+function hasOnePlainDay(example: Example): boolean {
+  const steps = example.plan.map(parseStep);
+  return (
+    listSlots(example, 'D').length === 1 &&
+    steps.every(({ days, within }) => !days[0]?.bound && within.length === 0)
+  );
+}
+
+function startsWithOnlyPerson(example: Example): boolean {
+  const [opening, slot, rest] = example.parts;
+  const [person, another] = listSlots(example, 'P');
+  return (
+    opening === '' && slot === person && !another && !person?.isInflected && !/^['’a-z]/.test(String(rest))
+  );
+}
+
+const EXAMPLE_TESTS = {
+  joinable: (example: Example) => measureWording(example) <= MAX_JOINABLE_WORDING,
+  short: isShort,
+  oneDay: (example: Example) => isShort(example) && hasOnePlainDay(example),
+  personFirst: (example: Example) => isShort(example) && startsWithOnlyPerson(example),
+};
+
+type ExampleKind = keyof typeof EXAMPLE_TESTS;
+
+/** Supplies one language's examples and slots under fresh labels, so that any of them can be combined. */
+export class Composer {
+  private labelCount = 0;
+  private readonly examplesByKind = new Map<string, Example[]>();
+
+  constructor(
+    readonly language: Language,
+    private readonly examples: readonly Example[],
+    readonly random: Random,
+  ) {
+    // A step without a day would take the day of the request that it is joined to.
+    const complete = examples.filter(
+      (example) => isOneLine(example) && example.plan.every((step) => parseStep(step).days.length > 0),
+    );
+    for (const [kind, test] of Object.entries(EXAMPLE_TESTS))
+      this.examplesByKind.set(kind, complete.filter(test));
+  }
+
+  createSlot(type: LabelType): Slot {
+    this.labelCount += 1;
+    return { label: `${type}${this.labelCount}` };
+  }
+
+  drawExample(kind: ExampleKind | 'any'): Example {
+    const labels = new Map<Label, Label>();
+    return renameLabels(this.random.drawItem(this.examplesByKind.get(kind) ?? this.examples), (label) => {
+      const freshLabel = labels.get(label) ?? this.createSlot(getLabelType(label)).label;
+      labels.set(label, freshLabel);
+      return freshLabel;
+    });
+  }
+
+  drawConnector(kind: Parameters<typeof listConnectors>[1]): string {
+    return this.random.drawItem(listConnectors(this.language, kind));
+  }
+}

@@ -1,0 +1,119 @@
+import { buildPattern, isInVocabulary, MARKERS } from '../../src/requests/pattern';
+import { listRunLabels, parseStep } from '../../src/requests/plan/step';
+import {
+  getLabelType,
+  isLabel,
+  LABEL_COUNTS,
+  LABEL_TYPES,
+  type Label,
+  type Plan,
+} from '../../src/requests/plan/vocabulary';
+import type { Language } from '../../src/schedule/languages';
+import { countCharacters, MAX_REQUEST_LENGTH } from '../../src/schedule/limits';
+import { alignExample, createExampleContext, type AlignedExample } from './alignExample';
+import { listSlots } from './editExample';
+import { isSlot, type Example } from './examples';
+import { fillSlots, type PhrasePools } from './fillSlots';
+import type { Random } from './random';
+
+const STRANGER_PROBABILITY = 0.06;
+const OTHER_PRESETS_PROBABILITY = 0.25;
+const LOWER_CASE_PROBABILITY = 0.1;
+
+export interface TrainingRow {
+  prompt: string;
+  plan: Plan;
+  /** What each label is used for. The trainer also learns to predict these from the prompt alone. */
+  roles: Record<Label, string[]>;
+}
+
+export interface RowSource {
+  language: Language;
+  pools: PhrasePools;
+  random: Random;
+}
+
+function toLowerCase({ parts, plan }: Example): Example {
+  return {
+    plan,
+    parts: parts.map((part) =>
+      isSlot(part) ? { ...part, text: part.text?.toLowerCase() } : part.toLowerCase(),
+    ),
+  };
+}
+
+/** Runs the finder on an example, with a team of its names that sometimes lacks one of them. */
+export function readExample(example: Example, { language, pools, random }: RowSource): AlignedExample {
+  const filled = fillSlots(example, pools, random);
+  const people = listSlots(filled, 'P');
+  const team = [...new Set(people.map((slot) => slot.label))]
+    .filter(() => !random.drawBoolean(STRANGER_PROBABILITY))
+    .map((label) => [
+      ...new Set(
+        people.filter((slot) => slot.label === label).map((slot) => slot.baseName ?? slot.text ?? ''),
+      ),
+    ]);
+
+  const knownPresets = pools.get('preset');
+  const otherPresets =
+    knownPresets && random.drawBoolean(OTHER_PRESETS_PROBABILITY)
+      ? Array.from({ length: 3 }, () => random.drawItem(knownPresets))
+      : [];
+  const presetNames = [...listSlots(filled, 'H'), ...otherPresets]
+    .filter((slot) => slot.isPreset)
+    .map((slot) => slot.text ?? '');
+  const context = createExampleContext(language, team, [...new Set(presetNames)]);
+  return alignExample(random.drawBoolean(LOWER_CASE_PROBABILITY) ? toLowerCase(filled) : filled, context);
+}
+
+/** Starts each type's numbers above 1, so that short rows also train the labels that only long texts reach. */
+export function offsetLabels({ text, mentions, plan }: AlignedExample, random: Random): AlignedExample {
+  const offsets = new Map(
+    LABEL_TYPES.map((type) => {
+      const usedCount = new Set(
+        mentions.map(({ label }) => label).filter((label) => getLabelType(label) === type),
+      ).size;
+      const maxOffset = random.drawInteger(0, Math.max(0, LABEL_COUNTS[type] - usedCount));
+      return [type, random.drawBoolean(0.5) ? maxOffset : random.drawInteger(0, maxOffset)];
+    }),
+  );
+  const offsetLabel = (label: Label): Label =>
+    getLabelType(label) + (Number(label.slice(1)) + (offsets.get(getLabelType(label)) ?? 0));
+  return {
+    text,
+    mentions: mentions.map((mention) => ({ ...mention, label: offsetLabel(mention.label) })),
+    plan: plan && plan.map((step) => step.map((word) => (isLabel(word) ? offsetLabel(word) : word))),
+  };
+}
+
+function listRoles(plan: Plan): Record<Label, string[]> {
+  const roles: Record<Label, string[]> = {};
+  const addRole = (role: string, labels: readonly (Label | undefined)[]): void => {
+    for (const label of labels) if (label) roles[label] = [...new Set([...(roles[label] ?? []), role])];
+  };
+  for (const words of plan) {
+    const step = parseStep(words);
+    const labels = words.filter(isLabel);
+    addRole(step.action, labels);
+    addRole('within', listRunLabels(step.within));
+    addRole('except', [...listRunLabels(step.except), ...(step.isEveryone ? step.people : [])]);
+    addRole('like', [step.like?.person, step.like?.day]);
+    for (const { bound } of [...step.days, ...step.within]) if (bound) addRole(bound.keyword, [bound.label]);
+    for (const keyword of ['all', 'earlier', 'later', 'also', 'maybe'])
+      if (words.includes(keyword)) addRole(keyword, labels);
+    if (step.action === 'cover') addRole('covered', [step.people[0]]);
+    if (step.action === 'move') addRole('source', [step.days[0]?.first]);
+  }
+  return roles;
+}
+
+/** Null for an example that the finder cannot support or that the app would refuse. */
+export function toTrainingRow({ text, mentions, plan }: AlignedExample): TrainingRow | null {
+  if (
+    !plan ||
+    countCharacters(text) > MAX_REQUEST_LENGTH ||
+    !mentions.every(({ label }) => isInVocabulary(label))
+  )
+    return null;
+  return { prompt: buildPattern(text, mentions) + MARKERS.promptEnd, plan, roles: listRoles(plan) };
+}

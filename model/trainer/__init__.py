@@ -1,0 +1,1 @@
+"""Trains the request model from scratch and exports it for llama.cpp."""

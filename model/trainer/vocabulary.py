@@ -1,0 +1,112 @@
+"""The tokenizer: SentencePiece pieces, then one token for each label, marker and piece of a plan."""
+
+import io
+import json
+import re
+import unicodedata
+from collections import Counter
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+import sentencepiece
+
+PAD_ID, UNKNOWN_ID, BOS_ID, EOS_ID = range(4)
+PLACEHOLDER = re.compile(r"(\{[^}]+\})")
+SAMPLING_ALPHA = 0.2
+MAX_FEATURE_COUNT = 16
+
+
+@dataclass(frozen=True)
+class Specification:
+    """The words that the app and the model share, as the data builder writes them."""
+
+    name: str
+    context_length: int
+    actions: list[str]
+    keywords: list[str]
+    markers: list[str]
+    label_counts: dict[str, int]
+
+
+def train_sentencepiece(prompts: Iterable[str], piece_count: int) -> bytes:
+    model_file = io.BytesIO()
+    sentencepiece.SentencePieceTrainer.train(
+        sentence_iterator=iter(sorted({PLACEHOLDER.sub(" ", prompt) for prompt in prompts})),
+        model_writer=model_file,
+        vocab_size=piece_count,
+        hard_vocab_limit=False,
+        character_coverage=0.9993,
+        # The app normalises the text, so neither tokenizer may.
+        normalization_rule_name="identity",
+        pad_id=PAD_ID,
+        unk_id=UNKNOWN_ID,
+        bos_id=BOS_ID,
+        eos_id=EOS_ID,
+        num_threads=1,
+        minloglevel=2,
+    )
+    return model_file.getvalue()
+
+
+def list_ngrams(piece: str) -> list[str]:
+    """Hangul is decomposed first, so that the forms of one Korean verb share n-grams."""
+    sizes = (1, 2) if re.search("[\u3040-\u9fff]", piece) else (3, 4)
+    text = unicodedata.normalize("NFD", piece) if sizes == (3, 4) else piece
+    ngrams = (text[start : start + size] for start in range(len(text)) for size in sizes)
+    return [ngram for ngram in dict.fromkeys(ngrams) if len(ngram) in sizes and ngram != "▁"]
+
+
+class Vocabulary:
+    def __init__(self, sentencepiece_model: bytes, specification: Specification) -> None:
+        self.processor = sentencepiece.SentencePieceProcessor(model_proto=sentencepiece_model)
+        self.piece_count: int = self.processor.get_piece_size()
+        pieces = [self.processor.id_to_piece(index) for index in range(self.piece_count)]
+        ngram_counts = Counter(ngram for piece in pieces for ngram in list_ngrams(piece))
+        labels = [
+            f"{label_type}{number + 1}"
+            for label_type, count in specification.label_counts.items()
+            for number in range(count)
+        ]
+
+        # A token's embedding is the sum of its features, so related tokens share what they learn.
+        prompt_features = {
+            **{
+                piece: [f"piece {piece}", *(ngram for ngram in list_ngrams(piece) if ngram_counts[ngram] > 1)]
+                for piece in pieces
+            },
+            **{f"{{{label}}}": [f"label {label}", f"prompt {label[0]}"] for label in labels},
+            **{marker: [marker] for marker in specification.markers},
+        }
+        plan_features = {
+            **{f',"{label}"': [f"label {label}", f"plan {label[0]}"] for label in labels},
+            **{f',"{keyword}"': [f"keyword {keyword}"] for keyword in specification.keywords},
+            **{
+                f'{opening}"{action}"': [f"action {action}", opening]
+                for opening in ("[[", "],[")
+                for action in specification.actions
+            },
+            **{ending: [ending] for ending in ("]]", "[]")},
+        }
+        features = prompt_features | plan_features
+        self.tokens = list(features)
+        self.features = [names[:MAX_FEATURE_COUNT] for names in features.values()]
+        self.id_by_token = {token: index for index, token in enumerate(self.tokens)}
+        # PAD_ID stands for every token that is never part of a plan.
+        self.output_ids = [PAD_ID, EOS_ID, *(self.id_by_token[token] for token in plan_features)]
+
+    def encode_prompt(self, prompt: str, *, sample: bool = False) -> list[int]:
+        """Like llama.cpp, splits at placeholders and tokenises each fragment by itself."""
+        token_ids = [BOS_ID]
+        for index, fragment in enumerate(PLACEHOLDER.split(prompt)):
+            if index % 2 == 1:
+                token_ids.append(self.id_by_token[fragment])
+            elif fragment.strip():
+                token_ids += self.processor.encode(
+                    fragment, enable_sampling=sample, alpha=SAMPLING_ALPHA, nbest_size=-1
+                )
+        return token_ids
+
+    def encode_plan(self, plan: list[list[str]]) -> list[int]:
+        text = json.dumps(plan, separators=(",", ":"))
+        tokens = re.findall(r'[\[\],]+"\w+"|\]\]|\[\]', text)
+        return [*(self.id_by_token[token] for token in tokens), EOS_ID]
