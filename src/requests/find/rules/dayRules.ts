@@ -118,6 +118,10 @@ export const DAY_RULES: readonly Rule[] = [
     ([offset, , , delay]) => addDuration(createRelativeDay(offset.value), delay.value),
     { score: 0.2 },
   ),
+  // "بعد أسبوع من اليوم"
+  defineRule('day', ['delay', 'of', 'dayOffset'], ([delay, , offset]) =>
+    addDuration(createRelativeDay(offset.value), delay.value),
+  ),
   defineRule('day', ['weekday', 'of?', 'delay'], ([weekday, , delay]) =>
     readWeekdayInWeeks(weekday.value, delay.value),
   ),
