@@ -9,7 +9,7 @@ import type { RowPreview } from '../../store/calendarSelectors';
 import { createStylesHook, MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme';
 import type { Tint } from '../../ui/tint';
 import { Touchable } from '../../ui/Touchable';
-import type { GridActions } from './gridActions';
+import { type GridActions, LONG_PRESS_MS } from './gridActions';
 import { CELL_PADDING } from './gridLayout';
 import { ShiftBlock } from './ShiftBlock';
 
@@ -57,6 +57,9 @@ export function DayCell({
             key={index}
             aria-label={hasWarning ? formatList([description, t('week.hasWarning')]) : description}
             onPressIn={() => actions.onTouch(shift)}
+            // With a long-press handler, the release that ends a drag is not also a press.
+            onLongPress={() => undefined}
+            delayLongPress={LONG_PRESS_MS}
             onPress={() => actions.onPress({ employeeId, date }, shift)}
           >
             <ShiftBlock

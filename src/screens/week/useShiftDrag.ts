@@ -8,9 +8,9 @@ import type { Shift } from '../../schedule/types';
 import { selectRowIds, selectWeekDates } from '../../store/calendarSelectors';
 import { useAppStore } from '../../store/hooks';
 import { useDevice } from '../../ui/DeviceContext';
+import { LONG_PRESS_MS } from './gridActions';
 import { getColumnOffset, useGridLayout } from './gridLayout';
 
-const LONG_PRESS_MS = 350;
 const AUTO_SCROLL = { edgeSize: 48, step: 12, intervalMs: 16 };
 
 interface Point {
