@@ -41,3 +41,7 @@ test.each([
 test('finds no stranger among ordinary words', () => {
   expect(findStrangers('en', ['Ana'], 'please give ana a break tomorrow, she has the dentist')).toEqual([]);
 });
+
+test('finds no stranger in a word that is a name only in another language', () => {
+  expect(findStrangers('es', ['Ana'], 'Dale a Ana el lunes libre')).toEqual([]);
+});

@@ -44,7 +44,8 @@ export function listSpacedNames(scanner: NameScanner, word: Word): UnknownName[]
   if (word.text.length < 2 || /\d/.test(text.folded.charAt(word.start - 1))) return [];
   if (isTitleWord(scanner, word.text) || scanner.team.partsByText.has(word.text)) return [];
   if (isOrdinaryWord(scanner, word.text)) {
-    const isAlsoName = isKnownName(scanner, word.text) && !isLowerCase(word);
+    // The Spanish "Dale" is a name only in English.
+    const isAlsoName = isInVocabulary('names', word.text, languages.slice(0, 1)) && !isLowerCase(word);
     return isProperNoun || isAlsoName
       ? [{ start: word.start, end: word.end, score: isProperNoun ? -0.5 : -3 }]
       : [];
