@@ -16,6 +16,7 @@ test('a week’s work requests only the app’s own files and the model', async 
   await pressButton(page, 'Add your first employee');
   await page.getByLabel('Names').fill('Zenobia\nBen');
   await pressButton(page, 'Add');
+  await expect(page.getByLabel('Names')).toHaveValue('');
   await page.getByRole('link', { name: /back/i }).click();
 
   await pressButton(page, 'Ben, Monday 11 January, add a shift');
