@@ -46,10 +46,12 @@ export function AddNamesForm(): ReactNode {
 
   const addNames = useSingleFlight(async () => {
     const teamKeys = new Set(employees.map((employee) => toNameKey(employee.name)));
-    if (!canAdd || !(await commitEdit(addEmployees(names)))) return;
-    setSkippedNames(names.filter((name) => teamKeys.has(toNameKey(name))));
-    // Keeps a name that was typed while the commit ran.
-    setText((currentText) => (currentText.startsWith(text) ? currentText.slice(text.length) : currentText));
+    if (!canAdd) return;
+    // Cleared first, so that the user can type the next name or leave while the commit runs.
+    setText('');
+    if (await commitEdit(addEmployees(names)))
+      setSkippedNames(names.filter((name) => teamKeys.has(toNameKey(name))));
+    else setText(text);
   });
 
   return (
