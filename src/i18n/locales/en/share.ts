@@ -57,7 +57,7 @@ export const exported = {
   untitled: 'Shifts',
   madeAt: 'Made {{time}}',
   page: '{{number}} of {{total}}',
-  /** The legend for the mark "+1". */
+  /** The legend for the mark on a night shift. */
   night: 'Night: ends the next day',
   breakStart: 'Break starts',
   changes: 'Changes since {{time}}',

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo, useRef } from 'react';
 import type { View } from 'react-native';
 
 import { describePageStamp, getRotaFileName } from '../../../formats/exports/describeRota';
-import { layOutPictures, PICTURE } from '../../../formats/exports/pictureLayout';
+import { getPictureWidth, layOutPictures } from '../../../formats/exports/pictureLayout';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { Button } from '../../../ui/Button';
 import { Callout } from '../../../ui/Callout';
@@ -46,16 +46,16 @@ export function PictureExport(): ReactNode {
     <Screen footer={<Button label={label} icon={Share} {...shareAction} />}>
       <ExportOptions form={form} />
       <RotaPreview form={form}>
-        <PagePreview title={t('share.preview')} pager={pager} pageWidth={PICTURE.width}>
-          {rota && (
+        {rota && (
+          <PagePreview title={t('share.preview')} pager={pager} pageWidth={getPictureWidth(rota, formatter)}>
             <RotaPicture
               ref={pictureRef}
               rota={rota}
               rows={pictures[pageIndex] ?? []}
               stamp={describePageStamp({ madeAt, pageIndex, pageCount }, formatter)}
             />
-          )}
-        </PagePreview>
+          </PagePreview>
+        )}
         {isSplit && <Callout tone="info" message={t('share.splitHint')} />}
       </RotaPreview>
     </Screen>

@@ -14,18 +14,25 @@ import { entryStyles, PictureEntry } from './PictureEntry';
 
 const { colors } = LIGHT_THEME;
 
-const PictureRow = memo(function PictureRow({ row }: { row: GridRow }): ReactNode {
+interface PictureRowProps {
+  row: GridRow;
+  showsName: boolean;
+}
+
+const PictureRow = memo(function PictureRow({ row, showsName }: PictureRowProps): ReactNode {
   const isOpen = row.colorHex === null;
   const tint = getTint(row.colorHex ?? colors.warning, LIGHT_THEME);
   return (
     <View style={styles.row}>
       <View style={styles.columns}>
-        <PageText
-          color={isOpen ? 'warning' : 'text'}
-          style={[entryStyles.text, entryStyles.bold, styles.name]}
-        >
-          {row.name}
-        </PageText>
+        {showsName && (
+          <PageText
+            color={isOpen ? 'warning' : 'text'}
+            style={[entryStyles.text, entryStyles.bold, styles.name]}
+          >
+            {row.name}
+          </PageText>
+        )}
         {row.cells.map((entries, dayIndex) => (
           <View key={dayIndex} style={[styles.day, styles.cell]}>
             {entries.map((entry) => (
@@ -88,6 +95,7 @@ interface RotaPictureProps {
 export function RotaPicture({ ref, rota, rows, stamp }: RotaPictureProps): ReactNode {
   const formatter = useFormatter();
   const { formatDate, formatDateRange } = formatter;
+  const isTeam = rota.employeeId === null;
   return (
     <View ref={ref} collapsable={false} style={styles.picture}>
       <View style={styles.heading}>
@@ -99,7 +107,7 @@ export function RotaPicture({ ref, rota, rows, stamp }: RotaPictureProps): React
         </PageText>
       </View>
       <View style={[styles.row, styles.columns]}>
-        <View style={styles.name} />
+        {isTeam && <View style={styles.name} />}
         {listDates(rota.range).map((date) => (
           <View key={date} style={styles.day}>
             <PageText variant="label" color="secondaryText" isCentered>
@@ -112,7 +120,7 @@ export function RotaPicture({ ref, rota, rows, stamp }: RotaPictureProps): React
         ))}
       </View>
       {rows.map((row, rowIndex) => (
-        <PictureRow key={rowIndex} row={row} />
+        <PictureRow key={rowIndex} row={row} showsName={isTeam} />
       ))}
       <Legend rows={rows} stamp={stamp} />
     </View>
@@ -120,7 +128,7 @@ export function RotaPicture({ ref, rota, rows, stamp }: RotaPictureProps): React
 }
 
 const styles = StyleSheet.create({
-  picture: { width: PICTURE.width, padding: PICTURE.padding, backgroundColor: colors.surface },
+  picture: { padding: PICTURE.padding, backgroundColor: colors.surface },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
