@@ -6,7 +6,7 @@ import { SCHEDULE_TABLES } from './scheduleTables';
 export async function readLastImport(sql: SqlConnection, employeeId: string): Promise<ImportRecord | null> {
   const condition = `id = (
     SELECT id FROM importRecords WHERE teamId IN (SELECT teamId FROM employeeLinks WHERE employeeId = ?)
-    ORDER BY importedAt DESC, exportedAt DESC LIMIT 1)`;
+    ORDER BY importedAt DESC LIMIT 1)`;
   const [record] = await SCHEDULE_TABLES.importRecords.selectRows(sql, condition, [employeeId]);
   return record ?? null;
 }

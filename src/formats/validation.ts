@@ -34,13 +34,11 @@ function toRefusalCause(
   return { type: 'invalidValue', path, value: quoteValue(context?.value) };
 }
 
-export function assertValid<Value>(
-  value: unknown,
-  schema: Joi.Schema<Value>,
-  path = '',
-): asserts value is Value {
-  const detail = schema.validate(value, VALIDATION_OPTIONS).error?.details[0];
+export function parseValue<Value>(value: unknown, schema: Joi.Schema<Value>, path = ''): Value {
+  const result = schema.validate(value, VALIDATION_OPTIONS);
+  const detail = result.error?.details[0];
   if (detail) throw new RefusalError(toRefusalCause(detail, path));
+  return result.value as Value;
 }
 
 /** It comes before any other check, since another version may have other keys. */

@@ -6,9 +6,7 @@ import { RULE_WINDOW_DAYS, type Settings } from '../../schedule/settings';
 import type { UserRows, UserTableName } from '../../schedule/userRows';
 import { FIELD_SCHEMAS } from '../fieldSchemas';
 
-const { text, id, name, colorHex, date, time, kind, status, note } = FIELD_SCHEMAS;
-/** Exactly as `toISOString` writes it, since stored timestamps are compared as text. */
-const timestamp = FIELD_SCHEMAS.timestamp.pattern(/^.{10}T\d\d:\d\d:\d\d\.\d{3}Z$/);
+const { text, id, name, colorHex, date, time, timestamp, kind, status, note } = FIELD_SCHEMAS;
 const nullableId = id.allow(null);
 const nullableTime = time.allow(null);
 /** Text that is stored inside JSON, which can hold any string. */

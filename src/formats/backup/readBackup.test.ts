@@ -60,7 +60,12 @@ test('a backup that was saved again as UTF-16 with CRLF reads the same', () => {
   expect(readFileContent(bytes, null).backup).toEqual(readBackup(backupBytes));
 });
 
-test('a mutated file is refused, or restores the rows that it holds', async () => {
+test('timestamps that a JSON tool has given an offset read the same', () => {
+  const text = Buffer.from(backupBytes).toString().replaceAll('.000Z"', '+00:00"');
+  expect(readBackup(Uint8Array.from(Buffer.from(text)))).toEqual(readBackup(backupBytes));
+});
+
+test('a mutated file is refused, or restores exactly the rows that were read from it', async () => {
   const receiver = await openTestStore({});
   const outcomes = new Set();
 
@@ -69,7 +74,7 @@ test('a mutated file is refused, or restores the rows that it holds', async () =
     outcomes.add(kind);
     if (kind === 'refused') return;
     await restoreFile(receiver, { bytes });
-    expect(parseBytes((await exportBackup(receiver)).bytes).tables).toEqual(parseBytes(bytes).tables);
+    expect(parseBytes((await exportBackup(receiver)).bytes).tables).toEqual(readBackup(bytes).tables);
   });
 
   await fc.assert(property, { seed: 1, numRuns: 1500 });

@@ -7,9 +7,9 @@ import { RefusalError } from '../refusal';
 import {
   assertListedId,
   assertShiftTimes,
-  assertValid,
   assertVersion,
   collectUniqueIds,
+  parseValue,
   quoteValue,
 } from '../validation';
 import { type Backup, BACKUP_FORMAT_VERSION, listColumnValues } from './backupFile';
@@ -26,8 +26,8 @@ const BACKUP_SCHEMA = Joi.object<Backup>({
   tables: Joi.object(Object.fromEntries(BACKUP_TABLE_NAMES.map((name) => [name, TABLE_SCHEMA]))),
 });
 
-/** Validates each distinct value of a column once: years of shifts repeat few dates, times and people. */
-function assertColumnValues(backup: Backup, name: UserTableName): void {
+/** Parses in place, and each distinct value once: years of shifts repeat few dates, times and people. */
+function parseColumnValues(backup: Backup, name: UserTableName): void {
   const { columns, rows } = backup.tables[name];
   rows.forEach((values, rowIndex) => {
     if (Array.isArray(values) && values.length === columns.length) return;
@@ -36,12 +36,12 @@ function assertColumnValues(backup: Backup, name: UserTableName): void {
   for (const [column, schema] of Object.entries<Joi.Schema>(COLUMN_SCHEMAS[name])) {
     const columnIndex = columns.indexOf(column);
     if (columnIndex === -1) throw new RefusalError({ type: 'missingKey', path: `${name}.${column}` });
-    const validValues = new Set<unknown>();
+    const parsedValues = new Map<unknown, unknown>();
     rows.forEach((values, rowIndex) => {
       const value = values[columnIndex];
-      if (validValues.has(value)) return;
-      assertValid(value, schema, `${name}[${rowIndex}].${column}`);
-      validValues.add(value);
+      if (!parsedValues.has(value))
+        parsedValues.set(value, parseValue(value, schema, `${name}[${rowIndex}].${column}`));
+      values[columnIndex] = parsedValues.get(value);
     });
   }
 }
@@ -82,11 +82,11 @@ function assertTimesOfShifts(backup: Backup): void {
 
 /** Throws a `RefusalError` for a file that is not a valid backup. */
 export function readBackup(bytes: Uint8Array): Backup {
-  const backup = parseJsonFile(bytes);
-  assertVersion(backup, 'backupVersion', BACKUP_FORMAT_VERSION);
-  assertValid(backup, BACKUP_SCHEMA);
+  const json = parseJsonFile(bytes);
+  assertVersion(json, 'backupVersion', BACKUP_FORMAT_VERSION);
+  const backup = parseValue(json, BACKUP_SCHEMA);
   for (const name of BACKUP_TABLE_NAMES) {
-    assertColumnValues(backup, name);
+    parseColumnValues(backup, name);
     collectUniqueIds(listColumnValues(backup, name, 'id'), name);
   }
   assertReferences(backup);

@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
 
 import { getWeekRange, isDateInRange } from '../../schedule/dates';
@@ -8,13 +7,7 @@ import { normalizeName } from '../../schedule/names';
 import { FIELD_SCHEMAS } from '../fieldSchemas';
 import { parseJsonFile } from '../jsonFile';
 import { RefusalError } from '../refusal';
-import {
-  assertListedId,
-  assertShiftTimes,
-  assertValid,
-  assertVersion,
-  collectUniqueIds,
-} from '../validation';
+import { assertListedId, assertShiftTimes, assertVersion, collectUniqueIds, parseValue } from '../validation';
 import { ROSTER_FORMAT_VERSION, type RosterFile, type RosterOpenShift } from './rosterFile';
 
 export const MAX_ROSTER_MEGABYTES = 20;
@@ -97,10 +90,10 @@ function assertEntriesPerDay({ shifts }: RosterFile): void {
 
 /** Throws a `RefusalError` for a file that is not a valid roster. */
 export function readRoster(bytes: Uint8Array): IncomingSchedule {
-  const roster = parseJsonFile(bytes);
-  assertVersion(roster, 'formatVersion', ROSTER_FORMAT_VERSION);
-  assertValid(roster, COUNTS_SCHEMA);
-  assertValid(roster, ROSTER_SCHEMA);
+  const json = parseJsonFile(bytes);
+  assertVersion(json, 'formatVersion', ROSTER_FORMAT_VERSION);
+  parseValue(json, COUNTS_SCHEMA);
+  const roster = parseValue(json, ROSTER_SCHEMA);
   assertEntriesPerDay(roster);
   const shifts = readShifts(roster);
   collectUniqueIds(
@@ -120,7 +113,7 @@ export function readRoster(bytes: Uint8Array): IncomingSchedule {
     origin: {
       teamId: roster.teamId || null,
       senderLabel: normalizeName(roster.senderLabel ?? '') || null,
-      exportedAt: parseISO(roster.exportedAt).toISOString(),
+      exportedAt: roster.exportedAt,
     },
   };
 }

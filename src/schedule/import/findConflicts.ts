@@ -1,3 +1,4 @@
+import { expandRange, getEnclosingRange, isDateInRange } from '../dates';
 import { groupBy } from '../groupBy';
 import { compareShifts, isConfirmedOff, isWork } from '../shifts';
 import { intervalsOverlap, toInterval } from '../times';
@@ -19,7 +20,11 @@ export function findConflicts(
   unchangedShifts: readonly ShiftSummary[],
 ): Map<string, ShiftSummary[]> {
   const conflictsById = new Map<string, ShiftSummary[]>();
-  const unchangedByEmployee = groupBy(unchangedShifts, (shift) => shift.employeeId);
+  if (changedShifts.length === 0) return conflictsById;
+  // A night reaches one day further.
+  const range = expandRange(getEnclosingRange(changedShifts.map(({ date }) => date)), 1);
+  const nearbyShifts = unchangedShifts.filter(({ date }) => isDateInRange(date, range));
+  const unchangedByEmployee = groupBy(nearbyShifts, (shift) => shift.employeeId);
   for (const [employeeId, shifts] of groupBy(changedShifts, (shift) => shift.employeeId)) {
     if (employeeId === null) continue;
     const prevailingShifts = unchangedByEmployee.get(employeeId) ?? [];

@@ -1,5 +1,6 @@
 import { countDaysBetween, DAYS_PER_WEEK, isDateInRange } from '../dates';
 import type { Draft } from '../draft';
+import { toShiftSummary } from '../shifts';
 import type { RowChange, ShiftSummary, Timestamp } from '../types';
 import { isUnchanged, type ShiftDifference } from './diffShifts';
 import type { IncomingSchedule } from './incomingSchedule';
@@ -48,12 +49,6 @@ export function findNewerData(
   };
 }
 
-function toSummary(shift: ShiftSummary | null): ShiftSummary | null {
-  if (!shift) return null;
-  const { id, employeeId, date, start, end, kind, status } = shift;
-  return { id, employeeId, date, start, end, kind, status };
-}
-
 export function recordImport(
   draft: Draft,
   { origin, range }: IncomingSchedule,
@@ -65,9 +60,16 @@ export function recordImport(
   const previous = draft.findRow('importRecords', id);
   const changes: RowChange<ShiftSummary>[] = differences
     .filter((difference) => !isUnchanged(difference))
-    .map(({ before, after }) => ({ before: toSummary(before), after: toSummary(after) }));
+    .map(({ before, after }) => ({
+      before: before && toShiftSummary(before),
+      after: after && toShiftSummary(after),
+    }));
   const isNewest = !previous || origin.exportedAt > previous.exportedAt;
   if (!isNewest && changes.length === 0) return;
+  // Only the last import's changes are shown, and each list is as large as a week of shifts.
+  for (const record of draft.listRows('importRecords').filter((other) => other.teamId === teamId)) {
+    draft.putRow('importRecords', { ...record, changes: [] });
+  }
   // After Merge the week still holds rows of the newer file.
   const exportedAt = isNewest || mode === 'replace' ? origin.exportedAt : previous.exportedAt;
   draft.putRow('importRecords', {
