@@ -96,12 +96,13 @@ describe('a failed request', () => {
       SEED,
       createFailingModel(() => new Promise((resolve) => (sendReply = resolve))),
     );
-    jest.useFakeTimers({ advanceTimers: true });
     await typeText(REQUEST_FIELD_LABEL, 'Ana is off on Friday');
-    await pressButton('Send');
-    expect(screen.getByText('Reading…')).toBeOnTheScreen();
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    await act(async () => fireEvent(getField(), 'submitEditing'));
 
-    await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS));
+    await act(async () => jest.advanceTimersByTime(REQUEST_TIMEOUT_MS - 1));
+    expect(screen.getByText('Reading…')).toBeOnTheScreen();
+    await act(async () => jest.advanceTimersByTime(1));
     await act(async () => sendReply({ text: '[["off","P1","D1"]]' }));
 
     expect(screen.getByText('Reading stopped after 20 seconds.')).toBeOnTheScreen();
