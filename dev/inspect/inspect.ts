@@ -14,6 +14,6 @@ runCommand(async () => {
     throw new Error('Usage: npm run -s inspect -- FILE [--context NAME.json]');
 
   const context = await readContext(values.context && resolveArgumentPath(values.context));
-  const shifts = await inspectFile(resolveArgumentPath(path), context);
+  const shifts = await inspectFile(resolveArgumentPath(path), context, console.error);
   console.log(`[${shifts.map((shift) => `\n${JSON.stringify(shift)}`).join(',')}\n]`);
 });

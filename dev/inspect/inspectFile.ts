@@ -9,6 +9,7 @@ import type { IncomingSchedule } from '../../src/schedule/import/incomingSchedul
 import { isTimed } from '../../src/schedule/shifts';
 import type { IsoDate, ShiftKind, TimeRange } from '../../src/schedule/types';
 import type { InspectContext } from './context';
+import { inspectSpreadsheet } from './inspectSpreadsheet';
 
 /** `employee` is a name, or null for an open shift. An Off has no times. */
 export interface InspectedShift extends Partial<TimeRange> {
@@ -31,7 +32,11 @@ function listInspectedShifts({
 }
 
 /** The shifts that the app's importer reads from a file. On a refusal it rejects with the app's message. */
-export async function inspectFile(path: string, context: InspectContext): Promise<InspectedShift[]> {
+export async function inspectFile(
+  path: string,
+  context: InspectContext,
+  reportWarning: (warning: string) => void,
+): Promise<InspectedShift[]> {
   const content = await readIncomingFile({
     name: basename(path),
     sizeBytes: (await stat(path)).size,
@@ -45,8 +50,11 @@ export async function inspectFile(path: string, context: InspectContext): Promis
         employees: listBackupRows(content.backup, 'employees'),
         shifts: listBackupRows(content.backup, 'shifts'),
       });
-    case 'spreadsheet':
-      throw new Error(`No reader for a spreadsheet with lang "${context.lang}"`);
+    case 'spreadsheet': {
+      const { schedule, warnings } = inspectSpreadsheet(content.bytes, context);
+      for (const warning of warnings) reportWarning(warning);
+      return listInspectedShifts(schedule);
+    }
     case 'refused': {
       const { title, message } = describeRefusal(content.refusal, createI18n('en').t);
       throw new Error(`${title}\n${message}`);

@@ -7,6 +7,7 @@ import { MAX_BACKUP_MEGABYTES, readBackup } from './backup/readBackup';
 import { type Refusal, type RefusalCause, RefusalError } from './refusal';
 import { MAX_ROSTER_MEGABYTES, readRoster } from './roster/readRoster';
 import { ROSTER_EXTENSION } from './roster/rosterFile';
+import { detectContainer } from './spreadsheet/grid/detectContainer';
 
 export type FileContent =
   | { kind: 'roster'; schedule: IncomingSchedule }
@@ -18,12 +19,6 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 const SIZE_LIMITS_MEGABYTES = { roster: MAX_ROSTER_MEGABYTES, backup: MAX_BACKUP_MEGABYTES };
 const DETECTION_BYTE_COUNT = 16_384;
 
-/** The first bytes of a zip archive (.xlsx) and of a compound file (.xls, or a protected .xlsx). */
-const WORKBOOK_SIGNATURES = [
-  [0x50, 0x4b, 0x03, 0x04],
-  [0xd0, 0xcf, 0x11, 0xe0],
-];
-
 function hasExtension(name: string | null, extension: string): boolean {
   return name?.toLowerCase().endsWith(`.${extension}`) ?? false;
 }
@@ -33,8 +28,7 @@ function detectFormat(
   bytes: Uint8Array,
   name: string | null,
 ): Refusal['format'] | 'spreadsheet' | 'empty' | 'unknownFormat' {
-  if (WORKBOOK_SIGNATURES.some((signature) => signature.every((byte, index) => bytes[index] === byte)))
-    return 'spreadsheet';
+  if (detectContainer(bytes)) return 'spreadsheet';
   const prefix = legacyHookDecode(bytes.subarray(0, DETECTION_BYTE_COUNT)).trim();
   if (prefix === '' && bytes.length <= DETECTION_BYTE_COUNT) return 'empty';
   if (/"(backupVersion|ownEmployeeId)"\s*:/.test(prefix)) return 'backup';

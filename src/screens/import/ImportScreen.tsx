@@ -10,6 +10,7 @@ import type { ScreenProps } from '../routes';
 import { ImportPreview } from './ImportPreview';
 import { ReadingIndicator } from './ReadingIndicator';
 import { RefusedFile } from './RefusedFile';
+import { SpreadsheetPreview } from './spreadsheet/SpreadsheetPreview';
 
 function FilePreview({ name, content }: OpenedFile): ReactNode {
   const { t } = useFormatter();
@@ -20,7 +21,7 @@ function FilePreview({ name, content }: OpenedFile): ReactNode {
     case 'backup':
       return <RestorePreview backup={content.backup} />;
     case 'spreadsheet':
-      return <RefusedFile title={t('refusal.title.roster')} />;
+      return <SpreadsheetPreview bytes={content.bytes} fileName={name} />;
     case 'refused':
       return <RefusedFile {...describeRefusal(content.refusal, t)} />;
   }

@@ -4,10 +4,12 @@ export const spreadsheet = {
   /** `address` is a cell's address, such as "C4". */
   codeUse_one: 'In {{count}} cell: {{address}}',
   codeUse_other: 'In {{count}} cells, first in {{address}}',
-  otherHours: 'Other hours',
+  otherHours: 'Set hours',
   ignore: 'Ignore',
   ignoreRest: 'Ignore the rest',
-  answerFirst: 'Say what these mean, and then you can import.',
+  answerFirst_one: '{{count}} code is unknown. Say what it means, then import.',
+  answerFirst_other: '{{count}} codes are unknown. Say what they mean, then import.',
+  answers: 'Your answers',
   whichMonth: 'Which month is this rota for?',
   whichMonthHint: 'The days that start at {{address}} have no month. Choose the month of the first one.',
   whichWeek: 'Which week is this rota for?',
@@ -32,6 +34,7 @@ export const spreadsheet = {
     noDate: 'No valid date goes with it',
     nameTooLong: 'The name is longer than 40 characters',
     noteTooLong: 'The note is longer than 200 characters',
+    outsideTable: 'Outside the days and people of the rota',
     onlyNumbers: 'Has only numbers, with no start or end',
   },
   refusalTitle: 'Can’t read this spreadsheet',
@@ -43,7 +46,7 @@ export const spreadsheet = {
     tooManyTexts: 'It has more than {{limit}} different values. Save only the rota as a new file.',
     tooManyShifts: 'It has more than {{limit}} shifts. Save only the weeks you need as a new file.',
     tooManyPeople: 'It has more than {{limit}} people. Save only your team as a new file.',
-    tooManyInDay: 'It has more than {{limit}} entries for one person on {{date}}.',
+    tooManyInDay: 'It has more than {{limit}} entries for one person on one day.',
     tooManyDays:
       'Its dates run from {{from}} to {{to}}. Check the years, or import up to two years at a time.',
     wrongEncoding:

@@ -1,0 +1,101 @@
+import type { Chart, Item } from '../../../requests/find/chart';
+import { narrowByPreferences } from '../../../requests/narrowByPreferences';
+import { parseCell, selectLongest } from '../cells/parseCell';
+import type { DateOrder, DateParts, ParseContext } from '../types';
+import { matchWords } from '../words/sheetWords';
+
+const MAX_CAPTION_LENGTH = 200;
+/** "Week 2" may count the weeks of a month or of a rotation. */
+const MAX_ORDINAL_WEEK = 6;
+const MAX_ISO_WEEK = 53;
+
+/** What a title says about its table: the first date or month in it, the year, or a week of the year. */
+export interface Caption extends DateParts {
+  isoWeek?: number;
+  /** "Week ending 7 March" */
+  isEnd?: boolean;
+  /** "March to April" */
+  hasLaterMonth?: boolean;
+}
+
+/** Without the part from a word such as "printed" on. */
+function removeMetadata(text: string, { languages }: ParseContext): string {
+  if (!matchWords(text, languages).partial.includes('metadata')) return text;
+  const words = text.split(/\s+/);
+  const index = words.findIndex((_, last) =>
+    matchWords(words.slice(0, last + 1).join(' '), languages).partial.includes('metadata'),
+  );
+  return words.slice(0, index).join(' ');
+}
+
+function findIsoWeek(chart: Chart): number | undefined {
+  for (const { value } of chart.listItems('frame')) if (value.kind === 'isoWeek') return value.week;
+  const minWeek =
+    chart.listItems('year').length > 0 && chart.listItems('month').length === 0 ? 1 : MAX_ORDINAL_WEEK + 1;
+  return chart
+    .listItems('weekUnit')
+    .flatMap(({ next }) => chart.listItemsAt('number', next))
+    .find(({ value }) => value >= minWeek && value <= MAX_ISO_WEEK)?.value;
+}
+
+/** The 12 of "12–18 April", which has no month of its own. */
+function findRangeStart(chart: Chart, date: Item<DateParts>): DateParts | undefined {
+  const before = chart.text.folded.slice(0, date.start);
+  const [, digits, link = ''] =
+    /(?:^|[^\d./:])(\d\d?)(?:\.|\p{L}{1,2})? ?(-|\p{L}{1,7}'?) ?$/u.exec(before) ?? [];
+  const isLink = (['dayLink', 'dayTo', 'timeLink'] as const).some((category) =>
+    chart.hasItemAt(category, before.lastIndexOf(link)),
+  );
+  const { day: lastDay = 0, month = 0, year } = date.value;
+  const start = before.lastIndexOf(digits ?? '');
+  const isWeekNumber =
+    chart.hasItemBefore('weekNumberPrefix', start) ||
+    (chart.hasItemBefore('weekUnit', start) && before.endsWith(' - '));
+  if (digits === undefined || !isLink || isWeekNumber) return undefined;
+  const day = Number(digits);
+  if (day <= lastDay) return { day, month, year };
+  return month > 1 ? { day, month: month - 1, year } : { day, month: 12, year: year && year - 1 };
+}
+
+export function readCaption(caption: string, context: ParseContext, order: DateOrder): Caption {
+  const text = removeMetadata(caption.slice(0, MAX_CAPTION_LENGTH), context)
+    .replace(/[\s_]+/g, ' ')
+    // "2027-03" and "03.2027", in the form that the grammar reads as a month.
+    .replace(
+      /(^|[^\d./-])(20\d\d[.-]\d\d?|\d\d?[.-]20\d\d)(?![./-]? ?\d)/,
+      (_, before: string, month: string) => before + month.replace(/[.-]/, '/'),
+    );
+  const chart = parseCell(text, context, order);
+  const dates = selectLongest(
+    chart.listItems('date').filter((item) => item.value.month !== undefined && /\d/.test(item.text)),
+  );
+  const months = selectLongest(
+    chart
+      .listItems('frame')
+      .flatMap((item) =>
+        item.value.kind === 'month'
+          ? { ...item, value: { month: item.value.month, year: item.value.year } }
+          : [],
+      ),
+  );
+  const items: Item<DateParts>[] =
+    dates.length > 0 ? dates : narrowByPreferences(months, [({ isWeak }) => !isWeak]);
+  const [first, last] = [items[0], items.at(-1)];
+  const writtenYear = last?.value.year ?? chart.listItems('year')[0]?.value;
+  if (!first || !last) return { year: writtenYear, isoWeek: findIsoWeek(chart) };
+
+  const { day, month = 0, year } = (dates[0] && findRangeStart(chart, dates[0])) ?? first.value;
+  // In "28 December to 3 January 2027" the year is that of the end.
+  const crossesYear = month > (last.value.month ?? month);
+  return {
+    day,
+    month,
+    year: year ?? (writtenYear && writtenYear - Number(crossesYear)),
+    isoWeek: findIsoWeek(chart),
+    isEnd:
+      items.length === 1 &&
+      day === first.value.day &&
+      matchWords(text, context.languages).partial.includes('weekEnding'),
+    hasLaterMonth: last.value.month !== month,
+  };
+}

@@ -1,0 +1,35 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import Papa from 'papaparse';
+
+import { unescapeFormula } from '../../formulaEscape';
+import { enforceLimit } from '../limits';
+import { SheetRefusalError } from '../sheetRefusal';
+import { type Cell, cleanText, type RawSheet } from './grid';
+
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
+export function readCsv(bytes: Uint8Array): RawSheet {
+  const decoded = legacyHookDecode(bytes);
+  if (decoded.includes(REPLACEMENT_CHARACTER)) throw new SheetRefusalError({ type: 'wrongEncoding' });
+  // Papa Parse takes one kind of line end, and an opening quote only directly after its separator.
+  const csv = decoded.replace(/\r\n?/g, '\n').replace(/([,;\t]) +"(?!")/g, '$1"');
+  // Empty lines mislead its choice of separator, but the second pass needs them for row numbers.
+  const { delimiter } = Papa.parse(csv, { preview: 1, skipEmptyLines: 'greedy' }).meta;
+
+  const cells: Cell[] = [];
+  let row = 0;
+  let filledRowCount = 0;
+  Papa.parse<string[]>(csv, {
+    delimiter,
+    step({ data: fields, errors }) {
+      if (errors.length > 0) throw new SheetRefusalError({ type: 'brokenQuotes', row: row + 1 });
+      fields.forEach((field, column) => {
+        const text = field && cleanText(unescapeFormula(field));
+        if (text !== '') enforceLimit('tooManyCells', cells.push({ sheetName: '', row, column, text }));
+      });
+      if (cells.at(-1)?.row === row) enforceLimit('tooManyRows', ++filledRowCount);
+      row++;
+    },
+  });
+  return { name: '', isHidden: false, cells, merges: [] };
+}

@@ -1,0 +1,26 @@
+import type { SheetWordTable } from './sheetWordTable';
+
+export const it: SheetWordTable = {
+  name: `nome, nomi, nominativo, nome e cognome, cognome e nome, cognome nome, dipendente, dipendenti,
+    collaboratore, operatore, addetto, lavoratore, personale, persona`,
+  firstName: 'nome proprio',
+  surname: 'cognome',
+  date: 'data, giorno, giorni, gg',
+  start: 'inizio, entrata, ingresso, dalle, da',
+  end: 'fine, uscita, alle, a, termine',
+  shift: 'turno, turni, orario, orari, fascia, tipo',
+  hours: 'ore, ora, durata',
+  break: 'pausa, pause',
+  note: 'nota, note, commenti, osservazioni, eventi',
+  status: 'stato',
+  detail: `n°, numero, matricola, ruolo, mansione, qualifica, reparto, sede, squadra, telefono,
+    contratto, settimana`,
+  total: 'totale, totali, tot, somma, presenti, presenze, copertura, orario di apertura',
+  vacancy: 'vacante, scoperto, da coprire, da assegnare',
+  legend: 'legenda, sigle, codici',
+  metadata: 'stampato, aggiornato, esportato, creato',
+  weekEnding: 'fino al',
+  off: `riposo, rip, riposo settimanale, libero, libera, giorno libero, ferie, fer, malattia, mal,
+    permesso, congedo, maternità, infortunio, assente, festivo, festa, recupero, chiuso, r, f, rol`,
+  weekdayInitials: 'd, do | l, lu | m, ma | m, me | g, gi | v, ve | s, sa',
+};

@@ -1,0 +1,27 @@
+import type { SheetWordTable } from './sheetWordTable';
+
+export const pt: SheetWordTable = {
+  name: `nome, nomes, nome completo, funcionário, funcionária, funcionários, colaborador, colaboradora,
+    colaboradores, empregado, trabalhador, profissional, pessoa, pessoal`,
+  firstName: 'primeiro nome, nome próprio',
+  surname: 'sobrenome, apelido',
+  date: 'data, dia, dias, dia da semana',
+  start: 'entrada, início, de, das, começo',
+  end: 'saída, fim, término, até, às, final',
+  shift: 'turno, turnos, horário, horários, escala, plantão, jornada, tipo',
+  hours: 'horas, hora, duração, carga horária, ch',
+  break: 'pausa, intervalo, almoço, refeição',
+  note: 'nota, notas, observação, observações, obs, comentários, eventos',
+  status: 'estado, situação',
+  detail: `nº, número, matrícula, código, cargo, função, categoria, setor, secção, departamento, equipe,
+    equipa, loja, local, telefone, contrato, semana`,
+  total: 'total, totais, soma, efetivo, presentes, cobertura, horário de funcionamento',
+  vacancy: 'vaga, vago, em aberto, a definir, por atribuir',
+  legend: 'legenda, códigos, siglas',
+  metadata: 'impresso, atualizado, exportado, criado, gerado, emitido',
+  weekEnding: 'que termina',
+  off: `folga, folga semanal, descanso, livre, férias, baixa, baixa médica, atestado, doente, doença,
+    licença, licença médica, licença maternidade, afastado, afastada, falta, ausente, feriado,
+    fechado, encerrado, f, fg, fe, dsr, lm`,
+  weekdayInitials: 'd | s, 2ª | t, 3ª | q, 4ª | q, 5ª | s, 6ª | s',
+};

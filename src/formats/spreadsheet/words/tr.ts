@@ -1,0 +1,27 @@
+import type { SheetWordTable } from './sheetWordTable';
+
+export const tr: SheetWordTable = {
+  name: `ad, adı, isim, ad soyad, adı soyadı, ad soyadı, adı ve soyadı, isim soyisim, personel,
+    çalışan, çalışanlar, kişi, eleman`,
+  firstName: 'ön ad',
+  surname: 'soyad, soyadı, soyisim',
+  date: 'tarih, tarihi, gün, günler',
+  start: 'başlangıç, başlama, giriş',
+  end: 'bitiş, çıkış',
+  shift: 'vardiya, vardiyası, mesai, nöbet, tür',
+  hours: 'saat, saati, saatler, saatleri, süre',
+  break: 'mola, ara, yemek',
+  note: 'not, notlar, açıklama',
+  status: 'durum',
+  detail: `sıra, sicil, kod, görev, görevi, unvan, unvanı, pozisyon, bölüm, birim, departman, şube, ekip,
+    telefon, hafta`,
+  total: 'toplam, sayısı, mevcut, açılış saatleri',
+  vacancy: 'açık, açık vardiya, boş kadro, atanmamış',
+  legend: 'açıklamalar, kısaltmalar, kodlar, lejant',
+  metadata: 'güncelleme, güncellendi, oluşturma, yazdırma',
+  weekEnding: 'biten',
+  off: `izin, izinli, yıllık izin, haftalık izin, ücretsiz izin, mazeret izni, doğum izni, tatil,
+    hafta tatili, resmi tatil, bayram, rapor, raporlu, hasta, istirahat, dinlenme, boş, kapalı, i,
+    ht, yi, hi, r`,
+  weekdayInitials: 'p, pz, pa | p, pt | s, sa | ç, ça | p, pe | c, cu | c, ct',
+};
