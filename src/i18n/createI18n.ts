@@ -4,10 +4,7 @@ import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '../schedule/languages';
-import type { Catalogue } from './catalogue';
-import { en } from './locales/en';
-
-export const CATALOGUES: Partial<Record<Language, Catalogue>> = { en };
+import { CATALOGUES } from './catalogues';
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();

@@ -20,7 +20,7 @@ export const fr: Catalogue = {
     redo: 'Rétablir',
     applied: 'Appliqué',
     undone: 'Annulé',
-    today: 'Auj.',
+    today: 'Aujourd’hui',
     noMatches: 'Aucun résultat',
     decrease: 'Diminuer : {{label}}',
     increase: 'Augmenter : {{label}}',
