@@ -80,7 +80,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.accent,
     backgroundColor: colors.accentFill,
   },
-  replaced: { opacity: 0.45 },
+  replaced: { backgroundColor: colors.faintFill },
   text: { maxWidth: '100%' },
   replacedText: { textDecorationLine: 'line-through' },
   nextDay: {
