@@ -1,4 +1,4 @@
-import { CATALOGUES } from '../../../i18n/createI18n';
+import { CATALOGUES } from '../../../i18n/catalogues';
 import { appendToGroup } from '../../../requests/words/appendToGroup';
 import { foldText } from '../../../requests/words/foldText';
 import { listWeekdays } from '../../../schedule/dates';
