@@ -1,6 +1,7 @@
 import { toBlob } from 'html-to-image';
 
 import type { FileOutbox, OutgoingFile } from '../../src/ports/documents';
+import { SHARED_MARK_NAME } from './sharedMark';
 
 /** A current phone's pixel ratio. */
 const PIXEL_RATIO = 3;
@@ -30,10 +31,12 @@ function openPrintView(html: string): void {
  */
 export const browserFileOutbox: FileOutbox = {
   async shareFile(file) {
+    performance.mark(SHARED_MARK_NAME);
     if (file.mimeType === 'application/pdf') openPrintView(new TextDecoder().decode(file.bytes));
     else downloadFile(file);
   },
   async shareText(text) {
+    performance.mark(SHARED_MARK_NAME);
     downloadFile({ name: 'message.txt', mimeType: 'text/plain', bytes: new TextEncoder().encode(text) });
   },
   copyText: (text) => navigator.clipboard.writeText(text),
