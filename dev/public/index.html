@@ -23,6 +23,10 @@
       [dir='rtl'] [class*='-fdjqy7'] {
         text-align: right;
       }
+      [dir='rtl'] :placeholder-shown {
+        direction: rtl;
+        unicode-bidi: normal;
+      }
       /* A browser scrolls hidden overflow to reveal a focused field, which would displace a sheet. A phone only clips. */
       [style*='overflow: hidden'] {
         overflow: clip !important;

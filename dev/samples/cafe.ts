@@ -19,7 +19,7 @@ const WEEK_PATTERNS = {
   Dev: '..OO..o',
   Elif: '.C..C.c',
   Farah: 'l.l..l.',
-  Gus: '...m.M.',
+  Gus: '...m.m.',
   Hana: 'xl.l..l',
   Tomás: 'm...lm.',
 };

@@ -48,7 +48,7 @@ export interface Formatter {
   /** For a grid cell: "9am" and "9:30am" on a 12-hour clock. */
   formatCompactTime: (time: ClockTime) => string;
   /** "22:00–06:00 +1" */
-  formatTimeRange: (range: TimeRange) => string;
+  formatTimeRange: (range: TimeRange, options?: { isCompact?: boolean }) => string;
   formatTimestamp: (timestamp: Timestamp) => string;
   /** "7.5 h", or "30 min" below an hour. */
   formatDuration: (minutes: number) => string;
@@ -57,6 +57,8 @@ export interface Formatter {
   formatList: (items: readonly string[]) => string;
 }
 
+const LEFT_TO_RIGHT_MARK = '\u200e';
+const RIGHT_TO_LEFT_MARK = '\u200f';
 const MAX_CACHE_SIZE = 500;
 
 /** On Hermes each Intl call crosses into platform code, and the grid repeats few values many times. */
@@ -75,6 +77,7 @@ export function createFormatter(
   { language, region, currency, clock24 }: FormatOptions,
 ): Formatter {
   const locale = getLocaleTag(language, region);
+  const direction = getDirection(language);
   const timeOptions: Intl.DateTimeFormatOptions = {
     hour: clock24 ? '2-digit' : 'numeric',
     minute: '2-digit',
@@ -95,12 +98,18 @@ export function createFormatter(
   const formatTime = memoize((time: ClockTime) =>
     timeFormat.format(new Date(`${REFERENCE_SUNDAY}T${time}Z`)),
   );
+  const formatCompactTime = memoize((time: ClockTime) =>
+    formatTime(time).replace(
+      /(?::00)?\s*([ap])\.?\s?m\.?$/i,
+      (_match, period: string) => `${period.toLowerCase()}m`,
+    ),
+  );
 
   return {
     t,
     language,
     locale,
-    direction: getDirection(language),
+    direction,
     clock24,
     formatDate,
     formatTime,
@@ -112,14 +121,15 @@ export function createFormatter(
       return isDayFirst ? `${formatDate(from, 'day')} – ${toText}` : `${fromText} – ${formatDate(to, 'day')}`;
     },
     formatWeekday: (weekday, style = 'weekdayLong') => formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
-    formatCompactTime: memoize((time: ClockTime) =>
-      formatTime(time).replace(
-        /(?::00)?\s*([ap])\.?\s?m\.?$/i,
-        (_match, period: string) => `${period.toLowerCase()}m`,
-      ),
-    ),
-    formatTimeRange: (range) =>
-      `${formatTime(range.start)}–${formatTime(range.end)}${endsNextDay(range) ? ' +1' : ''}`,
+    formatCompactTime,
+    formatTimeRange(range, { isCompact = false } = {}) {
+      const formatEdge = isCompact ? formatCompactTime : formatTime;
+      const parts = [formatEdge(range.start), '–', formatEdge(range.end)];
+      if (direction === 'ltr') return parts.join('') + (endsNextDay(range) ? ' +1' : '');
+      // Digits have no direction of their own, so without marks the order would depend on the preceding word.
+      const nextDay = endsNextDay(range) ? ` ${LEFT_TO_RIGHT_MARK}+1` : '';
+      return ['', ...parts, nextDay, ''].join(RIGHT_TO_LEFT_MARK);
+    },
     formatTimestamp: (timestamp) =>
       new Intl.DateTimeFormat(locale, { ...DATE_STYLES.dayMonthYear, ...timeOptions }).format(
         new Date(timestamp),

@@ -47,6 +47,10 @@ describe('getDayCoverage', () => {
     expect(coverage.requiredHeadcount).toBe(7);
   });
 
+  test('counts a missing role among the missing people', () => {
+    expect(coverage.missingHeadcount).toBe(6);
+  });
+
   test('counts only people on the preset who have the role', () => {
     expect(coverage.needs.map(({ scheduledCount }) => scheduledCount)).toEqual([1, 0]);
   });

@@ -15,6 +15,8 @@ export interface DayCoverage {
   headcount: number;
   /** Zero on a day without needs. */
   requiredHeadcount: number;
+  /** Can be above zero with enough people at work, when they are on other presets or lack a role. */
+  missingHeadcount: number;
   needs: NeedCoverage[];
 }
 
@@ -46,13 +48,18 @@ export function isUnderstaffed({ requiredCount, scheduledCount }: NeedCoverage):
   return scheduledCount < requiredCount;
 }
 
-function countRequiredPeople(needsOfPreset: readonly NeedCoverage[]): number {
-  const sumRequired = (entries: NeedCoverage[]): number =>
-    entries.reduce((total, entry) => total + entry.requiredCount, 0);
-  return Math.max(
-    sumRequired(needsOfPreset.filter(({ need }) => need.roleId === null)),
-    sumRequired(needsOfPreset.filter(({ need }) => need.roleId !== null)),
-  );
+/** Adds up the presets. Within one, the people of its roles are among those of its total. */
+function countPeople(needs: readonly NeedCoverage[], getCount: (coverage: NeedCoverage) => number): number {
+  const sumCounts = (entries: NeedCoverage[]): number =>
+    entries.reduce((total, entry) => total + getCount(entry), 0);
+  let peopleCount = 0;
+  for (const needsOfPreset of groupBy(needs, ({ need }) => need.presetId).values()) {
+    peopleCount += Math.max(
+      sumCounts(needsOfPreset.filter(({ need }) => need.roleId === null)),
+      sumCounts(needsOfPreset.filter(({ need }) => need.roleId !== null)),
+    );
+  }
+  return peopleCount;
 }
 
 /** `shifts` are those of the whole team on `date`. */
@@ -76,9 +83,14 @@ export function getDayCoverage(date: IsoDate, shifts: readonly Shift[], setup: S
       ).length,
     }))
     .filter(({ requiredCount }) => requiredCount > 0);
-  const requiredHeadcount = [...groupBy(needs, ({ need }) => need.presetId).values()].reduce(
-    (total, needsOfPreset) => total + countRequiredPeople(needsOfPreset),
-    0,
-  );
-  return { date, headcount: workingEmployees.size, requiredHeadcount, needs };
+  return {
+    date,
+    headcount: workingEmployees.size,
+    requiredHeadcount: countPeople(needs, ({ requiredCount }) => requiredCount),
+    missingHeadcount: countPeople(
+      needs.filter(isUnderstaffed),
+      ({ requiredCount, scheduledCount }) => requiredCount - scheduledCount,
+    ),
+    needs,
+  };
 }

@@ -11,8 +11,8 @@ interface QuickHoursChipProps {
 }
 
 export function QuickHoursChip({ hours, isSelected, onPress }: QuickHoursChipProps): ReactNode {
-  const { formatCompactTime } = useFormatter();
-  const times = `${formatCompactTime(hours.start)}–${formatCompactTime(hours.end)}`;
+  const { formatTimeRange } = useFormatter();
+  const times = formatTimeRange(hours, { isCompact: true });
   return (
     <Chip
       label={hours.name ?? times}

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
+import { MAX_CONTENT_WIDTH, SPACING, useTheme } from '../../ui/theme';
 import { UndoBar } from './UndoBar';
 
 /** Room under scrolling content, so that the undo bar never hides its last row. */
@@ -18,6 +18,7 @@ interface ScreenProps extends PropsWithChildren {
 
 /** The body of a screen under the navigator's header: safe area, keyboard avoidance, scrolling and the undo bar. */
 export function Screen({ footer, isScrollable = true, children }: ScreenProps): ReactNode {
+  const { colors } = useTheme();
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.fill}>
       <KeyboardAvoidingView
@@ -35,7 +36,7 @@ export function Screen({ footer, isScrollable = true, children }: ScreenProps): 
           )}
           <UndoBar />
         </View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <View style={[styles.footer, { borderColor: colors.separator }]}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -51,5 +52,10 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: UNDO_BAR_CLEARANCE,
   },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  footer: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 });

@@ -26,11 +26,15 @@ export function UndoBar(): ReactNode {
   const message = t(wasUndone ? 'common.undone' : 'common.applied');
 
   useEffect(() => {
-    if (!isVisible) return;
-    AccessibilityInfo.announceForAccessibility(message);
+    if (isVisible) AccessibilityInfo.announceForAccessibility(message);
+  }, [isVisible, message, revision]);
+
+  // Runs on a covered screen too, so that opening another one does not restart the countdown.
+  useEffect(() => {
+    if (cause === null) return;
     const timer = setTimeout(() => dispatch(undoBarDismissed()), VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, isVisible, message, revision]);
+  }, [dispatch, cause, revision]);
 
   if (!isVisible) return null;
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../i18n/FormatterContext';
-import { type DayCoverage, isUnderstaffed } from '../../schedule/coverage';
+import type { DayCoverage } from '../../schedule/coverage';
 import { selectWeekCoverage } from '../../store/calendarSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { Text } from '../../ui/Text';
@@ -14,7 +14,7 @@ import { getColumnOffset, GRID_PADDING, useGridLayout } from './gridLayout';
 const MAX_FONT_SCALE = 1.3;
 
 function DayHeading({
-  coverage: { date, headcount, requiredHeadcount, needs },
+  coverage: { date, headcount, requiredHeadcount, missingHeadcount },
 }: {
   coverage: DayCoverage;
 }): ReactNode {
@@ -22,7 +22,9 @@ function DayHeading({
   const { t, formatDate, formatList } = useFormatter();
   const navigation = useAppNavigation();
   const isToday = useAppSelector((state) => state.calendar.today === date);
-  const isShort = needs.some(isUnderstaffed);
+  const isShort = missingHeadcount > 0;
+  // On a short day only the people who meet a need count, since "7/7!" would explain nothing.
+  const shownCount = isShort ? requiredHeadcount - missingHeadcount : headcount;
   const counts = { date: formatDate(date, 'long'), headcount, required: requiredHeadcount };
   const label = formatList([
     ...(isToday ? [t('common.today')] : []),
@@ -56,7 +58,7 @@ function DayHeading({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.headcount, isShort && styles.shortHeadcount]}
       >
-        {requiredHeadcount > 0 ? `${headcount}/${requiredHeadcount}` : headcount}
+        {requiredHeadcount > 0 ? `${shownCount}/${requiredHeadcount}` : shownCount}
         {isShort && '!'}
       </Text>
     </Touchable>

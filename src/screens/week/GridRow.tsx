@@ -69,7 +69,11 @@ export const GridRow = memo(function GridRow({ employeeId, actions }: GridRowPro
             {employee?.archived ? `${name} · ${t('week.archived')}` : name}
           </Text>
         </View>
-        <Text variant={isOverHours ? 'grid' : 'caption'} color={isOverHours ? 'warning' : 'secondaryText'}>
+        <Text
+          variant={isOverHours ? 'grid' : 'caption'}
+          color={isOverHours ? 'warning' : 'secondaryText'}
+          style={styles.hours}
+        >
           {isOverHours ? `${hoursText} !` : hoursText}
         </Text>
       </View>
@@ -107,6 +111,7 @@ const styles = StyleSheet.create({
   nameColumn: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs, gap: 2 },
   identity: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs + 2 },
   name: { flexShrink: 1 },
+  hours: { flexShrink: 0 },
   cells: { flexDirection: 'row' },
   tabletCells: { flex: 1 },
 });

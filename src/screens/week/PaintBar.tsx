@@ -26,7 +26,10 @@ interface PaintBarProps {
 export function PaintBar({ brushRef, onDone }: PaintBarProps): ReactNode {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
-  const [firstHours = FALLBACK_HOURS, ...otherHours] = useQuickHours();
+  const quickHours = useQuickHours();
+  const presets = quickHours.filter(({ name }) => name !== null);
+  // Recent hours serve a team without presets. Showing both would leave little of the grid in view.
+  const [firstHours = FALLBACK_HOURS, ...otherHours] = presets.length > 0 ? presets : quickHours;
   const [selectedKey, setSelectedKey] = useState(firstHours.key);
   const brush: Brush =
     selectedKey === 'off' || selectedKey === 'eraser'
