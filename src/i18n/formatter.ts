@@ -48,7 +48,8 @@ export interface Formatter {
   /** For a grid cell: "9am" and "9:30am" on a 12-hour clock. */
   formatCompactTime: (time: ClockTime) => string;
   /** "22:00–06:00 +1" */
-  formatTimeRange: (range: TimeRange, options?: { isCompact?: boolean }) => string;
+  formatTimeRange: (range: TimeRange) => string;
+  formatCompactTimeRange: (range: TimeRange) => string;
   formatTimestamp: (timestamp: Timestamp) => string;
   /** "7.5 h", or "30 min" below an hour. */
   formatDuration: (minutes: number) => string;
@@ -70,6 +71,14 @@ function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value 
     cache.set(key, value);
     return value;
   };
+}
+
+function joinTimes(range: TimeRange, formatTime: Formatter['formatTime'], direction: Direction): string {
+  const parts = [formatTime(range.start), '–', formatTime(range.end)];
+  if (direction === 'ltr') return parts.join('') + (endsNextDay(range) ? ' +1' : '');
+  // Digits have no direction of their own, so without marks the order would depend on the preceding word.
+  const nextDay = endsNextDay(range) ? [` ${LEFT_TO_RIGHT_MARK}+1`] : [];
+  return ['', ...parts, ...nextDay, ''].join(RIGHT_TO_LEFT_MARK);
 }
 
 export function createFormatter(
@@ -122,14 +131,8 @@ export function createFormatter(
     },
     formatWeekday: (weekday, style = 'weekdayLong') => formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
     formatCompactTime,
-    formatTimeRange(range, { isCompact = false } = {}) {
-      const formatEdge = isCompact ? formatCompactTime : formatTime;
-      const parts = [formatEdge(range.start), '–', formatEdge(range.end)];
-      if (direction === 'ltr') return parts.join('') + (endsNextDay(range) ? ' +1' : '');
-      // Digits have no direction of their own, so without marks the order would depend on the preceding word.
-      const nextDay = endsNextDay(range) ? ` ${LEFT_TO_RIGHT_MARK}+1` : '';
-      return ['', ...parts, nextDay, ''].join(RIGHT_TO_LEFT_MARK);
-    },
+    formatTimeRange: (range) => joinTimes(range, formatTime, direction),
+    formatCompactTimeRange: (range) => joinTimes(range, formatCompactTime, direction),
     formatTimestamp: (timestamp) =>
       new Intl.DateTimeFormat(locale, { ...DATE_STYLES.dayMonthYear, ...timeOptions }).format(
         new Date(timestamp),

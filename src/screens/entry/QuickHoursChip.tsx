@@ -11,8 +11,8 @@ interface QuickHoursChipProps {
 }
 
 export function QuickHoursChip({ hours, isSelected, onPress }: QuickHoursChipProps): ReactNode {
-  const { formatTimeRange } = useFormatter();
-  const times = formatTimeRange(hours, { isCompact: true });
+  const { formatCompactTimeRange } = useFormatter();
+  const times = formatCompactTimeRange(hours);
   return (
     <Chip
       label={hours.name ?? times}
