@@ -100,11 +100,14 @@ export function summarizeSheet(result) {
       .map((date) => formatDay(id, date))
       .join(' ')
       .replace(/( \.)+$/, '');
+  const isNamesake = (name, index) => people.slice(0, index).some((other) => other.name === name);
   const unread = result.unreadCells.map(({ cell, reason }) => `${formatAddress(cell)} ${reason}`);
   const codes = result.unknownCodes.map(({ code }) => code);
   return {
     from: range.from,
-    ...Object.fromEntries(people.map(({ id, name }) => [name, formatDays(id)])),
+    ...Object.fromEntries(
+      people.map(({ id, name }, index) => [isNamesake(name, index) ? `${name} (2)` : name, formatDays(id)]),
+    ),
     ...(unread.length > 0 && { unread }),
     ...(codes.length > 0 && { codes }),
   };

@@ -6,6 +6,7 @@ import type {
   IncomingShift,
 } from '../../schedule/import/incomingSchedule';
 import { toNameKey } from '../../schedule/names';
+import { compareText } from '../../schedule/shifts';
 import { hasSameTimes } from '../../schedule/times';
 import type { IsoDate } from '../../schedule/types';
 import { enforceLimit, MAX_DAY_SPAN } from './limits';
@@ -76,7 +77,9 @@ export function buildSchedule(
     return id !== null && name ? [{ id, name }] : [];
   });
   const shifts = [...recordsById].flatMap(([id, ownRecords]) => {
-    const ownShifts = ownRecords.flatMap((record) => listShifts(record, id));
+    const ownShifts = ownRecords
+      .sort((first, second) => compareText(first.date, second.date))
+      .flatMap((record) => listShifts(record, id));
     return id === null ? ownShifts : removeDuplicates(ownShifts);
   });
   enforceLimit('tooManyShifts', shifts.length);

@@ -99,4 +99,73 @@ testSheetCases([
       3 марта, ср|отгул|10-22|10-22`,
     expected: { from: '2027-03-01', Аня: '10-22 10-16 off', Глеб: 'off 16-22 10-22' },
   },
+
+  {
+    title: 'a bare date above the column of dates, and codes that no preset has',
+    sheet: `
+      Week commencing|@2027-03-01
+      |Date|Pam|Raj
+      Mon|@2027-03-01|Early|Off
+      Tue|@2027-03-02|Late|9-5
+      Wed|@2027-03-03|Early|9-5`,
+    expected: { from: '2027-03-01', Raj: 'off 9-17 9-17', codes: ['Early', 'Late'] },
+  },
+  {
+    title: 'Spanish: stacked weeks of weekdays, the second with other people',
+    locale: 'es-AR',
+    sheet: `
+      Semana del 1 de marzo
+      Día|Franco|Luz
+      Lunes|8 a 16|Franco
+      Martes|8 a 16|14 a 22
+      Miércoles|Franco|14 a 22
+      Semana del 15 de marzo
+      Día|Tomás|Inés
+      Lunes|9 a 13|16 a 20
+      Martes||16 a 20`,
+    expected: {
+      from: '2027-03-01',
+      Franco: '8-16 8-16 off',
+      Luz: 'off 14-22 14-22',
+      Tomás: '. . . . . . . . . . . . . . 9-13',
+      Inés: '. . . . . . . . . . . . . . 16-20 16-20',
+    },
+  },
+  {
+    title: 'Portuguese: a name with Entrada or Saída in each header',
+    locale: 'pt-PT',
+    sheet: `
+      Data|Rui - Entrada|Rui - Saída|Inês - Entrada|Inês - Saída
+      01-03-2027|09:00|18:00|Folga
+      02-03-2027|09:00|13:00|14:00|22:00
+      03-03-2027|||14:00|22:00`,
+    expected: { from: '2027-03-01', Rui: '9-18 9-13', Inês: 'off 14-22 14-22' },
+  },
+  {
+    title: 'Arabic: the dates on the right',
+    locale: 'ar-JO',
+    sheet: `
+      ليلى|عمر|التاريخ
+      8-4|عطلة|7 آذار 2027
+      8-4|2-10|8 آذار 2027
+      إجازة|2-10|9 آذار 2027`,
+    expected: { from: '2027-03-07', ليلى: '8-16 8-16 off', عمر: 'off 14-22 14-22' },
+  },
+  {
+    title: 'Italian: February in a template of 31 days, with a legend below',
+    locale: 'it-IT',
+    sheet: `
+      Febbraio
+      GG||Pia|Ugo
+      25|G|M|P
+      26|V|P|M
+      27|S|R|M
+      28|D|R|R
+      29
+      30
+      31
+      M||7:00-14:00
+      P||14:00-21:00`,
+    expected: { from: '2027-02-25', Pia: '7-14 14-21 off off', Ugo: '14-21 7-14 7-14 off' },
+  },
 ]);

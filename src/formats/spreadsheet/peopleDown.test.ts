@@ -360,4 +360,175 @@ testSheetCases([
       Beto|@09:00|@17:00|@09:00|@17:00|Libre|<|@16:00|@00:00|@07:00|@12:00`,
     expected: { from: '2027-03-01', Beto: '9-17 9-17 off 16-0 7-12' },
   },
+
+  {
+    title: 'one header of weekdays over several titled weeks',
+    sheet: `
+      Staff|Mon|Tue|Wed|Thu|Fri
+      W/C 01/03/27
+      Al|9-5||9-5
+      Ana Sales|off|8-4
+      W/C 15/03/27
+      Al|10-6
+      Ana Sales||||off|8-4`,
+    expected: {
+      from: '2027-03-01',
+      Al: '9-17 . 9-17 . . . . . . . . . . . 10-18',
+      'Ana Sales': 'off 8-16 . . . . . . . . . . . . . . . off 8-16',
+    },
+  },
+  {
+    title: 'a rotation with a start date and a column of weeks',
+    sheet: `
+      Rolling rota from Monday 1 March 2027
+      |Name|M|T|W|T|F|S|S
+      Week 1|Jo|7-3|7-3
+      |Max|||7-3
+      Week 2|Jo|||7-3
+      |Max|7-3|7-3`,
+    expected: { from: '2027-03-01', Jo: '7-15 7-15 . . . . . . . 7-15', Max: '. . 7-15 . . . . 7-15 7-15' },
+  },
+  {
+    title: 'a calendar with the weekdays once and a short last week',
+    sheet: `
+      MARCH 2027
+      |Mon|Tue|Wed|Thu|Fri|Sat|Sun
+      |22|23|24|25|26|27|28
+      Bo|9-5||||||10-4
+      |29|30|31
+      Bo|off|9-1|9-5`,
+    expected: { from: '2027-03-22', Bo: '9-17 . . . . . 10-16 off 9-13 9-17' },
+  },
+  {
+    title: 'flat headers with the start and the end of each day',
+    sheet: `
+      Week beginning 8th March 2027
+      Employee|Mon Start|Mon End|Tue Start|Tue End|Wed Start|Wed End|Thu Start|Thu End|Rate|Cost
+      Yusuf|9|5|9.3|17.3|||2|10|12.5|300`,
+    expected: { from: '2027-03-08', Yusuf: '9-17 9:30-17:30 . 14-22' },
+  },
+  {
+    title: 'a dash in its own column between start and end',
+    sheet: `
+      |Mon 1 Mar|<|<|Tue 2 Mar|<|<|Wed 3 Mar|<|<|Thu 4 Mar|<|<
+      Eve|@09:00|-|@17:00|@12:00|-|@20:00||-||@22:00|to|@06:00`,
+    expected: { from: '2027-03-01', Eve: '9-17 12-20 . 22-6' },
+  },
+  {
+    title: 'a shift and its hours under each day, with a row of unlabelled totals',
+    locale: 'en-US',
+    sheet: `
+      |1-Mar||2-Mar||3-Mar||4-Mar||
+      SERVERS
+      Dee|10:30 AM-4:00 PM Patio|5.5|X|0|4-CL|7|11-7 (break 2-2:30)|7.5
+      Cy|Vacation|8||0|5p-11p|6|5p-11p|6
+      ||13.5||0||13||13.5`,
+    expected: {
+      from: '2027-03-01',
+      Dee: '10:30-16 . . 11-19+(14-14:30)',
+      Cy: 'off . 17-23 17-23',
+      codes: ['X', '4-CL'],
+    },
+  },
+  {
+    title: 'a weekend only, with two people of one name',
+    sheet: `
+      Volunteer|Sat 6 March|Sun 7 March
+      Sam|9-1|9-1
+      Sam|10-4|off`,
+    expected: { from: '2027-03-06', Sam: '9-13 9-13', 'Sam (2)': '10-16 off' },
+  },
+  {
+    title: 'a day whose header is an error',
+    sheet: `
+      Name|@2027-03-01|@2027-03-02|#REF!|@2027-03-04|@2027-03-05
+      Kim|9-5|#REF!|9-5|9-5|off`,
+    expected: { from: '2027-03-01', Kim: '9-17 . . 9-17 off', unread: ['D2 outsideTable', 'C2 errorValue'] },
+  },
+  {
+    title: 'Turkish: numbered shifts that a legend defines',
+    locale: 'tr-TR',
+    sheet: `
+      NİSAN 2027 NÖBET LİSTESİ
+      Personel|1|2|3|4|5|6
+      Ali Kaya|1|1|2|2|3|HT
+      Nisan Er|3|HT|1|1|2|2
+
+      1 = 08:00-16:00
+      2 = 16:00-24:00
+      3 = 24:00-08:00`,
+    expected: {
+      from: '2027-04-01',
+      'Ali Kaya': '8-16 8-16 16-0 16-0 0-8 off',
+      'Nisan Er': '0-8 off 8-16 8-16 16-0 16-0',
+    },
+  },
+  {
+    title: 'French: a week number, with surname and first name',
+    locale: 'fr-FR',
+    presets: { Matin: '06:45-14:15', Soir: '13:45-21:15' },
+    sheet: `
+      Semaine n°11 - 2027
+      NOM|Prénom|L|M|M|J|V|S|D
+      MARTIN|Léa|Matin|matin|Soir|RH|7h-12h / 13h-16h|Repos|Repos`,
+    expected: {
+      from: '2027-03-15',
+      'MARTIN Léa': '6:45-14:15 6:45-14:15 13:45-21:15 off 7-12+13-16 off off',
+    },
+  },
+  {
+    title: 'Russian: dotted dates without a year, and starts over ends without labels',
+    locale: 'ru-RU',
+    sheet: `
+      |29.03|30.03|31.03|01.04|02.04
+      Белова|9:00|9:00|в|12:00|12:00
+      |18:00|18:00||21:00|21:00
+      Ким|отпуск|отпуск|отпуск|8:00|20:00
+      ||||20:00|8:00`,
+    expected: { from: '2027-03-29', Белова: '9-18 9-18 off 12-21 12-21', Ким: 'off off off 8-20 20-8' },
+  },
+  {
+    title: 'Chinese: a range in the title, and a note that defines the shifts',
+    locale: 'zh-CN',
+    sheet: `
+      排班表（2027.3.8-2027.3.14）
+      姓名|周一|周二|周三|周四|周五|周六|周日
+      孙悦|A班|A班|B班|休|B班|A班|休
+      备注：A班 8:00-16:00，B班 14:00-22:00`,
+    expected: { from: '2027-03-08', 孙悦: '8-16 8-16 14-22 off 14-22 8-16 off' },
+  },
+  {
+    title: 'Japanese: a pay period from the 21st',
+    locale: 'ja-JP',
+    sheet: `
+      2027年4月度シフト（3/29～4/3）
+      |29|30|31|1|2|3
+      |(月)|(火)|(水)|(木)|(金)|(土)
+      金子|9-17|休|10:00～19:00|17～L|／|９：３０～１５：００`,
+    expected: { from: '2027-03-29', 金子: '9-17 off 10-19 . . 9:30-15', codes: ['17～L'] },
+  },
+  {
+    title: 'Korean: dates with their weekdays, and named shifts with times',
+    locale: 'ko-KR',
+    presets: { 오픈: '07:00-13:00', 마감: '17:00-23:00' },
+    sheet: `
+      구분|3/1(월)|3/2(화)|3/3(수)|3/4(목)
+      정민수|오픈|마감(18-23)|미들 12:00~18:00|휴
+      한지우|09~15|9시~14시|마감조|오픈`,
+    expected: { from: '2027-03-01', 정민수: '7-13 18-23 12-18 off', 한지우: '9-15 9-14 17-23 7-13' },
+  },
+  {
+    title: 'rows in which Excel turned every range into a date, and a sheet of daily hours',
+    locale: 'en-US',
+    sheet: {
+      Rota: `
+        Name|Mon 3/1|Tue 3/2|Wed 3/3|Thu 3/4|Fri 3/5
+        Gus|@2027-09-05|@2027-09-05|@2027-10-06|@2027-08-04|@2027-09-05
+        Ida|@2027-09-03|@2027-09-04|@2027-09-05|@2027-09-06|OFF`,
+      Hours: `
+        Name|Mon 3/1|Tue 3/2|Wed 3/3|Thu 3/4|Fri 3/5
+        Gus|8|8|8|8|8`,
+    },
+    expected: { from: '2027-03-01', Gus: '9-17 9-17 10-18 8-16 9-17', Ida: '9-15 9-16 9-17 9-18 off' },
+  },
 ]);

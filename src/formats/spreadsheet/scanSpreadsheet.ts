@@ -1,11 +1,10 @@
 import { createCellReader } from './cells/cellReader';
-import type { ScannedSheet } from './dates/dateSheets';
 import { readGrids } from './grid/readGrids';
-import { findTables } from './layouts/findTables';
+import { findTables, removeSummarySheets } from './layouts/findTables';
 import { enforceLimit } from './limits';
 import { readLegend } from './readLegend';
 import { catchRefusal, type RefusedSheet, SheetRefusalError } from './sheetRefusal';
-import type { Entry, ParseContext, SheetContext } from './types';
+import type { Entry, ParseContext, ScannedSheet, SheetContext } from './types';
 import { detectSheetLanguages } from './words/detectSheetLanguages';
 
 /** All that a file says by itself. It is computed once, and resolved again after each answer. */
@@ -24,10 +23,9 @@ export function scanSpreadsheet(bytes: Uint8Array, sheetContext: SheetContext): 
     const grids = readGrids(bytes).filter(({ rows }) => rows.length > 0);
     const context = { ...sheetContext, languages: detectSheetLanguages(grids, sheetContext.language) };
     const reader = createCellReader(context);
-    const sheets = grids.map((grid) => ({
-      name: grid.name,
-      tables: grid.isHidden ? [] : findTables(grid, reader),
-    }));
+    const sheets = removeSummarySheets(
+      grids.map((grid) => ({ name: grid.name, tables: grid.isHidden ? [] : findTables(grid, reader) })),
+    );
     const tables = sheets.flatMap((sheet) => sheet.tables);
     if (tables.length === 0) throw new SheetRefusalError({ type: 'noRota' });
     enforceLimit(

@@ -108,4 +108,69 @@ testSheetCases([
       Nico|Martedì|8:00|14:00|Magazzino`,
     expected: { from: '2027-03-15', Sara: '9-13 . 15-19:30', Nico: '. 8-14' },
   },
+
+  {
+    title: 'headers as a database writes them, with ISO timestamps',
+    sheet: `
+      shift_id|employee_name|starts_at|ends_at
+      901|Wen Zhao|2027-03-01T09:00:00|2027-03-01T17:30:00
+      902|Wen Zhao|2027-03-02T23:00:00|2027-03-03T07:00:00`,
+    expected: { from: '2027-03-01', 'Wen Zhao': '9-17:30 23-7' },
+  },
+  {
+    title: 'unknown headers for the person and the client',
+    sheet: `
+      Visit date|Client|Carer|Start|Finish
+      1 Mar 2027|Mrs Adams|Joy|08:00|09:00
+      1 Mar 2027|Mr Bose|Joy|09:30|10:15
+      2 Mar 2027|Ms Clark|Ian|08:00|09:00`,
+    expected: { from: '2027-03-01', Joy: '8-9+9:30-10:15', Ian: '. 8-9' },
+  },
+  {
+    title: 'rows without a name, with a wrong date, and with times beside leave',
+    sheet: `
+      Date|Name|Type|Start|End
+      01/03/2027|Liv|Work|09:00|17:00
+      02/03/2027|Liv|Holiday|09:00|17:00
+      03/03/2027||Work|09:00|17:00
+      31/02/2027|Liv|Work|09:00|17:00`,
+    expected: {
+      from: '2027-03-01',
+      Liv: '9-17',
+      codes: ['Holiday 09:00–17:00'],
+      unread: ['D4 noName', 'D5 noDate'],
+    },
+  },
+  {
+    title: 'Hindi: a column of times, and day numbers under a month',
+    locale: 'hi-IN',
+    sheet: `
+      अप्रैल 2027
+      नाम|तारीख|शिफ्ट का समय
+      अमित|1|सुबह 9 - शाम 5
+      अमित|2|अवकाश
+      सीमा|1|14:00 - 22:00`,
+    expected: { from: '2027-04-01', अमित: '9-17 off', सीमा: '14-22' },
+  },
+  {
+    title: 'Spanish: a table for each day, each with its header',
+    locale: 'es-CL',
+    sheet: `
+      Lunes 1 de marzo
+      Nombre|Hora de entrada|Hora de salida
+      Paz|8:30|17:30
+      Martes 2 de marzo
+      Nombre|Hora de entrada|Hora de salida
+      Paz|13:00|22:00`,
+    expected: { from: '2027-03-01', Paz: '8:30-17:30 13-22' },
+  },
+  {
+    title: 'Japanese: month and day in columns of their own',
+    locale: 'ja-JP',
+    sheet: `
+      年|月|日|スタッフ名|開始時刻|終了時刻|休憩(分)
+      2027|3|31|高橋|9:00|18:00|60
+      2027|4|1|高橋|13:00|22:00|60`,
+    expected: { from: '2027-03-31', 高橋: '9-18 13-22' },
+  },
 ]);

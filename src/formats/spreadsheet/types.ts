@@ -62,6 +62,8 @@ export interface DayLabel extends Record<DateOrder, DateParts> {
   weekdays: Weekday[];
   /** Set for digits that are a date in only one order: 14/3. */
   provenOrder?: DateOrder;
+  /** Set when the month's name is also a weekday's: "6 mar". */
+  monthAsWeekday?: Weekday;
   /** True for what is as likely a code, a count or hours: "M", "12", "3-1". */
   isWeak: boolean;
   /** The words beside the day: the "start" of "Mon start". */
@@ -97,4 +99,9 @@ export interface Table {
   captions: string[];
   records: TableRecord[];
   unreadCells: UnreadCell[];
+}
+
+export interface ScannedSheet {
+  name: string;
+  tables: Table[];
 }

@@ -14,7 +14,7 @@ const MAX_DAY_OF_MONTH = 31;
 const MAX_SERIAL_YEAR_DISTANCE = 5;
 const NUMERIC_DATE = /(?:^|[^\d./-])(\d\d?)[./-]\d\d?(?!\d)/;
 
-type Reading = Pick<DayLabel, 'weekdays' | 'isWeak' | 'remainder'> & { parts: DateParts };
+type Reading = Pick<DayLabel, 'weekdays' | 'isWeak' | 'remainder' | 'monthAsWeekday'> & { parts: DateParts };
 
 function createLabel(parts: DateParts, isWeak: boolean): DayLabel {
   return { dayFirst: parts, monthFirst: parts, weekdays: [], isWeak, remainder: '' };
@@ -54,13 +54,10 @@ function readInOrder(text: string, context: ParseContext, order: DateOrder): Rea
   const rest = getRemainder(chart, [date, weekday]);
   const [number, ...otherNumbers] = (rest.match(/\d+/g) ?? []).map(Number);
   if (otherNumbers.length > 0) return null;
-  if (number !== undefined) {
-    // "Mon 12", "12 Mar 27"
-    if (parts.day === undefined && number >= 1 && number <= MAX_DAY_OF_MONTH) parts.day = number;
-    else if (parts.month !== undefined && parts.year === undefined && / [2-4]\d$/.test(text))
-      parts.year = 2000 + number;
-    else return null;
-  }
+  // "Mon 12"
+  if (number !== undefined && (parts.day !== undefined || number < 1 || number > MAX_DAY_OF_MONTH))
+    return null;
+  if (number !== undefined) parts.day = number;
 
   const words = rest.replace(/\d+/, '').trim();
   const initialWeekdays = weekdayOfDate === undefined ? listWeekdaysOfInitial(words, context.languages) : [];
@@ -88,6 +85,10 @@ function readInOrder(text: string, context: ParseContext, order: DateOrder): Rea
     parts,
     weekdays,
     remainder,
+    monthAsWeekday:
+      weekdays.length === 0
+        ? chart.listItems('weekday').find((item) => chart.findItem('month', item))?.value
+        : undefined,
     isWeak: mayBeHours || (!date && weekdayOfDate === undefined) || text.length === 1,
   };
 }
@@ -95,7 +96,10 @@ function readInOrder(text: string, context: ParseContext, order: DateOrder): Rea
 /** Null unless the whole text names one day. */
 export function readDayLabel(cellText: string, context: ParseContext): DayLabel | null {
   if (cellText.length > MAX_LABEL_LENGTH) return null;
-  const text = foldText(splitTimestamp(cellText)?.date ?? cellText).folded.replace(/\s+/g, ' ');
+  const text = foldText(splitTimestamp(cellText)?.date ?? cellText)
+    .folded.replace(/\s+/g, ' ')
+    // "1 Mar 27" ends in a year.
+    .replace(/(\d) (\p{L}{3,})\.? ([2-4]\d)$/u, '$1-$2-$3');
   if (isValidDate(text)) return createLabel(splitDate(text), false);
   if (/^(\d+|\d{5}\.\d+)$/.test(text)) return readNumber(Number(text), context);
 
@@ -118,6 +122,7 @@ export function mergeDayLabels(first: DayLabel, second: DayLabel): DayLabel {
     monthFirst: { ...second.monthFirst, ...first.monthFirst },
     weekdays: first.weekdays.length > 0 ? first.weekdays : second.weekdays,
     provenOrder: first.provenOrder ?? second.provenOrder,
+    monthAsWeekday: first.monthAsWeekday,
     isWeak: first.isWeak && second.isWeak,
     remainder: first.remainder || second.remainder,
   };

@@ -1,17 +1,12 @@
 import { isMonthFirst } from '../../../requests/days/regions';
 import { countDaysBetween } from '../../../schedule/dates';
-import type { DateOrder, ParseContext, Table } from '../types';
+import type { DateOrder, ParseContext, ScannedSheet } from '../types';
 import { type DatedTable, type DateQuestion, dateTable, type DatingOptions } from './dateTable';
 import { fitsWeekday } from './walkDays';
 
 /** Read in the wrong order, consecutive days are a month apart. */
 const MIN_JUMP_DAY_COUNT = 28;
 const MIN_PROVING_JUMP_COUNT = 2;
-
-export interface ScannedSheet {
-  name: string;
-  tables: Table[];
-}
 
 export interface DatedSheets {
   tables: DatedTable[];

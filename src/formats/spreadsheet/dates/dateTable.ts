@@ -1,5 +1,5 @@
 import { findDate, splitDate } from '../../../requests/days/calendar';
-import { addDays, countDaysBetween, getWeekday } from '../../../schedule/dates';
+import { addDays, countDaysBetween, getWeekday, isValidDate } from '../../../schedule/dates';
 import type { IsoDate, Weekday } from '../../../schedule/types';
 import { type Cell, formatAddress } from '../grid/grid';
 import { getStepShare } from '../layouts/dayAxis';
@@ -94,6 +94,12 @@ function findPivotDates(
   );
 }
 
+function readAnswer(answer: IsoDate | undefined, pivot: DayParts): PivotDates | null {
+  if (answer === undefined) return null;
+  const { year, month, day } = splitDate(answer);
+  return { dates: [buildDate(year, month, pivot.day ?? day)], isYearInferred: false };
+}
+
 /** A sheet that is laid out from right to left has its last day first. */
 function listDaysInOrder({ days, isSequence }: Table): TableDay[] {
   const reversed = [...days].reverse();
@@ -105,14 +111,19 @@ function listDaysInOrder({ days, isSequence }: Table): TableDay[] {
   return isSequence && getShare(reversed) > getShare(days) ? reversed : days;
 }
 
+function listDayParts(days: readonly TableDay[], order: DateOrder): (DayParts & { cell: Cell })[] {
+  const hasMonths = days.filter(({ label }) => label[order].month !== undefined).length * 2 > days.length;
+  return days.map(({ cell, label }) =>
+    label.monthAsWeekday === undefined || hasMonths
+      ? { ...label[order], weekdays: label.weekdays, cell }
+      : { day: label[order].day, weekdays: [label.monthAsWeekday], cell },
+  );
+}
+
 /** Gives each day of `table` its date, or asks for what the sheet does not say. */
 export function dateTable(table: Table, options: DatingOptions): DatedTable | DateQuestion {
   const tableDays = listDaysInOrder(table);
-  const days = tableDays.map(({ cell, label }) => ({
-    ...label[options.order],
-    weekdays: label.weekdays,
-    cell,
-  }));
+  const days = listDayParts(tableDays, options.order);
   const pivot = days.reduce((best, parts) => (countParts(parts) > countParts(best) ? parts : best));
   const chooseDates = (pivotDates: readonly IsoDate[]): (IsoDate | null)[] => {
     let best = { dates: [] as (IsoDate | null)[], misfit: Infinity };
@@ -125,11 +136,9 @@ export function dateTable(table: Table, options: DatingOptions): DatedTable | Da
     return best.dates;
   };
 
-  const answer = options.answers[formatAddress(pivot.cell)];
-  const answered = answer && { ...splitDate(answer), ...(pivot.day !== undefined && { day: pivot.day }) };
-  const pivotDates = answered
-    ? { dates: [buildDate(answered.year, answered.month, answered.day)], isYearInferred: false }
-    : findPivotDates(table, days, pivot, options);
+  const pivotDates =
+    findPivotDates(table, days, pivot, options) ??
+    readAnswer(options.answers[formatAddress(pivot.cell)], pivot);
   if (!pivotDates) {
     if (pivot.day !== undefined) return { kind: 'month', cell: pivot.cell };
     const [date] = chooseDates(listWeekdayDates(days, true, options.context.today));
@@ -139,7 +148,7 @@ export function dateTable(table: Table, options: DatingOptions): DatedTable | Da
   const datesByDay = new Map(
     tableDays.flatMap((day, index) => {
       const date = dates[index];
-      return date ? [[day, date] as const] : [];
+      return date && isValidDate(date) ? [[day, date] as const] : [];
     }),
   );
   return { table, datesByDay, isYearInferred: pivotDates.isYearInferred };

@@ -1,6 +1,6 @@
 import { findWeekday, splitDate } from '../../../requests/days/calendar';
 import { narrowByPreferences } from '../../../requests/narrowByPreferences';
-import { addDays, DAYS_PER_WEEK, getFirstDateOfWeek } from '../../../schedule/dates';
+import { addDays, DAYS_PER_WEEK, getFirstDateOfWeek, getWeekRange, listDates } from '../../../schedule/dates';
 import type { IsoDate } from '../../../schedule/types';
 import type { Caption } from './readCaption';
 import { buildDate, type DayParts, fitsWeekday, sortByDistance } from './walkDays';
@@ -59,7 +59,20 @@ export function listDatesOfMonthDay(
   ]);
 }
 
-/** For days that are numbers, from the month in a title. */
+function getIsoWeekStart(year: number, isoWeek: number): IsoDate {
+  return addDays(getFirstDateOfWeek(buildDate(year, 1, 4), 'mon'), (isoWeek - 1) * DAYS_PER_WEEK);
+}
+
+function listDatesInIsoWeek(day: number, captions: readonly Caption[], today: IsoDate): PivotDates | null {
+  const isoWeek = captions.find((caption) => caption.isoWeek !== undefined)?.isoWeek;
+  if (isoWeek === undefined) return null;
+  const pivotDates = listByYear(findLoneYear(captions), today, (year) =>
+    listDates(getWeekRange(getIsoWeekStart(year, isoWeek))).filter((date) => splitDate(date).day === day),
+  );
+  return pivotDates.dates.length > 0 ? pivotDates : null;
+}
+
+/** For days that are numbers, from the month or the week in a title. */
 export function listDatesOfDayNumber(
   days: readonly DayParts[],
   isSequence: boolean,
@@ -72,7 +85,7 @@ export function listDatesOfDayNumber(
     captions.filter(({ month }) => month !== undefined),
     [({ day }) => day === undefined || day === firstNumber],
   );
-  if (caption?.month === undefined) return null;
+  if (caption?.month === undefined) return listDatesInIsoWeek(firstNumber, captions, today);
 
   const { month, day, hasLaterMonth } = caption;
   const wrapIndex = isSequence
@@ -99,9 +112,7 @@ function findWeekStart(
 ): IsoDate {
   const { day, month, isoWeek = 1, isEnd } = caption;
   const date =
-    day !== undefined && month !== undefined
-      ? buildDate(year, month, day)
-      : addDays(getFirstDateOfWeek(buildDate(year, 1, 4), 'mon'), (isoWeek - 1) * DAYS_PER_WEEK);
+    day !== undefined && month !== undefined ? buildDate(year, month, day) : getIsoWeekStart(year, isoWeek);
   // The title's date is one of the table's days, where the table has its weekday.
   const isInTable = isSequence && days.some((parts) => fitsWeekday(parts, date));
   return isEnd || isInTable ? addDays(date, 1 - DAYS_PER_WEEK) : date;

@@ -12,6 +12,8 @@ const MAX_ISO_WEEK = 53;
 /** What a title says about its table: the first date or month in it, the year, or a week of the year. */
 export interface Caption extends DateParts {
   isoWeek?: number;
+  /** True also for "Week 2", which gives no date. */
+  hasWeekNumber?: boolean;
   /** "Week ending 7 March" */
   isEnd?: boolean;
   /** "March to April" */
@@ -28,14 +30,22 @@ function removeMetadata(text: string, { languages }: ParseContext): string {
   return words.slice(0, index).join(' ');
 }
 
-function findIsoWeek(chart: Chart): number | undefined {
-  for (const { value } of chart.listItems('frame')) if (value.kind === 'isoWeek') return value.week;
-  const minWeek =
-    chart.listItems('year').length > 0 && chart.listItems('month').length === 0 ? 1 : MAX_ORDINAL_WEEK + 1;
-  return chart
-    .listItems('weekUnit')
-    .flatMap(({ next }) => chart.listItemsAt('number', next))
-    .find(({ value }) => value >= minWeek && value <= MAX_ISO_WEEK)?.value;
+function readWeek(chart: Chart): Pick<Caption, 'isoWeek' | 'hasWeekNumber'> {
+  for (const { value } of chart.listItems('frame')) {
+    if (value.kind === 'isoWeek') return { isoWeek: value.week, hasWeekNumber: true };
+  }
+  const hasOnlyYear = chart.listItems('year').length > 0 && chart.listItems('month').length === 0;
+  const numbers = chart.listItems('weekUnit').flatMap(({ start, next }) => {
+    const [, following] =
+      /^[\s:#]*(?:n[o°r]?\.?\s*)?(\d\d?)(?![\d./:])/.exec(chart.text.folded.slice(next)) ?? [];
+    return following
+      ? [Number(following)]
+      : chart.listItemsBefore('dayNumber', start).map(({ value }) => value);
+  });
+  const isoWeek = numbers.find(
+    (week) => (hasOnlyYear || week > MAX_ORDINAL_WEEK) && week >= 1 && week <= MAX_ISO_WEEK,
+  );
+  return { isoWeek, hasWeekNumber: numbers.length > 0 };
 }
 
 /** The 12 of "12–18 April", which has no month of its own. */
@@ -81,8 +91,9 @@ export function readCaption(caption: string, context: ParseContext, order: DateO
   const items: Item<DateParts>[] =
     dates.length > 0 ? dates : narrowByPreferences(months, [({ isWeak }) => !isWeak]);
   const [first, last] = [items[0], items.at(-1)];
+  const week = readWeek(chart);
   const writtenYear = last?.value.year ?? chart.listItems('year')[0]?.value;
-  if (!first || !last) return { year: writtenYear, isoWeek: findIsoWeek(chart) };
+  if (!first || !last) return { year: writtenYear, ...week };
 
   const { day, month = 0, year } = (dates[0] && findRangeStart(chart, dates[0])) ?? first.value;
   // In "28 December to 3 January 2027" the year is that of the end.
@@ -91,7 +102,7 @@ export function readCaption(caption: string, context: ParseContext, order: DateO
     day,
     month,
     year: year ?? (writtenYear && writtenYear - Number(crossesYear)),
-    isoWeek: findIsoWeek(chart),
+    ...week,
     isEnd:
       items.length === 1 &&
       day === first.value.day &&

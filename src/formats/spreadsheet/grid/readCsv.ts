@@ -7,6 +7,7 @@ import { SheetRefusalError } from '../sheetRefusal';
 import { type Cell, cleanText, type RawSheet } from './grid';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
+const EXCEL_SEPARATOR_HINT = 'sep=';
 
 export function readCsv(bytes: Uint8Array): RawSheet {
   const decoded = legacyHookDecode(bytes);
@@ -14,13 +15,18 @@ export function readCsv(bytes: Uint8Array): RawSheet {
   // Papa Parse takes one kind of line end, and an opening quote only directly after its separator.
   const csv = decoded.replace(/\r\n?/g, '\n').replace(/([,;\t]) +"(?!")/g, '$1"');
   // Empty lines mislead its choice of separator, but the second pass needs them for row numbers.
-  const { delimiter } = Papa.parse(csv, { preview: 1, skipEmptyLines: 'greedy' }).meta;
+  const { delimiter } = Papa.parse(csv, {
+    preview: 1,
+    skipEmptyLines: 'greedy',
+    comments: EXCEL_SEPARATOR_HINT,
+  }).meta;
 
   const cells: Cell[] = [];
   let row = 0;
   let filledRowCount = 0;
   Papa.parse<string[]>(csv, {
     delimiter,
+    comments: EXCEL_SEPARATOR_HINT,
     step({ data: fields, errors }) {
       if (errors.length > 0) throw new SheetRefusalError({ type: 'brokenQuotes', row: row + 1 });
       fields.forEach((field, column) => {

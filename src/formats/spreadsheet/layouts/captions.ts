@@ -6,7 +6,7 @@ import type { Table, TableDay } from '../types';
 
 const MAX_CAPTION_ROW_COUNT = 12;
 
-type UntitledTable = Omit<Table, 'captions'>;
+export type UntitledTable = Omit<Table, 'captions'>;
 
 interface CaptionSource {
   rows: readonly Line[];
@@ -37,33 +37,68 @@ function createCaptionLister(
   return (day) => {
     const dayIndex = rows.findIndex((row) => row.includes(day?.cell));
     const rowsAbove = rows.slice(Math.max(0, dayIndex - MAX_CAPTION_ROW_COUNT), dayIndex);
-    const headerRows = rows.slice(dayIndex, dayIndex + 2).filter((row) => !hasEntries(row));
+    const headerRows = rows.slice(dayIndex, dayIndex + band.length).filter((row) => band.includes(row));
     return [...rowsAbove.slice(rowsAbove.map(hasEntries).lastIndexOf(true) + 1).reverse(), ...headerRows]
       .map((row) => joinTexts(listCells(row).filter((cell) => !headerCells.has(cell))))
       .filter(Boolean);
   };
 }
 
-export function addCaptions(table: UntitledTable, source: CaptionSource, reader: CellReader): Table {
-  return { ...table, captions: createCaptionLister(table, source, reader)(table.days[0]) };
+function hasDayNumbers({ days }: UntitledTable): boolean {
+  return days.some(({ label }) => label.dayFirst.day !== undefined);
+}
+
+function namesWeek(text: string, { context }: CellReader): boolean {
+  if (!/\p{Nd}/u.test(text)) return false;
+  const { day, hasWeekNumber = false } = readCaption(text, context, 'dayFirst');
+  return day !== undefined || hasWeekNumber;
+}
+
+/** Under one header of weekdays, each title of a week, in a row or a column of its own, starts a table. */
+export function splitPeopleByWeek(table: UntitledTable, source: CaptionSource, reader: CellReader): Table[] {
+  const [firstDay] = table.days;
+  const captions = createCaptionLister(table, source, reader)(firstDay);
+  if (!firstDay || hasDayNumbers(table)) return [{ ...table, captions }];
+
+  const lastRow = table.records.at(-1)?.cell.row ?? 0;
+  const titles = source.rows.flatMap((line) => {
+    const row = line.reduce((lowest, cell) => Math.max(lowest, cell?.row ?? 0), 0);
+    if (row <= firstDay.cell.row || row > lastRow) return [];
+    const cells = listCells(line);
+    const hasEntries = cells.some((cell) => source.entryCells.has(cell));
+    const labelCells = cells.filter(
+      ({ column, text }) => column < firstDay.cell.column && !reader.readTime(text),
+    );
+    const texts = hasEntries
+      ? labelCells.map(({ text }) => text)
+      : [joinTexts(cells.length > 2 ? labelCells : cells)];
+    const text = texts.find(
+      (candidate) => namesWeek(candidate, reader) && !reader.matchWords(candidate).partial.includes('total'),
+    );
+    return text === undefined ? [] : { row, text };
+  });
+  const recordsByTitle = groupBy(
+    table.records,
+    ({ cell }) => titles.filter(({ row }) => row <= cell.row).at(-1)?.text ?? '',
+  );
+  return [...recordsByTitle].map(([title, records], index) =>
+    index === 0
+      ? { ...table, records, captions: [title, ...captions] }
+      : { ...table, records, captions: [title], unreadCells: [] },
+  );
 }
 
 /** Weekdays down the side run on through stacked weeks, and each title of a week starts a table. */
-export function splitAtWeekTitles(table: UntitledTable, source: CaptionSource, reader: CellReader): Table[] {
+export function splitDaysByWeek(table: UntitledTable, source: CaptionSource, reader: CellReader): Table[] {
   const listCaptions = createCaptionLister(table, source, reader);
-  const namesWeek = (text: string): boolean => {
-    const { day, isoWeek } = readCaption(text, reader.context, 'dayFirst');
-    return (day ?? isoWeek) !== undefined;
-  };
-  if (table.days.some(({ label }) => label.dayFirst.day !== undefined))
-    return [{ ...table, captions: listCaptions(table.days[0]) }];
+  if (hasDayNumbers(table)) return [{ ...table, captions: listCaptions(table.days[0]) }];
 
   const recordsByDay = groupBy(table.records, ({ day }) => day);
   const weeks: Table[] = [];
   for (const day of table.days) {
     const captions = listCaptions(day);
     const unreadCells = weeks.length === 0 ? table.unreadCells : [];
-    if (weeks.length === 0 || captions.some(namesWeek))
+    if (weeks.length === 0 || captions.some((text) => namesWeek(text, reader)))
       weeks.push({ days: [], isSequence: true, captions, records: [], unreadCells });
     weeks.at(-1)?.days.push(day);
     weeks.at(-1)?.records.push(...(recordsByDay.get(day) ?? []));

@@ -102,6 +102,24 @@ function isShortAxis(line: Line, axis: Line, acceptsWeak: boolean, reader: CellR
   return !hasOwnLabel && (isAtMonthEdge || labels.length > 2) && isInOrder(labels, 1, MIN_STEP_SHARE);
 }
 
+/** True when `line` starts with the day after the last of `axis`, in the position of its first. */
+function continuesAxis(line: Line, axis: Line, reader: CellReader): boolean {
+  const firstPosition = axis.findIndex((cell) => cell && reader.readDayLabel(cell.text));
+  const first = reader.readDayLabel(line[firstPosition]?.text ?? '');
+  const last = first && listLabels(axis, reader).at(-1);
+  return Boolean(first && last && isStep(last, first, 1) && first.dayFirst.day !== 1);
+}
+
+/** A line with a shift under a day is no header, even when Excel has turned its other shifts into dates. */
+function isPersonLine(line: Line, axis: Line, reader: CellReader): boolean {
+  return (
+    countEntries(
+      line.filter((_, position) => reader.readDayLabel(axis[position]?.text ?? '')),
+      reader,
+    ) > 0
+  );
+}
+
 /** The headers of the blocks in `lines`. Neighbouring lines, such as weekdays over dates, are one band. */
 export function findAxisBands(lines: readonly Line[], minDayCount: number, reader: CellReader): AxisBand[] {
   const bands: AxisBand[] = [];
@@ -110,15 +128,18 @@ export function findAxisBands(lines: readonly Line[], minDayCount: number, reade
     const band = bands.at(-1);
     if (!band && index >= MAX_LINES_BEFORE_HEADER) break;
     const followsBand = band?.to === index - 1;
+    if (axis && isPersonLine(line, axis, reader)) continue;
     if (isAxis(line, minDayCount, reader)) axis = line;
-    else if (!axis || !isShortAxis(line, axis, followsBand, reader)) continue;
+    else if (!axis || !isShortAxis(line, axis, followsBand || continuesAxis(line, axis, reader), reader))
+      continue;
 
+    const lineAbove = lines[index - 1] ?? [];
+    // A single full date above the days is a title.
+    const startsAbove =
+      isShortAxis(lineAbove, line, true, reader) &&
+      listLabels(lineAbove, reader).some((label, labelIndex) => labelIndex > 0 || label.isWeak);
     if (band && followsBand) band.to = index;
-    else
-      bands.push({
-        from: isShortAxis(lines[index - 1] ?? [], line, true, reader) ? index - 1 : index,
-        to: index,
-      });
+    else bands.push({ from: startsAbove ? index - 1 : index, to: index });
   }
   return bands;
 }

@@ -1,13 +1,11 @@
 import type { CellReader } from '../cells/cellReader';
-import { getDayKey, mergeDayLabels } from '../cells/readDayLabel';
+import { mergeDayLabels } from '../cells/readDayLabel';
 import { readCaption } from '../dates/readCaption';
 import { type Cell, type Line, listCells } from '../grid/grid';
 import type { DayLabel, TableDay } from '../types';
-import { getStepShare, listLabels } from './dayAxis';
+import type { Block } from './block';
+import { isSameDay } from './dayLines';
 import { isEdgeRole } from './readSlot';
-
-/** From a Friday to a Monday. */
-const MAX_RUN_STEP = 3;
 
 /** A day of a block, and the positions in each line that belong to it. */
 export interface DaySpan {
@@ -15,43 +13,14 @@ export interface DaySpan {
   positions: number[];
 }
 
-/** "Rota from 8 March" has a date, but unlike "8 March, stocktake" it is not one of a run. */
-function removeTitles(line: Line, reader: CellReader): Line {
-  const days = listCells(line).flatMap((cell) => {
-    const label = reader.readDayLabel(cell.text);
-    return label ? { cell, label } : [];
-  });
-  const areInRun = (first: TableDay | undefined, second: TableDay | undefined): boolean =>
-    first !== undefined &&
-    second !== undefined &&
-    (first.label.dayFirst.month === undefined) === (second.label.dayFirst.month === undefined) &&
-    (getStepShare([first.label, second.label], MAX_RUN_STEP) > 0 ||
-      (isSameDay(first, second) && first.label.remainder !== '' && second.label.remainder !== ''));
-  const dayCells = new Set<Cell | undefined>(
-    days
-      .filter(
-        (day, index) =>
-          day.label.remainder === '' ||
-          day.label.dayFirst.month === undefined ||
-          areInRun(days[index - 1], day) ||
-          areInRun(day, days[index + 1]),
-      )
-      .map(({ cell }) => cell),
-  );
-  return line.map((cell) => (dayCells.has(cell) ? cell : undefined));
+function isEdgeHeader(cell: Cell | undefined, reader: CellReader): boolean {
+  return cell !== undefined && isEdgeRole(reader.matchWords(cell.text).exactRole);
 }
 
-/** A line of week numbers, or a date that is merged over a week, says nothing of single days. */
-function listDayLines(band: readonly Line[], reader: CellReader): Line[] {
-  const lines = band.map((line) => removeTitles(line, reader));
-  const countDays = (line: Line): number => listLabels(line, reader).length;
-  const [finest = []] = [...lines].sort((first, second) => countDays(second) - countDays(first));
-  return lines.filter((line) => {
-    const isFilled = line.map(Boolean);
-    return (
-      countDays(line) * 2 > countDays(finest.slice(isFilled.indexOf(true), isFilled.lastIndexOf(true) + 1))
-    );
-  });
+function isSummaryLabel(cell: Cell | undefined, reader: CellReader): boolean {
+  return reader
+    .matchWords(cell?.text ?? '')
+    .partial.some((category) => category === 'total' || category === 'legend');
 }
 
 function readDayAt(dayLines: readonly Line[], position: number, reader: CellReader): TableDay | null {
@@ -88,12 +57,10 @@ function addMonths(spans: readonly DaySpan[], line: Line, reader: CellReader): v
  * merged cells do once they are saved as CSV. `isNamePosition` marks the positions that can be no day.
  */
 export function listDaySpans(
-  band: readonly Line[],
-  lineAbove: Line,
+  { band, dayLines, lineAbove }: Block,
   isNamePosition: (position: number) => boolean,
   reader: CellReader,
 ): DaySpan[] {
-  const dayLines = listDayLines(band, reader);
   const spans: DaySpan[] = [];
   let openSpan: DaySpan | undefined;
   let lastHeadedPosition = 0;
@@ -124,18 +91,4 @@ export function listDaySpans(
   }
   for (const line of [lineAbove, ...band]) addMonths(spans, line, reader);
   return spans;
-}
-
-function isEdgeHeader(cell: Cell | undefined, reader: CellReader): boolean {
-  return cell !== undefined && isEdgeRole(reader.matchWords(cell.text).exactRole);
-}
-
-function isSummaryLabel(cell: Cell | undefined, reader: CellReader): boolean {
-  return reader
-    .matchWords(cell?.text ?? '')
-    .partial.some((category) => category === 'total' || category === 'legend');
-}
-
-function isSameDay(first: TableDay, second: TableDay): boolean {
-  return first.cell === second.cell || getDayKey(first.label) === getDayKey(second.label);
 }

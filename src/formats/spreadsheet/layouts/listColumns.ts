@@ -21,6 +21,8 @@ export interface ListColumns {
   namePositions: number[];
   /** Empty when the dates are headings between the rows. */
   dayPositions: number[];
+  /** A column of months beside one of day numbers, or -1. */
+  monthPosition: number;
   /** The column that gives the date on which a row ends. */
   endDayPosition: number | undefined;
   slotColumns: { position: number; role: HeaderRole | undefined }[];
@@ -100,15 +102,20 @@ export function findListColumns(header: Line, rows: readonly Line[], reader: Cel
 
   const valueColumns = columns.filter(
     (column) =>
-      !namePositions.includes(column.position) && (column.role === 'shift' || !isMostly(column, isPlainDate)),
+      !namePositions.includes(column.position) &&
+      (column.role === 'shift' || column.role === 'hours' || !isMostly(column, isPlainDate)),
   );
   const hasEdges =
     valueColumns.some(({ role }) => role === 'start') && valueColumns.some(({ role }) => role === 'end');
+  // Beside a column of shifts, plain numbers are ids or counts rather than times.
+  const isCount = (column: Column): boolean =>
+    isMostly(column, (text) => /^\d+$/.test(text)) &&
+    valueColumns.some((other) => other.role === 'shift' || hasEntries(other));
   const slotColumns = valueColumns.flatMap((column): ListColumns['slotColumns'] => {
     const { position, role } = column;
     const hasTimes = isMostly(column, (text) => isTime(text) || isKnownEntry(text, reader));
     const sharesHeader = role === 'hours' && isHeaderShared(header, position);
-    if (!hasEdges && (isEdgeRole(role) || (hasTimes && (sharesHeader || !role))))
+    if (!hasEdges && (isEdgeRole(role) || (hasTimes && (sharesHeader || (!role && !isCount(column))))))
       return [{ position, role: undefined }];
     if (SLOT_ROLES.includes(role)) return [{ position, role }];
     if (role === 'date' || role === 'total') return [];
@@ -124,6 +131,9 @@ export function findListColumns(header: Line, rows: readonly Line[], reader: Cel
   );
   return {
     namePositions,
+    monthPosition: header.findIndex(
+      (title) => title && reader.matchWords(title.text).exact.includes('month'),
+    ),
     endDayPosition: endDayColumn?.position,
     dayPositions: dayColumns.map(({ position }) => position),
     slotColumns,

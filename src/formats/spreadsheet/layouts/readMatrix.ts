@@ -1,126 +1,19 @@
 import { narrowByPreferences } from '../../../requests/narrowByPreferences';
 import { groupBy } from '../../../schedule/groupBy';
-import { toNameKey } from '../../../schedule/names';
-import { type CellReader, isKnownEntry } from '../cells/cellReader';
-import { rangesOverlap } from '../cells/ranges';
+import { type CellReader, hasCodeShape, isKnownEntry } from '../cells/cellReader';
 import { type Cell, type Line, listCells, transposeLines } from '../grid/grid';
 import { enforceLimit } from '../limits';
-import type { Table, TableRecord } from '../types';
+import type { Table, TableRecord, UnreadCell } from '../types';
 import type { HeaderRole } from '../words/sheetWordTable';
-import { addCaptions, splitAtWeekTitles } from './captions';
+import { type Block, createBlock, findNameGroups, listPositionRoles } from './block';
+import { splitDaysByWeek, splitPeopleByWeek, type UntitledTable } from './captions';
 import { findAxisBands } from './dayAxis';
 import { type DaySpan, listDaySpans } from './daySpans';
-import { findNamePositions, isNameRole, listPossibleNames, type NameCandidate } from './names';
+import { numberNamesakes } from './namesakes';
 import { listPersonLines, type PersonLines } from './personLines';
-import { isEdgeRole, listRanges, readSlot, type SlotCell } from './readSlot';
+import { readSlot, type SlotCell } from './readSlot';
 
-const MAX_SUBHEADER_COUNT = 2;
 const SLOT_ROLES: readonly (HeaderRole | undefined)[] = [undefined, 'start', 'end', 'shift'];
-
-/** A header of days and the lines up to the next one. With days down, its lines are the sheet's columns. */
-interface Block {
-  lineAbove: Line;
-  band: Line[];
-  /** "Start", "Finish" and "Hours" under each day. */
-  subheaders: Line[];
-  body: Line[];
-}
-
-function countSubheaders(lines: readonly Line[], reader: CellReader): number {
-  const isSubheader = (line: Line): boolean => {
-    const texts = listCells(line).map(({ text }) => text);
-    const headerCount = texts.filter(
-      (text) => reader.matchWords(text).role && !isKnownEntry(text, reader) && text.length > 1,
-    ).length;
-    const roles = texts.map((text) => reader.matchWords(text).role);
-    return (
-      headerCount * 2 > texts.length &&
-      headerCount > 1 &&
-      roles.some((role) => isEdgeRole(role) || role === 'hours' || role === 'shift' || isNameRole(role))
-    );
-  };
-  return lines.slice(0, MAX_SUBHEADER_COUNT).map(isSubheader).lastIndexOf(true) + 1;
-}
-
-function listNameCandidates(
-  { lineAbove, band, subheaders, body }: Block,
-  reader: CellReader,
-): NameCandidate[] {
-  const isDayAt = (position: number): boolean =>
-    band.some((line) => {
-      const label = reader.readDayLabel(line[position]?.text ?? '');
-      // The corner may hold a title with a date: "w/c 1 March".
-      return (
-        label &&
-        (position > 0 ||
-          (label.remainder === '' &&
-            label.dayFirst.day !== reader.readDayLabel(line[1]?.text ?? '')?.dayFirst.day))
-      );
-    });
-  const dayFlags = (band[0] ?? []).map((_, position) => isDayAt(position));
-  const [firstDay, lastDay] = [dayFlags.indexOf(true), dayFlags.lastIndexOf(true)];
-  return [...dayFlags.keys()]
-    .filter((position) => position === 0 || position < firstDay || position > lastDay)
-    .map((position) => {
-      const roles = listCells([...subheaders, ...band].map((line) => line[position])).map(({ text }) =>
-        /\d/.test(text) ? undefined : reader.matchWords(text).role,
-      );
-      const nearbyRoles = listCells([lineAbove[position], body[0]?.[position]]).map(
-        ({ text }) => reader.matchWords(text).exactRole,
-      );
-      const role = roles.find(isNameRole) ?? roles.find(Boolean) ?? nearbyRoles.find(Boolean);
-      return {
-        position,
-        role,
-        cells: body
-          .map((line) => line[position])
-          .filter((cell) => !band.some((line) => line[position] === cell)),
-      };
-    });
-}
-
-/** Blocks side by side repeat the names, perhaps in another order. */
-function findRepeatedNamePositions(
-  { band, body }: Block,
-  namePosition: number,
-  reader: CellReader,
-): number[] {
-  const names = new Set(
-    listPossibleNames(
-      body.map((line) => line[namePosition]),
-      reader,
-    ),
-  );
-  return [...(band[0] ?? []).keys()].filter((position) => {
-    if (
-      position <= namePosition ||
-      band.some((line) => reader.readDayLabel(line[position]?.text ?? '')?.remainder === '')
-    )
-      return false;
-    const repeatedNames = new Set(
-      body.map((line) => line[position]?.text ?? '').filter((text) => names.has(text)),
-    );
-    const repeatsHeader = band.some(
-      (line) =>
-        line[position] &&
-        line[position] !== line[namePosition] &&
-        line[position].text === line[namePosition]?.text,
-    );
-    return repeatsHeader || repeatedNames.size * 2 >= Math.max(names.size, 1);
-  });
-}
-
-function listPositionRoles({ band, subheaders }: Block, reader: CellReader): (HeaderRole | undefined)[] {
-  return (band[0] ?? []).map((_, position) => {
-    const subheaderRoles = listCells(subheaders.map((line) => line[position])).map(
-      ({ text }) => reader.matchWords(text).role,
-    );
-    const bandRoles = listCells(band.map((line) => line[position])).map(
-      ({ text }) => reader.matchWords(reader.readDayLabel(text)?.remainder ?? text).exactRole,
-    );
-    return [...subheaderRoles.reverse(), ...bandRoles].find((role) => role && role !== 'date');
-  });
-}
 
 function listRecords(
   { person, lines }: PersonLines,
@@ -144,54 +37,50 @@ function listRecords(
   });
 }
 
-/** Two lines with one name are one person, unless that person would work two shifts at once. */
-function numberNamesakes(recordsByPerson: readonly TableRecord[][]): void {
-  const recordsByName = new Map<string, TableRecord[]>();
-  const areSimultaneous = (first: TableRecord, second: TableRecord): boolean =>
-    first.day === second.day &&
-    listRanges(first).some((range) => listRanges(second).some((other) => rangesOverlap(range, other)));
-  for (const records of recordsByPerson) {
-    const person = records[0]?.person;
-    if (!person?.name) continue;
-    const earlier = recordsByName.get(toNameKey(person.name)) ?? [];
-    const clash = earlier.find((other) => records.some((record) => areSimultaneous(record, other)));
-    if (clash) person.namesakeIndex = clash.person.namesakeIndex + 1;
-    recordsByName.set(toNameKey(person.name), records);
-  }
+/** The positions among or next to the days whose header is neither a day nor a known word: a mistyped day. */
+function listStrayPositions({ band }: Block, spans: readonly DaySpan[], reader: CellReader): number[] {
+  const dayPositions = new Set(spans.flatMap(({ positions }) => positions));
+  const [first = 0, last = 0] = [spans[0]?.positions[0], spans.at(-1)?.positions.at(-1)];
+  return [...(band[0] ?? []).keys()].filter(
+    (position) =>
+      position >= first - 1 &&
+      position <= last + 1 &&
+      !dayPositions.has(position) &&
+      listCells(band.map((line) => line[position])).some(
+        ({ text }) => !reader.matchWords(text).role && !hasCodeShape(text),
+      ),
+  );
 }
 
-function readBlock(block: Block, reader: CellReader): Omit<Table, 'captions'> | null {
-  const namePositions = findNamePositions(listNameCandidates(block, reader), reader);
-  const [namePosition] = namePositions;
-  if (namePosition === undefined) return null;
-  const nameGroups = [namePosition, ...findRepeatedNamePositions(block, namePosition, reader)].map((start) =>
-    namePositions.map((position) => position - namePosition + start),
-  );
+function readBlock(block: Block, reader: CellReader): UntitledTable | null {
+  const nameGroups = findNameGroups(block, reader);
+  const [firstGroup] = nameGroups;
+  if (!firstGroup) return null;
   const allNamePositions = new Set(nameGroups.flat());
-  const spans = listDaySpans(
-    block.band,
-    block.lineAbove,
-    (position) => allNamePositions.has(position),
-    reader,
+  const spans = listDaySpans(block, (position) => allNamePositions.has(position), reader);
+  const strayPositions = listStrayPositions(block, spans, reader).filter(
+    (position) => !allNamePositions.has(position),
   );
   const positionRoles = listPositionRoles(block, reader);
   const spansByGroup = groupBy(
     spans,
-    ({ positions: [first = 0] }) => nameGroups.filter(([start = 0]) => start < first).at(-1) ?? namePositions,
+    ({ positions: [first = 0] }) => nameGroups.filter(([start = 0]) => start < first).at(-1) ?? firstGroup,
   );
 
-  const parts = [...spansByGroup].map(([group, groupSpans]) => {
+  const parts = [...spansByGroup].map(([namePositions, groupSpans]) => {
     const dayPositions = groupSpans.map(({ positions }) =>
       narrowByPreferences(positions, [(position) => SLOT_ROLES.includes(positionRoles[position])]),
     );
-    const { people, unreadCells } = listPersonLines(
-      block.body,
-      { namePositions: group, dayPositions },
-      reader,
-    );
-    const recordsByPerson = people.map((person) => listRecords(person, groupSpans, positionRoles, reader));
-    numberNamesakes(recordsByPerson);
-    return { records: recordsByPerson.flat(), unreadCells };
+    const { people, unreadCells } = listPersonLines(block.body, { namePositions, dayPositions }, reader);
+    const strayCells = people
+      .flatMap(({ lines }) => lines)
+      .flatMap(({ line }) => listCells(strayPositions.map((position) => line[position])))
+      .filter(({ text }) => isKnownEntry(text, reader))
+      .map((cell): UnreadCell => ({ cell, reason: 'outsideTable' }));
+    return {
+      records: people.flatMap((person) => listRecords(person, groupSpans, positionRoles, reader)),
+      unreadCells: [...unreadCells, ...strayCells],
+    };
   });
   return {
     days: spans.map(({ day }) => day),
@@ -208,25 +97,22 @@ export function readMatrix(
   minDayCount: number,
   reader: CellReader,
 ): Table[] {
-  const lines = layout === 'peopleDown' ? rows : transposeLines(rows);
+  const hasDaysDown = layout === 'daysDown';
+  const lines = hasDaysDown ? transposeLines(rows) : rows;
   const bands = findAxisBands(lines, minDayCount, reader);
   const entryCells = new Set<Cell>();
   return bands.flatMap(({ from, to }, index) => {
-    const band = lines.slice(from, to + 1);
-    const below = lines.slice(to + 1, bands[index + 1]?.from);
-    const subheaderCount = countSubheaders(below, reader);
-    const block = {
-      lineAbove: lines[from - 1] ?? [],
-      band,
-      subheaders: below.slice(0, subheaderCount),
-      body: below.slice(subheaderCount),
-    };
-    const table = readBlock(block, reader);
+    const hasDaysOnRight = hasDaysDown && index === 0 && to === lines.length - 1;
+    const bodyLines = hasDaysOnRight ? lines.slice(0, from) : lines.slice(to + 1, bands[index + 1]?.from);
+    const table = readBlock(
+      createBlock(lines[from - 1] ?? [], lines.slice(from, to + 1), bodyLines, reader),
+      reader,
+    );
     if (!table) return [];
     for (const { cell } of table.records) entryCells.add(cell);
-    const source = { rows, band, entryCells };
-    return layout === 'daysDown'
-      ? splitAtWeekTitles(table, source, reader)
-      : addCaptions(table, source, reader);
+    const splitByWeek = hasDaysDown ? splitDaysByWeek : splitPeopleByWeek;
+    const weeks = splitByWeek(table, { rows, band: lines.slice(from, to + 1), entryCells }, reader);
+    weeks.forEach(numberNamesakes);
+    return weeks;
   });
 }

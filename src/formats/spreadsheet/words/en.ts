@@ -2,10 +2,11 @@ import type { SheetWordTable } from './sheetWordTable';
 
 export const en: SheetWordTable = {
   name: `name, names, full name, employee, employees, staff, staff member, team member, person, people,
-    who, worker, colleague, crew, associate, nurse, volunteer`,
+    who, worker, colleague, crew, associate, nurse, volunteer, carer, caregiver, driver, doctor, guard`,
   firstName: 'first name, forename, given name, first',
   surname: 'surname, last name, family name, last',
   date: 'date, dates, day, days, weekday, day of week',
+  month: 'month',
   start: 'start, starts, from, in, time in, clock in, begin, begins, on',
   end: 'end, ends, finish, finishes, to, until, till, out, time out, clock out, stop',
   shift: 'shift, shifts, duty, schedule, rota, roster, shift code, shift name, shift type, type, absence',
@@ -15,7 +16,8 @@ export const en: SheetWordTable = {
   status: 'status',
   detail: `id, no, number, code, role, job, title, position, grade, band, department, dept, team,
     location, site, store, area, station, section, phone, mobile, email, rate, pay, cost, wage,
-    contract, contracted, week, overtime`,
+    contract, contracted, week, overtime,
+    client, customer, patient, project, task`,
   total: `total, totals, subtotal, headcount, count, coverage, on duty, on shift, staffing, required,
     needed, budget, forecast, labour, labor, opening hours, opening times, store hours,
     trading hours, business hours, shop hours`,

@@ -5,6 +5,7 @@ export const ja: SheetWordTable = {
   firstName: '名',
   surname: '姓, 名字, 苗字',
   date: '日付, 日, 日にち, 月日, 年月日, 勤務日, 出勤日, 曜日, 曜',
+  month: '月',
   start: '開始, 出勤, 始業, 入, 入り, 出社',
   end: '終了, 退勤, 終業, 退, 上がり, 退社',
   shift: 'シフト, 勤務, 区分',

@@ -5,6 +5,7 @@ export const ko: SheetWordTable = {
   firstName: '명',
   surname: '성',
   date: '날짜, 일자, 근무일, 일, 요일, 일시',
+  month: '월',
   start: '시작, 출근',
   end: '종료, 퇴근, 끝',
   shift: '근무, 시프트, 교대, 듀티, 스케줄',

@@ -19,6 +19,7 @@ export type HeaderRole = (typeof HEADER_ROLES)[number];
 
 export const WORD_CATEGORIES = [
   ...HEADER_ROLES,
+  'month',
   'vacancy',
   'legend',
   'metadata', // marks a date that is not the rota's: "printed"

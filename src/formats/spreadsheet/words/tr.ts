@@ -6,6 +6,7 @@ export const tr: SheetWordTable = {
   firstName: 'ön ad',
   surname: 'soyad, soyadı, soyisim',
   date: 'tarih, tarihi, gün, günler',
+  month: 'ay',
   start: 'başlangıç, başlama, giriş',
   end: 'bitiş, çıkış',
   shift: 'vardiya, vardiyası, mesai, nöbet, tür',

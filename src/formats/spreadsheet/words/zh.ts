@@ -5,6 +5,7 @@ export const zh: SheetWordTable = {
   firstName: '名',
   surname: '姓',
   date: '日期, 日, 星期, 周几',
+  month: '月, 月份',
   start: '开始, 上班, 起, 起始, 签到',
   end: '结束, 下班, 止, 截止, 签退',
   shift: '班次, 班别, 排班, 班, 班种',

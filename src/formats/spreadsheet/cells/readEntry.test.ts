@@ -1,0 +1,72 @@
+import { buildCsv, buildXlsx, readSheet, summarizeSheet } from '../../../../test/support/sheets';
+
+const PRESETS = { Early: '06:00-14:00', Late: '14:00-22:00', Day: '08:00-16:00' };
+const createSheet = (text) => `Name|@2027-03-01|@2027-03-02\nAna|${text}|off`;
+
+function readCell(text, locale, build = buildCsv) {
+  const { Ana, codes, unread } = summarizeSheet(
+    readSheet(build(createSheet(text)), { locale, presets: PRESETS }),
+  );
+  return codes ? 'question' : (unread?.[0] ?? Ana.split(' ')[0]);
+}
+
+test.each([
+  ['9:00⏎17:00', '9-17'],
+  ['9:00 AM -⏎5:00 PM', '9-17'],
+  ['[07:00-15:00] Till 2', '7-15'],
+  ['9-5 (8h)', '9-17'],
+  ['22:00–06:00 +1', '22-6'],
+  ['8-12+14-18', '8-12+14-18'],
+  ['8-12,14-18', '8-12+14-18'],
+  ['7.30-12.00/13.00-16.30', '7:30-12+13-16:30'],
+  ['0730-1530', '7:30-15:30'],
+  ['early shift', '6-14'],
+  ['Early (7-12)', '7-12'],
+  ['Late - kitchen', '14-22'],
+  ['Early/Late', '6-14+14-22'],
+  ['Day off', 'off'],
+  ['Annual leave (approved)', 'off'],
+  ['—', '.'],
+  ['E', 'question'],
+  ['X', 'question'],
+  ['Study day', 'question'],
+  ['Holiday cover', 'question'],
+  ['Holiday (pm)', 'question'],
+  ['Early until 12', 'question'],
+  ['Sick 9-5', 'question'],
+  ['9-5?', 'question'],
+  ['10-2, 5-close', 'question'],
+  ['06:00-23:00', 'B2 tooLong'],
+  ['9-14, 12-18', 'B2 unclear'],
+  ['#N/A', 'B2 errorValue'],
+  ['ask Ben whether he can do this one instead', 'B2 unclear'],
+])('"%s" gives %s', (text, expected) => {
+  expect(readCell(text, 'en-GB')).toBe(expected);
+});
+
+test.each([
+  ['@2027-09-05', 'en-US', '9-17'],
+  ['@2027-05-09', 'en-GB', '9-17'],
+  ['@2017-09-01', 'en-GB', '9-17'],
+  ['5-Sep', 'en-US', '9-17'],
+  ['Sep-17', 'en-GB', '9-17'],
+])('a range that Excel turned into %s in %s is %s', (text, locale, expected) => {
+  expect(readCell(text, locale, buildXlsx)).toBe(expected);
+});
+
+test.each(['2-10', '2027-05-09'])('the hours of "%s" are listed as assumed', (text) => {
+  expect(readSheet(buildCsv(createSheet(text))).assumedHours).toMatchObject([{ text }]);
+});
+
+test('a code for Off is asked about when a preset starts with it', () => {
+  const result = readSheet(buildCsv(createSheet('L')), {
+    locale: 'es-ES',
+    presets: { Largo: '08:00-20:00' },
+  });
+  expect(summarizeSheet(result).codes).toEqual(['L']);
+});
+
+test('a legend outranks the usual meaning of a code', () => {
+  const result = readSheet(buildCsv(`${createSheet('K')}\nK = 9-13 Uhr`), { locale: 'de-DE' });
+  expect(summarizeSheet(result).Ana).toBe('9-13 off');
+});

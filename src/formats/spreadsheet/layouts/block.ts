@@ -1,0 +1,143 @@
+import { type CellReader, isAmount, isKnownEntry } from '../cells/cellReader';
+import { type Line, listCells } from '../grid/grid';
+import type { HeaderRole } from '../words/sheetWordTable';
+import { listDayLines } from './dayLines';
+import { findNamePositions, isNameRole, listPossibleNames, type NameCandidate } from './names';
+import { isEdgeRole } from './readSlot';
+
+const MAX_SUBHEADER_COUNT = 2;
+
+/** A header of days and the lines up to the next one. With days down, its lines are the sheet's columns. */
+export interface Block {
+  lineAbove: Line;
+  band: Line[];
+  /** The band with only its days. */
+  dayLines: Line[];
+  /** "Start", "Finish" and "Hours" under each day. */
+  subheaders: Line[];
+  body: Line[];
+}
+
+function countSubheaders(lines: readonly Line[], reader: CellReader): number {
+  const isSubheader = (line: Line): boolean => {
+    const texts = listCells(line).map(({ text }) => text);
+    const headerCount = texts.filter(
+      (text) => reader.matchWords(text).role && !isKnownEntry(text, reader) && text.length > 1,
+    ).length;
+    const roles = texts.map((text) => reader.matchWords(text).role);
+    return (
+      headerCount * 2 > texts.length &&
+      headerCount > 1 &&
+      roles.some((role) => isEdgeRole(role) || role === 'hours' || role === 'shift' || isNameRole(role))
+    );
+  };
+  return lines.slice(0, MAX_SUBHEADER_COUNT).map(isSubheader).lastIndexOf(true) + 1;
+}
+
+export function createBlock(
+  lineAbove: Line,
+  band: Line[],
+  linesBelow: readonly Line[],
+  reader: CellReader,
+): Block {
+  const subheaderCount = countSubheaders(linesBelow, reader);
+  return {
+    lineAbove,
+    band,
+    dayLines: listDayLines(band, reader),
+    subheaders: linesBelow.slice(0, subheaderCount),
+    body: linesBelow.slice(subheaderCount),
+  };
+}
+
+function listNameCandidates(
+  { lineAbove, band, dayLines, subheaders, body }: Block,
+  reader: CellReader,
+): NameCandidate[] {
+  const dayFlags = (band[0] ?? []).map((_, position) => dayLines.some((line) => line[position]));
+  const [firstDay, lastDay] = [dayFlags.indexOf(true), dayFlags.lastIndexOf(true)];
+  return [...dayFlags.keys()]
+    .filter((position) => position === 0 || position < firstDay || position > lastDay)
+    .map((position) => {
+      const roles = listCells([...subheaders, ...band].map((line) => line[position])).map(({ text }) =>
+        /\d/.test(text) ? undefined : reader.matchWords(text).role,
+      );
+      const nearbyRoles = listCells([lineAbove[position], body[0]?.[position]]).map(
+        ({ text }) => reader.matchWords(text).exactRole,
+      );
+      const role = roles.find(isNameRole) ?? roles.find(Boolean) ?? nearbyRoles.find(Boolean);
+      return {
+        position,
+        role,
+        cells: body
+          .map((line) => line[position])
+          .filter((cell) => !band.some((line) => line[position] === cell)),
+      };
+    });
+}
+
+/** Blocks side by side repeat the names, perhaps in another order. */
+function findRepeatedNamePositions(
+  { band, dayLines, body }: Block,
+  namePosition: number,
+  reader: CellReader,
+): number[] {
+  const names = new Set(
+    listPossibleNames(
+      body.map((line) => line[namePosition]),
+      reader,
+    ),
+  );
+  return [...(band[0] ?? []).keys()].filter((position) => {
+    if (position <= namePosition || dayLines.some((line) => line[position])) return false;
+    const repeatedNames = new Set(
+      body.map((line) => line[position]?.text ?? '').filter((text) => names.has(text)),
+    );
+    const repeatsHeader = band.some(
+      (line) =>
+        line[position] &&
+        line[position] !== line[namePosition] &&
+        line[position].text === line[namePosition]?.text,
+    );
+    return repeatsHeader || repeatedNames.size * 2 >= Math.max(names.size, 1);
+  });
+}
+
+/** The positions of the names, once for each time that the block has them. Empty when it has none. */
+export function findNameGroups(block: Block, reader: CellReader): number[][] {
+  const positions = findNamePositions(listNameCandidates(block, reader), reader);
+  const [first] = positions;
+  if (first === undefined) return [];
+  return [
+    first,
+    ...findRepeatedNamePositions(block, first, reader).filter((start) => !positions.includes(start)),
+  ].map((start) => positions.map((position) => position - first + start));
+}
+
+/** Numbers in a day's second position, after whole shifts in its first, are the lengths of those shifts. */
+function hasLengthsAt({ dayLines, body }: Block, position: number, reader: CellReader): boolean {
+  const startsDay = (index: number): boolean =>
+    dayLines.some((line) => line[index] && line[index] !== line[index - 1]);
+  if (startsDay(position) || !startsDay(position - 1)) return false;
+  const textsBeforeAmounts = body.flatMap(
+    (line) => (isAmount(line[position]?.text ?? '') && line[position - 1]?.text) || [],
+  );
+  return (
+    textsBeforeAmounts.length > 0 &&
+    !textsBeforeAmounts.some((text) => reader.readTime(text) && !isKnownEntry(text, reader))
+  );
+}
+
+export function listPositionRoles(block: Block, reader: CellReader): (HeaderRole | undefined)[] {
+  const { band, subheaders } = block;
+  return (band[0] ?? []).map((_, position) => {
+    const subheaderRoles = listCells(subheaders.map((line) => line[position])).map(
+      ({ text }) => reader.matchWords(text).role,
+    );
+    const bandRoles = listCells(band.map((line) => line[position])).map(
+      ({ text }) => reader.matchWords(reader.readDayLabel(text)?.remainder ?? text).exactRole,
+    );
+    const headerRole = [...subheaderRoles.reverse(), ...bandRoles].find((role) => role && role !== 'date');
+    return headerRole ?? (hasLengthsAt(block, position, reader) ? 'hours' : undefined);
+  });
+}
