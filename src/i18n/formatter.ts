@@ -58,8 +58,10 @@ export interface Formatter {
   formatList: (items: readonly string[]) => string;
 }
 
-const LEFT_TO_RIGHT_MARK = '\u200e';
-const RIGHT_TO_LEFT_MARK = '\u200f';
+/** Digits have no direction of their own: without these marks their order in Arabic would depend on the preceding word. */
+const DIRECTION_MARKS = { ltr: '', rtl: '\u200f' };
+const NEXT_DAY_SUFFIXES = { ltr: ' +1', rtl: ' \u200e+1\u200f' };
+
 const MAX_CACHE_SIZE = 500;
 
 /** On Hermes each Intl call crosses into platform code, and the grid repeats few values many times. */
@@ -71,14 +73,6 @@ function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value 
     cache.set(key, value);
     return value;
   };
-}
-
-function joinTimes(range: TimeRange, formatTime: Formatter['formatTime'], direction: Direction): string {
-  const parts = [formatTime(range.start), '–', formatTime(range.end)];
-  if (direction === 'ltr') return parts.join('') + (endsNextDay(range) ? ' +1' : '');
-  // Digits have no direction of their own, so without marks the order would depend on the preceding word.
-  const nextDay = endsNextDay(range) ? [` ${LEFT_TO_RIGHT_MARK}+1`] : [];
-  return ['', ...parts, ...nextDay, ''].join(RIGHT_TO_LEFT_MARK);
 }
 
 export function createFormatter(
@@ -113,6 +107,8 @@ export function createFormatter(
       (_match, period: string) => `${period.toLowerCase()}m`,
     ),
   );
+  const joinTimes = (startText: string, endText: string): string =>
+    ['', startText, '–', endText].join(DIRECTION_MARKS[direction]);
 
   return {
     t,
@@ -131,8 +127,10 @@ export function createFormatter(
     },
     formatWeekday: (weekday, style = 'weekdayLong') => formatDate(addDays(REFERENCE_SUNDAY, weekday), style),
     formatCompactTime,
-    formatTimeRange: (range) => joinTimes(range, formatTime, direction),
-    formatCompactTimeRange: (range) => joinTimes(range, formatCompactTime, direction),
+    formatTimeRange: (range) =>
+      joinTimes(formatTime(range.start), formatTime(range.end)) +
+      (endsNextDay(range) ? NEXT_DAY_SUFFIXES[direction] : ''),
+    formatCompactTimeRange: ({ start, end }) => joinTimes(formatCompactTime(start), formatCompactTime(end)),
     formatTimestamp: (timestamp) =>
       new Intl.DateTimeFormat(locale, { ...DATE_STYLES.dayMonthYear, ...timeOptions }).format(
         new Date(timestamp),

@@ -66,8 +66,8 @@ export interface PdfTable {
 
 export type PdfPage = PdfTable[];
 
-function formatHours(shift: Shift, { formatCompactTime }: Formatter): string {
-  return isTimed(shift) ? `${formatCompactTime(shift.start)}–${formatCompactTime(shift.end)}` : '';
+function formatHours(shift: Shift, { formatCompactTimeRange }: Formatter): string {
+  return isTimed(shift) ? formatCompactTimeRange(shift) : '';
 }
 
 /** "Off", or "Break 13:00–13:30". */
