@@ -9,12 +9,20 @@ import { createOff, createWork, MONDAY } from '../../test/support/seeds';
 const directory = mkdtempSync(join(tmpdir(), 'inspect-'));
 afterAll(() => rmSync(directory, { recursive: true }));
 
-function inspectRoster(roster) {
-  const path = join(directory, 'week.roster');
-  writeFileSync(path, toJsonBytes(roster));
-  return spawnSync(process.execPath, ['--import', 'tsx', require.resolve('./inspect'), path], {
+function writeTemporaryFile(name, content) {
+  const path = join(directory, name);
+  writeFileSync(path, content);
+  return path;
+}
+
+function runInspect(...commandArguments) {
+  return spawnSync(process.execPath, ['--import', 'tsx', require.resolve('./inspect'), ...commandArguments], {
     encoding: 'utf8',
   });
+}
+
+function inspectRoster(roster) {
+  return runInspect(writeTemporaryFile('week.roster', toJsonBytes(roster)));
 }
 
 test('prints the shifts of a roster under names', () => {
@@ -32,4 +40,27 @@ test('prints the cause of a refusal and exits with 1', () => {
     status: 1,
     stderr: expect.stringContaining('“weekStart” is missing.'),
   });
+});
+
+test('prints the shifts of a spreadsheet, and what it could not read on stderr', () => {
+  const context = {
+    lang: 'de',
+    region: 'DE',
+    today: MONDAY,
+    presets: [{ name: 'Früh', start: '06:00', end: '14:00' }],
+  };
+  const { stdout, stderr } = runInspect(
+    writeTemporaryFile('rota.csv', 'Name;11.1.;12.1.;13.1.\nAna;Früh;ZZ;#REF!'),
+    '--context',
+    writeTemporaryFile('context.json', JSON.stringify(context)),
+  );
+  expect(JSON.parse(stdout)).toEqual([
+    { employee: 'Ana', date: MONDAY, kind: 'work', start: '06:00', end: '14:00' },
+  ]);
+  expect(stderr).toMatch(/Unread cell D2.*\nUnknown code "ZZ"/);
+});
+
+test('exits with 1 for a spreadsheet without its month', () => {
+  const { status, stderr } = runInspect(writeTemporaryFile('rota.csv', 'Name,1,2,3,4,5\nAna,9-5'));
+  expect({ status, stderr }).toEqual({ status: 1, stderr: expect.stringContaining('no month') });
 });

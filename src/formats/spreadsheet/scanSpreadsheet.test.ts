@@ -89,6 +89,11 @@ test.each([
   ['11 MB', 'tooLarge', () => new Uint8Array(11_000_000)],
   ['41 MB when unpacked', 'unpacksTooLarge', () => buildLargeArchive(41_000_000)],
   ['41 MB declared as 100 bytes', 'unpacksTooLarge', () => buildLargeArchive(100)],
+  [
+    '3,003 days down',
+    'tooManyCells',
+    () => strToU8(`Day,Ana\n${'Mon,9-5\nTue,9-5\nWed,9-5\n'.repeat(1001)}`),
+  ],
   ['60,001 rows', 'tooManyRows', () => strToU8('a,b\n'.repeat(60_001))],
   [
     '1,001 rows by 1,001 columns',

@@ -173,4 +173,22 @@ testSheetCases([
       2027|4|1|高橋|13:00|22:00|60`,
     expected: { from: '2027-03-31', 高橋: '9-18 13-22' },
   },
+  {
+    title: 'day numbers that run over the end of the month',
+    sheet: `
+      29 April - 2 May 2027
+      Day|Name|Shift
+      30|Ann|9-5
+      1|Ann|off`,
+    expected: { from: '2027-04-30', Ann: '9-17 off' },
+  },
+  {
+    title: 'an initial that fits two weekdays',
+    sheet: `
+      Week of 1 March 2027
+      Day|Name|Shift
+      M|Ann|9-5
+      T|Ann|9-5`,
+    expected: { from: '2027-03-01', Ann: '9-17', unread: ['C4 noDate'] },
+  },
 ]);

@@ -16,6 +16,8 @@ export interface CellReader {
   readEntry: (text: string) => Entry;
   readTime: (text: string) => SpokenTime | null;
   matchWords: (text: string) => WordMatch;
+  /** The entries of a person's day and the indexes of their cells, by the roles and texts of those cells. */
+  slotCache: Map<string, { cellIndex: number; entry: Entry }[]>;
 }
 
 function memoizeByText<Value>(read: (text: string) => Value): (text: string) => Value {
@@ -32,6 +34,7 @@ function memoizeByText<Value>(read: (text: string) => Value): (text: string) => 
 export function createCellReader(context: ParseContext): CellReader {
   return {
     context,
+    slotCache: new Map(),
     readDayLabel: memoizeByText((text) => readDayLabel(text, context)),
     readEntry: memoizeByText((text) => readEntry(text, context)),
     readTime: memoizeByText((text) => readTime(text, context)),

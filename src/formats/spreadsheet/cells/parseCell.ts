@@ -3,9 +3,23 @@ import { spansOverlap } from '../../../requests/find/candidates';
 import { parseText } from '../../../requests/find/parseText';
 import { splitText } from '../../../requests/find/splitText';
 import type { Span } from '../../../requests/mentions';
+import type { Language } from '../../../schedule/languages';
 import type { DateOrder, ParseContext } from '../types';
 
 const REGIONS_BY_ORDER: Record<DateOrder, string> = { dayFirst: 'GB', monthFirst: 'US' };
+
+const YEAR_FIRST_LANGUAGES: readonly (Language | undefined)[] = ['ja', 'ko', 'zh'];
+
+/** Writes "3. 8." without spaces, and "27.3.8" with its century where the year comes first. */
+export function normalizeDates(text: string, { languages }: ParseContext): string {
+  const unspaced = text.replace(/(\d)\. (?=\d\d?\.(?!\d))/g, '$1.');
+  return YEAR_FIRST_LANGUAGES.includes(languages[0])
+    ? unspaced.replace(
+        /(^|[^\d./-])([23]\d([./-])\d\d?\3\d\d?)(?!\d)/g,
+        (_, before: string, date: string) => `${before}20${date}`,
+      )
+    : unspaced;
+}
 
 /** Every reading of the dates and times in `text`, by the grammar and word tables of requests. */
 export function parseCell(
@@ -15,12 +29,18 @@ export function parseCell(
 ): Chart {
   // In a request, times in square brackets are a chat message's timestamp.
   const plainText = text.replace(/[[【]/g, '(').replace(/[\]】]/g, ')');
-  return parseText(splitText(plainText), languages, {
-    language,
-    today,
-    weekStart: 'mon',
-    region: REGIONS_BY_ORDER[order],
-  });
+  // Excel writes "AM" in every language, and in German it is also a preposition.
+  const hasEnglishClock = /\d\s?[AP]M\s*($|[-–])/.test(text);
+  return parseText(
+    splitText(plainText),
+    hasEnglishClock ? [...new Set(['en' as const, ...languages])] : languages,
+    {
+      language,
+      today,
+      weekStart: 'mon',
+      region: REGIONS_BY_ORDER[order],
+    },
+  );
 }
 
 /** The longest readings that do not overlap, in the order of the text. */

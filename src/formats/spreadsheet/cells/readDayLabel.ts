@@ -5,7 +5,7 @@ import { isValidDate } from '../../../schedule/dates';
 import { formatDateSerial, isDateSerial } from '../grid/serials';
 import type { DateOrder, DateParts, DayLabel, ParseContext } from '../types';
 import { listWeekdaysOfInitial, matchWords } from '../words/sheetWords';
-import { getRemainder, parseCell, selectLongest } from './parseCell';
+import { getRemainder, normalizeDates, parseCell, selectLongest } from './parseCell';
 import { splitTimestamp } from './readTime';
 
 const MAX_LABEL_LENGTH = 60;
@@ -96,7 +96,7 @@ function readInOrder(text: string, context: ParseContext, order: DateOrder): Rea
 /** Null unless the whole text names one day. */
 export function readDayLabel(cellText: string, context: ParseContext): DayLabel | null {
   if (cellText.length > MAX_LABEL_LENGTH) return null;
-  const text = foldText(splitTimestamp(cellText)?.date ?? cellText)
+  const text = foldText(normalizeDates(splitTimestamp(cellText)?.date ?? cellText, context))
     .folded.replace(/\s+/g, ' ')
     // "1 Mar 27" ends in a year.
     .replace(/(\d) (\p{L}{3,})\.? ([2-4]\d)$/u, '$1-$2-$3');

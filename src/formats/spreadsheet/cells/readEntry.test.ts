@@ -70,3 +70,10 @@ test('a legend outranks the usual meaning of a code', () => {
   const result = readSheet(buildCsv(`${createSheet('K')}\nK = 9-13 Uhr`), { locale: 'de-DE' });
   expect(summarizeSheet(result).Ana).toBe('9-13 off');
 });
+
+test.each([
+  ['9:30 AM – 5:00 PM', '9:30-17'],
+  ['8-12 am Empfang', '8-12'],
+])('in German, "%s" gives %s', (text, expected) => {
+  expect(readCell(text, 'de-DE')).toBe(expected);
+});

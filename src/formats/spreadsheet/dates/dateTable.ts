@@ -2,7 +2,7 @@ import { findDate, splitDate } from '../../../requests/days/calendar';
 import { addDays, countDaysBetween, getWeekday, isValidDate } from '../../../schedule/dates';
 import type { IsoDate, Weekday } from '../../../schedule/types';
 import { type Cell, formatAddress } from '../grid/grid';
-import { getStepShare } from '../layouts/dayAxis';
+import { isDescending } from '../layouts/dayAxis';
 import type { DateOrder, ParseContext, Table, TableDay } from '../types';
 import {
   listDatesOfDayNumber,
@@ -100,15 +100,8 @@ function readAnswer(answer: IsoDate | undefined, pivot: DayParts): PivotDates | 
   return { dates: [buildDate(year, month, pivot.day ?? day)], isYearInferred: false };
 }
 
-/** A sheet that is laid out from right to left has its last day first. */
 function listDaysInOrder({ days, isSequence }: Table): TableDay[] {
-  const reversed = [...days].reverse();
-  const getShare = (ordered: readonly TableDay[]): number =>
-    getStepShare(
-      ordered.map(({ label }) => label),
-      1,
-    );
-  return isSequence && getShare(reversed) > getShare(days) ? reversed : days;
+  return isSequence && isDescending(days.map(({ label }) => label)) ? [...days].reverse() : days;
 }
 
 function listDayParts(days: readonly TableDay[], order: DateOrder): (DayParts & { cell: Cell })[] {

@@ -1,6 +1,6 @@
 import type { Chart, Item } from '../../../requests/find/chart';
 import { narrowByPreferences } from '../../../requests/narrowByPreferences';
-import { parseCell, selectLongest } from '../cells/parseCell';
+import { normalizeDates, parseCell, selectLongest } from '../cells/parseCell';
 import type { DateOrder, DateParts, ParseContext } from '../types';
 import { matchWords } from '../words/sheetWords';
 
@@ -75,7 +75,7 @@ export function readCaption(caption: string, context: ParseContext, order: DateO
       /(^|[^\d./-])(20\d\d[.-]\d\d?|\d\d?[.-]20\d\d)(?![./-]? ?\d)/,
       (_, before: string, month: string) => before + month.replace(/[.-]/, '/'),
     );
-  const chart = parseCell(text, context, order);
+  const chart = parseCell(normalizeDates(text, context), context, order);
   const dates = selectLongest(
     chart.listItems('date').filter((item) => item.value.month !== undefined && /\d/.test(item.text)),
   );

@@ -27,9 +27,15 @@ export interface RawSheet extends Omit<Grid, 'rows'> {
   merges: readonly Range[];
 }
 
+/** Far above the limits of names, notes and entries, so a longer text is reported all the same. */
+const MAX_TEXT_LENGTH = 1000;
+
 /** Without control characters and outer spaces. */
 export function cleanText(text: string): string {
-  return text.replace(/[^\P{Cc}\n\t]|[\u200b\u200e\u200f\ufeff]/gu, '').trim();
+  return text
+    .replace(/[^\P{Cc}\n\t]|[\u200b\u200e\u200f\ufeff]/gu, '')
+    .trim()
+    .slice(0, MAX_TEXT_LENGTH);
 }
 
 /** "C4", or "March!C4" in a file with several sheets. */

@@ -7,6 +7,8 @@ import { SheetRefusalError } from '../sheetRefusal';
 import { type Cell, cleanText, type RawSheet } from './grid';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
+/** Empty lines included. Excel can write all 1,048,576 rows of a sheet. */
+const MAX_LINE_COUNT = 1_100_000;
 const EXCEL_SEPARATOR_HINT = 'sep=';
 
 export function readCsv(bytes: Uint8Array): RawSheet {
@@ -34,7 +36,7 @@ export function readCsv(bytes: Uint8Array): RawSheet {
         if (text !== '') enforceLimit('tooManyCells', cells.push({ sheetName: '', row, column, text }));
       });
       if (cells.at(-1)?.row === row) enforceLimit('tooManyRows', ++filledRowCount);
-      row++;
+      enforceLimit('tooManyRows', ++row, MAX_LINE_COUNT);
     },
   });
   return { name: '', isHidden: false, cells, merges: [] };

@@ -1,6 +1,7 @@
 import { type CellReader, isAmount, isKnownEntry } from '../cells/cellReader';
 import { type Line, listCells } from '../grid/grid';
 import type { HeaderRole } from '../words/sheetWordTable';
+import { isDescending, listLabels } from './dayAxis';
 import { listDayLines } from './dayLines';
 import { findNamePositions, isNameRole, listPossibleNames, type NameCandidate } from './names';
 import { isEdgeRole } from './readSlot';
@@ -31,7 +32,16 @@ function countSubheaders(lines: readonly Line[], reader: CellReader): number {
       roles.some((role) => isEdgeRole(role) || role === 'hours' || role === 'shift' || isNameRole(role))
     );
   };
-  return lines.slice(0, MAX_SUBHEADER_COUNT).map(isSubheader).lastIndexOf(true) + 1;
+  const titleCount = Math.max(
+    0,
+    lines.findIndex((line) => listCells(line).length > 1),
+  );
+  return (
+    lines
+      .slice(0, titleCount + MAX_SUBHEADER_COUNT)
+      .map(isSubheader)
+      .lastIndexOf(true) + 1
+  );
 }
 
 export function createBlock(
@@ -47,6 +57,24 @@ export function createBlock(
     dayLines: listDayLines(band, reader),
     subheaders: linesBelow.slice(0, subheaderCount),
     body: linesBelow.slice(subheaderCount),
+  };
+}
+
+/** True for a block that is typed from right to left: the names come last, after days that run backwards. */
+export function isMirrored({ dayLines }: Block, namePosition: number, reader: CellReader): boolean {
+  return dayLines.some(
+    (line) => !line.slice(namePosition).some(Boolean) && isDescending(listLabels(line, reader)),
+  );
+}
+
+export function mirrorBlock({ lineAbove, band, dayLines, subheaders, body }: Block): Block {
+  const reverseLine = (line: Line): Line => [...line].reverse();
+  return {
+    lineAbove: reverseLine(lineAbove),
+    band: band.map(reverseLine),
+    dayLines: dayLines.map(reverseLine),
+    subheaders: subheaders.map(reverseLine),
+    body: body.map(reverseLine),
   };
 }
 

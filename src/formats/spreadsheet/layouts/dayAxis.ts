@@ -2,6 +2,7 @@ import { DAYS_PER_WEEK } from '../../../schedule/dates';
 import { type CellReader, isKnownEntry } from '../cells/cellReader';
 import { getDayKey } from '../cells/readDayLabel';
 import { type Cell, type Line, listCells } from '../grid/grid';
+import { enforceLimit, MAX_HEADER_COUNT } from '../limits';
 import type { DateParts, DayLabel } from '../types';
 
 /** A sheet's first header must be among this many rows or columns that have a value. */
@@ -44,6 +45,10 @@ export function getStepShare(labels: readonly DayLabel[], maxStep: number): numb
     return next && isStep(label, next, maxStep);
   });
   return labels.length > 1 ? steps.length / (labels.length - 1) : 1;
+}
+
+export function isDescending(labels: readonly DayLabel[]): boolean {
+  return getStepShare([...labels].reverse(), 1) > getStepShare(labels, 1);
 }
 
 /** The labels of `line`, a day that is repeated over several positions once. */
@@ -124,6 +129,7 @@ function isPersonLine(line: Line, axis: Line, reader: CellReader): boolean {
 export function findAxisBands(lines: readonly Line[], minDayCount: number, reader: CellReader): AxisBand[] {
   const bands: AxisBand[] = [];
   let axis: Line | undefined;
+  let dayCount = 0;
   for (const [index, line] of lines.entries()) {
     const band = bands.at(-1);
     if (!band && index >= MAX_LINES_BEFORE_HEADER) break;
@@ -133,6 +139,7 @@ export function findAxisBands(lines: readonly Line[], minDayCount: number, reade
     else if (!axis || !isShortAxis(line, axis, followsBand || continuesAxis(line, axis, reader), reader))
       continue;
 
+    enforceLimit('tooManyCells', (dayCount += listLabels(line, reader).length), MAX_HEADER_COUNT);
     const lineAbove = lines[index - 1] ?? [];
     // A single full date above the days is a title.
     const startsAbove =

@@ -1,4 +1,5 @@
 import { isPossibleDate } from '../../../requests/days/expressions';
+import { DAYS_PER_WEEK } from '../../../schedule/dates';
 import { countCharacters, MAX_NOTE_LENGTH } from '../../../schedule/limits';
 import { endsNextDay } from '../../../schedule/times';
 import { type CellReader, isKnownCode, isKnownEntry } from '../cells/cellReader';
@@ -23,7 +24,8 @@ export function isShiftRow(row: Line, reader: CellReader): boolean {
 function readDay(cells: readonly Cell[], reader: CellReader): TableDay | null {
   const [cell, weekdayCell] = cells;
   const label = cell && reader.readDayLabel(cell.text);
-  if (!label) return null;
+  // Without neighbours in order, "T" may be Tuesday or Thursday.
+  if (!label || (label.weekdays.length > 1 && label.dayFirst.day === undefined)) return null;
   return {
     cell,
     label: mergeDayLabels(label, (weekdayCell && reader.readDayLabel(weekdayCell.text)) ?? label),
@@ -75,6 +77,16 @@ function checkEndDay(entries: LocatedEntry[], day: TableDay | null, endDay: Tabl
       ? [located]
       : [{ cell: located.cell, entry: { kind: 'unread', reason: 'tooLong' } }];
   });
+}
+
+function areNumberedInOrder(days: readonly TableDay[]): boolean {
+  return (
+    days.length > 1 &&
+    getStepShare(
+      days.map(({ label }) => ({ ...label, weekdays: [] })),
+      DAYS_PER_WEEK,
+    ) === 1
+  );
 }
 
 /** A name or a date that is written once holds for the rows under it. */
@@ -134,5 +146,6 @@ export function readRows(
     for (const { cell, entry } of entries)
       table.records.push({ cell, entry, status, note, person, day: sharedDay });
   }
-  return { ...table, days: [...daysByKey.values()] };
+  const days = [...daysByKey.values()];
+  return { ...table, days, isSequence: areNumberedInOrder(days) };
 }

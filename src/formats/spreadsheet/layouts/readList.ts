@@ -1,5 +1,6 @@
 import { type CellReader, hasCodeShape, isKnownEntry } from '../cells/cellReader';
 import { type Line, listCells } from '../grid/grid';
+import { enforceLimit, MAX_HEADER_COUNT } from '../limits';
 import type { Table } from '../types';
 import { MAX_LINES_BEFORE_HEADER } from './dayAxis';
 import { findListColumns } from './listColumns';
@@ -23,6 +24,7 @@ function isHeader(row: Line, reader: CellReader): boolean {
 export function readList(rows: readonly Line[], reader: CellReader): Table[] {
   if (!rows.slice(0, MAX_LINES_BEFORE_HEADER).some((row) => isHeader(row, reader))) return [];
   const headerIndexes = [...rows.keys()].filter((index) => isHeader(rows[index] ?? [], reader));
+  enforceLimit('tooManyRows', headerIndexes.length, MAX_HEADER_COUNT);
   return headerIndexes.flatMap((headerIndex, index) => {
     const body = rows.slice(headerIndex + 1, headerIndexes[index + 1]);
     const columns = findListColumns(rows[headerIndex] ?? [], body, reader);

@@ -5,7 +5,7 @@ import { type Cell, type Line, listCells, transposeLines } from '../grid/grid';
 import { enforceLimit } from '../limits';
 import type { Table, TableRecord, UnreadCell } from '../types';
 import type { HeaderRole } from '../words/sheetWordTable';
-import { type Block, createBlock, findNameGroups, listPositionRoles } from './block';
+import { type Block, createBlock, findNameGroups, isMirrored, listPositionRoles, mirrorBlock } from './block';
 import { splitDaysByWeek, splitPeopleByWeek, type UntitledTable } from './captions';
 import { findAxisBands } from './dayAxis';
 import { type DaySpan, listDaySpans } from './daySpans';
@@ -56,6 +56,7 @@ function readBlock(block: Block, reader: CellReader): UntitledTable | null {
   const nameGroups = findNameGroups(block, reader);
   const [firstGroup] = nameGroups;
   if (!firstGroup) return null;
+  if (isMirrored(block, firstGroup[0] ?? 0, reader)) return readBlock(mirrorBlock(block), reader);
   const allNamePositions = new Set(nameGroups.flat());
   const spans = listDaySpans(block, (position) => allNamePositions.has(position), reader);
   const strayPositions = listStrayPositions(block, spans, reader).filter(

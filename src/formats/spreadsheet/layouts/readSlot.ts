@@ -106,11 +106,16 @@ function isLabel({ text }: Cell): boolean {
   return !hasCodeShape(text) && !/\d\S* ?[-–~]|[-–~] ?\d/.test(text);
 }
 
-/** What the cells of one person's day say together. */
-export function readSlot(slot: readonly SlotCell[], reader: CellReader): LocatedEntry[] {
-  const listByRole = (role: HeaderRole): Cell[] =>
-    slot.filter((item) => item.role === role).map(({ cell }) => cell);
-  const [starts, ends] = [listByRole('start'), listByRole('end')];
+function listByRole(slot: readonly SlotCell[], ...roles: HeaderRole[]): Cell[] {
+  return slot.filter(({ role }) => role && roles.includes(role)).map(({ cell }) => cell);
+}
+
+function findOffCell(cells: readonly Cell[], reader: CellReader): Cell | undefined {
+  return cells.find(({ text }) => reader.readEntry(text).kind === 'off');
+}
+
+function combineCells(slot: readonly SlotCell[], reader: CellReader): LocatedEntry[] {
+  const [starts, ends] = [listByRole(slot, 'start'), listByRole(slot, 'end')];
   const edgePairs = (starts.length > ends.length ? starts : ends).map((_, index): CellPair => [
     starts[index],
     ends[index],
@@ -120,16 +125,10 @@ export function readSlot(slot: readonly SlotCell[], reader: CellReader): Located
   const entries = [...edgeEntries, ...plainEntries].filter(
     ({ entry }, index, all) => all.findIndex((other) => other.entry === entry) === index,
   );
-  const findOffCell = (cells: readonly Cell[]): Cell | undefined =>
-    cells.find(({ text }) => reader.readEntry(text).kind === 'off');
 
-  if (entries.length === 0) {
-    const cell = findOffCell([...listByRole('status'), ...listByRole('note'), ...listByRole('detail')]);
-    return cell ? [{ cell, entry: { kind: 'off' } }] : [];
-  }
   const hasEdgeTimes = edgeEntries.some(({ entry }) => entry.hasOwnTimes);
   // Times beside "Holiday" may be the hours of the leave, or of the shift that it replaced.
-  const leaveCell = hasEdgeTimes && findOffCell([...listByRole('shift'), ...listByRole('status')]);
+  const leaveCell = hasEdgeTimes && findOffCell(listByRole(slot, 'shift', 'status'), reader);
   if (leaveCell)
     return [
       {
@@ -148,8 +147,29 @@ export function readSlot(slot: readonly SlotCell[], reader: CellReader): Located
     if (entry.kind !== 'work' || entry.hasOwnTimes) return false;
     return hasEdgeTimes || entry.ranges.some((range) => ownRanges.some((own) => rangesOverlap(own, range)));
   };
-  const breakCells = listByRole('break');
+  const breakCells = listByRole(slot, 'break');
   return entries
     .filter((located, index) => !isRedundant(located, index))
     .map(({ cell, entry }) => ({ cell, entry: addBreaks(entry, breakCells, reader) }));
+}
+
+/** What the cells of one person's day say together. A note counts only where it alone says Off. */
+export function readSlot(slot: readonly SlotCell[], reader: CellReader): LocatedEntry[] {
+  const mainCells = slot.filter(({ role }) => role !== 'note' && role !== 'detail');
+  const key = mainCells.map(({ cell, role }) => `${role} ${cell.text}`).join('\0');
+  const entries =
+    reader.slotCache.get(key) ??
+    combineCells(mainCells, reader).map(({ cell, entry }) => ({
+      cellIndex: mainCells.findIndex((item) => item.cell === cell),
+      entry,
+    }));
+  reader.slotCache.set(key, entries);
+  if (entries.length === 0) {
+    const cell = findOffCell(listByRole(slot, 'status', 'note', 'detail'), reader);
+    return cell ? [{ cell, entry: { kind: 'off' } }] : [];
+  }
+  return entries.flatMap(({ cellIndex, entry }) => {
+    const cell = mainCells[cellIndex]?.cell;
+    return cell ? { cell, entry } : [];
+  });
 }
