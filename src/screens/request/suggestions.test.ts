@@ -1,7 +1,7 @@
 import { createWork, SATURDAY, THURSDAY, TUESDAY } from '../../../test/support/seeds';
 import { openTestStore } from '../../../test/support/testStore';
 import { CATALOGUES } from '../../i18n/catalogues';
-import { createI18n } from '../../i18n/catalogues';
+import { createI18n } from '../../i18n/createI18n';
 import { submitRequest } from '../../store/requests/commandThunks';
 import { listSuggestions } from './suggestions';
 
