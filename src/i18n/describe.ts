@@ -22,15 +22,13 @@ export function describeDatedHours(shift: ShiftTiming & Pick<Shift, 'date'>, for
 export function describeShiftAloud(
   name: string,
   shift: ShiftSummary,
-  { t, formatDate, formatTime, formatList }: Formatter,
+  { t, formatDate, formatSpokenTimeRange, formatList }: Formatter,
 ): string {
   return formatList([
     name,
     formatDate(shift.date, 'long'),
     t(`shift.spoken.${shift.kind}`),
-    ...(isTimed(shift)
-      ? [t('shift.spoken.hours', { start: formatTime(shift.start), end: formatTime(shift.end) })]
-      : []),
+    ...(isTimed(shift) ? [formatSpokenTimeRange(shift)] : []),
     ...(shift.status === 'pending' ? [t('shift.spoken.pending')] : []),
   ]);
 }

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { addDays } from '../schedule/dates';
 import type { Language } from '../schedule/languages';
+import { memoize } from '../schedule/memoize';
 import { endsNextDay, MINUTES_PER_HOUR } from '../schedule/times';
 import type { ClockTime, DateRange, IsoDate, TimeRange, Timestamp, Weekday } from '../schedule/types';
 import { type Direction, getDirection, getLocaleTag } from './languageInfo';
@@ -50,6 +51,8 @@ export interface Formatter {
   /** "22:00–06:00 +1" */
   formatTimeRange: (range: TimeRange) => string;
   formatCompactTimeRange: (range: TimeRange) => string;
+  /** For a screen reader: "22:00 to 06:00". */
+  formatSpokenTimeRange: (range: TimeRange) => string;
   formatTimestamp: (timestamp: Timestamp) => string;
   /** "7.5 h", or "30 min" below an hour. */
   formatDuration: (minutes: number) => string;
@@ -62,23 +65,20 @@ export interface Formatter {
 const DIRECTION_MARKS = { ltr: '', rtl: '\u200f' };
 const NEXT_DAY_SUFFIXES = { ltr: ' +1', rtl: ' \u200e+1\u200f' };
 
-const MAX_CACHE_SIZE = 500;
-
-/** On Hermes each Intl call crosses into platform code, and the grid repeats few values many times. */
-function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const cache = new Map<Key, Value>();
-  return (key) => {
-    const value = cache.get(key) ?? compute(key);
-    if (cache.size >= MAX_CACHE_SIZE) cache.clear();
-    cache.set(key, value);
-    return value;
-  };
+/** Looks up a text without options only once. A week's grid asks for hundreds. */
+function memoizePlainTexts(t: TFunction): TFunction {
+  const translate = t as (key: string, options?: object) => string;
+  const getPlainText = memoize((key: string) => translate(key));
+  return ((key: string, options?: object) =>
+    options ? translate(key, options) : getPlainText(key)) as TFunction;
 }
 
+/** What the grid repeats is memoised, since on Hermes each Intl call crosses into platform code. */
 export function createFormatter(
-  t: TFunction,
+  translate: TFunction,
   { language, region, currency, clock24 }: FormatOptions,
 ): Formatter {
+  const t = memoizePlainTexts(translate);
   const locale = getLocaleTag(language, region);
   const direction = getDirection(language);
   const timeOptions: Intl.DateTimeFormatOptions = {
@@ -109,6 +109,9 @@ export function createFormatter(
   );
   const joinTimes = (startText: string, endText: string): string =>
     ['', startText, '–', endText].join(DIRECTION_MARKS[direction]);
+  const getSpokenRangeFormatter = memoize((start: ClockTime) =>
+    memoize((end: ClockTime) => t('shift.spoken.hours', { start: formatTime(start), end: formatTime(end) })),
+  );
 
   return {
     t,
@@ -131,15 +134,17 @@ export function createFormatter(
       joinTimes(formatTime(range.start), formatTime(range.end)) +
       (endsNextDay(range) ? NEXT_DAY_SUFFIXES[direction] : ''),
     formatCompactTimeRange: ({ start, end }) => joinTimes(formatCompactTime(start), formatCompactTime(end)),
+    formatSpokenTimeRange: ({ start, end }) => getSpokenRangeFormatter(start)(end),
     formatTimestamp: (timestamp) =>
       new Intl.DateTimeFormat(locale, { ...DATE_STYLES.dayMonthYear, ...timeOptions }).format(
         new Date(timestamp),
       ),
-    formatDuration: (minutes) =>
+    formatDuration: memoize((minutes: number) =>
       minutes > 0 && minutes < MINUTES_PER_HOUR
         ? t('common.minutes', { value: numberFormat.format(minutes) })
         : t('common.hours', { value: numberFormat.format(minutes / MINUTES_PER_HOUR) }),
-    formatNumber: (value) => numberFormat.format(value),
+    ),
+    formatNumber: memoize((value: number) => numberFormat.format(value)),
     formatMoney: (amount) => moneyFormat.format(amount),
     formatList: (items) => items.join(t('common.listSeparator')),
   };

@@ -3,6 +3,7 @@ import { groupBy } from './groupBy';
 import { sumPaidMinutes } from './paidTime';
 import { checkShifts } from './rules/checkShifts';
 import type { Finding, RuleName } from './rules/finding';
+import { getRuleRange, listRelatedShifts } from './rules/relatedShifts';
 import { getSeverity } from './rules/severity';
 import type { RuleSettings } from './settings';
 import { listBreaks } from './shifts';
@@ -50,12 +51,13 @@ export function rankCoverCandidates(
 ): CoverCandidate[] {
   const shiftsByEmployee = groupBy(snapshot.shifts, (shift) => shift.employeeId);
   const week = getWeekRange(getFirstDateOfWeek(work.date, settings.weekStart));
+  const ruleRange = getRuleRange({ from: work.date, to: work.date }, settings);
   const holder = snapshot.employees.find((employee) => employee.id === work.employeeId);
   const preferredRoleIds = work.roleId === null ? (holder?.roleIds ?? []) : [work.roleId];
   const coveredShifts = [work, ...listBreaks(work, shiftsByEmployee.get(work.employeeId) ?? [])];
 
   const evaluateEmployee = (employee: Employee): CoverCandidate => {
-    const shifts = shiftsByEmployee.get(employee.id) ?? [];
+    const shifts = listRelatedShifts(shiftsByEmployee.get(employee.id) ?? [], ruleRange);
     const shiftsAfterCover = [
       ...shifts,
       ...coveredShifts.map((shift) => ({ ...shift, employeeId: employee.id })),

@@ -1,19 +1,18 @@
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
+import { memoize } from './memoize';
 import type { DateRange, IsoDate, Weekday, WeekStart } from './types';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
 
 /** Days since 1970-01-01. A date-only string parses as UTC, which has no clock changes. */
-export function toEpochDay(date: IsoDate): number {
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
-}
+export const toEpochDay = memoize((date: IsoDate): number => Date.parse(date) / MILLISECONDS_PER_DAY);
 
-function fromEpochDay(epochDay: number): IsoDate {
-  return new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
-}
+const fromEpochDay = memoize((epochDay: number): IsoDate =>
+  new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10),
+);
 
 /** False for a malformed string and for a date that the calendar lacks, such as 30 February. */
 export function isValidDate(text: string): boolean {
@@ -40,9 +39,7 @@ export function countDaysBetween(from: IsoDate, to: IsoDate): number {
   return toEpochDay(to) - toEpochDay(from);
 }
 
-export function getWeekday(date: IsoDate): Weekday {
-  return new Date(date).getUTCDay() as Weekday;
-}
+export const getWeekday = memoize((date: IsoDate) => new Date(date).getUTCDay() as Weekday);
 
 export function listWeekdays(weekStart: WeekStart): Weekday[] {
   return weekStart === 'mon' ? [1, 2, 3, 4, 5, 6, 0] : [0, 1, 2, 3, 4, 5, 6];

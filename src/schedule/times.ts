@@ -1,8 +1,8 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-
 import { addDays, toEpochDay } from './dates';
+import { memoize } from './memoize';
 import type { ClockTime, IsoDate, TimeRange } from './types';
 
+const MILLISECONDS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -19,9 +19,9 @@ export function isValidTime(text: string): boolean {
 }
 
 /** Minutes since midnight. */
-export function toMinutes(time: ClockTime): number {
-  return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
-}
+export const toMinutes = memoize(
+  (time: ClockTime): number => Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3)),
+);
 
 /** Wraps around midnight in both directions: -60 is 23:00 and 1500 is 01:00. */
 export function toClockTime(minutes: number): ClockTime {
@@ -57,11 +57,15 @@ export function toInstants(range: DatedTimeRange): { start: Date; end: Date } {
   return { start: new Date(`${range.date}T${range.start}`), end: new Date(`${endDate}T${range.end}`) };
 }
 
+export function countMinutesBetween(start: Date, end: Date): number {
+  return (end.getTime() - start.getTime()) / MILLISECONDS_PER_MINUTE;
+}
+
 /** The length in real time, which differs from the wall clock across a clock change. */
 export function getElapsedMinutes(range: DatedTimeRange): number {
   const { start, end } = toInstants(range);
   // A start inside a skipped hour resolves to an instant that can lie after the end.
-  return Math.max(0, differenceInMinutes(end, start));
+  return Math.max(0, countMinutesBetween(start, end));
 }
 
 export function toInterval(range: DatedTimeRange): Interval {

@@ -1,12 +1,21 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { type DayCoverage, getDayCoverage } from '../schedule/coverage';
-import { addDays, DAYS_PER_WEEK, getFirstDateOfWeek, getWeekRange, listDates } from '../schedule/dates';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getEnclosingRange,
+  getFirstDateOfWeek,
+  getWeekRange,
+  isDateInRange,
+  listDates,
+} from '../schedule/dates';
 import type { Cell } from '../schedule/edits/shiftEdits';
 import { groupBy } from '../schedule/groupBy';
 import { sumPaidMinutes } from '../schedule/paidTime';
 import { checkShifts } from '../schedule/rules/checkShifts';
 import type { Finding } from '../schedule/rules/finding';
+import { getRuleRange, listRelatedShifts } from '../schedule/rules/relatedShifts';
 import type { RuleSettings } from '../schedule/settings';
 import type { Employee, Shift } from '../schedule/types';
 import type { WeekShifts } from './calendarReducer';
@@ -82,8 +91,13 @@ const checkRow = weakMapMemoize(
     settings: RuleSettings,
     ...earlierWeeks: (readonly Shift[])[]
   ): readonly Finding[] => {
-    const findings = checkShifts(employee, [...earlierWeeks.flat(), ...shifts], settings).filter(({ date }) =>
-      shifts.some((shift) => shift.date === date),
+    const range = getEnclosingRange(shifts.map((shift) => shift.date));
+    const relatedShifts = listRelatedShifts(
+      [...earlierWeeks.flat(), ...shifts],
+      getRuleRange(range, settings),
+    );
+    const findings = checkShifts(employee, relatedShifts, settings).filter(({ date }) =>
+      isDateInRange(date, range),
     );
     return findings.length > 0 ? findings : NO_FINDINGS;
   },

@@ -1,7 +1,7 @@
 import { readShifts } from '../db/readSnapshot';
-import { getWeekRange, toIsoDate } from '../schedule/dates';
+import { getFirstDateOfWeek, getWeekRange, toIsoDate } from '../schedule/dates';
 import type { Cell } from '../schedule/edits/shiftEdits';
-import type { IsoDate } from '../schedule/types';
+import type { IsoDate, Shift } from '../schedule/types';
 import { cellFocused, listCachedWeeks, todayChanged, weekLoaded, weekSelected } from './calendarReducer';
 import type { AppThunk } from './store';
 
@@ -23,6 +23,21 @@ export function loadMissingWeeks(): AppThunk {
     let hasLoadedWeek = true;
     while (hasLoadedWeek) hasLoadedWeek = await dispatch(loadNextMissingWeek());
   };
+}
+
+/** The shifts of the weeks that cover the rules' window around `date`. It reads only those that are not loaded. */
+export function loadShiftsAround(date: IsoDate): AppThunk<Shift[]> {
+  return (_dispatch, getState, { database }) =>
+    database.runExclusive(async (sql) => {
+      const { weeks, weekStart } = getState().calendar;
+      const shiftGroups: (readonly Shift[])[] = [];
+      for (const firstDate of listCachedWeeks(getFirstDateOfWeek(date, weekStart))) {
+        const loadedWeek = weeks[firstDate];
+        if (loadedWeek) shiftGroups.push(...loadedWeek.values());
+        else shiftGroups.push(await readShifts(sql, { range: getWeekRange(firstDate) }));
+      }
+      return shiftGroups.flat();
+    });
 }
 
 /** Turns the calendar to the week that contains `date`. */

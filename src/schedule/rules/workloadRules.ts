@@ -3,20 +3,23 @@ import { groupBy } from '../groupBy';
 import { sumPaidMinutes } from '../paidTime';
 import type { RuleSettings } from '../settings';
 import { isWork } from '../shifts';
-import { MINUTES_PER_HOUR, toInstants } from '../times';
+import { countMinutesBetween, MINUTES_PER_HOUR, toInstants, toInterval } from '../times';
 import type { TimedShift } from '../types';
 import { createFinding, type Finding, type PersonalSchedule } from './finding';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
+const MAX_CLOCK_CHANGE_MINUTES = 2 * MINUTES_PER_HOUR;
 
 /** Rest lies between working days: the gap in a split shift is not rest. */
 export function findShortRests({ workShifts }: PersonalSchedule, { minRestHours }: RuleSettings): Finding[] {
+  const minRestMinutes = minRestHours * MINUTES_PER_HOUR;
   return workShifts.flatMap((work, index) => {
     const previous = workShifts[index - 1];
     if (!previous || previous.date === work.date) return [];
-    const restMinutes =
-      (toInstants(work).start.getTime() - toInstants(previous).end.getTime()) / MILLISECONDS_PER_MINUTE;
-    const isShort = restMinutes >= 0 && restMinutes < minRestHours * MINUTES_PER_HOUR;
+    // Time zone conversion is the rules' largest cost, so a rest that is long in any zone skips it.
+    const wallClockMinutes = toInterval(work).start - toInterval(previous).end;
+    if (wallClockMinutes >= minRestMinutes + MAX_CLOCK_CHANGE_MINUTES) return [];
+    const restMinutes = countMinutesBetween(toInstants(previous).end, toInstants(work).start);
+    const isShort = restMinutes >= 0 && restMinutes < minRestMinutes;
     return isShort ? [createFinding('shortRest', work, { related: [previous], amount: restMinutes })] : [];
   });
 }

@@ -5,9 +5,10 @@ import { useFormatter } from '../../i18n/FormatterContext';
 import { rankCoverCandidates } from '../../schedule/cover';
 import { handOverBefore } from '../../schedule/edits/handOver';
 import { moveShift } from '../../schedule/edits/shiftEdits';
-import { addRuleWindow, type Edit } from '../../schedule/plan';
+import type { Edit } from '../../schedule/plan';
 import type { TimedShift } from '../../schedule/types';
-import { useAppSelector, useSnapshot } from '../../store/hooks';
+import { loadShiftsAround } from '../../store/calendarThunks';
+import { useAppSelector, useQuery } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet, SheetList } from '../../ui/sheet/Sheet';
@@ -28,12 +29,11 @@ export function CoverPickerSheet({ work, onChoose }: CoverPickerSheetProps): Rea
   const { t } = formatter;
   const getEmployeeName = useEmployeeName();
   const settings = useAppSelector((state) => state.settings);
-  const { data: snapshot, hasFailed } = useSnapshot(
-    useMemo(() => addRuleWindow({ range: { from: work.date, to: work.date } }), [work.date]),
-  );
+  const employees = useAppSelector((state) => state.team.employees);
+  const { data: shifts, hasFailed } = useQuery(useMemo(() => loadShiftsAround(work.date), [work.date]));
   const candidates = useMemo(
-    () => snapshot && rankCoverCandidates(work, snapshot, settings),
-    [work, snapshot, settings],
+    () => shifts && rankCoverCandidates(work, { employees, shifts }, settings),
+    [work, employees, shifts, settings],
   );
 
   return (
