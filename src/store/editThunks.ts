@@ -34,19 +34,25 @@ export function previewEdit<Result>(edit: Edit<Result>): AppThunk<Plan<Result>> 
     database.runExclusive((sql) => planAgainstDatabase(sql, edit, device, getState().settings));
 }
 
+export interface CommitOptions {
+  /** Returns a plan with prompts unwritten, so that the caller can ask first. */
+  stopsAtPrompts?: boolean;
+  /** Joins the transaction, for bookkeeping that undo leaves alone. */
+  writeRecords?: (sql: SqlConnection) => Promise<void>;
+}
+
 /**
  * The only way to change the schedule: plans against the stored rows, checks, writes one transaction,
  * then updates the store. A plan with errors is returned unwritten; a failed write rejects.
- * `writeRecords` joins the transaction, for bookkeeping that undo leaves alone.
  */
 export function commitEdit<Result>(
   edit: Edit<Result>,
-  writeRecords?: (sql: SqlConnection) => Promise<void>,
+  { stopsAtPrompts = false, writeRecords }: CommitOptions = {},
 ): AppThunk<Plan<Result>> {
   return (dispatch, getState, { database, device }) =>
     database.runExclusive(async (sql) => {
       const plan = await planAgainstDatabase(sql, edit, device, getState().settings);
-      if (plan.errors.length > 0) return plan;
+      if (plan.errors.length > 0 || (stopsAtPrompts && plan.prompts.length > 0)) return plan;
       await runTransaction(sql, async () => {
         await writeChangeSet(sql, plan.changes);
         await writeRecords?.(sql);

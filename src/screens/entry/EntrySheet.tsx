@@ -74,7 +74,7 @@ export function EntrySheet({ initialValues, shift }: EntrySheetProps): ReactNode
   const [values, setValues] = useState(() => createInitialValues(store.getState(), initialValues));
   const edit = useMemo(() => createEntryEdit(values, shift), [values, shift]);
   // Once saved, the edit would overlap its own result while the sheet slides away.
-  const { data: plan } = usePlan(useCurrentSheet().isClosing ? null : edit);
+  const { data: plan, isLoading: isPlanStale } = usePlan(useCurrentSheet().isClosing ? null : edit);
   const isNoteTooLong = countCharacters(values.note.trim()) > MAX_NOTE_LENGTH;
 
   const updateValues = (patch: Partial<EntryValues>): void =>
@@ -103,7 +103,7 @@ export function EntrySheet({ initialValues, shift }: EntrySheetProps): ReactNode
 
   const saveEntry = useSingleFlight(async () => {
     // The plan on screen can be one keystroke behind. Its errors show in the form, so no dialog repeats them.
-    const currentPlan = await runThunk(previewEdit(edit));
+    const currentPlan = plan && !isPlanStale ? plan : await runThunk(previewEdit(edit));
     if (currentPlan?.errors.length !== 0 || !(await confirmNextDayEnd())) return;
     if (await submitEdit(edit)) closeAllSheets();
   });

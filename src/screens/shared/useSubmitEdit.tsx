@@ -9,13 +9,11 @@ import type { Edit } from '../../schedule/plan';
 import type { Finding } from '../../schedule/rules/finding';
 import { isWork } from '../../schedule/shifts';
 import type { TimedShift } from '../../schedule/types';
-import { previewEdit } from '../../store/editThunks';
 import { useDevice } from '../../ui/DeviceContext';
 import { useSheets } from '../../ui/sheet/sheetContexts';
 import { CoverSheet } from '../cover/CoverSheet';
 import { useCommitEdit } from './useCommitEdit';
 import { useEmployeeName } from './useEmployeeName';
-import { useRunThunk } from './useRunThunk';
 
 type PromptAnswer = 'proceed' | 'findCover' | 'keepAsOpen';
 
@@ -60,7 +58,6 @@ function buildPromptDialog(
  * offers cover for removed work. Resolves true when the edit was written.
  */
 export function useSubmitEdit(): (edit: Edit) => Promise<boolean> {
-  const runThunk = useRunThunk();
   const commitEdit = useCommitEdit();
   const getEmployeeName = useEmployeeName();
   const formatter = useFormatter();
@@ -69,10 +66,10 @@ export function useSubmitEdit(): (edit: Edit) => Promise<boolean> {
 
   return useCallback(
     async (edit) => {
-      const plan = await runThunk(previewEdit(edit));
+      const plan = await commitEdit(edit, { stopsAtPrompts: true });
       if (!plan) return false;
       const [firstPrompt] = plan.prompts;
-      if (!firstPrompt || plan.errors.length > 0) return (await commitEdit(edit)) !== null;
+      if (!firstPrompt) return true;
 
       const answer = await showDialog(
         buildPromptDialog(plan.prompts, getEmployeeName(firstPrompt.employeeId), formatter),
@@ -87,6 +84,6 @@ export function useSubmitEdit(): (edit: Edit) => Promise<boolean> {
         (await commitEdit(answer === 'keepAsOpen' ? handOverBefore(edit, removedWork, null) : edit)) !== null
       );
     },
-    [runThunk, commitEdit, getEmployeeName, formatter, showDialog, openSheet],
+    [commitEdit, getEmployeeName, formatter, showDialog, openSheet],
   );
 }

@@ -115,7 +115,7 @@ export function discardCommand(command: AiCommand): AppThunk {
 
 /** Plans the operations again, and writes them with the command's record in one transaction unless the plan has errors. */
 export function applyCommand(command: AiCommand): AppThunk<Plan> {
-  return commitEdit(applyOperations(command.operations, command.id), (sql) =>
-    AI_COMMAND_TABLE.upsertRows(sql, [{ ...command, state: 'applied' }]),
-  );
+  return commitEdit(applyOperations(command.operations, command.id), {
+    writeRecords: (sql) => AI_COMMAND_TABLE.upsertRows(sql, [{ ...command, state: 'applied' }]),
+  });
 }
