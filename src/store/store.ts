@@ -14,6 +14,7 @@ import { historySlice } from './historySlice';
 import { inboxReducer } from './inboxReducer';
 import type { ModelHandles } from './model/modelHandles';
 import { modelSlice } from './model/modelSlice';
+import { reviewReducer } from './reviewReducer';
 import { settingsSlice } from './settingsSlice';
 import { teamSlice } from './teamSlice';
 
@@ -28,6 +29,7 @@ const rootReducer = combineReducers({
   settings: settingsSlice.reducer,
   team: teamSlice.reducer,
   calendar: calendarReducer,
+  review: reviewReducer,
   history: historySlice.reducer,
   model: modelSlice.reducer,
   inbox: inboxReducer,

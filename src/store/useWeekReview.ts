@@ -1,28 +1,38 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useAppSelector, useAppStore } from './hooks';
-import { reviewWeek, type WeekReview } from './weekReview';
+import { type WeekReview, weekReviewed } from './reviewReducer';
+import { reviewWeek } from './weekReview';
 
-/** The latest finished review of the week on screen, or null until there is one. */
-export function useWeekReview(): WeekReview | null {
+/** Reviews the week on screen after each change. Mount it once; `useWeekReview` reads the result. */
+export function useReviewUpdates(): void {
   const store = useAppStore();
   const firstDate = useAppSelector((state) => state.calendar.firstDate);
   const weeks = useAppSelector((state) => state.calendar.weeks);
   const team = useAppSelector((state) => state.team);
   const settings = useAppSelector((state) => state.settings);
-  const [review, setReview] = useState<WeekReview | null>(null);
 
   useEffect(() => {
     if (!weeks[firstDate]) return;
     const slices = reviewWeek(store.getState());
-    const runSlice = (): void => {
-      const slice = slices.next();
-      if (slice.done) setReview(slice.value);
-      else timer = setTimeout(runSlice);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const scheduleSlice = (): void => {
+      timer = setTimeout(() => {
+        const slice = slices.next();
+        if (slice.done) store.dispatch(weekReviewed(slice.value));
+        else scheduleSlice();
+      });
     };
-    let timer = setTimeout(runSlice);
-    return () => clearTimeout(timer);
+    // The change itself is drawn first.
+    const frame = requestAnimationFrame(scheduleSlice);
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [store, firstDate, weeks, team, settings]);
+}
 
-  return review?.firstDate === firstDate ? review : null;
+/** The latest finished review of the week on screen, or null until there is one. */
+export function useWeekReview(): WeekReview | null {
+  return useAppSelector(({ review, calendar }) => (review?.firstDate === calendar.firstDate ? review : null));
 }

@@ -1,8 +1,6 @@
-import { isUnderstaffed, type NeedCoverage } from '../schedule/coverage';
+import { isUnderstaffed } from '../schedule/coverage';
 import { getLabourCost } from '../schedule/paidTime';
-import type { Finding } from '../schedule/rules/finding';
 import { compareText, isWork } from '../schedule/shifts';
-import type { IsoDate, Shift } from '../schedule/types';
 import {
   selectRowFindings,
   selectRowIds,
@@ -10,23 +8,9 @@ import {
   selectRowShifts,
   selectWeekCoverage,
 } from './calendarSelectors';
+import type { Problem, WeekReview } from './reviewReducer';
 import type { RootState } from './store';
 import { selectEmployee } from './teamSelectors';
-
-export type Problem = { date: IsoDate } & (
-  | { type: 'finding'; finding: Finding }
-  | { type: 'pending' | 'unassigned'; shift: Shift }
-  | { type: 'understaffed'; coverage: NeedCoverage }
-);
-
-export interface WeekReview {
-  firstDate: IsoDate;
-  problems: Problem[];
-  shiftCount: number;
-  paidMinutes: number;
-  /** Null when nobody who works that week has a pay rate. */
-  labourCost: number | null;
-}
 
 /** About a frame's work on a slow phone. */
 const ROWS_PER_SLICE = 10;

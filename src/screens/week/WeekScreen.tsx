@@ -22,6 +22,7 @@ import { PaintBar } from './PaintBar';
 import { useTodayRefresh } from './useTodayRefresh';
 import { WeekGrid } from './WeekGrid';
 import { WeekHeader } from './WeekHeader';
+import { WeekReviewer } from './WeekReviewer';
 import { WeekToolbar } from './WeekToolbar';
 
 export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
@@ -45,6 +46,7 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
 
   return (
     <SafeAreaView style={styles.screen}>
+      <WeekReviewer />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <GridLayoutContext value={gridLayout}>
           <WeekHeader />

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
+import type { WeekReview } from '../../store/reviewReducer';
 import { useWeekReview } from '../../store/useWeekReview';
-import type { WeekReview } from '../../store/weekReview';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 
