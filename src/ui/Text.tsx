@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorToken, TYPOGRAPHY, useTheme } from './theme';
+import { type ColorToken, createStylesHook, TYPOGRAPHY } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -16,15 +16,19 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...textProps}
-      style={[styles.base, styles[variant], isCentered && styles.centered, { color: colors[color] }, style]}
+      style={[styles.base, styles[variant], isCentered && styles.centered, colorStyles[color], style]}
     />
   );
 }
+
+const useColorStyles = createStylesHook(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,

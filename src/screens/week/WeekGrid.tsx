@@ -19,6 +19,8 @@ import type { GridActions } from './gridActions';
 import { GridRow } from './GridRow';
 import { WeekTotals } from './WeekTotals';
 
+/** In points beyond each edge. Every mounted row renders again when the week changes. */
+const DRAW_DISTANCE = 100;
 /** Otherwise the row of open shifts appears above the viewport, unseen. */
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -81,6 +83,7 @@ export const WeekGrid = memo(function WeekGrid({
         data={rowIds}
         keyExtractor={getRowKey}
         renderItem={renderRow}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={WeekTotals}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"

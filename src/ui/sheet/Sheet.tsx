@@ -14,7 +14,7 @@ import {
   useRef,
 } from 'react';
 import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFormatter } from '../../i18n/FormatterContext';
@@ -64,6 +64,11 @@ export function Sheet({
     windowSize.height - topInset,
   );
   const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
+  // With this estimate the slide starts without waiting for the library's own measurement, which then replaces it.
+  const containerLayout = useSharedValue({
+    height: windowSize.height - topInset,
+    offset: { top: topInset, bottom: 0, left: 0, right: 0 },
+  });
 
   const dismiss = useCallback(async () => {
     if (isClosing || (hasUnsavedText && !(await confirmDiscard()))) return;
@@ -91,6 +96,7 @@ export function Sheet({
         ref={sheetRef}
         snapPoints={snapPoints}
         topInset={topInset}
+        containerLayoutState={containerLayout}
         animationConfigs={ANIMATION_CONFIG}
         enableDynamicSizing={false}
         enableOverDrag={false}
@@ -181,7 +187,7 @@ export function SheetList<Item>({
       ListEmptyComponent={empty}
       onContentSizeChange={(_width: number, height: number) => onContentHeightChange?.(height)}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={15}
+      initialNumToRender={8}
       windowSize={5}
     />
   );
