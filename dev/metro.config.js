@@ -1,8 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
+const phoneConfig = require('../metro.config');
+
 const repositoryRoot = path.resolve(__dirname, '..');
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 config.watchFolders = [repositoryRoot];
 config.resolver.assetExts.push('wasm');
 // The trainer's environment and output hold tens of thousands of files that the app never imports.
