@@ -189,7 +189,7 @@ describe('checking a week', () => {
         createWork('Ana', NEXT_MONDAY, '09:00-17:00'),
       ],
     });
-    expect(await screen.findByText('1 shift · 7.5 h · £75.00')).toBeOnTheScreen();
+    expect(await screen.findByText('1 shift · 7.5 h · Cost £75.00')).toBeOnTheScreen();
   });
 
   test('a new need marks the days that fall short', async () => {

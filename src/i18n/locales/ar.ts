@@ -125,6 +125,7 @@ export const ar: Catalogue = {
     hasWarning: 'يوجد تحذير',
     proposed: 'مقترح: {{shift}}',
     archived: 'في الأرشيف',
+    labourCost: 'التكلفة {{amount}}',
     eraser: 'ممحاة',
     paintHint: 'اختر نمطًا، ثم اضغط على الأيام.',
     editPresets: 'الأنماط',

@@ -120,6 +120,7 @@ export const de: Catalogue = {
     hasWarning: 'mit Warnung',
     proposed: 'Vorschlag: {{shift}}',
     archived: 'Archiviert',
+    labourCost: 'Kosten {{amount}}',
     eraser: 'Radierer',
     paintHint: 'Auswählen, dann auf die Tage tippen.',
     editPresets: 'Schichtarten',

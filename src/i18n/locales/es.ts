@@ -122,6 +122,7 @@ export const es: Catalogue = {
     hasWarning: 'tiene un aviso',
     proposed: 'Propuesta: {{shift}}',
     archived: 'Ficha archivada',
+    labourCost: 'Coste {{amount}}',
     eraser: 'Goma',
     paintHint: 'Elige uno y toca los días.',
     editPresets: 'Turnos tipo',

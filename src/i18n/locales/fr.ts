@@ -122,6 +122,7 @@ export const fr: Catalogue = {
     hasWarning: 'avec une alerte',
     proposed: 'Proposition : {{shift}}',
     archived: 'Fiche archivée',
+    labourCost: 'Coût {{amount}}',
     eraser: 'Gomme',
     paintHint: 'Choisissez, puis touchez les jours.',
     editPresets: 'Horaires types',

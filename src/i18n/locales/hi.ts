@@ -128,6 +128,7 @@ export const hi: Catalogue = {
     hasWarning: 'चेतावनी है',
     proposed: 'प्रस्तावित: {{shift}}',
     archived: 'आर्काइव में',
+    labourCost: 'लागत {{amount}}',
     eraser: 'इरेज़र',
     paintHint: 'एक चुनें, फिर दिनों पर टैप करें।',
     editPresets: 'प्रीसेट',

@@ -133,6 +133,7 @@ export const it: Catalogue = {
     hasWarning: 'ha un avviso',
     proposed: 'Proposta: {{shift}}',
     archived: 'In archivio',
+    labourCost: 'Costo {{amount}}',
     eraser: 'Gomma',
     paintHint: 'Scegline uno, poi tocca i giorni.',
     editPresets: 'Turni tipo',

@@ -117,6 +117,7 @@ export const ja: Catalogue = {
     hasWarning: '警告あり',
     proposed: '変更案：{{shift}}',
     archived: 'アーカイブ済み',
+    labourCost: '人件費 {{amount}}',
     eraser: '消しゴム',
     paintHint: '1つ選んで、日付をタップします。',
     editPresets: 'パターン',

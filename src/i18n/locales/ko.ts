@@ -127,6 +127,7 @@ export const ko: Catalogue = {
     hasWarning: '경고 있음',
     proposed: '제안: {{shift}}',
     archived: '보관됨',
+    labourCost: '인건비 {{amount}}',
     eraser: '지우개',
     paintHint: '하나를 고른 뒤 날짜를 누르세요.',
     editPresets: '근무조',

@@ -132,6 +132,7 @@ export const pt: Catalogue = {
     hasWarning: 'tem um aviso',
     proposed: 'Proposta: {{shift}}',
     archived: 'No arquivo',
+    labourCost: 'Custo {{amount}}',
     eraser: 'Borracha',
     paintHint: 'Escolha um e toque nos dias.',
     editPresets: 'Turnos padrão',

@@ -124,6 +124,7 @@ export const ru: Catalogue = {
     hasWarning: 'есть предупреждение',
     proposed: 'Предложено: {{shift}}',
     archived: 'В архиве',
+    labourCost: 'Затраты {{amount}}',
     eraser: 'Ластик',
     paintHint: 'Выберите и нажимайте на дни.',
     editPresets: 'Типы смен',

@@ -131,6 +131,7 @@ export const tr: Catalogue = {
     hasWarning: 'uyarı var',
     proposed: 'Önerilen: {{shift}}',
     archived: 'Arşivde',
+    labourCost: 'Maliyet {{amount}}',
     eraser: 'Silgi',
     paintHint: 'Birini seçip günlere dokunun.',
     editPresets: 'Hazır vardiyalar',

@@ -126,6 +126,7 @@ export const zh: Catalogue = {
     hasWarning: '有提醒',
     proposed: '建议：{{shift}}',
     archived: '已归档',
+    labourCost: '人工成本 {{amount}}',
     eraser: '橡皮擦',
     paintHint: '选择一项，再点按日期。',
     editPresets: '常用班次',

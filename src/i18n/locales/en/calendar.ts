@@ -67,6 +67,7 @@ export const week = {
   hasWarning: 'has a warning',
   proposed: 'Proposed: {{shift}}',
   archived: 'Archived',
+  labourCost: 'Cost {{amount}}',
   eraser: 'Eraser',
   paintHint: 'Pick one, then tap the days.',
   editPresets: 'Presets',
