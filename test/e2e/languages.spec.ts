@@ -64,7 +64,8 @@ for (const language of LANGUAGES) {
       settings: { ...TOUR_SEED.settings, uiLang: language, clock24: false },
     });
     await tourScreens(page, language, async (screenName) => {
-      expect.soft(await page.evaluate(listClippedTexts), screenName).toEqual([]);
+      // A preview is scaled to the screen one frame after it is laid out.
+      await expect.poll(() => page.evaluate(listClippedTexts), { message: screenName }).toEqual([]);
     });
   });
 }

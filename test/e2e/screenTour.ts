@@ -46,7 +46,12 @@ export async function tourScreens(page, language, inspectScreen) {
   const { t } = createI18n(language);
   const getButtonStarting = (text) =>
     getButton(page, new RegExp(`^${text.replace(/[.*+?()[\]]/g, '\\$&')}`)).first();
-  const goBack = () => page.getByLabel(/back$/).filter({ visible: true }).click();
+
+  async function goBack() {
+    const backButton = await page.getByLabel(/back$/).filter({ visible: true }).elementHandle();
+    await backButton.click();
+    await backButton.waitForElementState('hidden');
+  }
 
   async function visitSheet(name, opener, visitChildren) {
     await opener.click();

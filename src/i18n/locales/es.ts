@@ -727,7 +727,7 @@ export const es: Catalogue = {
     tooLong: 'Añade como máximo un año cada vez.',
   },
   setup: {
-    title: 'Turnos, puestos y necesidades',
+    title: 'Turnos, puestos y mínimos',
     presets: 'Turnos tipo',
     presetsHint:
       'Turnos con nombre, como Apertura o Cierre. Elígelos con un toque, pinta con ellos o díctalos.',

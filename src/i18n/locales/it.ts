@@ -387,7 +387,7 @@ export const it: Catalogue = {
     tooLong: 'Aggiungi al massimo un anno alla volta.',
   },
   setup: {
-    title: 'Turni tipo, ruoli e fabbisogno',
+    title: 'Turni, ruoli e fabbisogno',
     presets: 'Turni tipo',
     presetsHint: 'Turni con un nome, come Mattina o Sera. Sceglili con un tocco, con il pennello o a voce.',
     addPreset: 'Aggiungi un turno tipo',

@@ -88,7 +88,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   card: { gap: 2, padding: SPACING.lg, borderRadius: RADIUS.control, backgroundColor: colors.surface },
   counts: { gap: SPACING.sm },
   hidden: { opacity: 0 },
-  days: { flexDirection: 'row', gap: SPACING.xs },
+  days: { flexDirection: 'row', gap: 2, marginHorizontal: -SPACING.sm },
   day: {
     flex: 1,
     alignItems: 'center',
