@@ -90,7 +90,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   hidden: { opacity: 0 },
   days: { flexDirection: 'row', gap: 2, marginHorizontal: -SPACING.sm },
   day: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 36,
     alignItems: 'center',
     paddingVertical: SPACING.xs + 2,
     borderRadius: RADIUS.block,
