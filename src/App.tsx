@@ -13,6 +13,7 @@ import type { Device } from './ports/device';
 import type { Language } from './schedule/languages';
 import type { Settings } from './schedule/settings';
 import { CrashScreen, DatabaseFailureScreen } from './screens/failure/FailureScreens';
+import { useInboxSubscription } from './screens/import/useFileInbox';
 import { RootNavigator } from './screens/RootNavigator';
 import { useAppSelector } from './store/hooks';
 import { createDefaultSettings, openStore } from './store/startup';
@@ -45,6 +46,8 @@ function LocalizedLayout({
 function LoadedApp({ onLanguageChange }: Omit<AppProps, 'device'>): ReactNode {
   const uiLang = useAppSelector((state) => state.settings.uiLang);
   const clock24 = useAppSelector((state) => state.settings.clock24);
+  // Outside the error boundary, so that recovering from a crash does not open the launch file again.
+  useInboxSubscription();
   useEffect(() => {
     onLanguageChange?.(uiLang);
   }, [onLanguageChange, uiLang]);

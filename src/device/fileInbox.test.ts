@@ -4,7 +4,7 @@ const SHARE_URL = 'shiftscheduler://expo-sharing';
 
 /** Loads the adapter as a new launch would, over stand-ins for the native modules. */
 function launchInbox(platform, { initialUrl = null, pickedAssets = null } = {}) {
-  const native = { deletedUris: [], sharedPayloads: [{ value: CONTENT_URI }], emitUrl: null };
+  const native = { initialUrl, deletedUris: [], sharedPayloads: [{ value: CONTENT_URI }], emitUrl: null };
   class File {
     constructor(uri) {
       Object.assign(this, { uri, size: 1, name: decodeURIComponent(uri.split('/').at(-1)) });
@@ -19,7 +19,7 @@ function launchInbox(platform, { initialUrl = null, pickedAssets = null } = {}) 
     getDocumentAsync: async () => ({ canceled: !pickedAssets, assets: pickedAssets }),
   }));
   jest.doMock('expo-linking', () => ({
-    getInitialURL: async () => initialUrl,
+    getInitialURL: async () => native.initialUrl,
     addEventListener(_type, listener) {
       native.emitUrl = (url) => listener({ url });
       return { remove: () => undefined };
@@ -42,10 +42,16 @@ async function collectFiles(inbox) {
   return files;
 }
 
-test('the file that launched the app is delivered once', async () => {
+test('the file that launched the app is delivered', async () => {
   const { inbox } = launchInbox('ios', { initialUrl: INBOX_URI });
   expect(await collectFiles(inbox)).toMatchObject([{ name: 'Café.roster' }]);
-  expect(await collectFiles(inbox)).toEqual([]);
+});
+
+test('a file that starts a new Android activity in a running process is delivered', async () => {
+  const { inbox, native } = launchInbox('android');
+  await collectFiles(inbox);
+  native.initialUrl = CONTENT_URI;
+  expect(await collectFiles(inbox)).toHaveLength(1);
 });
 
 test('the same nameless stream is delivered each time that it is opened', async () => {

@@ -11,8 +11,6 @@ const SHARE_URL_PATTERN = /^[^:]+:\/\/expo-sharing\/?$/;
 /** iOS hands over a copy in Documents/Inbox or tmp/BUNDLE_ID-Inbox. No other path may be deleted. */
 const INBOX_COPY_PATTERN = /^file:\/\/.*[/-]Inbox\/[^/]+$/;
 
-let hasConsumedInitialUrl = false;
-
 function toIncomingFile(
   file: File,
   { name, isCopy }: { name: string | null; isCopy: boolean },
@@ -62,8 +60,8 @@ export const fileInbox: FileInbox = {
       const file = url === null ? null : openUrl(url);
       if (file) onFile(file);
     };
-    if (!hasConsumedInitialUrl) void getInitialURL().then(handleUrl);
-    hasConsumedInitialUrl = true;
+    // Android can mount the app again in a running process. The new activity's file then comes without a `url` event.
+    void getInitialURL().then(handleUrl);
     const subscription = addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
   },

@@ -14,7 +14,7 @@ export interface IncomingFile {
 export interface FileInbox {
   /** Resolves null when the user cancels. */
   pickFile: () => Promise<IncomingFile | null>;
-  /** Delivers the file that launched the app, once, then each file opened while it runs. Returns the unsubscribe function. */
+  /** Delivers the file that launched the app, then each file opened while it runs. Returns the unsubscribe function. */
   subscribe: (onFile: (file: IncomingFile) => void) => () => void;
 }
 

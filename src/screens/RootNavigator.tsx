@@ -15,7 +15,6 @@ import { DayScreen } from './day/DayScreen';
 import { EmployeeScreen } from './employees/EmployeeScreen';
 import { EmployeesScreen } from './employees/EmployeesScreen';
 import { ImportScreen } from './import/ImportScreen';
-import { useInboxSubscription } from './import/useFileInbox';
 import { ModelsScreen } from './models/ModelsScreen';
 import { MyShiftsScreen } from './myShifts/MyShiftsScreen';
 import { OnboardingScreen } from './onboarding/OnboardingScreen';
@@ -48,7 +47,6 @@ export function RootNavigator(): ReactNode {
   const { t, direction } = useFormatter();
   const isOnboarded = useAppSelector((state) => state.settings.onboarded);
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
-  useInboxSubscription();
   return (
     <NavigationContainer theme={navigationTheme} direction={direction}>
       <SheetHost>
