@@ -1,19 +1,19 @@
-import { toast } from 'burnt';
+import { alert, toast } from 'burnt';
 import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { Notice } from '../ports/interaction';
 
 const NOTICE_DURATION_SECONDS = 4;
+/** iOS's toast has one line of about 180 points, which holds this many full-width characters. */
+const MAX_TOAST_LENGTH = 14;
 
 export function showNotice({ kind, text }: Notice): void {
-  // Android shows only the title.
-  toast({
-    title: text,
-    preset: kind,
-    haptic: kind === 'error' ? 'error' : 'none',
-    duration: NOTICE_DURATION_SECONDS,
-  });
+  // On iOS burnt's `alert` wraps its title and needs no answer. On Android both functions show the system toast.
+  const presentNotice = text.length > MAX_TOAST_LENGTH ? alert : toast;
+  presentNotice({ title: text, preset: kind, duration: NOTICE_DURATION_SECONDS });
+  // TalkBack reads a system toast, but VoiceOver does not read burnt's views.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
 }
 
 export function playSelectionHaptic(): void {

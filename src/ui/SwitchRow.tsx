@@ -19,7 +19,8 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           thumbColor="#FFFFFF"

@@ -23,7 +23,7 @@ export function RotaPreview({
   const { t } = useFormatter();
   const { colors } = useTheme();
   if (form.hasFailed) return <Callout tone="error" message={t('common.loadFailed')} />;
-  if (!form.rota) return <ActivityIndicator aria-label={t('share.preview')} color={colors.accent} />;
+  if (!form.rota) return <ActivityIndicator accessibilityLabel={t('share.preview')} color={colors.accent} />;
   if (isEmpty) return <EmptyState icon={CalendarX} title={t('share.empty')} message={t('share.emptyHint')} />;
   return children;
 }
