@@ -31,14 +31,14 @@ function AndroidPicker({
   return null;
 }
 
-/** Only the spinner follows `locale` reliably. */
-function IosPicker({ mode, label, value, locale, onChange }: DateTimePickerProps): ReactNode {
+/** Only the spinner follows `locale` reliably. iOS ignores `is24Hour`, so the hour cycle joins the tag's `-u-` keys. */
+function IosPicker({ mode, label, value, locale, is24Hour, onChange }: DateTimePickerProps): ReactNode {
   return (
     <NativeDateTimePicker
       mode={mode}
       display="spinner"
       value={value}
-      locale={locale}
+      locale={`${locale}-hc-${is24Hour ? 'h23' : 'h12'}`}
       accessibilityLabel={label}
       onValueChange={(_event, date) => onChange(date)}
       style={styles.spinner}

@@ -5,6 +5,7 @@ import type { Language } from '../schedule/languages';
 import { memoize } from '../schedule/memoize';
 import { endsNextDay, MINUTES_PER_HOUR } from '../schedule/times';
 import type { ClockTime, DateRange, IsoDate, TimeRange, Timestamp, Weekday } from '../schedule/types';
+import { createInstantFormatter } from './instantFormatter';
 import { type Direction, getDirection, getLocaleTag } from './languageInfo';
 
 const DATE_STYLES = {
@@ -87,20 +88,18 @@ export function createFormatter(
     hourCycle: clock24 ? 'h23' : 'h12',
   };
   // Dates and times have no zone. UTC keeps a cached format right after the device changes its own.
-  const timeFormat = new Intl.DateTimeFormat(locale, { ...timeOptions, timeZone: 'UTC' });
+  const formatUtcTime = createInstantFormatter(locale, { ...timeOptions, timeZone: 'UTC' });
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
   const moneyFormat = currency
     ? new Intl.NumberFormat(locale, { style: 'currency', currency })
     : numberFormat;
   const getDateFormatter = memoize((style: DateStyle) => {
-    const dateFormat = new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
-    return memoize((date: IsoDate) => dateFormat.format(new Date(date)));
+    const formatUtcDate = createInstantFormatter(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    return memoize((date: IsoDate) => formatUtcDate(new Date(date)));
   });
 
   const formatDate: Formatter['formatDate'] = (date, style = 'short') => getDateFormatter(style)(date);
-  const formatTime = memoize((time: ClockTime) =>
-    timeFormat.format(new Date(`${REFERENCE_SUNDAY}T${time}Z`)),
-  );
+  const formatTime = memoize((time: ClockTime) => formatUtcTime(new Date(`${REFERENCE_SUNDAY}T${time}Z`)));
   const formatCompactTime = memoize((time: ClockTime) =>
     formatTime(time).replace(
       /(?::00)?\s*([ap])\.?\s?m\.?$/i,
@@ -135,10 +134,10 @@ export function createFormatter(
       (endsNextDay(range) ? NEXT_DAY_SUFFIXES[direction] : ''),
     formatCompactTimeRange: ({ start, end }) => joinTimes(formatCompactTime(start), formatCompactTime(end)),
     formatSpokenTimeRange: ({ start, end }) => getSpokenRangeFormatter(start)(end),
-    formatTimestamp: (timestamp) =>
-      new Intl.DateTimeFormat(locale, { ...DATE_STYLES.dayMonthYear, ...timeOptions }).format(
-        new Date(timestamp),
-      ),
+    formatTimestamp(timestamp) {
+      const formatLocalTime = createInstantFormatter(locale, { ...DATE_STYLES.dayMonthYear, ...timeOptions });
+      return formatLocalTime(new Date(timestamp));
+    },
     formatDuration: memoize((minutes: number) =>
       minutes > 0 && minutes < MINUTES_PER_HOUR
         ? t('common.minutes', { value: numberFormat.format(minutes) })
