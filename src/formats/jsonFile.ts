@@ -1,8 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
+import { REPLACEMENT_CHARACTER } from './bytes';
 import { RefusalError } from './refusal';
-
-const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /** Writes JSON text as ASCII, so that names survive an editor or mail program that changes the encoding. */
 export function encodeJsonText(json: string): Uint8Array {

@@ -4,6 +4,7 @@ import type { IncomingFile } from '../ports/documents';
 import type { IncomingSchedule } from '../schedule/import/incomingSchedule';
 import { type Backup, BACKUP_EXTENSION } from './backup/backupFile';
 import { MAX_BACKUP_MEGABYTES, readBackup } from './backup/readBackup';
+import { BYTES_PER_MEGABYTE } from './bytes';
 import { type Refusal, type RefusalCause, RefusalError } from './refusal';
 import { MAX_ROSTER_MEGABYTES, readRoster } from './roster/readRoster';
 import { ROSTER_EXTENSION } from './roster/rosterFile';
@@ -15,7 +16,6 @@ export type FileContent =
   | { kind: 'spreadsheet'; bytes: Uint8Array }
   | { kind: 'refused'; refusal: Refusal };
 
-const BYTES_PER_MEGABYTE = 1_000_000;
 const SIZE_LIMITS_MEGABYTES = { roster: MAX_ROSTER_MEGABYTES, backup: MAX_BACKUP_MEGABYTES };
 const DETECTION_BYTE_COUNT = 16_384;
 

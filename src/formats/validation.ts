@@ -1,6 +1,6 @@
 import type Joi from 'joi';
 
-import { MAX_SHIFT_MINUTES } from '../schedule/limits';
+import { MAX_SHIFT_MINUTES, truncateText } from '../schedule/limits';
 import { isTimed } from '../schedule/shifts';
 import { getWallClockMinutes } from '../schedule/times';
 import type { Shift } from '../schedule/types';
@@ -19,8 +19,7 @@ const VALIDATION_OPTIONS: Joi.ValidationOptions = {
 /** A value from a file, short enough for a message. */
 export function quoteValue(value: unknown): string {
   if (typeof value === 'object' && value !== null) return Array.isArray(value) ? '[…]' : '{…}';
-  const text = String(value);
-  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+  return truncateText(String(value), MAX_QUOTED_LENGTH);
 }
 
 function toRefusalCause(

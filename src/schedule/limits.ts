@@ -7,3 +7,8 @@ export const MAX_SHIFT_MINUTES = 16 * 60;
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
+
+/** Cuts a text that is longer than `maxLength`, and marks the cut with an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+}

@@ -40,12 +40,8 @@ export const selectWeekDates = createSelector([selectFirstDate], (firstDate) =>
   listDates(getWeekRange(firstDate)),
 );
 
-export function selectWeek(state: RootState): WeekShifts {
+function selectWeek(state: RootState): WeekShifts {
   return state.calendar.weeks[state.calendar.firstDate] ?? EMPTY_WEEK;
-}
-
-export function selectIsWeekLoaded(state: RootState): boolean {
-  return state.calendar.firstDate in state.calendar.weeks;
 }
 
 export const selectWeekShifts = createSelector([selectWeek], (week): readonly Shift[] =>

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import type { ChangeSet } from '../schedule/changeSet';
 import { changesCommitted, type CommitCause, databaseLoaded } from './events';
 
-export const MAX_UNDO_STEPS = 200;
+const MAX_UNDO_STEPS = 200;
 
 interface HistoryState {
   /** Both stacks hold what was committed, newest last. Popping one commits its inverse. */

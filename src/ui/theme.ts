@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = { block: 6, control: 12, sheet: 20, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
 /** Forms, lists and sheets stop growing at this width on a tablet. */

@@ -8,7 +8,7 @@ export function listProposalLines() {
   return screen.queryAllByTestId('proposal-line');
 }
 
-export function waitForReply() {
+function waitForReply() {
   return waitFor(() => expect(screen.queryAllByText('Reading…')).toHaveLength(0));
 }
 

@@ -2,6 +2,7 @@ import type { OutgoingFile } from '../../ports/documents';
 import { toIsoDate } from '../../schedule/dates';
 import type { Settings } from '../../schedule/settings';
 import type { UserTableName } from '../../schedule/userRows';
+import { concatenateBytes } from '../bytes';
 import { buildFileName } from '../fileName';
 import { encodeJsonText } from '../jsonFile';
 import { BACKUP_EXTENSION, BACKUP_FORMAT_VERSION } from './backupFile';
@@ -9,16 +10,6 @@ import { BACKUP_TABLE_NAMES, COLUMN_SCHEMAS } from './backupSchemas';
 
 /** Calls `onPage` with each non-empty page of a table's rows. */
 type ReadPages = (name: UserTableName, onPage: (rows: readonly object[]) => void) => Promise<void>;
-
-function concatBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 /** Encodes page by page, so that years of rows are never in memory as objects. Each row takes one line. */
 export async function writeBackupFile(
@@ -48,6 +39,6 @@ export async function writeBackupFile(
   return {
     name: buildFileName([settings.senderLabel, toIsoDate(now)], BACKUP_EXTENSION),
     mimeType: 'application/octet-stream',
-    bytes: concatBytes(chunks),
+    bytes: concatenateBytes(chunks),
   };
 }

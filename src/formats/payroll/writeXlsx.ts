@@ -2,12 +2,11 @@ import { type CellObject, utils, type WorkSheet, write } from '@e965/xlsx';
 
 import { countDaysBetween } from '../../schedule/dates';
 import { MINUTES_PER_DAY, toMinutes } from '../../schedule/times';
+import { SERIAL_EPOCH } from '../spreadsheet/grid/serials';
 import type { CellValue, ColumnType, Payroll, PayrollTable } from './payroll';
 
 export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-/** Excel stores a date as the days since this one, and a time as a fraction of a day. Neither has a zone. */
-const EXCEL_EPOCH = '1899-12-30';
 /** In characters. */
 const COLUMN_WIDTHS: Record<ColumnType, number> = { text: 24, date: 12, time: 8, number: 12, amount: 12 };
 
@@ -19,7 +18,7 @@ function escapeCharacterCodes(text: string): string {
 function buildCell(value: CellValue, type: ColumnType): CellObject | null {
   if (value === null) return null;
   if (typeof value === 'number') return { t: 'n', v: value, z: type === 'amount' ? '0.00' : 'General' };
-  if (type === 'date') return { t: 'n', v: countDaysBetween(EXCEL_EPOCH, value), z: 'yyyy-mm-dd' };
+  if (type === 'date') return { t: 'n', v: countDaysBetween(SERIAL_EPOCH, value), z: 'yyyy-mm-dd' };
   if (type === 'time') return { t: 'n', v: toMinutes(value) / MINUTES_PER_DAY, z: 'hh:mm' };
   // The format "@" keeps `=1+1` as text when somebody edits the cell, too.
   return { t: 's', v: escapeCharacterCodes(value), z: '@' };

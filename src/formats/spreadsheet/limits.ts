@@ -20,7 +20,6 @@ export const SHEET_LIMITS = {
 /** Of one sheet: the cells that head a day, or the header rows of lists. */
 export const MAX_HEADER_COUNT = 3000;
 export const MAX_DAY_SPAN = 732;
-export const BYTES_PER_MEGABYTE = 1_000_000;
 
 export function enforceLimit(
   type: keyof typeof SHEET_LIMITS,

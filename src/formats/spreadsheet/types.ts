@@ -26,7 +26,8 @@ export type UnreadReason =
   | 'noDate'
   | 'nameTooLong'
   | 'noteTooLong'
-  | 'onlyNumbers';
+  | 'onlyNumbers'
+  | 'outsideTable';
 
 /** What a text says about one person's day. */
 export type Entry = (Meaning | { kind: 'unknown' } | { kind: 'unread'; reason: UnreadReason }) & {

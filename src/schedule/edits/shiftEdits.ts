@@ -14,7 +14,7 @@ export type ShiftFormValues = Pick<
   'employeeId' | 'date' | 'kind' | 'start' | 'end' | 'status' | 'note' | 'roleId'
 >;
 
-export function getCellScope(cells: readonly Cell[]): Scope {
+function getCellScope(cells: readonly Cell[]): Scope {
   return {
     range: getEnclosingRange(cells.map((cell) => cell.date)),
     employeeIds: [...new Set(cells.map((cell) => cell.employeeId))],

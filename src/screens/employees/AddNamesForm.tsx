@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../i18n/FormatterContext';
 import { addEmployees } from '../../schedule/edits/employeeEdits';
-import { MAX_NAME_LENGTH } from '../../schedule/limits';
+import { MAX_NAME_LENGTH, truncateText } from '../../schedule/limits';
 import { parseNameList } from '../../schedule/nameList';
 import { toNameKey, validateName } from '../../schedule/names';
 import { useAppSelector } from '../../store/hooks';
@@ -33,7 +33,7 @@ export function AddNamesForm(): ReactNode {
     if (names.length > MAX_NAME_COUNT)
       return t('employees.tooManyNames', { limit: formatNumber(MAX_NAME_COUNT) });
     const longName = names.find((name) => validateName(name) === 'tooLong');
-    return longName ? t('employees.nameTooLong', { name: `${longName.slice(0, MAX_NAME_LENGTH)}…` }) : null;
+    return longName ? t('employees.nameTooLong', { name: truncateText(longName, MAX_NAME_LENGTH) }) : null;
   };
   const getHint = (): string => {
     if (names.length > 1) return t('setup.peopleCount', { count: names.length });

@@ -5,9 +5,9 @@ import { countDaysBetween } from '../../schedule/dates';
 import { addTimeOff } from '../../schedule/edits/employeeEdits';
 import type { Employee, ShiftStatus } from '../../schedule/types';
 import { useAppSelector } from '../../store/hooks';
-import { DateField } from '../../ui/DateField';
 import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
 import { Text } from '../../ui/Text';
+import { DateRangeFields } from '../shared/DateRangeFields';
 import { SaveFooter } from '../shared/SaveFooter';
 import { StatusField } from '../shared/StatusField';
 import { useSubmitAndClose } from '../shared/useSubmitAndClose';
@@ -18,7 +18,6 @@ export function TimeOffSheet({ employee }: { employee: Employee }): ReactNode {
   const { t } = useFormatter();
   const submitAndClose = useSubmitAndClose();
   const today = useAppSelector((state) => state.calendar.today);
-  const weekStart = useAppSelector((state) => state.settings.weekStart);
   const [range, setRange] = useState({ from: today, to: today });
   const [status, setStatus] = useState<ShiftStatus>('confirmed');
   const dayCount = countDaysBetween(range.from, range.to) + 1;
@@ -37,18 +36,7 @@ export function TimeOffSheet({ employee }: { employee: Employee }): ReactNode {
       }
     >
       <SheetScrollView>
-        <DateField
-          label={t('timeOff.firstDay')}
-          value={range.from}
-          weekStart={weekStart}
-          onChange={(from) => setRange({ from, to: from > range.to ? from : range.to })}
-        />
-        <DateField
-          label={t('timeOff.lastDay')}
-          value={range.to}
-          weekStart={weekStart}
-          onChange={(to) => setRange({ from: to < range.from ? to : range.from, to })}
-        />
+        <DateRangeFields value={range} onChange={setRange} />
         <Text variant="caption" color={isTooLong ? 'danger' : 'secondaryText'}>
           {isTooLong ? t('timeOff.tooLong') : t('timeOff.dayCount', { count: dayCount })}
         </Text>

@@ -1,7 +1,7 @@
+import { BYTES_PER_MEGABYTE } from '../../formats/bytes';
 import { useFormatter } from '../../i18n/FormatterContext';
 
-const BYTES_PER_MEGABYTE = 1e6;
-const BYTES_PER_GIGABYTE = 1e9;
+const BYTES_PER_GIGABYTE = 1000 * BYTES_PER_MEGABYTE;
 
 /** Decimal units with one fraction digit, as the storage settings of both platforms show them. */
 export function useFormatBytes(): (byteCount: number) => string {

@@ -26,7 +26,6 @@ export function matchPreset(cellText: string, context: ParseContext): TimeRange 
     ...preset,
     id: String(index),
     breakRange: null,
-    sortOrder: index,
   }));
   const text = splitText(cellText);
   const foundIds = findPresets(text, presets, context.languages)

@@ -1,12 +1,12 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 
+import { REPLACEMENT_CHARACTER } from '../../bytes';
 import { unescapeFormula } from '../../formulaEscape';
 import { enforceLimit } from '../limits';
 import { SheetRefusalError } from '../sheetRefusal';
 import { type Cell, cleanText, type RawSheet } from './grid';
 
-const REPLACEMENT_CHARACTER = '\uFFFD';
 /** Empty lines included. Excel can write all 1,048,576 rows of a sheet. */
 const MAX_LINE_COUNT = 1_100_000;
 const EXCEL_SEPARATOR_HINT = 'sep=';

@@ -1,4 +1,5 @@
-import { BYTES_PER_MEGABYTE, enforceLimit } from '../limits';
+import { BYTES_PER_MEGABYTE } from '../../bytes';
+import { enforceLimit } from '../limits';
 import { SheetRefusalError } from '../sheetRefusal';
 import { detectContainer } from './detectContainer';
 import { buildGrids, type Grid } from './grid';

@@ -1,7 +1,8 @@
 import { addDays } from '../../../schedule/dates';
 import { MINUTES_PER_DAY, toClockTime } from '../../../schedule/times';
 
-const SERIAL_EPOCH = '1899-12-30';
+/** Excel stores a date as the days since this one, and a time as a fraction of a day. Neither has a zone. */
+export const SERIAL_EPOCH = '1899-12-30';
 const SERIAL_OF_YEAR_2000 = 36_526;
 const SERIAL_OF_YEAR_2100 = 73_051;
 

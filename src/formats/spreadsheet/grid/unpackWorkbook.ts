@@ -1,21 +1,12 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { strToU8, Unzip, UnzipInflate, zipSync } from 'fflate';
 
-import { BYTES_PER_MEGABYTE, enforceLimit } from '../limits';
+import { BYTES_PER_MEGABYTE, concatenateBytes } from '../../bytes';
+import { enforceLimit } from '../limits';
 import { SheetRefusalError } from '../sheetRefusal';
 
 /** Deflate expands about a thousandfold at most, so the limit is checked at least every 8 MB. */
 const CHUNK_BYTE_COUNT = 8192;
-
-function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((total, { length }) => total + length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 /** SheetJS allocates a cell for each address in a hyperlink's range, which can be the whole sheet. */
 function removeHyperlinks(part: Uint8Array): Uint8Array {
@@ -40,7 +31,7 @@ export function unpackWorkbook(bytes: Uint8Array): Uint8Array {
       unpackedByteCount += chunk.length;
       enforceLimit('unpacksTooLarge', unpackedByteCount / BYTES_PER_MEGABYTE);
       chunks.push(chunk);
-      if (isFinal) parts[file.name] = removeHyperlinks(concatenateChunks(chunks));
+      if (isFinal) parts[file.name] = removeHyperlinks(concatenateBytes(chunks));
     };
     file.start();
   });

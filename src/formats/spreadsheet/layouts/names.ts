@@ -20,7 +20,7 @@ export function isNameRole(role: HeaderRole | undefined): boolean {
   return NAME_ROLES.includes(role);
 }
 
-export function mayBeName(text: string, reader: CellReader): boolean {
+function mayBeName(text: string, reader: CellReader): boolean {
   return (
     /\p{L}/u.test(text) &&
     !/^\S{0,4}\d+$/.test(text) &&

@@ -60,7 +60,6 @@ export function toWordKey(text: string): string {
 /** The words of the app's own payroll export. */
 function listExportWords(language: Language): [Category, string][] {
   const catalogue = CATALOGUES[language];
-  if (!catalogue) return [];
   const { field, status } = catalogue.shift;
   const { column } = catalogue.payroll;
   return [

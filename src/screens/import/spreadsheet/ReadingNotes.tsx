@@ -6,14 +6,11 @@ import type { SheetReading } from '../../../formats/spreadsheet/resolveScan';
 import { describeSheetNotice } from '../../../formats/spreadsheet/sheetNotice';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { Callout } from '../../../ui/Callout';
+import { truncateText } from '../../../schedule/limits';
 import { Icon } from '../../../ui/Icon';
 import { CappedSection } from '../../shared/CappedSection';
 
 const MAX_QUOTED_LENGTH = 60;
-
-function shortenText(text: string): string {
-  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
-}
 
 /** What the reader left out of a spreadsheet, and what it decided by itself. */
 export function ReadingNotes({
@@ -37,7 +34,7 @@ export function ReadingNotes({
         items={unreadCells}
         getRowProps={({ cell, reason }) => ({
           leading: <Icon glyph={TriangleAlert} size={18} color="warning" />,
-          title: shortenText(cell.text),
+          title: truncateText(cell.text, MAX_QUOTED_LENGTH),
           subtitle: t(`spreadsheet.unreadReason.${reason}`),
           value: formatAddress(cell),
         })}
@@ -46,7 +43,7 @@ export function ReadingNotes({
         title={t('spreadsheet.assumedHours')}
         items={assumedHours}
         getRowProps={({ text, cell, ranges }) => ({
-          title: shortenText(text),
+          title: truncateText(text, MAX_QUOTED_LENGTH),
           subtitle: formatList(ranges.map(formatTimeRange)),
           value: formatAddress(cell),
         })}

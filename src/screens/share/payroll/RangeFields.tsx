@@ -2,17 +2,11 @@ import type { ReactNode } from 'react';
 
 import { listPayrollRanges } from '../../../formats/payroll/ranges';
 import { useFormatter } from '../../../i18n/FormatterContext';
-import type { DateRange } from '../../../schedule/types';
 import { useAppSelector } from '../../../store/hooks';
 import { Chip, ChipGroup } from '../../../ui/Chip';
-import { DateField } from '../../../ui/DateField';
+import { DateRangeFields, type DateRangeFieldsProps } from '../../shared/DateRangeFields';
 
-interface RangeFieldsProps {
-  value: DateRange;
-  onChange: (range: DateRange) => void;
-}
-
-export function RangeFields({ value, onChange }: RangeFieldsProps): ReactNode {
+export function RangeFields({ value, onChange }: DateRangeFieldsProps): ReactNode {
   const { t } = useFormatter();
   const today = useAppSelector((state) => state.calendar.today);
   const weekStart = useAppSelector((state) => state.settings.weekStart);
@@ -28,18 +22,7 @@ export function RangeFields({ value, onChange }: RangeFieldsProps): ReactNode {
           />
         ))}
       </ChipGroup>
-      <DateField
-        label={t('timeOff.firstDay')}
-        value={value.from}
-        weekStart={weekStart}
-        onChange={(from) => onChange({ from, to: from > value.to ? from : value.to })}
-      />
-      <DateField
-        label={t('timeOff.lastDay')}
-        value={value.to}
-        weekStart={weekStart}
-        onChange={(to) => onChange({ from: to < value.from ? to : value.from, to })}
-      />
+      <DateRangeFields value={value} onChange={onChange} />
     </>
   );
 }
