@@ -1,6 +1,9 @@
 import type { SqlConnection } from '../ports/sql';
 import { MIGRATIONS } from './migrations';
 
+/** A large team's week changes more index pages than SQLite's default of 2 MB holds. */
+const PAGE_CACHE_KIB = 16_384;
+
 export class NewerDatabaseError extends Error {
   constructor(version: number) {
     super(`Database user_version ${version} is above the supported version ${MIGRATIONS.length}`);
@@ -35,6 +38,7 @@ export async function openDatabase(sql: SqlConnection): Promise<Database> {
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
 
   await sql.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+  await sql.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < version) continue;
     await runTransaction(sql, () => sql.executeScript(`${migration}; PRAGMA user_version = ${index + 1}`));

@@ -1,9 +1,10 @@
 import type { ChangeSet } from './changeSet';
-import { expandRange, isDateInRange } from './dates';
+import { expandRange, getEnclosingRange, isDateInRange } from './dates';
 import { Draft, type DraftEnvironment } from './draft';
 import { groupBy } from './groupBy';
 import { checkShifts } from './rules/checkShifts';
 import type { Finding } from './rules/finding';
+import { getRuleRange, listRelatedShifts } from './rules/relatedShifts';
 import { getSeverity } from './rules/severity';
 import { RULE_WINDOW_DAYS, type RuleSettings } from './settings';
 import type { Scope, Snapshot } from './snapshot';
@@ -58,10 +59,11 @@ function assertInScope(shift: Shift, { range, employeeIds }: Scope): void {
 /** The findings in the draft's end state that involve one of `shifts`. */
 function checkDraft(draft: Draft, shifts: readonly Shift[], settings: RuleSettings): Finding[] {
   const shiftIds = new Set(shifts.map((shift) => shift.id));
-  return [...new Set(shifts.map((shift) => shift.employeeId))]
-    .flatMap((employeeId) => {
+  return [...groupBy(shifts, (shift) => shift.employeeId)]
+    .flatMap(([employeeId, ownShifts]) => {
       const employee = employeeId === null ? null : draft.getRow('employees', employeeId);
-      return checkShifts(employee, draft.listShifts(employeeId), settings);
+      const ruleRange = getRuleRange(getEnclosingRange(ownShifts.map((shift) => shift.date)), settings);
+      return checkShifts(employee, listRelatedShifts(draft.listShifts(employeeId), ruleRange), settings);
     })
     .filter((finding) => finding.shifts.some((shift) => shiftIds.has(shift.id)));
 }

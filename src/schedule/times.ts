@@ -1,4 +1,4 @@
-import { addDays, toEpochDay } from './dates';
+import { toEpochDay } from './dates';
 import { memoize } from './memoize';
 import type { ClockTime, IsoDate, TimeRange } from './types';
 
@@ -51,10 +51,15 @@ export function getWallClockMinutes(range: TimeRange): number {
   return toMinutes(range.end) - toMinutes(range.start) + (endsNextDay(range) ? MINUTES_PER_DAY : 0);
 }
 
+/** `Date` carries the minutes over into a local date and time, and only then applies the time zone. */
+function toInstant(wallClockMinutes: number): Date {
+  return new Date(1970, 0, 1, 0, wallClockMinutes);
+}
+
 /** The two instants in the device's time zone. */
 export function toInstants(range: DatedTimeRange): { start: Date; end: Date } {
-  const endDate = endsNextDay(range) ? addDays(range.date, 1) : range.date;
-  return { start: new Date(`${range.date}T${range.start}`), end: new Date(`${endDate}T${range.end}`) };
+  const { start, end } = toInterval(range);
+  return { start: toInstant(start), end: toInstant(end) };
 }
 
 export function countMinutesBetween(start: Date, end: Date): number {
