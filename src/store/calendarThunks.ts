@@ -6,7 +6,7 @@ import { cellFocused, listCachedWeeks, todayChanged, weekLoaded, weekSelected } 
 import type { AppThunk } from './store';
 
 /** Resolves false when no week is missing. It dispatches inside the queue, so no commit falls between read and store. */
-function loadNextMissingWeek(): AppThunk<boolean> {
+export function loadNextMissingWeek(): AppThunk<boolean> {
   return (dispatch, getState, { database }) =>
     database.runExclusive(async (sql) => {
       const { calendar } = getState();

@@ -6,7 +6,7 @@ import type { SqlConnection } from '../ports/sql';
 import { toIsoDate } from '../schedule/dates';
 import { isLanguage } from '../schedule/languages';
 import type { Settings } from '../schedule/settings';
-import { loadMissingWeeks } from './calendarThunks';
+import { loadMissingWeeks, loadNextMissingWeek } from './calendarThunks';
 import { databaseLoaded, type StartupState } from './events';
 import { initializeModel } from './model/installThunks';
 import { DEFAULT_SETTINGS } from './settingsSlice';
@@ -31,19 +31,28 @@ export async function readStartupState(sql: SqlConnection, device: Device): Prom
   return { settings, team: { employees, presets, roles, needs }, today: toIsoDate(device.getNow()) };
 }
 
-/** Replaces the store's contents with what is stored, and clears the undo history. */
-export function loadDatabase(): AppThunk {
+/** Loads the settings, the team and the current week, which is all that the first frame needs. */
+function loadFirstScreen(): AppThunk {
   return async (dispatch, _getState, { database, device }) => {
     await database.runExclusive(async (sql) => {
       dispatch(databaseLoaded(await readStartupState(sql, device)));
     });
+    await dispatch(loadNextMissingWeek());
+  };
+}
+
+/** Replaces the store's contents with what is stored, and clears the undo history. */
+export function loadDatabase(): AppThunk {
+  return async (dispatch) => {
+    await dispatch(loadFirstScreen());
     await dispatch(loadMissingWeeks());
   };
 }
 
+/** The week screen loads the weeks around the current one once it has been drawn. */
 export async function openStore(device: Device): Promise<AppStore> {
   const database = await openDatabase(await device.openDatabase());
   const store = createAppStore({ device, database, modelHandles: { session: null, download: null } });
-  await Promise.all([store.dispatch(loadDatabase()), store.dispatch(initializeModel())]);
+  await Promise.all([store.dispatch(loadFirstScreen()), store.dispatch(initializeModel())]);
   return store;
 }

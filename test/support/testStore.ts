@@ -2,6 +2,7 @@ import { readSnapshot } from '../../src/db/readSnapshot';
 import { TABLE_NAMES } from '../../src/schedule/changeSet';
 import { compareShifts, compareText } from '../../src/schedule/shifts';
 import { ALL_DATES } from '../../src/schedule/snapshot';
+import { loadMissingWeeks } from '../../src/store/calendarThunks';
 import { commitEdit } from '../../src/store/editThunks';
 import { openStore } from '../../src/store/startup';
 import { createTestDevice } from './testDevice';
@@ -36,6 +37,7 @@ export async function readShiftLines(sql) {
 export async function openTestStore(seed, options) {
   const device = await createTestDevice(seed, options);
   const store = await openStore(device);
+  await store.dispatch(loadMissingWeeks());
   return {
     device,
     store,

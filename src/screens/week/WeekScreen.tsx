@@ -19,6 +19,7 @@ import { UndoBar } from '../shared/UndoBar';
 import { DayHeader } from './DayHeader';
 import { getGridLayout, GridLayoutContext } from './gridLayout';
 import { PaintBar } from './PaintBar';
+import { useAdjacentWeeks } from './useAdjacentWeeks';
 import { useTodayRefresh } from './useTodayRefresh';
 import { WeekGrid } from './WeekGrid';
 import { WeekHeader } from './WeekHeader';
@@ -36,6 +37,7 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
   const [isPainting, setIsPainting] = useState(false);
   const brushRef = useRef<Brush | null>(null);
   const pickFile = usePickFile();
+  useAdjacentWeeks();
   useTodayRefresh();
   useImportNavigation();
 
