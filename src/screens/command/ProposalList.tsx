@@ -11,7 +11,7 @@ import { useAppSelector } from '../../store/hooks';
 import type { ParsedCommand } from '../../store/requests/commandThunks';
 import { Callout } from '../../ui/Callout';
 import { Chip } from '../../ui/Chip';
-import { SheetList } from '../../ui/sheet/Sheet';
+import { SheetList } from '../../ui/sheet/SheetList';
 import { SPACING } from '../../ui/theme';
 import { listLineItems } from './lineItems';
 import { LineRow } from './LineRow';

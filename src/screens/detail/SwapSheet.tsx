@@ -16,7 +16,8 @@ import { Chip, ChipGroup } from '../../ui/Chip';
 import { ColorDot } from '../../ui/ColorDot';
 import { ListRow } from '../../ui/ListRow';
 import { MAX_ROWS_WITHOUT_SEARCH, SearchBox } from '../../ui/sheet/OptionSheet';
-import { Sheet, SheetList } from '../../ui/sheet/Sheet';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetList } from '../../ui/sheet/SheetList';
 import { useEmployeeName } from '../shared/useEmployeeName';
 import { useSubmitAndClose } from '../shared/useSubmitAndClose';
 

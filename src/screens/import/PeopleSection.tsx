@@ -9,8 +9,9 @@ import { ColorDot } from '../../ui/ColorDot';
 import { ListRow } from '../../ui/ListRow';
 import { OptionRow } from '../../ui/OptionRow';
 import { Section } from '../../ui/Section';
-import { Sheet, SheetList } from '../../ui/sheet/Sheet';
+import { Sheet } from '../../ui/sheet/Sheet';
 import { useSheets } from '../../ui/sheet/sheetContexts';
+import { SheetList } from '../../ui/sheet/SheetList';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 

@@ -6,7 +6,8 @@ import { deleteRole, saveRole, toggleId } from '../../schedule/edits/setupEdits'
 import type { Role } from '../../schedule/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectEmployees, selectRoles } from '../../store/teamSelectors';
-import { Sheet, SheetList } from '../../ui/sheet/Sheet';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetList } from '../../ui/sheet/SheetList';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';

@@ -8,8 +8,9 @@ import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { TextBox } from '../TextField';
 import { SPACING } from '../theme';
-import { Sheet, SheetList } from './Sheet';
+import { Sheet } from './Sheet';
 import { useCurrentSheet } from './sheetContexts';
+import { SheetList } from './SheetList';
 
 /** A list longer than this gets a search field. */
 export const MAX_ROWS_WITHOUT_SEARCH = 15;

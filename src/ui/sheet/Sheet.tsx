@@ -1,31 +1,19 @@
-import BottomSheet, {
-  type BottomSheetBackdropProps,
-  BottomSheetFlatList,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackdropProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-} from 'react';
+import { type PropsWithChildren, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFormatter } from '../../i18n/FormatterContext';
 import { IconButton } from '../IconButton';
-import { Separator } from '../Section';
 import { Text } from '../Text';
 import { createStylesHook, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme';
 import { useConfirmDiscard } from '../useConfirmDiscard';
 import { SHEET_ANIMATION_MS, useCurrentSheet } from './sheetContexts';
 
-const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+/** It starts at full speed, so that the first frame already answers the tap. */
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -100,6 +88,8 @@ export function Sheet({
         animationConfigs={ANIMATION_CONFIG}
         enableDynamicSizing={false}
         enableOverDrag={false}
+        // Otherwise the library animates a padding, which lays out the content again in every frame.
+        overDragResistanceFactor={0}
         enablePanDownToClose={!hasUnsavedText}
         keyboardBlurBehavior="restore"
         onClose={dismiss}
@@ -156,40 +146,6 @@ export function SheetScrollView({ children }: PropsWithChildren): ReactNode {
     >
       {children}
     </BottomSheetScrollView>
-  );
-}
-
-interface SheetListProps<Item> {
-  items: readonly Item[];
-  getKey: (item: Item, index: number) => string;
-  renderItem: (item: Item, index: number) => ReactElement;
-  header?: ReactElement;
-  empty?: ReactElement;
-  onContentHeightChange?: (height: number) => void;
-}
-
-/** A virtualised list of rows, for content that grows with the team. */
-export function SheetList<Item>({
-  items,
-  getKey,
-  renderItem,
-  header,
-  empty,
-  onContentHeightChange,
-}: SheetListProps<Item>): ReactNode {
-  return (
-    <BottomSheetFlatList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={({ item, index }: { item: Item; index: number }) => renderItem(item, index)}
-      ItemSeparatorComponent={Separator}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      onContentSizeChange={(_width: number, height: number) => onContentHeightChange?.(height)}
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={8}
-      windowSize={5}
-    />
   );
 }
 

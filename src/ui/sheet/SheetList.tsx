@@ -1,0 +1,52 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+
+import { Separator } from '../Section';
+import { SHEET_ANIMATION_MS } from './sheetContexts';
+
+/** A list of up to this length is drawn whole, and a longer one in batches. */
+const MAX_SHORT_LIST_LENGTH = 15;
+const ROWS_PER_BATCH = 6;
+
+interface SheetListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item, index: number) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  header?: ReactElement;
+  empty?: ReactElement;
+  onContentHeightChange?: (height: number) => void;
+}
+
+/** A virtualised list of rows, for content that grows with the team. */
+export function SheetList<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  empty,
+  onContentHeightChange,
+}: SheetListProps<Item>): ReactNode {
+  const initialRowCount = items.length > MAX_SHORT_LIST_LENGTH ? ROWS_PER_BATCH : MAX_SHORT_LIST_LENGTH;
+  // Further rows wait for the end of the sheet's slide, which rendering them would hold up.
+  const [isSliding, setIsSliding] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSliding(false), SHEET_ANIMATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <BottomSheetFlatList
+      data={isSliding ? items.slice(0, initialRowCount) : items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }: { item: Item; index: number }) => renderItem(item, index)}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      onContentSizeChange={(_width: number, height: number) => onContentHeightChange?.(height)}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={initialRowCount}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      windowSize={3}
+    />
+  );
+}
