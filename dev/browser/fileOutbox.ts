@@ -44,7 +44,7 @@ export const browserFileOutbox: FileOutbox = {
   async renderPng(view) {
     // In react-native-web a View's ref is its DOM element.
     const blob = await toBlob(view as unknown as HTMLElement, { pixelRatio: PIXEL_RATIO, skipFonts: true });
-    if (!blob) throw new Error('The view has no size');
+    if (!blob) throw new Error('toBlob returned null: view has zero width or height');
     return new Uint8Array(await blob.arrayBuffer());
   },
 };

@@ -10,7 +10,7 @@ function readScenario(): SpeechScenario {
 }
 
 /**
- * A browser's own recogniser sends audio to a server, so a panel takes the microphone's place: what is typed
+ * A browser's own recogniser sends audio to a server, so a panel replaces the microphone: what is typed
  * there is heard. The panel stays open while a failing phone is selected, which `?speech=NAME` also does.
  */
 export function createBrowserRecognizer(): SpeechRecognizer {

@@ -8,15 +8,12 @@ import type { Table } from './table';
 
 export const ROWS_PER_PAGE = 2000;
 
-/** With the settings, these are what a backup holds. */
+/** With the settings, these are what a backup holds. `modelInstalls` describes a file on this device, and stays out. */
 export const BACKUP_TABLES: { [Name in UserTableName]: Table<UserRows[Name]> } = {
   ...SCHEDULE_TABLES,
   aiCommands: AI_COMMAND_TABLE,
   shareRecords: SHARE_RECORD_TABLE,
 };
-
-/** They describe files on this device, so a backup leaves them out and a restore leaves them alone. */
-export const DEVICE_TABLE_NAMES = ['modelInstalls'];
 
 /** Calls `onPage` with each non-empty page of a table's rows. */
 export async function readTablePages(

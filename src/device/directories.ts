@@ -30,6 +30,6 @@ export async function deleteTemporaryFiles(): Promise<void> {
   for (const path of new Set([CachesDirectoryPath, TemporaryDirectoryPath, INBOX_DIRECTORY_PATH])) {
     if (await exists(path)) entryPaths.push(...(await readDir(path)).map((entry) => entry.path));
   }
-  // All are started at once, so that one entry that cannot be deleted does not spare the others.
+  // All are started at once, so that one failed deletion does not prevent the others.
   await Promise.all(entryPaths.map((path) => unlink(path)));
 }

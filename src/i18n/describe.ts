@@ -19,7 +19,7 @@ export function describeDatedHours(shift: ShiftTiming & Pick<Shift, 'date'>, for
 }
 
 /** For a screen reader: "Ana, Monday 11 January, work, 09:00 to 17:00, pending". */
-export function describeShiftAloud(
+export function describeShiftForScreenReader(
   name: string,
   shift: ShiftSummary,
   { t, formatDate, formatSpokenTimeRange, formatList }: Formatter,

@@ -12,7 +12,7 @@ export interface ShareRecord extends DateRange {
   /** Null when the whole team's shifts were shared. */
   employeeId: string | null;
   sharedAt: Timestamp;
-  /** Kept here because undo can remove an employee whose shifts have gone out. */
+  /** Kept here because undo can remove an employee whose shifts were shared. */
   people: { id: string; name: string }[];
   /** In `compareShifts` order. */
   shifts: ShiftSummary[];

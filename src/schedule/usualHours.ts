@@ -1,7 +1,7 @@
 import { countDaysBetween } from './dates';
 import type { Cell } from './edits/shiftEdits';
 import { groupBy } from './groupBy';
-import { isWork } from './shifts';
+import { compareText, isWork } from './shifts';
 import { getWallClockMinutes, MINUTES_PER_HOUR, toClockTime, toMinutes } from './times';
 import type { Shift, TimeRange } from './types';
 
@@ -21,16 +21,18 @@ export function listFrequentHours(shifts: readonly Shift[]): TimeRange[] {
     .flatMap((group) => group.slice(0, 1).map(({ start, end }) => ({ start, end })));
 }
 
-/** The person's hours on the nearest date, or a stretch after their work when the cell has some. Null without any. */
+/** The person's hours on the nearest date, or a time range after their work when the cell has some. Null without any. */
 export function guessWorkHours({ employeeId, date }: Cell, shifts: readonly Shift[]): TimeRange | null {
   // Of two equally near dates the earlier one wins, and on one date the later shift.
-  const getDistance = (shift: Shift): number => Math.abs(countDaysBetween(date, shift.date) + 0.25);
+  const getDistance = (shift: Shift): number => Math.abs(countDaysBetween(date, shift.date));
   const [nearest] = shifts
     .filter((shift) => shift.employeeId === employeeId)
     .filter(isWork)
     .sort(
       (first, second) =>
-        getDistance(first) - getDistance(second) || toMinutes(second.start) - toMinutes(first.start),
+        getDistance(first) - getDistance(second) ||
+        compareText(first.date, second.date) ||
+        toMinutes(second.start) - toMinutes(first.start),
     );
   if (!nearest) return null;
   if (nearest.date !== date || employeeId === null) return { start: nearest.start, end: nearest.end };

@@ -1,11 +1,17 @@
 import fc from 'fast-check';
 
 import { createCafeSeed } from '../../dev/samples/cafe';
-import { dumpUserTables, exportBackup, listTableNames, restoreFile } from '../../test/support/backups';
+import {
+  DEVICE_TABLE_NAMES,
+  dumpUserTables,
+  exportBackup,
+  listTableNames,
+  restoreFile,
+} from '../../test/support/backups';
 import { createWork, MONDAY } from '../../test/support/seeds';
 import { openTestStore } from '../../test/support/testStore';
 import { settingsArbitrary, userRowsArbitrary } from '../../test/support/userRowArbitraries';
-import { BACKUP_TABLES, DEVICE_TABLE_NAMES, ROWS_PER_PAGE } from '../db/backupTables';
+import { BACKUP_TABLES, ROWS_PER_PAGE } from '../db/backupTables';
 import { runTransaction } from '../db/database';
 import { addDays } from '../schedule/dates';
 import { addShift } from '../schedule/edits/shiftEdits';

@@ -39,7 +39,7 @@ export const todayChanged = createAction<IsoDate>('calendar/todayChanged');
 export const cellFocused = createAction<Cell | null>('calendar/cellFocused');
 export const previewChanged = createAction<RowChange<Shift>[]>('calendar/previewChanged');
 
-/** Two weeks on each side cover the rules' window, and make the next page turn immediate. */
+/** Two weeks on each side cover the rules' window, and make the next week change immediate. */
 const CACHED_WEEK_OFFSETS = [0, -1, 1, -2, 2];
 
 /** The first dates of the weeks to keep loaded, nearest first. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
@@ -20,8 +20,6 @@ interface ButtonProps {
   icon?: IconGlyph;
   disabled?: boolean;
   isBusy?: boolean;
-  accessibilityLabel?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Button({
@@ -31,8 +29,6 @@ export function Button({
   icon,
   disabled,
   isBusy,
-  accessibilityLabel,
-  style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { fill, text } = VARIANTS[variant];
@@ -40,9 +36,8 @@ export function Button({
     <Touchable
       onPress={() => onPress()}
       disabled={disabled || isBusy}
-      aria-label={accessibilityLabel}
       aria-busy={isBusy}
-      style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}
+      style={[styles.button, fill && { backgroundColor: colors[fill] }]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
       {icon && !isBusy && <Icon glyph={icon} size={20} color={text} />}

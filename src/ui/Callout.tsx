@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -14,14 +14,14 @@ const TONES = {
   error: { glyph: CircleAlert, color: 'danger', fill: 'dangerFill' },
 } as const;
 
-interface CalloutProps extends PropsWithChildren {
+interface CalloutProps {
   tone: keyof typeof TONES;
   title?: string;
   message: string;
 }
 
-/** A note, warning or error in the flow of a screen. Children, such as a button, go under the message. */
-export function Callout({ tone, title, message, children }: CalloutProps): ReactNode {
+/** A note, warning or error in the flow of a screen. */
+export function Callout({ tone, title, message }: CalloutProps): ReactNode {
   const { colors } = useTheme();
   const { glyph, color, fill } = TONES[tone];
   return (
@@ -40,7 +40,6 @@ export function Callout({ tone, title, message, children }: CalloutProps): React
         <Text variant="caption" color={color}>
           {message}
         </Text>
-        {children}
       </View>
     </View>
   );

@@ -1,6 +1,8 @@
-import { DEVICE_TABLE_NAMES } from '../../src/db/backupTables';
 import { readBackup } from '../../src/formats/backup/readBackup';
 import { createBackupFile, restoreBackup } from '../../src/store/backupThunks';
+
+/** The tables that a backup leaves out and a restore leaves unchanged. */
+export const DEVICE_TABLE_NAMES = ['modelInstalls'];
 
 export async function listTableNames(sql) {
   const tables = await sql.executeQuery(`SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name`);

@@ -27,15 +27,15 @@ const timeRange = fc
   .tuple(fc.nat(1439), fc.integer({ min: 1, max: 960 }))
   .map(([start, length]) => ({ start: toClockTime(start), end: toClockTime(start + length) }));
 
-function extend(base, fields) {
+function extendRecord(base, fields) {
   return fc.tuple(base, fc.record(fields)).map(([first, second]) => ({ ...first, ...second }));
 }
 
 const timing = fc.oneof(
-  extend(timeRange, { kind: fc.constantFrom('work', 'break') }),
+  extendRecord(timeRange, { kind: fc.constantFrom('work', 'break') }),
   fc.constant({ kind: 'off', start: null, end: null }),
 );
-const shiftSummary = extend(timing, {
+const shiftSummary = extendRecord(timing, {
   id: fc.uuid(),
   employeeId,
   date,
@@ -44,11 +44,11 @@ const shiftSummary = extend(timing, {
 
 /** Rows that other tables refer to, so they always exist. */
 function withIds(ids, row) {
-  return fc.tuple(...ids.map((id) => extend(row, { id: fc.constant(id) })));
+  return fc.tuple(...ids.map((id) => extendRecord(row, { id: fc.constant(id) })));
 }
 
 function withRandomIds(row) {
-  return fc.uniqueArray(extend(row, { id: fc.uuid() }), { selector: ({ id }) => id, maxLength: 6 });
+  return fc.uniqueArray(extendRecord(row, { id: fc.uuid() }), { selector: ({ id }) => id, maxLength: 6 });
 }
 
 /** Valid rows for every table of a backup. */
@@ -69,7 +69,7 @@ export const userRowsArbitrary = fc.record({
     }),
   ),
   roles: withIds(ROLE_IDS, fc.record({ name })),
-  presets: withIds(PRESET_IDS, extend(timeRange, { name, breakRange: fc.option(timeRange) })),
+  presets: withIds(PRESET_IDS, extendRecord(timeRange, { name, breakRange: fc.option(timeRange) })),
   needs: withRandomIds(
     fc.record({
       presetId: fc.constantFrom(...PRESET_IDS),
@@ -78,7 +78,7 @@ export const userRowsArbitrary = fc.record({
     }),
   ),
   shifts: withRandomIds(
-    extend(shiftSummary, {
+    extendRecord(shiftSummary, {
       source: fc.constantFrom('ai', 'manual', 'import'),
       note: text,
       roleId,
@@ -90,7 +90,7 @@ export const userRowsArbitrary = fc.record({
     }).map((shift) => ({ ...shift, crossesMidnight: shift.kind !== 'off' && shift.end <= shift.start })),
   ),
   templates: withRandomIds(
-    fc.record({ name, entries: fc.array(extend(timing, { weekday: fc.nat(6), employeeId, roleId })) }),
+    fc.record({ name, entries: fc.array(extendRecord(timing, { weekday: fc.nat(6), employeeId, roleId })) }),
   ),
   employeeLinks: withRandomIds(
     fc.record({ teamId: fc.uuid(), employeeId: fc.constantFrom(...EMPLOYEE_IDS), name }),

@@ -5,7 +5,7 @@ import type { IsoDate, TimeRange } from '../../schedule/types';
 import { buildSchedule, type ResolvedRecord } from './buildSchedule';
 import { type DatedSheets, dateSheets } from './dates/dateSheets';
 import type { DatedTable, DateQuestion } from './dates/dateTable';
-import { fitsWeekday } from './dates/walkDays';
+import { fitsWeekday } from './dates/propagateDates';
 import type { Cell } from './grid/grid';
 import type { SheetScan } from './scanSpreadsheet';
 import type { SheetNotice } from './sheetNotice';
@@ -50,10 +50,11 @@ function listNotices({ tables, foreignOrder }: DatedSheets, { skippedSheetNames 
   const years = [...new Set(inferredDates.sort().map((date) => splitDate(date).year))];
   if (years.length > 0) notices.push({ type: 'inferredYear', years });
   if (foreignOrder) notices.push({ type: foreignOrder });
-  const misfit = tables
+  const weekdayMismatch = tables
     .flatMap(({ datesByDay }) => [...datesByDay])
     .find(([{ label }, date]) => !fitsWeekday(label, date));
-  if (misfit) notices.push({ type: 'wrongWeekday', cell: misfit[0].cell, date: misfit[1] });
+  if (weekdayMismatch)
+    notices.push({ type: 'wrongWeekday', cell: weekdayMismatch[0].cell, date: weekdayMismatch[1] });
   if (skippedSheetNames.length > 0) notices.push({ type: 'skippedSheets', names: skippedSheetNames });
   return notices;
 }

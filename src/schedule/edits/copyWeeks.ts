@@ -41,7 +41,7 @@ function findUnassignReason(draft: Draft, work: SourceWork): UnassignReason | nu
   return nearbyWork.some((other) => intervalsOverlap(toInterval(other), interval)) ? 'working' : null;
 }
 
-function getSlotKey({ date, start, end, roleId }: DatedTimeRange & Pick<Shift, 'roleId'>): string {
+function getOpenShiftKey({ date, start, end, roleId }: DatedTimeRange & Pick<Shift, 'roleId'>): string {
   return [date, start, end, roleId].join();
 }
 
@@ -73,7 +73,7 @@ export function copyWeeks(rotation: Rotation, targetDate: IsoDate, repeatCount: 
       const summary: CopySummary = { workCount: 0, unassigned: [] };
       const copies = repeatRotation(rotation, targetDate, repeatCount);
       const breaksByCell = groupBy(copies.filter(isBreak), ({ employeeId, date }) => `${employeeId} ${date}`);
-      const unmatchedOpenShifts = groupBy(draft.listShifts(null).filter(isWork), getSlotKey);
+      const unmatchedOpenShifts = groupBy(draft.listShifts(null).filter(isWork), getOpenShiftKey);
 
       for (const copy of copies.filter(isWork)) {
         // A template may name a role that has been deleted since.
@@ -83,7 +83,7 @@ export function copyWeeks(rotation: Rotation, targetDate: IsoDate, repeatCount: 
         if (cellWork.some((other) => hasSameTimes(other, work))) continue;
         const reason = findUnassignReason(draft, work);
         const employeeId = reason ? null : work.employeeId;
-        if (employeeId === null && unmatchedOpenShifts.get(getSlotKey(work))?.pop()) continue;
+        if (employeeId === null && unmatchedOpenShifts.get(getOpenShiftKey(work))?.pop()) continue;
 
         const shift = insertShiftRow(draft, { ...work, employeeId });
         for (const breakShift of listBreaks(work, breaksByCell.get(`${work.employeeId} ${work.date}`) ?? []))

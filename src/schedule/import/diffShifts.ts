@@ -7,7 +7,7 @@ import { findConflicts } from './findConflicts';
 import type { IncomingShift } from './incomingSchedule';
 import { matchShifts } from './matchShifts';
 import { planRemovals, type RemovalPolicy } from './planRemovals';
-import { getCellKey, getShiftKey } from './shiftKeys';
+import { getCellKindKey, getShiftKey } from './shiftKeys';
 
 export type ImportedShift = ShiftSummary & Pick<Shift, 'note'>;
 
@@ -88,11 +88,11 @@ function classifyUpdates(updates: readonly ShiftUpdate[], keptShifts: readonly S
   ]);
   const workByCell = groupBy(
     [...keptShifts, ...changedShifts, ...unchangedShifts].filter(isWork),
-    getCellKey,
+    getCellKindKey,
   );
   const isBreakOutsideWork = (shift: ImportedShift): boolean =>
     isBreak(shift) &&
-    !workByCell.get(getCellKey({ ...shift, kind: 'work' }))?.some((work) => isBreakInside(shift, work));
+    !workByCell.get(getCellKindKey({ ...shift, kind: 'work' }))?.some((work) => isBreakInside(shift, work));
 
   return updates.map(({ before, after: incoming }): ShiftDifference => {
     const conflicts = conflictsById.get(incoming.id);

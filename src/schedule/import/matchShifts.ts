@@ -3,7 +3,7 @@ import { groupBy } from '../groupBy';
 import { compareShifts } from '../shifts';
 import type { Shift } from '../types';
 import type { IncomingShift } from './incomingSchedule';
-import { getCellKey, getShiftKey } from './shiftKeys';
+import { getCellKindKey, getShiftKey } from './shiftKeys';
 
 /**
  * Matches one to one against the saved shifts: by id on any date, then equal shifts under another id.
@@ -22,7 +22,7 @@ export function matchShifts(
 
   const incomingDates = new Set(incomingShifts.map(({ date }) => date));
   const shiftsOnDates = draft.listRows('shifts').filter(({ date }) => incomingDates.has(date));
-  for (const getKey of matchesByCell ? [getShiftKey, getCellKey] : [getShiftKey]) {
+  for (const getKey of matchesByCell ? [getShiftKey, getCellKindKey] : [getShiftKey]) {
     const matchedShifts = new Set(savedShifts.values());
     const candidatesByKey = groupBy(
       shiftsOnDates.filter((shift) => !matchedShifts.has(shift)).sort(compareShifts),

@@ -13,6 +13,10 @@ export function getShiftKey(shift: Slot & Pick<Shift, 'employeeId'>): string {
 }
 
 /** Equal for shifts of one kind in one person's day. */
-export function getCellKey({ date, kind, employeeId }: Pick<Shift, 'date' | 'kind' | 'employeeId'>): string {
+export function getCellKindKey({
+  date,
+  kind,
+  employeeId,
+}: Pick<Shift, 'date' | 'kind' | 'employeeId'>): string {
   return `${date} ${kind} ${employeeId ?? ''}`;
 }

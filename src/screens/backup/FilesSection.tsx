@@ -29,7 +29,7 @@ export function FilesSection(): ReactNode {
     const createdAt = await runThunk(shareBackup(), t('backup.saveFailed'));
     setIsSaving(false);
     if (createdAt === null) return;
-    // The share sheet does not report a cancel, and a wrong "Last backup" would be a false promise.
+    // The share sheet does not report a cancel, so `lastBackupAt` is set only after the user confirms.
     const wasSaved = await showDialog({
       title: t('backup.confirmTitle'),
       message: t('backup.confirmMessage'),

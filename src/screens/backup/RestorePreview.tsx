@@ -46,7 +46,7 @@ export function RestorePreview({ backup }: { backup: Backup }): ReactNode {
   const { data: savedTotals, isLoading } = useQuery(TOTALS_QUERY);
   const [progress, setProgress] = useState<number | null>(null);
   const isRestoring = progress !== null;
-  const hasNothingToLose = savedTotals?.employeeCount === 0;
+  const isDatabaseEmpty = savedTotals?.employeeCount === 0;
 
   const confirmReplacement = (): Promise<boolean | null> =>
     showDialog({
@@ -57,7 +57,7 @@ export function RestorePreview({ backup }: { backup: Backup }): ReactNode {
     });
 
   const confirmRestore = useSingleFlight(async () => {
-    if (!hasNothingToLose && !(await confirmReplacement())) return;
+    if (!isDatabaseEmpty && !(await confirmReplacement())) return;
     setProgress(0);
     const hasFailed =
       (await runThunk(restoreBackup(backup, setProgress), t('backup.restoreFailed'))) === null;
@@ -94,7 +94,7 @@ export function RestorePreview({ backup }: { backup: Backup }): ReactNode {
         subtitle={t('importing.madeAt', { time: formatTimestamp(backup.createdAt) })}
       />
       <TotalsSection title={t('backup.inBackup')} totals={backupTotals} />
-      {savedTotals && !hasNothingToLose && (
+      {savedTotals && !isDatabaseEmpty && (
         <>
           <TotalsSection title={t('backup.onThisPhone')} totals={savedTotals} />
           <Callout tone="warning" message={t('backup.replaceMessage')} />

@@ -36,7 +36,7 @@ export function CommandSheet({ initialInput, onDismiss }: CommandSheetProps): Re
   /** Null until the user taps the transcript. */
   const [editedText, setEditedText] = useState<string | null>(null);
   // The sheet only grows, so that an answer does not move the next button from under the thumb.
-  const [contentHeight, growContent] = useReducer(
+  const [contentHeight, raiseContentHeight] = useReducer(
     (current, height: number) => Math.max(current, height),
     MIN_CONTENT_HEIGHT,
   );
@@ -117,7 +117,7 @@ export function CommandSheet({ initialInput, onDismiss }: CommandSheetProps): Re
           parsed={state}
           updateDraft={updateDraft}
           setReferenceDate={setReferenceDate}
-          onHeightChange={growContent}
+          onHeightChange={raiseContentHeight}
         />
       )}
     </Sheet>

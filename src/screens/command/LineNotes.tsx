@@ -59,12 +59,12 @@ export function LineNotes({ line, review, draft }: LineNotesProps): ReactNode {
   const restoredEmployees = [review?.operation.employeeId, review?.operation.otherEmployeeId]
     .flatMap((employeeId) => employeesById.get(employeeId ?? '') ?? [])
     .filter(({ archived }) => archived);
-  const remarks = [
+  const infoTexts = [
     ...listApproximateNames(line, draft).map((name) => t('line.approximateName', { name })),
     ...restoredEmployees.map(({ name }) => t('line.restores', { name })),
   ];
   const notes = [
-    ...remarks.map((text): Note => ({ color: 'secondaryText', text })),
+    ...infoTexts.map((text): Note => ({ color: 'secondaryText', text })),
     ...(review ? listReviewNotes(review, formatter) : []),
   ];
 

@@ -31,9 +31,11 @@ export function useOperationText(): (operation: PartialOperation, isReady?: bool
   };
 
   return (operation, isReady = false) => {
-    const getName = (employeeId: string | null, saidName: string): string => {
+    const getName = (employeeId: string | null, mentionedName: string): string => {
       if (employeeId !== null) return getEmployeeName(employeeId);
-      return isReady ? t('line.newPerson', { name: capitalizeName(saidName) }) : capitalizeName(saidName);
+      return isReady
+        ? t('line.newPerson', { name: capitalizeName(mentionedName) })
+        : capitalizeName(mentionedName);
     };
     const name = getName(operation.employeeId, operation.employeeRef);
     const people = operation.mode

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeShiftAloud } from '../../i18n/describe';
+import { describeShiftForScreenReader } from '../../i18n/describe';
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { TimelineBar } from '../../schedule/timeline';
 import { useAppSelector } from '../../store/hooks';
@@ -35,7 +35,7 @@ export function TimelineRow({ bar, axis, isOnBreak }: TimelineRowProps): ReactNo
   return (
     <Touchable
       aria-label={formatList([
-        describeShiftAloud(name, work, formatter),
+        describeShiftForScreenReader(name, work, formatter),
         ...(isOnBreak ? [t('day.onBreak')] : []),
       ])}
       onPress={() => openSheet(<ShiftDetailSheet shift={work} />)}

@@ -13,9 +13,11 @@ export function describeNextWork(
   { t, formatDate, formatTimeRange }: Formatter,
   dateStyle: DateStyle,
 ): { caption: string; day: string; hours: string } {
-  const relativeDay = [t('common.today'), t('myShifts.tomorrow')][
-    countDaysBetween(toIsoDate(now), work.date)
-  ];
+  const labelsByDayOffset: Partial<Record<number, string>> = {
+    0: t('common.today'),
+    1: t('myShifts.tomorrow'),
+  };
+  const relativeDay = labelsByDayOffset[countDaysBetween(toIsoDate(now), work.date)];
   return {
     caption: t(toInstants(work).start <= now ? 'myShifts.current' : 'myShifts.next'),
     day: relativeDay ?? formatDate(work.date, dateStyle),

@@ -25,7 +25,7 @@ function sendRota(rota: RotaTable, send: SendRota): AppThunk<true> {
   };
 }
 
-/** Props for a button that sends `rota`, reports a failure and, unless `isRecorded` is false, stores what went out. */
+/** Props for a button that sends `rota`, reports a failure and, unless `isRecorded` is false, stores a share record. */
 export function useShareAction(
   rota: RotaTable | null,
   send: SendRota,

@@ -5,7 +5,7 @@ import type { IsoDate } from '../../schedule/types';
 import { showWeek } from '../../store/calendarThunks';
 import { useRunThunk } from './useRunThunk';
 
-/** Turns the calendar to the week that contains a date. */
+/** Returns a function that selects and loads the week that contains a date. */
 export function useShowWeek(): (date: IsoDate) => void {
   const runThunk = useRunThunk();
   const { t } = useFormatter();

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 
-import { describeShiftAloud } from '../../i18n/describe';
+import { describeShiftForScreenReader } from '../../i18n/describe';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { Cell } from '../../schedule/edits/shiftEdits';
@@ -25,7 +25,7 @@ interface CellButtonProps extends Cell {
 function describeButton({ name, date, shift, hasWarning }: CellButtonProps, formatter: Formatter): string {
   const { t, formatDate, formatList } = formatter;
   if (!shift) return t('week.emptyCell', { name, date: formatDate(date, 'long') });
-  const description = describeShiftAloud(name, shift, formatter);
+  const description = describeShiftForScreenReader(name, shift, formatter);
   return hasWarning ? formatList([description, t('week.hasWarning')]) : description;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeShiftAloud } from '../../i18n/describe';
+import { describeShiftForScreenReader } from '../../i18n/describe';
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { Cell } from '../../schedule/edits/shiftEdits';
 import type { Shift } from '../../schedule/types';
@@ -61,7 +61,7 @@ export function DayCell({
           key={shift.id}
           accessible
           role="img"
-          aria-label={t('week.proposed', { shift: describeShiftAloud(name, shift, formatter) })}
+          aria-label={t('week.proposed', { shift: describeShiftForScreenReader(name, shift, formatter) })}
         >
           <ShiftBlock shift={shift} tint={tint} preview="proposed" />
         </View>

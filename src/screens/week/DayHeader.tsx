@@ -22,14 +22,14 @@ function DayHeading({
   const { t, formatDate, formatList } = useFormatter();
   const navigation = useAppNavigation();
   const isToday = useAppSelector((state) => state.calendar.today === date);
-  const isShort = missingHeadcount > 0;
+  const isUnderstaffed = missingHeadcount > 0;
   // On a short day only the people who meet a need count, since "7/7!" would explain nothing.
-  const shownCount = isShort ? requiredHeadcount - missingHeadcount : headcount;
+  const shownCount = isUnderstaffed ? requiredHeadcount - missingHeadcount : headcount;
   const counts = { date: formatDate(date, 'long'), headcount, required: requiredHeadcount };
   const label = formatList([
     ...(isToday ? [t('common.today')] : []),
     t(requiredHeadcount > 0 ? 'week.headcountOfNeed' : 'week.headcount', counts),
-    ...(isShort ? [t('week.understaffed')] : []),
+    ...(isUnderstaffed ? [t('week.understaffed')] : []),
   ]);
 
   return (
@@ -53,13 +53,13 @@ function DayHeading({
       </View>
       <Text
         variant="small"
-        color={isShort ? 'warning' : 'secondaryText'}
+        color={isUnderstaffed ? 'warning' : 'secondaryText'}
         isCentered
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.headcount, isShort && styles.shortHeadcount]}
+        style={[styles.headcount, isUnderstaffed && styles.shortHeadcount]}
       >
         {requiredHeadcount > 0 ? `${shownCount}/${requiredHeadcount}` : shownCount}
-        {isShort && '!'}
+        {isUnderstaffed && '!'}
       </Text>
     </Touchable>
   );

@@ -75,6 +75,6 @@ export function WeekHeader(): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs },
   pager: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  // A fixed width keeps the arrow under the thumb while the dates change.
+  // A fixed width keeps the arrows in position while the dates change.
   range: { flex: 1, maxWidth: 150, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -26,7 +26,8 @@ function memoizeByText<Value>(read: (text: string) => Value): (text: string) => 
     const cached = values.get(text);
     if (cached !== undefined) return cached;
     const value = read(text);
-    enforceLimit('tooManyTexts', values.set(text, value).size);
+    values.set(text, value);
+    enforceLimit('tooManyTexts', values.size);
     return value;
   };
 }

@@ -10,7 +10,7 @@ function toDayInterval(range: TimeRange): Interval {
 }
 
 /** For two ranges that start on the same date. */
-export function rangesOverlap(first: TimeRange, second: TimeRange): boolean {
+export function areRangesOverlapping(first: TimeRange, second: TimeRange): boolean {
   return intervalsOverlap(toDayInterval(first), toDayInterval(second));
 }
 

@@ -2,7 +2,7 @@ import type { TimeRange } from '../../../schedule/types';
 import type { Entry, ParseContext } from '../types';
 import { isShortCode, matchWords, toWordKey } from '../words/sheetWords';
 import { findExactPreset, matchPreset } from './matchPreset';
-import { rangesOverlap } from './ranges';
+import { areRangesOverlapping } from './ranges';
 import { readHours } from './readHours';
 
 const MAX_ENTRY_LENGTH = 160;
@@ -33,7 +33,7 @@ function readCombination(text: string, context: ParseContext): Entry | null {
   const presets = parts.flatMap((part) => matchPreset(part, context) ?? []);
   if (presets.length < parts.length) return null;
   const hasOverlap = presets.some((preset, index) =>
-    presets.slice(0, index).some((other) => rangesOverlap(preset, other)),
+    presets.slice(0, index).some((other) => areRangesOverlapping(preset, other)),
   );
   return hasOverlap ? { kind: 'unknown' } : createWork(presets);
 }
@@ -52,11 +52,11 @@ function readLabelledWord(text: string, context: ParseContext): Entry | null {
   }
   const [firstWord = '', ...otherWords] = text.split(/\s+/);
   const preset = presets[0] ?? findExactPreset(firstWord, context);
-  const saysMore =
+  const hasQualifier =
     presets.length > 1 ||
     /\d/.test(otherWords.join('')) ||
     matchWords(text, context.languages).partial.includes('off');
-  return preset && !saysMore ? createWork([preset]) : null;
+  return preset && !hasQualifier ? createWork([preset]) : null;
 }
 
 function readWords(text: string, context: ParseContext): Entry | null {

@@ -9,7 +9,7 @@ import type { TimeRange } from '../../../schedule/types';
 import type { Entry, ParseContext } from '../types';
 import { matchWords } from '../words/sheetWords';
 import { getRemainder, parseCell, selectLongest } from './parseCell';
-import { containsRange, rangesOverlap } from './ranges';
+import { containsRange, areRangesOverlapping } from './ranges';
 import { readDayLabel } from './readDayLabel';
 import { removeNextDayMarks } from './readTime';
 
@@ -41,7 +41,8 @@ export function resolveRanges(
       previous && alternative && range.start < previous.end && alternative.start >= previous.end;
     const chosen = isLater ? alternative : range;
     if (getWallClockMinutes(chosen) > MAX_SHIFT_MINUTES) return { kind: 'unread', reason: 'tooLong' };
-    if (ranges.some((other) => rangesOverlap(other, chosen))) return { kind: 'unread', reason: 'unclear' };
+    if (ranges.some((other) => areRangesOverlapping(other, chosen)))
+      return { kind: 'unread', reason: 'unclear' };
     isAssumed ||= !from.dayPart && !to.dayPart && toMinutes(chosen.start) !== getLiteralMinutes(from);
     ranges.push(chosen);
   }

@@ -30,10 +30,10 @@ function readNumericTime(text: string): SpokenTime | null {
     return { hour: Number(compactHour), minute: Number(compactMinute), is24Hour: text.startsWith('0') };
   const [, whole, fraction] = /^([12]?\d|\d{5})[.,](\d+)$/.exec(text) ?? [];
   if (whole === undefined || fraction === undefined) return null;
-  const share = Number(`0.${fraction}`);
+  const fractionValue = Number(`0.${fraction}`);
   if (whole.length > 2 || (whole === '0' && !/^(15|30?|45)$/.test(fraction)))
-    return createExactTime(Math.round(share * MINUTES_PER_DAY));
-  if (/^(25|5|75)$/.test(fraction)) return { hour: Number(whole), minute: share * MINUTES_PER_HOUR };
+    return createExactTime(Math.round(fractionValue * MINUTES_PER_DAY));
+  if (/^(25|5|75)$/.test(fraction)) return { hour: Number(whole), minute: fractionValue * MINUTES_PER_HOUR };
   return /^[0-4]$/.test(fraction) ? { hour: Number(whole), minute: Number(fraction) * 10 } : null;
 }
 

@@ -2,7 +2,7 @@ import { isMonthFirst } from '../../../requests/days/regions';
 import { countDaysBetween } from '../../../schedule/dates';
 import type { DateOrder, ParseContext, ScannedSheet } from '../types';
 import { type DatedTable, type DateQuestion, dateTable, type DatingOptions } from './dateTable';
-import { fitsWeekday } from './walkDays';
+import { fitsWeekday } from './propagateDates';
 
 /** Read in the wrong order, consecutive days are a month apart. */
 const MIN_JUMP_DAY_COUNT = 28;
@@ -14,7 +14,7 @@ export interface DatedSheets {
   foreignOrder: DateOrder | null;
 }
 
-function dateInOrder(
+function dateTablesInOrder(
   sheets: readonly ScannedSheet[],
   options: Pick<DatingOptions, 'context' | 'order' | 'answers'>,
 ): DatedTable[] | DateQuestion {
@@ -54,15 +54,16 @@ export function dateSheets(
   const [order, otherOrder]: [DateOrder, DateOrder] = isMonthFirst(context)
     ? ['monthFirst', 'dayFirst']
     : ['dayFirst', 'monthFirst'];
-  const tables = dateInOrder(sheets, { context, order, answers });
+  const tables = dateTablesInOrder(sheets, { context, order, answers });
   if (!Array.isArray(tables)) return tables;
   const [contradictionCount, jumpCount] = [countContradictions(tables, order), countJumps(tables)];
   if (contradictionCount === 0 && jumpCount === 0) return { tables, foreignOrder: null };
 
-  const otherTables = dateInOrder(sheets, { context, order: otherOrder, answers });
+  const otherTables = dateTablesInOrder(sheets, { context, order: otherOrder, answers });
   if (!Array.isArray(otherTables)) return { tables, foreignOrder: null };
-  const advantage = contradictionCount - countContradictions(otherTables, otherOrder);
+  const contradictionDifference = contradictionCount - countContradictions(otherTables, otherOrder);
   const isProven =
-    advantage > 0 || (advantage === 0 && jumpCount - countJumps(otherTables) >= MIN_PROVING_JUMP_COUNT);
+    contradictionDifference > 0 ||
+    (contradictionDifference === 0 && jumpCount - countJumps(otherTables) >= MIN_PROVING_JUMP_COUNT);
   return isProven ? { tables: otherTables, foreignOrder: otherOrder } : { tables, foreignOrder: null };
 }

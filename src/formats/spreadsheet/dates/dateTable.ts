@@ -12,7 +12,7 @@ import {
   type PivotDates,
 } from './pivotDates';
 import { type Caption, readCaption } from './readCaption';
-import { buildDate, type DayParts, fitsWeekday, walkDays } from './walkDays';
+import { buildDate, type DayParts, fitsWeekday, propagateDates } from './propagateDates';
 
 /** The answer is a date in the month of the day at `cell`, or that day's date. Its key is the cell's address. */
 export type DateQuestion = { cell: Cell } & ({ kind: 'month' } | { kind: 'week'; weekday: Weekday });
@@ -39,13 +39,13 @@ function countParts({ day, month, year }: DayParts): number {
 }
 
 /** A wrong weekday outweighs any number of gaps, such as a 1 after a 30 in a month of 31 days. */
-function measureMisfit(days: readonly DayParts[], dates: readonly (IsoDate | null)[]): number {
-  return days.reduce((misfit, parts, index) => {
+function scoreMismatch(days: readonly DayParts[], dates: readonly (IsoDate | null)[]): number {
+  return days.reduce((mismatchScore, parts, index) => {
     const [previous, date] = [dates[index - 1], dates[index]];
-    if (!date) return misfit;
+    if (!date) return mismatchScore;
     const hasGap =
       index > 0 && parts.month === undefined && (!previous || countDaysBetween(previous, date) !== 1);
-    return misfit + (fitsWeekday(parts, date) ? 0 : days.length) + Number(hasGap);
+    return mismatchScore + (fitsWeekday(parts, date) ? 0 : days.length) + Number(hasGap);
   }, 0);
 }
 
@@ -119,12 +119,12 @@ export function dateTable(table: Table, options: DatingOptions): DatedTable | Da
   const days = listDayParts(tableDays, options.order);
   const pivot = days.reduce((best, parts) => (countParts(parts) > countParts(best) ? parts : best));
   const chooseDates = (pivotDates: readonly IsoDate[]): (IsoDate | null)[] => {
-    let best = { dates: [] as (IsoDate | null)[], misfit: Infinity };
+    let best = { dates: [] as (IsoDate | null)[], mismatchScore: Infinity };
     for (const pivotDate of pivotDates) {
-      const dates = walkDays(days, days.indexOf(pivot), pivotDate, table.isSequence);
-      const misfit = measureMisfit(days, dates);
-      if (misfit < best.misfit) best = { dates, misfit };
-      if (misfit === 0) break;
+      const dates = propagateDates(days, days.indexOf(pivot), pivotDate, table.isSequence);
+      const mismatchScore = scoreMismatch(days, dates);
+      if (mismatchScore < best.mismatchScore) best = { dates, mismatchScore };
+      if (mismatchScore === 0) break;
     }
     return best.dates;
   };

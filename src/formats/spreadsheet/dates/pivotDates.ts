@@ -3,7 +3,7 @@ import { narrowByPreferences } from '../../../requests/narrowByPreferences';
 import { addDays, DAYS_PER_WEEK, getFirstDateOfWeek, getWeekRange, listDates } from '../../../schedule/dates';
 import type { IsoDate } from '../../../schedule/types';
 import type { Caption } from './readCaption';
-import { buildDate, type DayParts, fitsWeekday, sortByDistance } from './walkDays';
+import { buildDate, type DayParts, fitsWeekday, sortByDistance } from './propagateDates';
 
 /** Within this many years either way, a date falls on every weekday. */
 const MAX_YEAR_DISTANCE = 6;
@@ -34,7 +34,7 @@ function listByYear(
 }
 
 /** A year that stands alone in a title: "Rota 2027". */
-function findLoneYear(captions: readonly Caption[]): number | undefined {
+function findStandaloneYear(captions: readonly Caption[]): number | undefined {
   return captions.find(({ year, month }) => year !== undefined && month === undefined)?.year;
 }
 
@@ -54,7 +54,7 @@ export function listDatesOfMonthDay(
   );
   // 28 December under "January 2027" is in 2026.
   const captionYear = caption?.year && caption.year + Math.round(((caption.month ?? month) - month) / 13);
-  return listByYear(pivot.year ?? captionYear ?? findLoneYear(captions), today, (year) => [
+  return listByYear(pivot.year ?? captionYear ?? findStandaloneYear(captions), today, (year) => [
     buildDate(year, month, day),
   ]);
 }
@@ -66,7 +66,7 @@ function getIsoWeekStart(year: number, isoWeek: number): IsoDate {
 function listDatesInIsoWeek(day: number, captions: readonly Caption[], today: IsoDate): PivotDates | null {
   const isoWeek = captions.find((caption) => caption.isoWeek !== undefined)?.isoWeek;
   if (isoWeek === undefined) return null;
-  const pivotDates = listByYear(findLoneYear(captions), today, (year) =>
+  const pivotDates = listByYear(findStandaloneYear(captions), today, (year) =>
     listDates(getWeekRange(getIsoWeekStart(year, isoWeek))).filter((date) => splitDate(date).day === day),
   );
   return pivotDates.dates.length > 0 ? pivotDates : null;
@@ -97,7 +97,7 @@ export function listDatesOfDayNumber(
   const startsEarlier =
     day === undefined ? laterNumbers.length >= MIN_DAYS_IN_TITLE_MONTH : laterNumbers.includes(day);
   const likelyMonths = startsEarlier ? [month - 1, month] : [month, month - 1];
-  return listByYear(caption.year ?? findLoneYear(captions), today, (year) =>
+  return listByYear(caption.year ?? findStandaloneYear(captions), today, (year) =>
     (isFirstMonthCertain ? [month] : likelyMonths).map((firstMonth) =>
       buildDate(year, firstMonth, firstNumber),
     ),

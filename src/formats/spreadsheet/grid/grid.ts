@@ -75,8 +75,10 @@ export function buildGrids(sheets: readonly RawSheet[]): Grid[] {
   return sheets.map(({ name, isHidden, cells, merges }) => {
     const usedRows = listDistinctSorted(cells.map(({ row }) => row));
     const usedColumns = listDistinctSorted(cells.map(({ column }) => column));
-    enforceLimit('tooManyRows', (totals.rowCount += usedRows.length));
-    enforceLimit('tooManyCells', (totals.cellCount += usedRows.length * usedColumns.length));
+    totals.rowCount += usedRows.length;
+    enforceLimit('tooManyRows', totals.rowCount);
+    totals.cellCount += usedRows.length * usedColumns.length;
+    enforceLimit('tooManyCells', totals.cellCount);
 
     const rowIndexes = new Map(usedRows.map((row, index) => [row, index]));
     const columnIndexes = new Map(usedColumns.map((column, index) => [column, index]));
@@ -91,7 +93,8 @@ export function buildGrids(sheets: readonly RawSheet[]): Grid[] {
       if (!cell) continue;
       const width = listIndexesUpTo(usedColumns, left, last.c).length;
       const coveredRows = listIndexesUpTo(usedRows, top, last.r);
-      enforceLimit('tooManyCells', (totals.mergedCount += width * coveredRows.length));
+      totals.mergedCount += width * coveredRows.length;
+      enforceLimit('tooManyCells', totals.mergedCount);
       for (const index of coveredRows) rows[index]?.fill(cell, left, left + width);
     }
     return { name, isHidden, rows };

@@ -33,10 +33,13 @@ export function readCsv(bytes: Uint8Array): RawSheet {
       if (errors.length > 0) throw new SheetRefusalError({ type: 'brokenQuotes', row: row + 1 });
       fields.forEach((field, column) => {
         const text = field && cleanText(unescapeFormula(field));
-        if (text !== '') enforceLimit('tooManyCells', cells.push({ sheetName: '', row, column, text }));
+        if (text !== '') cells.push({ sheetName: '', row, column, text });
+        enforceLimit('tooManyCells', cells.length);
       });
-      if (cells.at(-1)?.row === row) enforceLimit('tooManyRows', ++filledRowCount);
-      enforceLimit('tooManyRows', ++row, MAX_LINE_COUNT);
+      if (cells.at(-1)?.row === row) filledRowCount += 1;
+      row += 1;
+      enforceLimit('tooManyRows', filledRowCount);
+      enforceLimit('tooManyRows', row, MAX_LINE_COUNT);
     },
   });
   return { name: '', isHidden: false, cells, merges: [] };

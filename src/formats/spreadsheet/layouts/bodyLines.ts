@@ -83,5 +83,3 @@ export function describeLines(lines: readonly Line[], shape: BlockShape, reader:
     };
   });
 }
-
-/** A total, or the headcount of a shift. A name that only contains such a word needs numbers after it. */

@@ -48,7 +48,7 @@ function hasDayNumbers({ days }: UntitledTable): boolean {
   return days.some(({ label }) => label.dayFirst.day !== undefined);
 }
 
-function namesWeek(text: string, { context }: CellReader): boolean {
+function isWeekTitle(text: string, { context }: CellReader): boolean {
   if (!/\p{Nd}/u.test(text)) return false;
   const { day, hasWeekNumber = false } = readCaption(text, context, 'dayFirst');
   return day !== undefined || hasWeekNumber;
@@ -73,7 +73,8 @@ export function splitPeopleByWeek(table: UntitledTable, source: CaptionSource, r
       ? labelCells.map(({ text }) => text)
       : [joinTexts(cells.length > 2 ? labelCells : cells)];
     const text = texts.find(
-      (candidate) => namesWeek(candidate, reader) && !reader.matchWords(candidate).partial.includes('total'),
+      (candidate) =>
+        isWeekTitle(candidate, reader) && !reader.matchWords(candidate).partial.includes('total'),
     );
     return text === undefined ? [] : { row, text };
   });
@@ -98,7 +99,7 @@ export function splitDaysByWeek(table: UntitledTable, source: CaptionSource, rea
   for (const day of table.days) {
     const captions = listCaptions(day);
     const unreadCells = weeks.length === 0 ? table.unreadCells : [];
-    if (weeks.length === 0 || captions.some((text) => namesWeek(text, reader)))
+    if (weeks.length === 0 || captions.some((text) => isWeekTitle(text, reader)))
       weeks.push({ days: [], isSequence: true, captions, records: [], unreadCells });
     weeks.at(-1)?.days.push(day);
     weeks.at(-1)?.records.push(...(recordsByDay.get(day) ?? []));

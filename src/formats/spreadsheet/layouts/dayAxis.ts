@@ -8,8 +8,8 @@ import type { DateParts, DayLabel } from '../types';
 /** A sheet's first header must be among this many rows or columns that have a value. */
 export const MAX_LINES_BEFORE_HEADER = 60;
 const MIN_WEAK_DAY_COUNT = 5;
-const MIN_WEAK_STEP_SHARE = 0.75;
-const MIN_STEP_SHARE = 0.5;
+const MIN_WEAK_STEP_RATIO = 0.75;
+const MIN_STEP_RATIO = 0.5;
 const SHORTEST_MONTH_LENGTH = 28;
 
 /** The lines `from` to `to`, inclusive, that name the days of one block. */
@@ -38,8 +38,8 @@ function isStep(first: DayLabel, second: DayLabel, maxStep: number): boolean {
   );
 }
 
-/** The share of neighbouring labels in which the second is at most `maxStep` days after the first. */
-export function getStepShare(labels: readonly DayLabel[], maxStep: number): number {
+/** The fraction of neighbouring labels in which the second is at most `maxStep` days after the first. */
+export function getStepRatio(labels: readonly DayLabel[], maxStep: number): number {
   const steps = labels.filter((label, index) => {
     const next = labels[index + 1];
     return next && isStep(label, next, maxStep);
@@ -48,7 +48,7 @@ export function getStepShare(labels: readonly DayLabel[], maxStep: number): numb
 }
 
 export function isDescending(labels: readonly DayLabel[]): boolean {
-  return getStepShare([...labels].reverse(), 1) > getStepShare(labels, 1);
+  return getStepRatio([...labels].reverse(), 1) > getStepRatio(labels, 1);
 }
 
 /** The labels of `line`, a day that is repeated over several positions once. */
@@ -63,8 +63,8 @@ function countEntries(line: Line, reader: CellReader): number {
     .length;
 }
 
-function isInOrder(labels: readonly DayLabel[], maxStep: number, minShare: number): boolean {
-  return [labels, [...labels].reverse()].some((ordered) => getStepShare(ordered, maxStep) >= minShare);
+function isInOrder(labels: readonly DayLabel[], maxStep: number, minRatio: number): boolean {
+  return [labels, [...labels].reverse()].some((ordered) => getStepRatio(ordered, maxStep) >= minRatio);
 }
 
 /** Numbers and initials are days only in a long run without gaps, since codes and counts look the same. */
@@ -72,8 +72,8 @@ function isAxis(line: Line, minDayCount: number, reader: CellReader): boolean {
   const labels = listLabels(line, reader);
   const strongLabels = labels.filter(({ isWeak }) => !isWeak);
   const isRun =
-    (strongLabels.length >= minDayCount && isInOrder(strongLabels, DAYS_PER_WEEK, MIN_STEP_SHARE)) ||
-    (labels.length >= MIN_WEAK_DAY_COUNT && isInOrder(labels, 1, MIN_WEAK_STEP_SHARE));
+    (strongLabels.length >= minDayCount && isInOrder(strongLabels, DAYS_PER_WEEK, MIN_STEP_RATIO)) ||
+    (labels.length >= MIN_WEAK_DAY_COUNT && isInOrder(labels, 1, MIN_WEAK_STEP_RATIO));
   return isRun && countEntries(line, reader) < labels.length;
 }
 
@@ -104,7 +104,7 @@ function isShortAxis(line: Line, axis: Line, acceptsWeak: boolean, reader: CellR
   const isAtMonthEdge = labels.some(
     ({ isWeak, dayFirst: { day = 1 } }) => !isWeak || day === 1 || day >= SHORTEST_MONTH_LENGTH,
   );
-  return !hasOwnLabel && (isAtMonthEdge || labels.length > 2) && isInOrder(labels, 1, MIN_STEP_SHARE);
+  return !hasOwnLabel && (isAtMonthEdge || labels.length > 2) && isInOrder(labels, 1, MIN_STEP_RATIO);
 }
 
 /** True when `line` starts with the day after the last of `axis`, in the position of its first. */
@@ -139,7 +139,8 @@ export function findAxisBands(lines: readonly Line[], minDayCount: number, reade
     else if (!axis || !isShortAxis(line, axis, followsBand || continuesAxis(line, axis, reader), reader))
       continue;
 
-    enforceLimit('tooManyCells', (dayCount += listLabels(line, reader).length), MAX_HEADER_COUNT);
+    dayCount += listLabels(line, reader).length;
+    enforceLimit('tooManyCells', dayCount, MAX_HEADER_COUNT);
     const lineAbove = lines[index - 1] ?? [];
     // A single full date above the days is a title.
     const startsAbove =

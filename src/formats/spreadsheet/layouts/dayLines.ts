@@ -2,7 +2,7 @@ import type { CellReader } from '../cells/cellReader';
 import { getDayKey } from '../cells/readDayLabel';
 import { type Cell, type Line, listCells } from '../grid/grid';
 import type { TableDay } from '../types';
-import { getStepShare, listLabels } from './dayAxis';
+import { getStepRatio, listLabels } from './dayAxis';
 
 /** From a Friday to a Monday. */
 const MAX_RUN_STEP = 3;
@@ -19,11 +19,11 @@ function hasMonth({ label }: TableDay): boolean {
 
 function areInRun(first: TableDay | undefined, second: TableDay | undefined): boolean {
   if (!first || !second) return false;
-  return isSameDay(first, second) || getStepShare([first.label, second.label], MAX_RUN_STEP) > 0;
+  return isSameDay(first, second) || getStepRatio([first.label, second.label], MAX_RUN_STEP) > 0;
 }
 
 /** Only the cells of `line` that are days. A title has a date too, but it is not next to the day that follows it. */
-function keepDays(line: Line, reader: CellReader): Line {
+function filterDayCells(line: Line, reader: CellReader): Line {
   const days = listCells(line).map((cell) => {
     const label = reader.readDayLabel(cell.text);
     return label ? { cell, label } : undefined;
@@ -49,13 +49,14 @@ function keepDays(line: Line, reader: CellReader): Line {
 
 /** A line of week numbers, or a date that is merged over a week, says nothing of single days. */
 export function listDayLines(band: readonly Line[], reader: CellReader): Line[] {
-  const lines = band.map((line) => keepDays(line, reader));
+  const lines = band.map((line) => filterDayCells(line, reader));
   const countDays = (line: Line): number => listLabels(line, reader).length;
-  const [finest = []] = [...lines].sort((first, second) => countDays(second) - countDays(first));
+  const [densestLine = []] = [...lines].sort((first, second) => countDays(second) - countDays(first));
   return lines.filter((line) => {
     const isFilled = line.map(Boolean);
     return (
-      countDays(line) * 2 > countDays(finest.slice(isFilled.indexOf(true), isFilled.lastIndexOf(true) + 1))
+      countDays(line) * 2 >
+      countDays(densestLine.slice(isFilled.indexOf(true), isFilled.lastIndexOf(true) + 1))
     );
   });
 }

@@ -34,7 +34,7 @@ interface Column {
   cells: Cell[];
 }
 
-function isMostly({ cells }: Column, predicate: (text: string) => boolean): boolean {
+function matchesMostCells({ cells }: Column, predicate: (text: string) => boolean): boolean {
   return cells.filter(({ text }) => predicate(text)).length * 2 > cells.length;
 }
 
@@ -43,13 +43,13 @@ function findDayColumns(columns: readonly Column[], reader: CellReader): Column[
   const dayColumns = columns.filter(
     (column) =>
       !isNameRole(column.role) &&
-      isMostly(column, (text) => {
+      matchesMostCells(column, (text) => {
         const label = reader.readDayLabel(text);
         return label !== null && (!label.isWeak || column.role === 'date');
       }),
   );
   const hasPart = (column: Column, part: 'day' | 'month'): boolean =>
-    isMostly(column, (text) => reader.readDayLabel(text)?.dayFirst[part] !== undefined);
+    matchesMostCells(column, (text) => reader.readDayLabel(text)?.dayFirst[part] !== undefined);
   const [dateColumn] = narrowByPreferences(
     dayColumns.filter((column) => hasPart(column, 'day') && column.role !== 'detail'),
     [
@@ -83,7 +83,8 @@ export function findListColumns(header: Line, rows: readonly Line[], reader: Cel
   const dayColumns = findDayColumns(columns, reader);
   const isTime = (text: string): boolean => reader.readTime(text) !== null;
   const isPlainDate = (text: string): boolean => !isTime(text) && reader.readDayLabel(text)?.isWeak === false;
-  const hasEntries = (column: Column): boolean => isMostly(column, (text) => isKnownEntry(text, reader));
+  const hasEntries = (column: Column): boolean =>
+    matchesMostCells(column, (text) => isKnownEntry(text, reader));
 
   const nameCandidates = columns
     .filter((column) => !hasEntries(column))
@@ -92,7 +93,7 @@ export function findListColumns(header: Line, rows: readonly Line[], reader: Cel
         isNameRole(column.role) ||
         (!column.role &&
           !dayColumns.includes(column) &&
-          !isMostly(column, isTime) &&
+          !matchesMostCells(column, isTime) &&
           column.cells.length * 2 > fullRows.length),
     )
     .map((column) =>
@@ -103,17 +104,17 @@ export function findListColumns(header: Line, rows: readonly Line[], reader: Cel
   const valueColumns = columns.filter(
     (column) =>
       !namePositions.includes(column.position) &&
-      (column.role === 'shift' || column.role === 'hours' || !isMostly(column, isPlainDate)),
+      (column.role === 'shift' || column.role === 'hours' || !matchesMostCells(column, isPlainDate)),
   );
   const hasEdges =
     valueColumns.some(({ role }) => role === 'start') && valueColumns.some(({ role }) => role === 'end');
   // Beside a column of shifts, plain numbers are ids or counts rather than times.
   const isCount = (column: Column): boolean =>
-    isMostly(column, (text) => /^\d+$/.test(text)) &&
+    matchesMostCells(column, (text) => /^\d+$/.test(text)) &&
     valueColumns.some((other) => other.role === 'shift' || hasEntries(other));
   const slotColumns = valueColumns.flatMap((column): ListColumns['slotColumns'] => {
     const { position, role } = column;
-    const hasTimes = isMostly(column, (text) => isTime(text) || isKnownEntry(text, reader));
+    const hasTimes = matchesMostCells(column, (text) => isTime(text) || isKnownEntry(text, reader));
     const sharesHeader = role === 'hours' && isHeaderShared(header, position);
     if (!hasEdges && (isEdgeRole(role) || (hasTimes && (sharesHeader || (!role && !isCount(column))))))
       return [{ position, role: undefined }];
@@ -127,7 +128,8 @@ export function findListColumns(header: Line, rows: readonly Line[], reader: Cel
   if (namePositions.length === 0 || !hasShifts) return null;
   const endDayColumn = columns.find(
     (column) =>
-      column.role === 'end' && isMostly(column, (text) => reader.readDayLabel(text)?.isWeak === false),
+      column.role === 'end' &&
+      matchesMostCells(column, (text) => reader.readDayLabel(text)?.isWeak === false),
   );
   return {
     namePositions,

@@ -6,7 +6,7 @@ import { type CellReader, isKnownCode, isKnownEntry } from '../cells/cellReader'
 import { getDayKey, mergeDayLabels } from '../cells/readDayLabel';
 import { type Cell, joinTexts, type Line, listCells } from '../grid/grid';
 import type { LocatedEntry, Table, TableDay, TablePerson, TableRecord } from '../types';
-import { getStepShare } from './dayAxis';
+import { getStepRatio } from './dayAxis';
 import type { ListColumns } from './listColumns';
 import { readPerson } from './names';
 import { readSlot, type SlotCell } from './readSlot';
@@ -69,7 +69,7 @@ function checkEndDay(entries: LocatedEntry[], day: TableDay | null, endDay: Tabl
   if (!day || !endDay) return entries;
   const [start, end] = [day.label.dayFirst, endDay.label.dayFirst];
   if (start.day === end.day && start.month === end.month) return entries;
-  const isNextDay = getStepShare([day.label, endDay.label], 1) > 0;
+  const isNextDay = getStepRatio([day.label, endDay.label], 1) > 0;
   return entries.flatMap((located): LocatedEntry[] => {
     if (located.entry.kind !== 'work')
       return [located, { cell: endDay.cell, entry: { kind: 'unread', reason: 'unclear' } }];
@@ -82,7 +82,7 @@ function checkEndDay(entries: LocatedEntry[], day: TableDay | null, endDay: Tabl
 function areNumberedInOrder(days: readonly TableDay[]): boolean {
   return (
     days.length > 1 &&
-    getStepShare(
+    getStepRatio(
       days.map(({ label }) => ({ ...label, weekdays: [] })),
       DAYS_PER_WEEK,
     ) === 1

@@ -20,7 +20,7 @@ export function isNameRole(role: HeaderRole | undefined): boolean {
   return NAME_ROLES.includes(role);
 }
 
-function mayBeName(text: string, reader: CellReader): boolean {
+function isPossibleName(text: string, reader: CellReader): boolean {
   return (
     /\p{L}/u.test(text) &&
     !/^\S{0,4}\d+$/.test(text) &&
@@ -33,7 +33,9 @@ function mayBeName(text: string, reader: CellReader): boolean {
 }
 
 export function listPossibleNames(cells: Line, reader: CellReader): string[] {
-  return [...new Set(listCells(cells).map(({ text }) => text))].filter((text) => mayBeName(text, reader));
+  return [...new Set(listCells(cells).map(({ text }) => text))].filter((text) =>
+    isPossibleName(text, reader),
+  );
 }
 
 /** The position of the names, or those of first name and surname. Without a header it has the most distinct names. */

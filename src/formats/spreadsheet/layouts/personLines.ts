@@ -18,6 +18,7 @@ export interface PersonLines {
   lines: { line: Line; role: HeaderRole | undefined }[];
 }
 
+/** A total, or the headcount of a shift. A name that only contains such a word needs numbers after it. */
 function isSummary({ labelCells, person, dayCells, hasOnlyAmounts }: BodyLine, reader: CellReader): boolean {
   const hasTotalWord = ({ text }: Cell): boolean => reader.matchWords(text).partial.includes('total');
   if (!person) return labelCells.some(hasTotalWord);
@@ -64,7 +65,7 @@ function removeOtherLines(body: readonly BodyLine[], reader: CellReader): (BodyL
 }
 
 /** True when an empty row or column lies between the two lines. */
-function areApart(first: Line, second: Line): boolean {
+function hasGapBetween(first: Line, second: Line): boolean {
   return second.every((cell, position) => {
     const other = first[position];
     return !cell || !other || cell.row - other.row + (cell.column - other.column) > 1;
@@ -79,7 +80,7 @@ function groupLines(body: readonly (BodyLine | null)[]): BodyLine[][] {
     .slice(0, lastNamedIndex)
     .filter((bodyLine) => bodyLine !== null)
     .filter(({ dayCells }) => dayCells.length > 0);
-  const hasPrecedent = ({ role, hasOnlyAmounts }: BodyLine): boolean =>
+  const hasSimilarEarlierLine = ({ role, hasOnlyAmounts }: BodyLine): boolean =>
     earlierLines.length === 0 ||
     (!role && !hasOnlyAmounts) ||
     earlierLines.some((other) => !other.person && other.role === role);
@@ -95,7 +96,7 @@ function groupLines(body: readonly (BodyLine | null)[]): BodyLine[][] {
       !person &&
       index > lastNamedIndex &&
       !isEdgeRole(role) &&
-      (areApart(previous?.line ?? [], line) || !hasPrecedent(bodyLine));
+      (hasGapBetween(previous?.line ?? [], line) || !hasSimilarEarlierLine(bodyLine));
     const continuesGroup = person
       ? person.cell === owner?.cell ||
         (role !== undefined &&

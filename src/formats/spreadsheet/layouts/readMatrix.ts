@@ -38,7 +38,7 @@ function listRecords(
 }
 
 /** The positions among or next to the days whose header is neither a day nor a known word: a mistyped day. */
-function listStrayPositions({ band }: Block, spans: readonly DaySpan[], reader: CellReader): number[] {
+function listUnrecognizedPositions({ band }: Block, spans: readonly DaySpan[], reader: CellReader): number[] {
   const dayPositions = new Set(spans.flatMap(({ positions }) => positions));
   const [first = 0, last = 0] = [spans[0]?.positions[0], spans.at(-1)?.positions.at(-1)];
   return [...(band[0] ?? []).keys()].filter(
@@ -59,7 +59,7 @@ function readBlock(block: Block, reader: CellReader): UntitledTable | null {
   if (isMirrored(block, firstGroup[0] ?? 0, reader)) return readBlock(mirrorBlock(block), reader);
   const allNamePositions = new Set(nameGroups.flat());
   const spans = listDaySpans(block, (position) => allNamePositions.has(position), reader);
-  const strayPositions = listStrayPositions(block, spans, reader).filter(
+  const unrecognizedPositions = listUnrecognizedPositions(block, spans, reader).filter(
     (position) => !allNamePositions.has(position),
   );
   const positionRoles = listPositionRoles(block, reader);
@@ -73,14 +73,14 @@ function readBlock(block: Block, reader: CellReader): UntitledTable | null {
       narrowByPreferences(positions, [(position) => SLOT_ROLES.includes(positionRoles[position])]),
     );
     const { people, unreadCells } = listPersonLines(block.body, { namePositions, dayPositions }, reader);
-    const strayCells = people
+    const unrecognizedCells = people
       .flatMap(({ lines }) => lines)
-      .flatMap(({ line }) => listCells(strayPositions.map((position) => line[position])))
+      .flatMap(({ line }) => listCells(unrecognizedPositions.map((position) => line[position])))
       .filter(({ text }) => isKnownEntry(text, reader))
       .map((cell): UnreadCell => ({ cell, reason: 'outsideTable' }));
     return {
       records: people.flatMap((person) => listRecords(person, groupSpans, positionRoles, reader)),
-      unreadCells: [...unreadCells, ...strayCells],
+      unreadCells: [...unreadCells, ...unrecognizedCells],
     };
   });
   return {

@@ -1,7 +1,7 @@
 import { resolveRange } from '../../../requests/hours/resolveHours';
 import type { TimeRange } from '../../../schedule/types';
 import { type CellReader, hasCodeShape, isAmount } from '../cells/cellReader';
-import { containsRange, rangesOverlap } from '../cells/ranges';
+import { containsRange, areRangesOverlapping } from '../cells/ranges';
 import { isErrorValue } from '../cells/readEntry';
 import { resolveRanges, type WrittenRange } from '../cells/readHours';
 import type { Cell } from '../grid/grid';
@@ -145,7 +145,9 @@ function combineCells(slot: readonly SlotCell[], reader: CellReader): LocatedEnt
       return plainEntries.includes(located) && isLabel(located.cell) && (ownRanges.length > 0 || index > 0);
     if (entry.kind === 'off') return hasWork;
     if (entry.kind !== 'work' || entry.hasOwnTimes) return false;
-    return hasEdgeTimes || entry.ranges.some((range) => ownRanges.some((own) => rangesOverlap(own, range)));
+    return (
+      hasEdgeTimes || entry.ranges.some((range) => ownRanges.some((own) => areRangesOverlapping(own, range)))
+    );
   };
   const breakCells = listByRole(slot, 'break');
   return entries

@@ -29,7 +29,7 @@ export function detectSheetLanguages(grids: readonly Grid[], appLanguage: Langua
     keys.filter((key) => isSheetWord(key, language)).length +
     words.filter((word) => isWeekdayName(word, language)).length;
 
-  // One word more proves nothing: "Off" and "Total" turn up in every language.
+  // Another language needs a margin of two words, since "Off" and "Total" occur in every language.
   let best = { language: appLanguage, wordCount: countKnownWords(appLanguage) + 1 };
   for (const language of best.wordCount > CONCLUSIVE_WORD_COUNT ? [] : LANGUAGES) {
     const wordCount = countKnownWords(language);

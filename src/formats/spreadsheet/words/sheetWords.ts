@@ -106,13 +106,12 @@ export function isSheetWord(key: string, language: Language): boolean {
 }
 
 function listSubstrings(word: string): string[] {
-  return [...word]
-    .flatMap((_, start) =>
-      Array.from({ length: MAX_UNSPACED_WORD_LENGTH - 1 }, (__, index) =>
-        word.slice(start, start + index + 2),
-      ),
-    )
-    .filter((substring) => substring.length > 1);
+  const substrings: string[] = [];
+  for (let start = 0; start < word.length; start++) {
+    const lastEnd = Math.min(word.length, start + MAX_UNSPACED_WORD_LENGTH);
+    for (let end = start + 2; end <= lastEnd; end++) substrings.push(word.slice(start, end));
+  }
+  return substrings;
 }
 
 /** Each word, each pair of words, and in a script without spaces each run of characters. */

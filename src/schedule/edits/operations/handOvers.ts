@@ -49,7 +49,7 @@ function listHandOvers(request: RequestDraft): HandOver[] {
 
 /**
  * Applies every swap and cover at once, so that in "Ben covers Ana, Carl covers Ben" Carl gets only Ben's
- * own shift. Returns the ids of the shifts that changed hands.
+ * own shift. Returns the ids of the shifts that were reassigned.
  */
 export function applyHandOvers(request: RequestDraft): Set<string> {
   const handOvers = listHandOvers(request);

@@ -20,7 +20,7 @@ import { RotaPreview } from '../RotaPreview';
 import { useExportForm } from '../useExportForm';
 import { useShareAction } from '../useShareAction';
 import { PayrollPreview } from './PayrollPreview';
-import { RangeFields } from './RangeFields';
+import { PayrollRangeFields } from './PayrollRangeFields';
 
 const FILE_TYPES = [
   { label: 'Excel', extension: 'xlsx', mimeType: XLSX_MIME_TYPE, writePayroll: writePayrollXlsx },
@@ -64,7 +64,7 @@ export function PayrollExport(): ReactNode {
 
   return (
     <Screen footer={<Button label={t('share.submit')} icon={Share} {...shareAction} />}>
-      <RangeFields value={range} onChange={changeRange} />
+      <PayrollRangeFields value={range} onChange={changeRange} />
       {isTooLong && <Callout tone="error" message={t('payroll.tooLong')} />}
       <ExportOptions form={form}>
         <OptionRow

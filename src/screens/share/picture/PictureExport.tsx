@@ -30,7 +30,7 @@ export function PictureExport(): ReactNode {
   const pictureRef = useRef<View>(null);
 
   const shareAction = useShareAction(form.sharableRota, async (sharedRota, outbox) => {
-    if (!pictureRef.current) throw new Error('The picture is not mounted');
+    if (!pictureRef.current) throw new Error('pictureRef.current is null: RotaPicture is not mounted');
     await outbox.shareFile({
       name: getRotaFileName(sharedRota, 'png', isSplit ? String(pageIndex + 1) : ''),
       mimeType: 'image/png',

@@ -6,7 +6,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { Chip, ChipGroup } from '../../../ui/Chip';
 import { DateRangeFields, type DateRangeFieldsProps } from '../../shared/DateRangeFields';
 
-export function RangeFields({ value, onChange }: DateRangeFieldsProps): ReactNode {
+export function PayrollRangeFields({ value, onChange }: DateRangeFieldsProps): ReactNode {
   const { t } = useFormatter();
   const today = useAppSelector((state) => state.calendar.today);
   const weekStart = useAppSelector((state) => state.settings.weekStart);

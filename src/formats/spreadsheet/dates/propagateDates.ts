@@ -48,13 +48,13 @@ function findNearbyDate(parts: DayParts, neighbour: IsoDate, direction: number):
 }
 
 /** The date of each of `days`, given that the one at `pivotIndex` is on or near `pivotDate`. */
-export function walkDays(
+export function propagateDates(
   days: readonly DayParts[],
   pivotIndex: number,
   pivotDate: IsoDate,
   isSequence: boolean,
 ): (IsoDate | null)[] {
-  const walk = (part: readonly DayParts[], direction: number): (IsoDate | null)[] => {
+  const dateFromPivot = (part: readonly DayParts[], direction: number): (IsoDate | null)[] => {
     let neighbour = pivotDate;
     return part.map((parts) => {
       const date = findNearbyDate(parts, neighbour, isSequence ? direction : 0);
@@ -63,8 +63,8 @@ export function walkDays(
     });
   };
   return [
-    ...walk(days.slice(0, pivotIndex).reverse(), -1).reverse(),
-    ...walk(days.slice(pivotIndex, pivotIndex + 1), 0),
-    ...walk(days.slice(pivotIndex + 1), 1),
+    ...dateFromPivot(days.slice(0, pivotIndex).reverse(), -1).reverse(),
+    ...dateFromPivot(days.slice(pivotIndex, pivotIndex + 1), 0),
+    ...dateFromPivot(days.slice(pivotIndex + 1), 1),
   ];
 }
