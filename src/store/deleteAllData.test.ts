@@ -49,11 +49,17 @@ test('no name or note is left in the store or its undo history', async () => {
   expect(PRIVATE_TEXTS.filter((text) => stateText.includes(text))).toEqual([]);
 });
 
-test('the model and temporary files are deleted', async () => {
-  const { store, device } = await openUsedStore({ deleteTemporaryFiles: jest.fn(async () => undefined) });
+test('the model is deleted', async () => {
+  const { store, device } = await openUsedStore();
   await store.dispatch(deleteAllData());
 
   expect(await device.modelStorage.listFiles()).toEqual([]);
+});
+
+test('temporary files are deleted', async () => {
+  const { store, device } = await openUsedStore({ deleteTemporaryFiles: jest.fn(async () => undefined) });
+  await store.dispatch(deleteAllData());
+
   expect(device.deleteTemporaryFiles).toHaveBeenCalledTimes(1);
 });
 

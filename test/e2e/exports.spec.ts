@@ -32,7 +32,7 @@ function inspectPicture(page, bytes) {
 test.describe('in dark mode', () => {
   test.use({ colorScheme: 'dark' });
 
-  test('32 people go out as two light pictures of at most 9:16', async ({ page }) => {
+  test('32 people are exported as two light pictures of at most 9:16', async ({ page }) => {
     await openApp(page, createWardSeed(MONDAY));
     await openExport(page, 'Picture');
     for (const pictureNumber of [1, 2]) {
@@ -100,7 +100,7 @@ test.describe('after a shared shift was deleted', () => {
     expect(await shareMessage(page, 'What changed')).toMatch(EXPECTED_CHANGE);
   });
 
-  test('an earlier share still shows it after the changes went out', async ({ page }) => {
+  test('an earlier share still shows it after the changes were shared', async ({ page }) => {
     await shareMessage(page, 'What changed');
     await openExport(page, 'What changed');
     await expect(page.getByText('Nothing has changed')).toBeVisible();

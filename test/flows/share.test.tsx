@@ -74,7 +74,7 @@ test('a new team name goes into the roster file', async () => {
   expect(JSON.parse((await shareFile(device, 'Share file')).text).senderLabel).toBe('Corner Café');
 });
 
-test('a big team goes out one picture at a time', async () => {
+test('a large team is shared one picture at a time', async () => {
   const names = Array.from({ length: 20 }, (_, index) => `Person ${index}`);
   const device = await openExport('Picture', { ...SEED, employees: [...SEED.employees, ...names] });
   expect((await shareFile(device, 'Share picture 1 of 2')).name).toBe('2027-01-11-1.png');
@@ -131,14 +131,24 @@ test('a double tap shares once', async () => {
   expect([device.outbox.sharedFiles.length, device.notices]).toEqual([1, []]);
 });
 
-test('a failed share is reported and is not recorded', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-  const device = await openExport();
-  device.outbox.shareFile = () => Promise.reject(new Error('ENOSPC'));
-  await pressButton('Share file');
-  expect(device.notices).toEqual([
-    { kind: 'error', text: 'Couldn’t share it. Free some storage and try again.' },
-  ]);
-  await pressButton(/^What changed/);
-  expect(await screen.findByText('Not shared yet')).toBeOnTheScreen();
+describe('a failed share', () => {
+  let device;
+
+  beforeEach(async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    device = await openExport();
+    device.outbox.shareFile = () => Promise.reject(new Error('ENOSPC'));
+    await pressButton('Share file');
+  });
+
+  test('is reported', () => {
+    expect(device.notices).toEqual([
+      { kind: 'error', text: 'Couldn’t share it. Free some storage and try again.' },
+    ]);
+  });
+
+  test('is not recorded', async () => {
+    await pressButton(/^What changed/);
+    expect(await screen.findByText('Not shared yet')).toBeOnTheScreen();
+  });
 });

@@ -17,29 +17,46 @@ async function openSheetFile(bytes) {
   return device;
 }
 
-test('a workbook is imported after its questions, as one undoable step', async () => {
-  const device = await openSheetFile(buildXlsx('Name|11|12|13|14|15\nANA|E|off|E'));
-  await pressButton('January 2027');
-  expect(await screen.findByText('What is E?')).toBeOnTheScreen();
-  expect(await findButton('Merge')).toBeDisabled();
+describe('a workbook without its month and with an unknown code', () => {
+  let device;
 
-  await pressButton(/^Early/);
-  await pressButton('Merge');
-  expect(await readShiftLines(device.sql)).toEqual([
-    `Ana ${MONDAY} work 06:00-14:00`,
-    `Ana ${TUESDAY} off`,
-    `Ana ${WEDNESDAY} work 06:00-14:00`,
-  ]);
+  beforeEach(async () => {
+    device = await openSheetFile(buildXlsx('Name|11|12|13|14|15\nANA|E|off|E'));
+    await pressButton('January 2027');
+  });
 
-  await pressButton('Undo');
-  expect(await readShiftLines(device.sql)).toEqual([]);
+  test('cannot be merged until the code has an answer', async () => {
+    expect(await screen.findByText('What is E?')).toBeOnTheScreen();
+    expect(await findButton('Merge')).toBeDisabled();
+  });
+
+  test('is imported after its questions', async () => {
+    await pressButton(/^Early/);
+    await pressButton('Merge');
+
+    expect(await readShiftLines(device.sql)).toEqual([
+      `Ana ${MONDAY} work 06:00-14:00`,
+      `Ana ${TUESDAY} off`,
+      `Ana ${WEDNESDAY} work 06:00-14:00`,
+    ]);
+  });
+
+  test('is undone in one step', async () => {
+    await pressButton(/^Early/);
+    await pressButton('Merge');
+    await pressButton('Undo');
+
+    expect(await readShiftLines(device.sql)).toEqual([]);
+  });
 });
 
-test('the preview shows the inferred year and the address of an unread cell', async () => {
+test.each([
+  ['the inferred year', 'The sheet gives no year, so it was read as 2027.'],
+  ['the address of an unread cell', 'C2'],
+])('the preview shows %s', async (_description, expectedText) => {
   await openSheetFile(buildCsv(SHEET_WITH_CODE));
 
-  expect(await screen.findByText('The sheet gives no year, so it was read as 2027.')).toBeOnTheScreen();
-  expect(screen.getByText('C2')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('an answer can be changed to hours of the user’s own', async () => {

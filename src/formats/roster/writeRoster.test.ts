@@ -42,7 +42,7 @@ test('notes, aliases and pay stay out', async () => {
   expect(await exportText({ employees, shifts: [WORK] })).not.toMatch(/Dentist|Annie|12\.75/);
 });
 
-test('notes go out on request', async () => {
+test('notes are exported on request', async () => {
   const { shifts } = await exportJson({ employees: ['Ana'], shifts: [WORK] }, { includesNotes: true });
   expect(shifts[0].note).toBe('Dentist first');
 });

@@ -67,11 +67,17 @@ test.each([
   expect(device.llama.contextCount).toBe(0);
 });
 
-test('turning AI off keeps the file and gives no session', async () => {
+test('turning AI off gives no session', async () => {
   const { store, device } = await openStoreWithModel();
   await store.dispatch(setAiEnabled(false));
 
   expect(await store.dispatch(getModelSession())).toBeNull();
+});
+
+test('turning AI off keeps the file', async () => {
+  const { store, device } = await openStoreWithModel();
+  await store.dispatch(setAiEnabled(false));
+
   expect(await device.modelStorage.listFiles()).toHaveLength(1);
 });
 

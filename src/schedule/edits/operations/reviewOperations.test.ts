@@ -26,13 +26,15 @@ import { applyOperations } from './applyOperations';
 import { reviewOperations } from './reviewOperations';
 
 describe('the review', () => {
-  test('lists what an operation replaces, and the work that Replace or Add decides on', async () => {
+  test.each([
+    ['what an operation replaces', 'replaced', ['morning']],
+    ['the work that Replace or Add decides on', 'otherShifts', ['afternoon']],
+  ])('lists %s', async (_description, field, expectedIds) => {
     const { reviews } = await commitOperations(
       [MORNING_SHIFT, AFTERNOON_SHIFT],
       [setShift('Ana', MONDAY, '09:00-13:00', { placement: 'add' })],
     );
-    expect(listIds(reviews[0].replaced)).toEqual(['morning']);
-    expect(listIds(reviews[0].otherShifts)).toEqual(['afternoon']);
+    expect(listIds(reviews[0][field])).toEqual(expectedIds);
   });
 
   test.each([
