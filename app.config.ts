@@ -24,6 +24,7 @@ const config: ExpoConfig = {
   primaryColor: BRAND_COLOR,
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
