@@ -1,5 +1,4 @@
 import { lifecycle } from '../../src/device/lifecycle';
-import { getDeviceLocale } from '../../src/device/locale';
 import { openSqliteConnection } from '../../src/device/sqlite';
 import type { Device } from '../../src/ports/device';
 import { seedDatabase } from '../samples/seed';
@@ -8,6 +7,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { showDialog, showNotice } from './dialogs';
 import { browserFileInbox } from './fileInbox';
 import { browserFileOutbox } from './fileOutbox';
+import { getBrowserLocale } from './locale';
 import { getModelRelease, llamaEngine, modelStorage } from './modelStorage';
 import { getNow, getRequestedSeed } from './options';
 import { createBrowserRecognizer } from './speech';
@@ -16,7 +16,7 @@ function createId(): string {
   return crypto.randomUUID();
 }
 
-/** expo-sqlite, expo-localization and expo-keep-awake run in a browser, so their phone adapters serve here too. */
+/** expo-sqlite and expo-keep-awake run in a browser, so their phone adapters serve here too. */
 export const browserDevice: Device = {
   async openDatabase() {
     const sql = await openSqliteConnection();
@@ -27,7 +27,7 @@ export const browserDevice: Device = {
   },
   getNow,
   createId,
-  getLocale: getDeviceLocale,
+  getLocale: getBrowserLocale,
   showDialog,
   showNotice,
   playSelectionHaptic: () => undefined,
