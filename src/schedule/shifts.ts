@@ -1,9 +1,10 @@
 import { addDays } from './dates';
-import { type DatedTimeRange, MINUTES_PER_DAY, toInterval } from './times';
+import { groupBy } from './groupBy';
+import { type DatedTimeRange, hasSameTimes, MINUTES_PER_DAY, toInterval } from './times';
 import type { Shift, ShiftSummary, TimeRange } from './types';
 
 type ShiftTiming = Pick<Shift, 'kind' | 'start' | 'end'>;
-type PlacedShift = ShiftTiming & Pick<Shift, 'employeeId' | 'date'>;
+type PlacedShift = ShiftTiming & Pick<Shift, 'employeeId' | 'date'> & { id?: string };
 
 export function isTimed<Entry extends ShiftTiming>(shift: Entry): shift is Entry & TimeRange {
   return shift.start !== null && shift.end !== null;
@@ -38,20 +39,74 @@ export function toDatedBreak({ start, end }: TimeRange, work: DatedTimeRange): D
   return { date: start < work.start ? addDays(work.date, 1) : work.date, start, end };
 }
 
-/** The breaks among `shifts` that belong to `work`. */
+function getMinutesFromMiddle(breakRange: TimeRange, work: DatedTimeRange): number {
+  const breakInterval = toInterval(toDatedBreak(breakRange, work));
+  const workInterval = toInterval(work);
+  return Math.abs(breakInterval.start + breakInterval.end - workInterval.start - workInterval.end) / 2;
+}
+
+/**
+ * Open shifts and the two sides of an import conflict overlap, so a break can lie inside several. It goes to
+ * the hours with the fewest breaks per shift so far, then the nearest middle. Equal hours share round-robin.
+ */
+function listAllocatedBreaks<Entry extends PlacedShift>(
+  work: PlacedShift & TimeRange,
+  cellShifts: readonly Entry[],
+): (Entry & TimeRange)[] {
+  const groups = [...groupBy(cellShifts.filter(isWork), ({ start, end }) => start + end).values()]
+    .flatMap((workShifts) =>
+      workShifts.slice(0, 1).map((hours) => ({ hours, workShifts, breaks: [] as (Entry & TimeRange)[] })),
+    )
+    .sort((first, second) => compareTimes(first.hours, second.hours));
+  const claims = cellShifts
+    .filter(isBreak)
+    .sort(compareTimes)
+    .map((breakShift) => ({
+      breakShift,
+      owners: groups.filter(({ hours }) => isBreakInside(breakShift, hours)),
+    }))
+    .sort((first, second) => first.owners.length - second.owners.length);
+  const countBreaksPerShift = ({ breaks, workShifts }: (typeof groups)[number]): number =>
+    Math.floor(breaks.length / workShifts.length);
+
+  for (const { breakShift, owners } of claims) {
+    const [owner] = owners.sort(
+      (first, second) =>
+        countBreaksPerShift(first) - countBreaksPerShift(second) ||
+        getMinutesFromMiddle(breakShift, first.hours) - getMinutesFromMiddle(breakShift, second.hours),
+    );
+    owner?.breaks.push(breakShift);
+  }
+
+  const { workShifts = [], breaks = [] } = groups.find(({ hours }) => hasSameTimes(hours, work)) ?? {};
+  const workIndex = workShifts
+    .sort(compareTimes)
+    .findIndex((other) => (work.id === undefined ? other === work : other.id === work.id));
+  return breaks.sort(compareTimes).filter((_, index) => index % workShifts.length === workIndex);
+}
+
+function compareTimes(first: PlacedShift & TimeRange, second: PlacedShift & TimeRange): number {
+  return (
+    compareText(first.start, second.start) ||
+    compareText(first.end, second.end) ||
+    compareText(first.id ?? '', second.id ?? '')
+  );
+}
+
+/** The breaks among `shifts` that belong to `work`. No break belongs to two. */
 export function listBreaks<Entry extends PlacedShift>(
   work: PlacedShift & TimeRange,
   shifts: readonly Entry[],
 ): (Entry & TimeRange)[] {
-  const breaks = shifts
-    .filter(isBreak)
-    .filter(
-      (shift) =>
-        shift.employeeId === work.employeeId && shift.date === work.date && isBreakInside(shift, work),
-    );
-  if (work.employeeId !== null) return breaks;
-  // Open shifts may share their hours, and then each owns one of the equal breaks.
-  return breaks.filter((shift, index) => breaks.findIndex((other) => other.start === shift.start) === index);
+  const cellShifts = shifts.filter(
+    (shift) => shift.date === work.date && shift.employeeId === work.employeeId,
+  );
+  const breaks = cellShifts.filter(isBreak).filter((shift) => isBreakInside(shift, work));
+  const cellWork = cellShifts.filter(isWork);
+  const hasSharedBreak = breaks.some(
+    (shift) => cellWork.filter((other) => isBreakInside(shift, other)).length > 1,
+  );
+  return hasSharedBreak ? listAllocatedBreaks(work, cellShifts) : breaks;
 }
 
 /** Drops the note and every other field that a coworker does not see. */

@@ -4,7 +4,7 @@ import { groupBy } from '../groupBy';
 import { normalizeName, toNameKey } from '../names';
 import type { Edit } from '../plan';
 import { isAvailable } from '../rules/suitabilityRules';
-import { compareShifts, isBreak, isConfirmedOff, isWork, listBreaks } from '../shifts';
+import { compareShifts, isConfirmedOff, isWork, listBreaks } from '../shifts';
 import { type DatedTimeRange, hasSameTimes, intervalsOverlap, toInterval } from '../times';
 import type { IsoDate, Shift, Template, TimeRange } from '../types';
 import { addBreak } from './shiftEdits';
@@ -72,7 +72,7 @@ export function copyWeeks(rotation: Rotation, targetDate: IsoDate, repeatCount: 
     apply(draft) {
       const summary: CopySummary = { workCount: 0, unassigned: [] };
       const copies = repeatRotation(rotation, targetDate, repeatCount);
-      const breaksByCell = groupBy(copies.filter(isBreak), ({ employeeId, date }) => `${employeeId} ${date}`);
+      const copiesByCell = groupBy(copies, ({ employeeId, date }) => `${employeeId} ${date}`);
       const unmatchedOpenShifts = groupBy(draft.listShifts(null).filter(isWork), getOpenShiftKey);
 
       for (const copy of copies.filter(isWork)) {
@@ -86,7 +86,7 @@ export function copyWeeks(rotation: Rotation, targetDate: IsoDate, repeatCount: 
         if (employeeId === null && unmatchedOpenShifts.get(getOpenShiftKey(work))?.pop()) continue;
 
         const shift = insertShiftRow(draft, { ...work, employeeId });
-        for (const breakShift of listBreaks(work, breaksByCell.get(`${work.employeeId} ${work.date}`) ?? []))
+        for (const breakShift of listBreaks(copy, copiesByCell.get(`${work.employeeId} ${work.date}`) ?? []))
           addBreak(draft, shift, breakShift);
         summary.workCount += 1;
         if (reason) summary.unassigned.push({ work, reason });
