@@ -1,11 +1,12 @@
-import { listDates } from '../dates';
+import { listDates, toIsoDate } from '../dates';
 import { toNameKey } from '../names';
 import type { Edit } from '../plan';
 import { isWork } from '../shifts';
 import { ALL_DATES, type Scope } from '../snapshot';
-import type { DateRange, IsoDate, ShiftStatus } from '../types';
+import { toInstants } from '../times';
+import type { DateRange, Shift, ShiftStatus } from '../types';
 import { type EmployeePatch, insertEmployeeRow, updateEmployeeRow } from './employeeRows';
-import { changeShift, placeShift } from './placement';
+import { changeShift, placeShift, removeShift } from './placement';
 
 export type UpcomingShiftAction = 'open' | 'keep' | 'delete';
 
@@ -37,28 +38,33 @@ export function editEmployee(employeeId: string, patch: EmployeePatch): Edit {
   };
 }
 
-export function getUpcomingScope(employeeId: string, today: IsoDate): Scope {
-  return { employeeIds: [employeeId], range: { from: today, to: ALL_DATES.to } };
+/** Work that has started is not upcoming: its hours belong in the payroll. */
+export function listUpcomingWork(shifts: readonly Shift[], now: Date): Shift[] {
+  return shifts.filter(isWork).filter((work) => toInstants(work).start > now);
+}
+
+export function getUpcomingScope(employeeId: string, now: Date): Scope {
+  return { employeeIds: [employeeId], range: { from: toIsoDate(now), to: ALL_DATES.to } };
 }
 
 export function archiveEmployee(
   employeeId: string,
-  today: IsoDate,
+  now: Date,
   upcomingShiftAction: UpcomingShiftAction,
 ): Edit<void> {
+  const today = toIsoDate(now);
   return {
     source: 'manual',
-    scope: { ...getUpcomingScope(employeeId, today), employeeIds: [employeeId, null] },
+    scope: { ...getUpcomingScope(employeeId, now), employeeIds: [employeeId, null] },
     apply(draft) {
       updateEmployeeRow(draft, employeeId, { archived: true });
       if (upcomingShiftAction === 'keep') return;
-      if (upcomingShiftAction === 'open') {
-        for (const work of draft.listShifts(employeeId).filter(isWork)) {
-          if (work.date >= today) changeShift(draft, work.id, { employeeId: null });
-        }
+      for (const work of listUpcomingWork(draft.listShifts(employeeId), now)) {
+        if (upcomingShiftAction === 'open') changeShift(draft, work.id, { employeeId: null });
+        else removeShift(draft, work.id);
       }
       for (const shift of draft.listShifts(employeeId))
-        if (shift.date >= today) draft.deleteRow('shifts', shift.id);
+        if (shift.date > today) draft.deleteRow('shifts', shift.id);
     },
   };
 }

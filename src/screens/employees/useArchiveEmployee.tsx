@@ -1,10 +1,9 @@
 import { useFormatter } from '../../i18n/FormatterContext';
-import { archiveEmployee, getUpcomingScope } from '../../schedule/edits/employeeEdits';
+import { archiveEmployee, getUpcomingScope, listUpcomingWork } from '../../schedule/edits/employeeEdits';
 import type { Edit } from '../../schedule/plan';
-import { isWork } from '../../schedule/shifts';
 import type { Employee } from '../../schedule/types';
 import { loadSnapshot } from '../../store/editThunks';
-import { useAppSelector } from '../../store/hooks';
+import { useDevice } from '../../ui/DeviceContext';
 import { OptionSheet } from '../../ui/sheet/OptionSheet';
 import { useSheets } from '../../ui/sheet/sheetContexts';
 import { useRunThunk } from '../shared/useRunThunk';
@@ -19,19 +18,20 @@ export function useArchiveEmployee(
   const { t } = useFormatter();
   const runThunk = useRunThunk();
   const { openSheet } = useSheets();
-  const today = useAppSelector((state) => state.calendar.today);
+  const { getNow } = useDevice();
 
   return async () => {
-    const snapshot = await runThunk(loadSnapshot(getUpcomingScope(id, today)));
+    const now = getNow();
+    const snapshot = await runThunk(loadSnapshot(getUpcomingScope(id, now)));
     if (!snapshot) return;
-    const count = snapshot.shifts.filter(isWork).length;
-    if (count === 0) return onEdit(archiveEmployee(id, today, 'keep'));
+    const count = listUpcomingWork(snapshot.shifts, now).length;
+    if (count === 0) return onEdit(archiveEmployee(id, now, 'keep'));
     openSheet(
       <OptionSheet
         title={t('employee.archiveTitle', { name })}
         subtitle={t('employee.upcomingShifts', { count })}
         options={ACTIONS.map((action) => ({ value: action, label: t(`employee.upcomingAction.${action}`) }))}
-        onSelect={(action) => onEdit(archiveEmployee(id, today, action))}
+        onSelect={(action) => onEdit(archiveEmployee(id, now, action))}
       />,
     );
   };
