@@ -273,6 +273,21 @@ describe('a spreadsheet', () => {
     ]);
   });
 
+  test('without days off replaces only the day off on which it has work', async () => {
+    const receiver = await openWithShifts(createOff('Ana', MONDAY), createOff('Ana', TUESDAY));
+    await receiver.replace(spreadsheet);
+    expect(await receiver.readShiftLines()).toEqual([`Ana ${MONDAY} work 10:00-18:00`, `Ana ${TUESDAY} off`]);
+  });
+
+  test('with days off replaces the saved ones', async () => {
+    const receiver = await openWithShifts(createOff('Ana', TUESDAY));
+    await receiver.replace({
+      ...spreadsheet,
+      shifts: [{ ...LATER_HOURS, kind: 'off', start: null, end: null }],
+    });
+    expect(await receiver.readShiftLines()).toEqual([`Ana ${MONDAY} off`]);
+  });
+
   test('settles on Replace the conflict that Merge left', async () => {
     const receiver = await openWithShifts(ANA_MONDAY);
     await receiver.merge(spreadsheet);

@@ -1,9 +1,10 @@
 import { isDateInRange } from '../dates';
 import type { Draft } from '../draft';
 import { listOwnBreaks } from '../edits/placement';
+import { isConfirmedOff } from '../shifts';
 import type { DateRange, Shift } from '../types';
 import type { IncomingShift } from './incomingSchedule';
-import { getShiftKey } from './shiftKeys';
+import { getCellKindKey, getShiftKey } from './shiftKeys';
 
 export type ImportMode = 'replace' | 'merge';
 
@@ -20,7 +21,7 @@ export interface RemovalPolicy {
 
 export interface Removals {
   removedIds: Set<string>;
-  /** The shifts in the range that Replace removes only on request. */
+  /** The work and days off in the range that Replace removes only on request. */
   otherShifts: Shift[];
 }
 
@@ -32,19 +33,25 @@ export function planRemovals(
   policy: RemovalPolicy,
 ): Removals {
   const isSpreadsheet = policy.teamId === null;
-  // A spreadsheet without a single break says nothing about breaks.
-  const coversBreaks = !isSpreadsheet || incomingShifts.some(({ kind }) => kind === 'break');
+  const incomingKinds = new Set(incomingShifts.map(({ kind }) => kind));
+  const incomingCellKeys = new Set(isSpreadsheet ? incomingShifts.map(getCellKindKey) : []);
   const incomingKeys = new Set(incomingShifts.map(getShiftKey));
 
   const isFromSender = (shift: Shift): boolean => !isSpreadsheet && shift.originTeamId === policy.teamId;
   const isCovered = (shift: Shift): boolean =>
     isFromSender(shift) || (shift.employeeId !== null && policy.employeeIds.has(shift.employeeId));
+  // A spreadsheet without a single break says nothing about breaks. The same goes for days off, except where it has work.
+  const isKindCovered = (shift: Shift): boolean =>
+    !isSpreadsheet ||
+    shift.kind === 'work' ||
+    incomingKinds.has(shift.kind) ||
+    (isConfirmedOff(shift) && incomingCellKeys.has(getCellKindKey({ ...shift, kind: 'work' })));
   const shouldRemove = (shift: Shift): boolean => {
     const isDuplicate = shift.employeeId !== null && incomingKeys.has(getShiftKey(shift));
     if (isDuplicate) return true;
     if (policy.mode === 'merge')
       return isFromSender(shift) && !shift.editedLocally && !policy.isOlderThanLastImport;
-    return isCovered(shift) ? shift.kind !== 'break' || coversBreaks : policy.removesOtherShifts;
+    return isCovered(shift) ? isKindCovered(shift) : policy.removesOtherShifts;
   };
 
   const shiftsInRange = unmatchedShifts.filter(({ date }) => isDateInRange(date, policy.range));
@@ -53,6 +60,6 @@ export function planRemovals(
     .flatMap((shift) => [shift, ...listOwnBreaks(draft, shift)]);
   return {
     removedIds: new Set(removedShifts.map(({ id }) => id)),
-    otherShifts: shiftsInRange.filter((shift) => !isCovered(shift)),
+    otherShifts: shiftsInRange.filter((shift) => !isCovered(shift) && shift.kind !== 'break'),
   };
 }
