@@ -45,3 +45,14 @@ test.each([
     expected,
   );
 });
+
+test.each([
+  ['a day off', createOff('Ana', MONDAY)],
+  ['a swapped shift', createWork('Ana', MONDAY, '12:00-20:00')],
+])('work that is replaced by %s is one change', (_name, after) => {
+  const changes = [
+    { before: DAY_SHIFT, after: { ...DAY_SHIFT, employeeId: 'Ben' } },
+    { before: null, after },
+  ];
+  expect(listOwnChanges({ changes }, 'Ana')).toMatchObject([{ type: 'changed', before: DAY_SHIFT, after }]);
+});

@@ -53,6 +53,19 @@ export function listUpcomingWeeks(shifts: readonly Shift[], now: Date, weekStart
     .filter((week) => week.shifts.length > 0);
 }
 
+/** One removed and one added entry on a date become one change, such as "09:00–17:00 → Off". */
+function joinReplacements(changes: readonly OwnChange[]): OwnChange[] {
+  return [...groupBy(changes, ({ shift }) => `${shift.date} ${shift.kind === 'break'}`).values()].flatMap(
+    (dayChanges): OwnChange[] => {
+      const before = dayChanges.find(({ type }) => type === 'removed')?.shift;
+      const after = dayChanges.find(({ type }) => type === 'added')?.shift;
+      return before && after && dayChanges.length === 2
+        ? [{ type: 'changed', before, after, shift: after }]
+        : dayChanges;
+    },
+  );
+}
+
 /** A shift that went to somebody else counts as removed. A break that merely came or went with its work is left out. */
 export function listOwnChanges({ changes }: ImportRecord, employeeId: string): OwnChange[] {
   const keepIfOwn = (shift: ShiftSummary | null): ShiftSummary | null =>
@@ -66,9 +79,9 @@ export function listOwnChanges({ changes }: ImportRecord, employeeId: string): O
     shift.kind === 'break' &&
     type !== 'changed' &&
     ownChanges.some((other) => other.type === type && isWork(other.shift) && other.shift.date === shift.date);
-  return ownChanges
-    .filter((change) => !followsWork(change))
-    .sort((first, second) => compareShifts(first.shift, second.shift));
+  return joinReplacements(ownChanges.filter((change) => !followsWork(change))).sort((first, second) =>
+    compareShifts(first.shift, second.shift),
+  );
 }
 
 /** True when a list of `changes` would only repeat that person's `shifts` of the week. */
