@@ -11,7 +11,7 @@ import {
   renderApp,
 } from '../support/renderApp';
 import { createRoster, SECOND_EXPORT, toJsonBytes } from '../support/rosterJson';
-import { createWork, MONDAY, NEXT_MONDAY, TUESDAY } from '../support/seeds';
+import { createWork, MONDAY, NEXT_MONDAY, SUNDAY, TUESDAY } from '../support/seeds';
 import { createTestDevice } from '../support/testDevice';
 import { openTestStore, readShiftLines } from '../support/testStore';
 
@@ -55,6 +55,16 @@ describe('a roster file', () => {
 
     expect(await findButton('Add your first employee')).toBeOnTheScreen();
     expect(file.isDiscarded).toBe(true);
+  });
+
+  test('that starts on Sunday leads to the Monday page with six of its days', async () => {
+    const device = await renderApp({ settings: { weekStart: 'mon' } });
+    await openFile(device, createFile([{ ...ANA_TUESDAY, date: NEXT_MONDAY }], { weekStart: SUNDAY }));
+    expect(await screen.findByText(/previous page for Sun 17 Jan/)).toBeOnTheScreen();
+
+    await pressButton('Merge');
+
+    expect(await findButton('Ana, Monday 18 January, work, 09:00 to 17:00')).toBeOnTheScreen();
   });
 
   test('says which day falls on the next page', async () => {

@@ -237,6 +237,7 @@ export const de: Catalogue = {
     removed: 'Entfernt',
     maybeRemoved: 'Wird evtl. entfernt',
     clearDay: 'Schicht entfernen',
+    fillOpenShift: 'Offene Schicht besetzen',
     newPerson: '{{name}} (neu)',
     restores: 'Holt {{name}} zurück ins Team',
     approximateName: 'Du hast „{{name}}“ gesagt',
@@ -327,7 +328,10 @@ export const de: Catalogue = {
       '„Ersetzen“ entfernt oder ändert {{count}} deiner eigenen Schichten. „Zusammenführen“ behält sie.',
     modesDiffer_other:
       '„Ersetzen“ entfernt oder ändert {{count}} deiner eigenen Schichten. „Zusammenführen“ behält sie.',
-    otherPage: 'Deine Woche beginnt an einem anderen Tag, daher findest du {{dates}} auf der nächsten Seite.',
+    onNextPage:
+      'Deine Woche beginnt an einem anderen Tag, daher findest du {{dates}} auf der nächsten Seite.',
+    onPreviousPage:
+      'Deine Woche beginnt an einem anderen Tag, daher findest du {{dates}} auf der vorherigen Seite.',
     ambiguousNames: 'Mehrere Personen heißen hier gleich. Prüfe, wer diese Schichten bekommt: {{names}}',
     people: 'Personen',
     newPeopleCount_one: '{{count}} ist neu hier',

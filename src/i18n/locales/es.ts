@@ -241,6 +241,7 @@ export const es: Catalogue = {
     removed: 'Se quita',
     maybeRemoved: 'Puede que se quite',
     clearDay: 'Quitar el turno',
+    fillOpenShift: 'Asignar el turno sin cubrir',
     newPerson: '{{name}} (alta nueva)',
     restores: '{{name}} vuelve al equipo',
     approximateName: 'Has dicho «{{name}}»',
@@ -335,7 +336,8 @@ export const es: Catalogue = {
     modesDiffer_many: '«Reemplazar» quita o cambia {{count}} de tus propios turnos. «Combinar» los conserva.',
     modesDiffer_other:
       '«Reemplazar» quita o cambia {{count}} de tus propios turnos. «Combinar» los conserva.',
-    otherPage: 'Tu semana empieza otro día, así que busca {{dates}} en la página siguiente.',
+    onNextPage: 'Tu semana empieza otro día, así que busca {{dates}} en la página siguiente.',
+    onPreviousPage: 'Tu semana empieza otro día, así que busca {{dates}} en la página anterior.',
     ambiguousNames: 'Hay varias personas con el mismo nombre. Revisa quién recibe los turnos de: {{names}}',
     people: 'Personas',
     newPeopleCount_one: '{{count}} persona nueva',

@@ -241,6 +241,7 @@ export const fr: Catalogue = {
     removed: 'Retiré',
     maybeRemoved: 'Pourrait être retiré',
     clearDay: 'Retirer le service',
+    fillOpenShift: 'Attribuer le service à pourvoir',
     newPerson: '{{name}} (nouvelle fiche)',
     restores: 'Réintègre {{name}} dans l’équipe',
     approximateName: 'Vous avez dit « {{name}} »',
@@ -337,7 +338,8 @@ export const fr: Catalogue = {
       '« Remplacer » retire ou modifie {{count}} de vos propres services. « Fusionner » les conserve.',
     modesDiffer_other:
       '« Remplacer » retire ou modifie {{count}} de vos propres services. « Fusionner » les conserve.',
-    otherPage: 'Votre semaine commence un autre jour. Voyez la page suivante pour : {{dates}}.',
+    onNextPage: 'Votre semaine commence un autre jour. Voyez la page suivante pour : {{dates}}.',
+    onPreviousPage: 'Votre semaine commence un autre jour. Voyez la page précédente pour : {{dates}}.',
     ambiguousNames:
       'Plusieurs personnes portent le même nom. Vérifiez qui reçoit les services de : {{names}}',
     people: 'Personnes',

@@ -231,6 +231,7 @@ export const ja: Catalogue = {
     removed: '削除',
     maybeRemoved: '削除の可能性あり',
     clearDay: 'シフトを削除',
+    fillOpenShift: '空きシフトを埋める',
     newPerson: '{{name}}（新規）',
     restores: '{{name}}さんをチームに戻します',
     approximateName: '入力は「{{name}}」でした',
@@ -314,7 +315,8 @@ export const ja: Catalogue = {
     upToDate: 'このファイルの内容はすべてカレンダーに反映済みです。',
     modesDiffer_other:
       '置き換えると、自分で入力したシフト{{count}}件が削除・変更されます。統合ならそのまま残ります。',
-    otherPage: '週の開始曜日が異なるため、{{dates}}は次のページに表示されます。',
+    onNextPage: '週の開始曜日が異なるため、{{dates}}は次のページに表示されます。',
+    onPreviousPage: '週の開始曜日が異なるため、{{dates}}は前のページに表示されます。',
     ambiguousNames: '同じ名前の人が複数います。シフトの割り当て先を確認してください：{{names}}',
     people: 'スタッフ',
     newPeopleCount_other: '新規{{count}}人',

@@ -254,6 +254,7 @@ export const tr: Catalogue = {
     removed: 'Kaldırıldı',
     maybeRemoved: 'Kaldırılabilir',
     clearDay: 'Vardiyayı kaldır',
+    fillOpenShift: 'Açık vardiyayı doldur',
     newPerson: '{{name}} (yeni)',
     restores: '{{name}} ekibe geri alınır',
     approximateName: '“{{name}}” dediniz',
@@ -550,7 +551,8 @@ export const tr: Catalogue = {
     upToDate: 'Bu dosyadaki her şey zaten takviminizde.',
     modesDiffer_one: '“Değiştir”, {{count}} vardiyanızı kaldırır veya değiştirir. “Birleştir” ise korur.',
     modesDiffer_other: '“Değiştir”, {{count}} vardiyanızı kaldırır veya değiştirir. “Birleştir” ise korur.',
-    otherPage: 'Haftanız başka bir günde başladığından {{dates}} için sonraki sayfaya bakın.',
+    onNextPage: 'Haftanız başka bir günde başladığından {{dates}} için sonraki sayfaya bakın.',
+    onPreviousPage: 'Haftanız başka bir günde başladığından {{dates}} için önceki sayfaya bakın.',
     ambiguousNames:
       'Aynı adda birden fazla kişi var. Şu adların vardiyalarının kime verildiğini kontrol edin: {{names}}',
     people: 'Kişiler',

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { getFirstDateOfWeek } from '../../schedule/dates';
+import { addDays } from '../../schedule/dates';
 import { isVisibleChange } from '../../schedule/import/diffShifts';
 import type { ImportComparison } from '../../schedule/import/importSchedule';
 import type { IncomingSchedule } from '../../schedule/import/incomingSchedule';
 import { useAppSelector } from '../../store/hooks';
 import { Callout } from '../../ui/Callout';
 import type { ImportSummary } from './importSummary';
+import { getLandingWeek } from './landingWeek';
 
 interface ImportNoticesProps {
   schedule: IncomingSchedule;
@@ -35,11 +36,28 @@ export function describeNewerData(
     .join('\n');
 }
 
+/** Names the file's days that the calendar shows on another page than the one that opens. */
+function OtherPageNotice({ schedule }: Pick<ImportNoticesProps, 'schedule'>): ReactNode {
+  const { t, formatDate, formatDateRange } = useFormatter();
+  const weekStart = useAppSelector((state) => state.settings.weekStart);
+  const week = getLandingWeek(schedule, weekStart);
+  const { from, to } = schedule.range;
+  if (from === week.from) return null;
+
+  const startsEarlier = from < week.from;
+  const otherDays = startsEarlier ? { from, to: addDays(week.from, -1) } : { from: addDays(week.to, 1), to };
+  const dates = otherDays.from === otherDays.to ? formatDate(otherDays.to) : formatDateRange(otherDays);
+  return (
+    <Callout
+      tone="info"
+      message={t(startsEarlier ? 'importing.onPreviousPage' : 'importing.onNextPage', { dates })}
+    />
+  );
+}
+
 export function ImportNotices({ schedule, comparison, summary }: ImportNoticesProps): ReactNode {
   const formatter = useFormatter();
-  const { t, formatDate, formatDateRange, formatList } = formatter;
-  const { from, to } = schedule.range;
-  const lastPageStart = useAppSelector((state) => getFirstDateOfWeek(to, state.settings.weekStart));
+  const { t, formatList } = formatter;
   const newerDataText = describeNewerData(schedule, comparison, formatter);
   const { ambiguousNames } = comparison.people;
   const isUpToDate = schedule.shifts.length > 0 && !comparison.merge.differences.some(isVisibleChange);
@@ -60,14 +78,7 @@ export function ImportNotices({ schedule, comparison, summary }: ImportNoticesPr
       {replacedCount > 0 && (
         <Callout tone="info" message={t('importing.modesDiffer', { count: replacedCount })} />
       )}
-      {schedule.origin && lastPageStart > from && (
-        <Callout
-          tone="info"
-          message={t('importing.otherPage', {
-            dates: lastPageStart === to ? formatDate(to) : formatDateRange({ from: lastPageStart, to }),
-          })}
-        />
-      )}
+      {schedule.origin && <OtherPageNotice schedule={schedule} />}
     </>
   );
 }

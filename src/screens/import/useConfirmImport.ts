@@ -18,6 +18,7 @@ import { useCommitEdit } from '../shared/useCommitEdit';
 import { useRunThunk } from '../shared/useRunThunk';
 import { useShowWeek } from '../shared/useShowWeek';
 import { describeNewerData } from './ImportNotices';
+import { getLandingWeek } from './landingWeek';
 
 interface ImportRequest {
   schedule: IncomingSchedule;
@@ -62,7 +63,7 @@ export function useConfirmImport({ schedule, choices, ownIncomingId }: ImportReq
     const ownEmployee =
       ownIncomingId === null ? undefined : plan.result.people.employeesByIncomingId.get(ownIncomingId);
     if (ownEmployee) await runThunk(updateSettings({ ownEmployeeId: ownEmployee.id }));
-    showWeek(schedule.range.from);
+    showWeek(getLandingWeek(schedule, store.getState().settings.weekStart).from);
     const hasLeftPreview = store.getState().inbox !== importedFile;
     if (hasLeftPreview) return;
     navigation.dispatch(StackActions.popToTop());

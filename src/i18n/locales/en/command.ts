@@ -57,6 +57,7 @@ export const line = {
   removed: 'Removed',
   maybeRemoved: 'May be removed',
   clearDay: 'Remove the shift',
+  fillOpenShift: 'Fill the open shift',
   newPerson: '{{name}} (new)',
   restores: 'Restores {{name}} to the team',
   approximateName: 'You said “{{name}}”',
