@@ -251,3 +251,14 @@ describe('failures', () => {
     expect(screen.getByText(/newer version of this app/)).toBeOnTheScreen();
   });
 });
+
+test('the undo bar does not follow to another screen', async () => {
+  await renderApp({ employees: ['Ana'] });
+  await pressButton(ANA_MONDAY);
+  await pressButton('Save');
+  await screen.findByTestId('undo-bar');
+
+  await pressButton('Employees');
+
+  expect(screen.queryByTestId('undo-bar')).toBeNull();
+});

@@ -2,7 +2,6 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { describeRefusal } from '../../formats/refusal';
 import { useFormatter } from '../../i18n/FormatterContext';
-import { undoBarDismissed } from '../../store/historySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { fileClosed, type OpenedFile } from '../../store/inboxReducer';
 import { RestorePreview } from '../backup/RestorePreview';
@@ -34,11 +33,10 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
   const [shownFile, setShownFile] = useState(openedFile);
   if (openedFile && openedFile !== shownFile) setShownFile(openedFile);
 
-  useEffect(() => {
-    // An earlier edit's "Applied" would read as the result of this file.
-    dispatch(undoBarDismissed());
-    return navigation.addListener('beforeRemove', () => dispatch(fileClosed()));
-  }, [navigation, dispatch]);
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => dispatch(fileClosed())),
+    [navigation, dispatch],
+  );
 
   return shownFile && <FilePreview key={shownFile.id} {...shownFile} />;
 }

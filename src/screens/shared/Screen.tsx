@@ -1,8 +1,10 @@
 import { useHeaderHeight } from '@react-navigation/elements';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { undoBarDismissed } from '../../store/historySlice';
+import { useAppDispatch } from '../../store/hooks';
 import { MAX_CONTENT_WIDTH, SPACING, useTheme } from '../../ui/theme';
 import { UndoBar } from './UndoBar';
 
@@ -19,6 +21,12 @@ interface ScreenProps extends PropsWithChildren {
 /** The body of a screen under the navigator's header: safe area, keyboard avoidance, scrolling and the undo bar. */
 export function Screen({ footer, isScrollable = true, children }: ScreenProps): ReactNode {
   const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  // The previous screen's "Applied" would read as a result of this one, and its Undo would act out of sight.
+  useLayoutEffect(() => {
+    dispatch(undoBarDismissed());
+  }, [dispatch]);
+
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.fill}>
       <KeyboardAvoidingView
