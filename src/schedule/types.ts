@@ -160,7 +160,7 @@ export interface Operation {
   status: ShiftStatus;
   /** What happens to the day's other work, or other breaks. Absent means `replace` for work and `add` for a break. */
   placement?: 'replace' | 'add';
-  /** The saved shift that is changed, confirmed, deleted or swapped. Absent means the whole day. */
+  /** The saved shift that is changed, confirmed, deleted, swapped or filled. Absent means the whole day. */
   targetShiftId?: string;
   /** In an `exchange`: the second person's shift. Absent means their whole day. */
   otherShiftId?: string;

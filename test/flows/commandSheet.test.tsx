@@ -143,6 +143,28 @@ describe('one tap', () => {
       expected: [`Ana ${FRIDAY} work 19:00-23:00`],
     },
     {
+      idea: 'takes the other reading of am and pm for all of its days',
+      text: 'Ana works 7 to 11 on Thursday and Friday',
+      name: /^19:00–23:00 instead/,
+      expected: [`Ana ${THURSDAY} work 19:00-23:00`, `Ana ${FRIDAY} work 19:00-23:00`],
+    },
+    {
+      idea: 'fills an open shift with the same hours',
+      seed: { shifts: [{ ...FRIDAY_SHIFT, employeeId: null }] },
+      text: 'Ben works 9 to 5 on Friday',
+      role: 'checkbox',
+      name: /^Fill the open shift/,
+      expected: [`Ben ${FRIDAY} work 09:00-17:00`],
+    },
+    {
+      idea: 'covers a shift that was left open',
+      seed: { shifts: [{ ...FRIDAY_SHIFT, employeeId: null }] },
+      text: 'Ben covers for Ana on Friday',
+      role: 'checkbox',
+      name: /^Fill the open shift/,
+      expected: [`Ben ${FRIDAY} work 09:00-17:00`],
+    },
+    {
       idea: 'adds instead of replacing',
       seed: { shifts: [FRIDAY_SHIFT] },
       text: 'Ana works 18:00-22:00 on Friday',

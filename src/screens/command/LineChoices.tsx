@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { describeHours } from '../../i18n/describe';
 import { useFormatter } from '../../i18n/FormatterContext';
-import type { ReadyLine } from '../../requests/proposal';
+import { editLine, type ReadyLine } from '../../requests/proposal';
 import { getPlacement } from '../../schedule/edits/operations/replacements';
 import type { OperationReview } from '../../schedule/edits/operations/reviewOperations';
 import { isWork } from '../../schedule/shifts';
@@ -17,11 +17,13 @@ import { useCurrentSheet, useSheets } from '../../ui/sheet/sheetContexts';
 import { CoverPickerSheet, type CoverPickerSheetProps } from '../cover/CoverSheet';
 import { useEmployeeName } from '../shared/useEmployeeName';
 import { patchOperation } from './editedOperation';
+import type { UpdateDraft } from './useCommand';
 
 interface LineChoicesProps {
   line: ReadyLine;
   review: OperationReview;
-  onChange: (operation: Operation) => void;
+  sameHoursLines: readonly ReadyLine[];
+  updateDraft: UpdateDraft;
 }
 
 function LineCoverSheet({ work, onChoose }: CoverPickerSheetProps): ReactNode {
@@ -33,8 +35,8 @@ function LineCoverSheet({ work, onChoose }: CoverPickerSheetProps): ReactNode {
   return <CoverPickerSheet work={work} onChoose={chooseCover} />;
 }
 
-/** The one-tap changes to a ready line: Replace or Add, the other reading of a guess, and cover for an Off. */
-export function LineChoices({ line, review, onChange }: LineChoicesProps): ReactNode {
+/** The one-tap changes to a ready line: Replace or Add, the other reading of a guess, cover, and an open shift. */
+export function LineChoices({ line, review, sameHoursLines, updateDraft }: LineChoicesProps): ReactNode {
   const formatter = useFormatter();
   const { t, formatDate, formatList, formatTimeRange } = formatter;
   const { openSheet } = useSheets();
@@ -42,19 +44,31 @@ export function LineChoices({ line, review, onChange }: LineChoicesProps): React
   // An edited line has no alternatives of its own. These keep the other reading one tap away after a choice.
   const [keptAlternatives, setKeptAlternatives] = useState<Operation[]>([]);
   const { operation } = line;
-  const { coverEmployeeId } = operation;
+  const { coverEmployeeId, targetShiftId } = operation;
   const alternatives = (line.alternatives.length > 0 ? line.alternatives : keptAlternatives).filter(
     (other) =>
-      other.action === operation.action && (other.date !== operation.date || !hasSameTimes(other, operation)),
+      other.action === operation.action &&
+      (other.date !== operation.date || (sameHoursLines.length > 0 && !hasSameTimes(other, operation))),
   );
   const uncoveredWork = operation.action === 'set_off' ? review.replaced.find(isWork) : undefined;
   const placementLabel = t('line.otherShifts', {
     hours: formatList(review.otherShifts.map((shift) => describeHours(shift, formatter))),
   });
 
-  const patchLine = (patch: Partial<Operation>): void => {
+  const patchLines = (patch: Partial<Operation>, lines: readonly ReadyLine[] = [line]): void => {
     if (alternatives.length > 0) setKeptAlternatives([operation, ...alternatives]);
-    onChange(patchOperation(operation, { date: operation.date, ...patch }));
+    updateDraft((current) =>
+      lines.reduce(
+        (draft, { id, operation: original }) =>
+          editLine(draft, id, patchOperation(original, { date: original.date, ...patch })),
+        current,
+      ),
+    );
+  };
+
+  const chooseAlternative = ({ date, start, end }: Operation): void => {
+    if (date === operation.date) patchLines({ start, end }, sameHoursLines);
+    else patchLines({ date, start, end });
   };
 
   const describeAlternative = ({ date, start, end }: Operation): string => {
@@ -77,12 +91,21 @@ export function LineChoices({ line, review, onChange }: LineChoicesProps): React
               ] as const
             }
             value={getPlacement(operation)}
-            onChange={(placement) => patchLine({ placement })}
+            onChange={(placement) => patchLines({ placement })}
           />
         </Field>
       )}
-      {(alternatives.length > 0 || uncoveredWork) && (
+      {(alternatives.length > 0 || review.openShifts.length > 0 || uncoveredWork) && (
         <ChipGroup>
+          {review.openShifts.map((shift) => (
+            <Chip
+              key={shift.id}
+              label={t('line.fillOpenShift')}
+              detail={describeHours(shift, formatter)}
+              isSelected={shift.id === targetShiftId}
+              onPress={() => patchLines({ targetShiftId: shift.id === targetShiftId ? undefined : shift.id })}
+            />
+          ))}
           {uncoveredWork && (
             <Chip
               icon={UserRoundSearch}
@@ -95,7 +118,7 @@ export function LineChoices({ line, review, onChange }: LineChoicesProps): React
                 openSheet(
                   <LineCoverSheet
                     work={uncoveredWork}
-                    onChoose={(employeeId) => patchLine({ coverEmployeeId: employeeId })}
+                    onChoose={(employeeId) => patchLines({ coverEmployeeId: employeeId })}
                   />,
                 )
               }
@@ -106,9 +129,12 @@ export function LineChoices({ line, review, onChange }: LineChoicesProps): React
               key={index}
               icon={ArrowLeftRight}
               label={describeAlternative(alternative)}
-              onPress={() =>
-                patchLine({ date: alternative.date, start: alternative.start, end: alternative.end })
+              detail={
+                alternative.date === operation.date && sameHoursLines.length > 1
+                  ? t('question.sharedBy', { count: sameHoursLines.length })
+                  : undefined
               }
+              onPress={() => chooseAlternative(alternative)}
             />
           ))}
         </ChipGroup>

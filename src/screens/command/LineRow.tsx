@@ -9,6 +9,7 @@ import {
   type Draft,
   editLine,
   type OperationLine,
+  type ReadyLine,
   removeLine,
 } from '../../requests/proposal';
 import type { OperationReview } from '../../schedule/edits/operations/reviewOperations';
@@ -31,12 +32,20 @@ interface LineRowProps {
   line: OperationLine;
   review: OperationReview | undefined;
   waitingLineCount: number;
+  sameHoursLines: readonly ReadyLine[];
   draft: Draft;
   updateDraft: UpdateDraft;
 }
 
 /** One operation of a proposal: who and when, what changes, and its notes, choices or question. */
-export function LineRow({ line, review, waitingLineCount, draft, updateDraft }: LineRowProps): ReactNode {
+export function LineRow({
+  line,
+  review,
+  waitingLineCount,
+  sameHoursLines,
+  draft,
+  updateDraft,
+}: LineRowProps): ReactNode {
   const styles = useRowStyles();
   const { t } = useFormatter();
   const { openSheet } = useSheets();
@@ -82,7 +91,7 @@ export function LineRow({ line, review, waitingLineCount, draft, updateDraft }: 
       </View>
       <LineNotes line={line} review={review} draft={draft} />
       {line.question === null && review && (
-        <LineChoices line={line} review={review} onChange={replaceOperation} />
+        <LineChoices line={line} review={review} sameHoursLines={sameHoursLines} updateDraft={updateDraft} />
       )}
       {question && waitingLineCount > 0 && (
         <LineQuestion

@@ -81,7 +81,7 @@ export function ProposalList({
           <VisibleWeekToggle parsed={parsed} setReferenceDate={setReferenceDate} />
         </>
       }
-      renderItem={({ line, review, waitingLineCount }) =>
+      renderItem={({ line, review, waitingLineCount, sameHoursLines }) =>
         line.operation === null ? (
           <ReadingRow line={line} updateDraft={updateDraft} />
         ) : (
@@ -89,6 +89,7 @@ export function ProposalList({
             line={line}
             review={review}
             waitingLineCount={waitingLineCount}
+            sameHoursLines={sameHoursLines}
             draft={parsed.proposal.draft}
             updateDraft={updateDraft}
           />

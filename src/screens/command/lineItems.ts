@@ -1,4 +1,4 @@
-import type { ProposalLine } from '../../requests/proposal';
+import type { ProposalLine, ReadyLine } from '../../requests/proposal';
 import type { OperationReview } from '../../schedule/edits/operations/reviewOperations';
 import { groupBy } from '../../schedule/groupBy';
 import type { ParsedCommand } from '../../store/requests/commandThunks';
@@ -11,6 +11,8 @@ export interface LineItem {
   review: OperationReview | undefined;
   /** How many lines this line's question settles. 0 when it has none, or another line shows it. */
   waitingLineCount: number;
+  /** The lines whose hours come from the same words, this one first. Empty when another line is their first. */
+  sameHoursLines: ReadyLine[];
 }
 
 /** The `delete` of a move waits for the new hours too, but they belong to its other line. */
@@ -20,6 +22,15 @@ function isSubjectOfQuestion({ operation, question }: ProposalLine): boolean {
 
 function blocksApply({ review, waitingLineCount }: LineItem): boolean {
   return waitingLineCount > 0 || Boolean(review?.errors.length);
+}
+
+/** "Monday to Friday 7 to 11" is one group, so that am or pm is chosen once. The key is a group's first line. */
+function groupLinesByHours(lines: readonly ProposalLine[]): Map<ProposalLine | undefined, ReadyLine[]> {
+  const groups = groupBy(
+    lines.filter((line) => line.question === null),
+    ({ spans, operation: { action, start, end } }) => JSON.stringify([spans, action, start, end]),
+  );
+  return new Map([...groups.values()].map((group) => [group[0], group]));
 }
 
 export function listLineItems({ proposal, reviewsByLineId }: ParsedCommand): LineItem[] {
@@ -33,10 +44,12 @@ export function listLineItems({ proposal, reviewsByLineId }: ParsedCommand): Lin
       lines.length,
     ]),
   );
+  const sameHoursLinesByLine = groupLinesByHours(proposal.lines);
   const items = proposal.lines.map((line) => ({
     line,
     review: reviewsByLineId.get(line.id),
     waitingLineCount: waitingCountByLine.get(line) ?? 0,
+    sameHoursLines: sameHoursLinesByLine.get(line) ?? [],
   }));
   if (items.length <= MAX_LINES_IN_TEXT_ORDER) return items;
   return [...items.filter(blocksApply), ...items.filter((item) => !blocksApply(item))];

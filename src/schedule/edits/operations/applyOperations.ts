@@ -6,6 +6,7 @@ import { addPeople } from './addPeople';
 import { applyDaysOff } from './daysOff';
 import { applyDeletions, listDeletions } from './deletions';
 import { applyHandOvers } from './handOvers';
+import { listFillableOpenShifts } from './openShifts';
 import type { OperationOutcome } from './outcome';
 import { applyBreaks, applyWork } from './setShifts';
 
@@ -18,7 +19,7 @@ function getScope(operations: readonly Operation[]): Scope {
   return {
     range: getEnclosingRange(operations.map(({ date }) => date)),
     // A new person has no id to list yet, and their colour depends on the whole team.
-    employeeIds: namedIds.includes(null) ? undefined : [...new Set([...namedIds, ...coverIds])],
+    employeeIds: namedIds.includes(null) ? undefined : [...new Set([...namedIds, ...coverIds, null])],
     tables: ['presets'],
   };
 }
@@ -40,6 +41,7 @@ export function applyOperations(
         replaced: [],
         written: [],
         otherShifts: [],
+        openShifts: listFillableOpenShifts(draft, operation),
       }));
       const request = { draft, commandId, outcomes };
       // Listed first, because a delete means the person's saved shifts and not one that they receive.

@@ -1,5 +1,4 @@
 import { isWork } from '../../shifts';
-import type { Operation } from '../../types';
 import {
   changeRequestedShift,
   collectBreaks,
@@ -21,11 +20,16 @@ interface HandOver extends ShiftWithBreaks {
   receiverId: string | null;
 }
 
-function listDirections(operation: Operation): Direction[] {
+function listDirections({ operation, openShifts }: OperationOutcome): Direction[] {
   const { action, mode, employeeId, otherEmployeeId, coverEmployeeId } = operation;
   if (action === 'set_off')
     return coverEmployeeId === undefined ? [] : [{ giverId: employeeId, receiverId: coverEmployeeId }];
-  const forward = { giverId: employeeId, receiverId: otherEmployeeId, shiftId: operation.targetShiftId };
+  const fillsOpenShift = openShifts.some(({ id }) => id === operation.targetShiftId);
+  const forward = {
+    giverId: fillsOpenShift ? null : employeeId,
+    receiverId: otherEmployeeId,
+    shiftId: operation.targetShiftId,
+  };
   const backward = { giverId: otherEmployeeId, receiverId: employeeId, shiftId: operation.otherShiftId };
   return mode === 'exchange' ? [forward, backward] : [forward];
 }
@@ -35,7 +39,7 @@ function listHandOvers(request: RequestDraft): HandOver[] {
   const { draft } = request;
   const handOverByShiftId = new Map<string, HandOver>();
   for (const outcome of [...filterByAction(request, 'swap'), ...filterByAction(request, 'set_off')]) {
-    for (const { giverId, receiverId, shiftId } of listDirections(outcome.operation)) {
+    for (const { giverId, receiverId, shiftId } of listDirections(outcome)) {
       const givenWork = draft
         .listShifts(giverId, outcome.operation.date)
         .filter(isWork)

@@ -13,6 +13,8 @@ export interface OperationOutcome {
   written: Shift[];
   /** The day's other work, or other breaks, which `placement` replaces or keeps. */
   otherShifts: Shift[];
+  /** The open shifts that it can fill. It fills the one that `targetShiftId` names. */
+  openShifts: Shift[];
 }
 
 /** What every phase of one request works on. */

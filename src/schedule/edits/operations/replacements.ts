@@ -46,7 +46,10 @@ export function assignReplacements(
   };
 
   for (const outcome of outcomes) {
-    const targets = listUnassigned(outcome).filter(({ id }) => id === outcome.operation.targetShiftId);
+    const openShifts = outcome.openShifts.filter(({ id }) => !assignedIds.has(id) && !handedOverIds.has(id));
+    const targets = [...listUnassigned(outcome), ...openShifts].filter(
+      ({ id }) => id === outcome.operation.targetShiftId,
+    );
     assignShifts(outcome, targets);
   }
   // An operation on one named shift replaces no other: a resulting overlap is an error.
