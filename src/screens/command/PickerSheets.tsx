@@ -14,19 +14,14 @@ const PICKER_SHEET_HEIGHT = 480;
 
 interface FormSheetProps extends PropsWithChildren {
   title: string;
+  /** A fixed height. Without it the sheet fits its content. */
   height?: number;
   isValid?: boolean;
   onDone: () => void;
 }
 
 /** A form above the proposal. Done hands its value to the proposal, and saves nothing. */
-export function FormSheet({
-  title,
-  height = PICKER_SHEET_HEIGHT,
-  isValid = true,
-  onDone,
-  children,
-}: FormSheetProps): ReactNode {
+export function FormSheet({ title, height, isValid = true, onDone, children }: FormSheetProps): ReactNode {
   const { t } = useFormatter();
   const { close } = useCurrentSheet();
   const submitForm = (): void => {
@@ -36,7 +31,8 @@ export function FormSheet({
   return (
     <Sheet
       title={title}
-      height={height}
+      height={height ?? PICKER_SHEET_HEIGHT}
+      fitsContent={height === undefined}
       footer={<Button label={t('common.done')} disabled={!isValid} onPress={submitForm} />}
     >
       <SheetScrollView>{children}</SheetScrollView>

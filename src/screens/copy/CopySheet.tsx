@@ -72,7 +72,7 @@ export function CopySheet(): ReactNode {
   );
 
   return (
-    <Sheet title={t('copy.title')} height={730} footer={footer}>
+    <Sheet title={t('copy.title')} height={640} footer={footer}>
       <SheetScrollView>
         {templates.length > 0 && (
           <Field label={t('copy.templates')}>

@@ -9,11 +9,12 @@ import type { Edit } from '../../schedule/plan';
 import type { TimedShift } from '../../schedule/types';
 import { loadShiftsAround } from '../../store/calendarThunks';
 import { useAppSelector, useQuery } from '../../store/hooks';
+import { selectEmployees } from '../../store/teamSelectors';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useSheets } from '../../ui/sheet/sheetContexts';
-import { SheetList } from '../../ui/sheet/SheetList';
+import { MAX_SHORT_LIST_LENGTH, SheetList } from '../../ui/sheet/SheetList';
 import { useSingleFlight } from '../../ui/useSingleFlight';
 import { useCommitEdit } from '../shared/useCommitEdit';
 import { useEmployeeName } from '../shared/useEmployeeName';
@@ -30,7 +31,7 @@ export function CoverPickerSheet({ work, onChoose }: CoverPickerSheetProps): Rea
   const { t } = formatter;
   const getEmployeeName = useEmployeeName();
   const settings = useAppSelector((state) => state.settings);
-  const employees = useAppSelector((state) => state.team.employees);
+  const employees = useAppSelector(selectEmployees);
   const { data: shifts, hasFailed } = useQuery(useMemo(() => loadShiftsAround(work.date), [work.date]));
   const candidates = useMemo(
     () => shifts && rankCoverCandidates(work, { employees, shifts }, settings),
@@ -42,6 +43,7 @@ export function CoverPickerSheet({ work, onChoose }: CoverPickerSheetProps): Rea
       title={t('cover.title')}
       subtitle={`${getEmployeeName(work.employeeId)} · ${describeDatedHours(work, formatter)}`}
       height={600}
+      fitsContent={employees.length <= MAX_SHORT_LIST_LENGTH}
       footer={
         work.employeeId !== null && (
           <Button variant="secondary" label={t('cover.leaveOpen')} onPress={() => onChoose(null)} />

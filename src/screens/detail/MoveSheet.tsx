@@ -43,6 +43,7 @@ export function MoveSheet({ shift }: { shift: Shift }): ReactNode {
       title={t('detail.moveOrCopy')}
       subtitle={describeDatedHours(shift, formatter)}
       height={540}
+      fitsContent
       footer={footer}
     >
       <SheetScrollView>

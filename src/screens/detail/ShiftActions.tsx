@@ -20,6 +20,7 @@ import { Section } from '../../ui/Section';
 import { useSheets } from '../../ui/sheet/sheetContexts';
 import { CoverSheet } from '../cover/CoverSheet';
 import { EntrySheet } from '../entry/EntrySheet';
+import { ActionTile, ActionTileRow } from './ActionTile';
 import { MoveSheet } from './MoveSheet';
 import { SwapSheet } from './SwapSheet';
 
@@ -53,32 +54,35 @@ export function ShiftActions({ shift, onSubmit }: ShiftActionsProps): ReactNode 
   if (!isWork(shift)) {
     return (
       <Section>
-        {moveRow}
         {addShiftRow}
+        {moveRow}
       </Section>
     );
   }
 
   return (
     <>
-      <Section>
+      <ActionTileRow>
         {isAssigned && (
-          <ListRow
+          <ActionTile
             icon={ArrowLeftRight}
-            title={t('detail.swap')}
+            label={t('detail.swap')}
             onPress={() => openSheet(<SwapSheet work={shift} />)}
           />
         )}
-        <ListRow
+        <ActionTile
           icon={UserRoundSearch}
-          title={t('cover.title')}
+          label={t('cover.title')}
           onPress={() => openSheet(<CoverSheet work={shift} />)}
         />
         {isAssigned && (
-          <ListRow icon={UserRoundX} title={t('detail.markOff')} onPress={() => onSubmit(markDayOff(cell))} />
+          <ActionTile
+            icon={UserRoundX}
+            label={t('detail.markOff')}
+            onPress={() => onSubmit(markDayOff(cell))}
+          />
         )}
-        {moveRow}
-      </Section>
+      </ActionTileRow>
       <Section>
         {listBreaks(shift, rowShifts).map((breakShift) => (
           <ListRow
@@ -97,6 +101,7 @@ export function ShiftActions({ shift, onSubmit }: ShiftActionsProps): ReactNode 
           }
         />
         {addShiftRow}
+        {moveRow}
       </Section>
     </>
   );

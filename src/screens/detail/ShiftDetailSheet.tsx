@@ -51,7 +51,8 @@ export function ShiftDetailSheet({ shift }: { shift: Shift }): ReactNode {
     <Sheet
       title={getEmployeeName(shift.employeeId)}
       subtitle={formatDate(shift.date, 'long')}
-      height={isWork(shift) && !isReadOnly ? 680 : 420}
+      height={isWork(shift) && !isReadOnly ? 760 : 540}
+      fitsContent
       footer={footer}
     >
       <SheetScrollView>

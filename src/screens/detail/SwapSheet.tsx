@@ -79,14 +79,16 @@ export function SwapSheet({ work }: { work: TimedShift }): ReactNode {
   const coworkers = useAppSelector(selectActiveEmployees).filter(
     (employee) => employee.id !== work.employeeId,
   );
+  const hasSearch = coworkers.length > MAX_ROWS_WITHOUT_SEARCH;
 
   return (
     <Sheet
       title={t('swap.title')}
       subtitle={`${getEmployeeName(work.employeeId)} · ${describeDatedHours(work, formatter)}`}
       height={680}
+      fitsContent={!hasSearch}
     >
-      {coworkers.length > MAX_ROWS_WITHOUT_SEARCH && <SearchBox query={query} onChange={setQuery} />}
+      {hasSearch && <SearchBox query={query} onChange={setQuery} />}
       <SheetList
         items={coworkers.filter((employee) => matchesSearch(employee.name, query))}
         getKey={(employee) => employee.id}

@@ -17,7 +17,6 @@ import { useCommitEdit } from '../shared/useCommitEdit';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 
 const MAX_NAME_COUNT = 2000;
-const MAX_VISIBLE_LINES = 6;
 
 /** Adds one person, or a whole pasted list. */
 export function AddNamesForm(): ReactNode {
@@ -63,7 +62,6 @@ export function AddNamesForm(): ReactNode {
           value={text}
           error={error}
           multiline
-          numberOfLines={Math.min(text.split('\n').length, MAX_VISIBLE_LINES)}
           autoFocus={employees.length === 0}
           autoCapitalize="words"
           autoCorrect={false}
@@ -78,5 +76,5 @@ export function AddNamesForm(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  input: { flex: 1, minWidth: 0, paddingVertical: SPACING.md },
+  input: { flex: 1, minWidth: 0, maxHeight: 160, paddingVertical: SPACING.md },
 });

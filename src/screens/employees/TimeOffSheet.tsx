@@ -28,6 +28,7 @@ export function TimeOffSheet({ employee }: { employee: Employee }): ReactNode {
       title={t('timeOff.title')}
       subtitle={employee.name}
       height={560}
+      fitsContent
       footer={
         <SaveFooter
           canSave={!isTooLong}

@@ -11,7 +11,7 @@ import { OptionRow } from '../../ui/OptionRow';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useSheets } from '../../ui/sheet/sheetContexts';
-import { SheetList } from '../../ui/sheet/SheetList';
+import { MAX_SHORT_LIST_LENGTH, SheetList } from '../../ui/sheet/SheetList';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 
@@ -28,7 +28,11 @@ interface PeopleSectionProps {
 function PeopleSheet({ people }: { people: ImportedPeople }): ReactNode {
   const { t } = useFormatter();
   return (
-    <Sheet title={t('importing.people')} height={560}>
+    <Sheet
+      title={t('importing.people')}
+      height={560}
+      fitsContent={people.employeesByIncomingId.size <= MAX_SHORT_LIST_LENGTH}
+    >
       <SheetList
         items={[...people.employeesByIncomingId.values()]}
         getKey={({ id }) => id}

@@ -15,7 +15,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
-import { SheetList } from '../../ui/sheet/SheetList';
+import { MAX_SHORT_LIST_LENGTH, SheetList } from '../../ui/sheet/SheetList';
 import { useAppNavigation } from '../routes';
 import { EmployeeDot } from '../shared/EmployeeDot';
 import { useEmployeeName } from '../shared/useEmployeeName';
@@ -75,7 +75,12 @@ export function ProblemsSheet(): ReactNode {
   const firstDate = useAppSelector(selectFirstDate);
   const review = useWeekReview();
   return (
-    <Sheet title={t('problems.title')} subtitle={formatDateRange(getWeekRange(firstDate))} height={600}>
+    <Sheet
+      title={t('problems.title')}
+      subtitle={formatDateRange(getWeekRange(firstDate))}
+      height={600}
+      fitsContent={review !== null && review.problems.length <= MAX_SHORT_LIST_LENGTH}
+    >
       {review && (
         <SheetList
           items={review.problems}

@@ -57,7 +57,13 @@ export function PresetSheet({ preset }: { preset?: Preset }): ReactNode {
   );
 
   return (
-    <Sheet title={t('setup.preset')} height={580} footer={footer} hasUnsavedText={nameInput.isChanged}>
+    <Sheet
+      title={t('setup.preset')}
+      height={580}
+      fitsContent
+      footer={footer}
+      hasUnsavedText={nameInput.isChanged}
+    >
       <SheetScrollView>
         <TextField {...nameInput.fieldProps} />
         <TimeRangeField value={hours} onChange={setHours} />

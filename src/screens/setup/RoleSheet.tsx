@@ -7,7 +7,7 @@ import type { Role } from '../../schedule/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectEmployees, selectRoles } from '../../store/teamSelectors';
 import { Sheet } from '../../ui/sheet/Sheet';
-import { SheetList } from '../../ui/sheet/SheetList';
+import { MAX_SHORT_LIST_LENGTH, SheetList } from '../../ui/sheet/SheetList';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -38,7 +38,13 @@ export function RoleSheet({ role }: { role?: Role }): ReactNode {
   );
 
   return (
-    <Sheet title={t('shift.field.role')} height={730} footer={footer} hasUnsavedText={nameInput.isChanged}>
+    <Sheet
+      title={t('shift.field.role')}
+      height={730}
+      fitsContent={employees.length <= MAX_SHORT_LIST_LENGTH}
+      footer={footer}
+      hasUnsavedText={nameInput.isChanged}
+    >
       <View style={styles.header}>
         <TextField {...nameInput.fieldProps} />
         <Text variant="caption" color="secondaryText">

@@ -20,6 +20,8 @@ interface SheetProps extends PropsWithChildren {
   subtitle?: string;
   /** In points at normal text size. It grows with the text size and stops below the status bar. */
   height: number;
+  /** Makes `height` a maximum. Leave it off where a change of content would move a control from under the thumb. */
+  fitsContent?: boolean;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
   /** Makes Close, Back and the backdrop ask first. */
@@ -33,6 +35,7 @@ export function Sheet({
   title,
   subtitle,
   height,
+  fitsContent = false,
   footer,
   hasUnsavedText = false,
   onDismiss,
@@ -101,11 +104,12 @@ export function Sheet({
         backgroundComponent={null}
         backdropComponent={Backdrop}
       >
+        {fitsContent && <Pressable accessible={false} tabIndex={-1} onPress={dismiss} style={styles.fill} />}
         <View
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={dismiss}
-          style={[styles.body, { paddingBottom: insets.bottom }]}
+          style={[styles.body, !fitsContent && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.handle} />
           <View style={styles.header}>
@@ -139,10 +143,12 @@ function Backdrop({ animatedIndex }: BottomSheetBackdropProps): ReactNode {
 }
 
 export function SheetScrollView({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
   return (
     <BottomSheetScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useStyles().scrollContent}
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
     >
       {children}
     </BottomSheetScrollView>
@@ -151,8 +157,9 @@ export function SheetScrollView({ children }: PropsWithChildren): ReactNode {
 
 const useStyles = createStylesHook(({ colors }) => ({
   backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.45)', pointerEvents: 'none' },
+  fill: { flex: 1 },
   body: {
-    flex: 1,
+    flexShrink: 1,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
@@ -178,8 +185,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: SPACING.sm,
   },
   titles: { flex: 1 },
+  scrollView: { flexGrow: 0 },
   scrollContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   footer: {
+    marginTop: 'auto',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

@@ -1,11 +1,13 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Separator } from '../Section';
+import { SPACING } from '../theme';
 import { SHEET_ANIMATION_MS } from './sheetContexts';
 
 /** A list of up to this length is drawn whole, and a longer one in batches. */
-const MAX_SHORT_LIST_LENGTH = 15;
+export const MAX_SHORT_LIST_LENGTH = 15;
 const ROWS_PER_BATCH = 6;
 
 interface SheetListProps<Item> {
@@ -47,6 +49,10 @@ export function SheetList<Item>({
       initialNumToRender={initialRowCount}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={3}
+      style={styles.list}
+      contentContainerStyle={styles.content}
     />
   );
 }
+
+const styles = StyleSheet.create({ list: { flexGrow: 0 }, content: { paddingBottom: SPACING.sm } });

@@ -30,6 +30,7 @@ export function CodeHoursSheet({ title, onSubmit }: CodeHoursSheetProps): ReactN
     <Sheet
       title={title}
       height={460}
+      fitsContent
       footer={<Button label={t('common.done')} disabled={isTooLong} onPress={submitHours} />}
     >
       <SheetScrollView>
