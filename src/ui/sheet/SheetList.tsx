@@ -15,6 +15,7 @@ interface SheetListProps<Item> {
   getKey: (item: Item, index: number) => string;
   renderItem: (item: Item, index: number) => ReactElement;
   header?: ReactElement;
+  footer?: ReactElement;
   empty?: ReactElement;
   onContentHeightChange?: (height: number) => void;
 }
@@ -25,6 +26,7 @@ export function SheetList<Item>({
   getKey,
   renderItem,
   header,
+  footer,
   empty,
   onContentHeightChange,
 }: SheetListProps<Item>): ReactNode {
@@ -43,6 +45,7 @@ export function SheetList<Item>({
       renderItem={({ item, index }: { item: Item; index: number }) => renderItem(item, index)}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={empty}
       onContentSizeChange={(_width: number, height: number) => onContentHeightChange?.(height)}
       keyboardShouldPersistTaps="handled"
