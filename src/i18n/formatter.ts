@@ -62,6 +62,8 @@ export interface Formatter {
   formatList: (items: readonly string[]) => string;
 }
 
+const MINUTES_PER_QUARTER_HOUR = 15;
+
 /** Digits have no direction of their own: without these marks their order in Arabic would depend on the preceding word. */
 const DIRECTION_MARKS = { ltr: '', rtl: '\u200f' };
 const NEXT_DAY_SUFFIXES = { ltr: ' +1', rtl: ' \u200e+1\u200f' };
@@ -138,11 +140,14 @@ export function createFormatter(
       const formatLocalTime = createInstantFormatter(locale, { ...DATE_STYLES.dayMonthYear, ...timeOptions });
       return formatLocalTime(new Date(timestamp));
     },
-    formatDuration: memoize((minutes: number) =>
-      minutes > 0 && minutes < MINUTES_PER_HOUR
-        ? t('common.minutes', { value: numberFormat.format(minutes) })
-        : t('common.hours', { value: numberFormat.format(minutes / MINUTES_PER_HOUR) }),
-    ),
+    formatDuration: memoize((minutes: number) => {
+      const formatPart = (unit: 'hours' | 'minutes', value: number): string =>
+        t(`common.${unit}`, { value: numberFormat.format(value) });
+      const hours = minutes / MINUTES_PER_HOUR;
+      if (minutes > 0 && hours < 1) return formatPart('minutes', minutes);
+      if (minutes % MINUTES_PER_QUARTER_HOUR === 0) return formatPart('hours', hours);
+      return `${formatPart('hours', Math.floor(hours))} ${formatPart('minutes', minutes % MINUTES_PER_HOUR)}`;
+    }),
     formatNumber: memoize((value: number) => numberFormat.format(value)),
     formatMoney: (amount) => moneyFormat.format(amount),
     formatList: (items) => items.join(t('common.listSeparator')),
