@@ -1,6 +1,7 @@
 import type { ProposalLine, ReadyLine } from '../../requests/proposal';
 import type { OperationReview } from '../../schedule/edits/operations/reviewOperations';
 import { groupBy } from '../../schedule/groupBy';
+import { hasSameTimes } from '../../schedule/times';
 import type { ParsedCommand } from '../../store/requests/commandThunks';
 
 /** In a longer list, the lines that block Apply come first, so that nobody has to search for them. */
@@ -24,13 +25,23 @@ function blocksApply({ review, waitingLineCount }: LineItem): boolean {
   return waitingLineCount > 0 || Boolean(review?.errors.length);
 }
 
-/** "Monday to Friday 7 to 11" is one group, so that am or pm is chosen once. The key is a group's first line. */
-function groupLinesByHours(lines: readonly ProposalLine[]): Map<ProposalLine | undefined, ReadyLine[]> {
-  const groups = groupBy(
-    lines.filter((line) => line.question === null),
-    ({ spans, operation: { action, start, end } }) => JSON.stringify([spans, action, start, end]),
+function haveSharedHours(first: ReadyLine, second: ReadyLine): boolean {
+  return (
+    first.operation.action === second.operation.action &&
+    hasSameTimes(first.operation, second.operation) &&
+    first.spans.some((span) => second.spans.some(({ start }) => start === span.start))
   );
-  return new Map([...groups.values()].map((group) => [group[0], group]));
+}
+
+/** "Monday to Friday 7 to 11" is one group, so that am or pm is chosen once. The key is a group's first line. */
+function groupLinesByHours(lines: readonly ProposalLine[]): Map<ProposalLine, ReadyLine[]> {
+  const groups = new Map<ReadyLine, ReadyLine[]>();
+  for (const line of lines.filter((candidate) => candidate.question === null)) {
+    const firstLine = [...groups.keys()].find((other) => haveSharedHours(line, other));
+    if (firstLine) groups.get(firstLine)?.push(line);
+    else groups.set(line, [line]);
+  }
+  return groups;
 }
 
 export function listLineItems({ proposal, reviewsByLineId }: ParsedCommand): LineItem[] {
