@@ -31,6 +31,22 @@ async function applyAll(device) {
   return readShiftLines(device.sql);
 }
 
+test('a request shows the need that it leaves unmet, and no other', async () => {
+  await renderWithModel({
+    presets: [EARLY, { ...EARLY, id: 'late', name: 'Late', start: '14:00', end: '22:00', breakRange: null }],
+    needs: ['early', 'late'].map((id) => ({
+      id,
+      presetId: id,
+      roleId: null,
+      countByWeekday: Array(7).fill(1),
+    })),
+    shifts: [createWork('Ana', FRIDAY, '06:00-14:00')],
+  });
+  await sendRequest('Ana is off on Friday');
+  expect(await screen.findAllByText('Scheduled: 0 of 1')).toHaveLength(1);
+  expect(screen.getByText('Early')).toBeOnTheScreen();
+});
+
 describe('a line', () => {
   test('shows the person, the date, what it replaces, the hours and their length', async () => {
     await renderWithModel({ shifts: [FRIDAY_SHIFT] });

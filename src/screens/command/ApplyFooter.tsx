@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
+import { isChangeSetEmpty } from '../../schedule/changeSet';
 import { getWeekRange, isDateInRange } from '../../schedule/dates';
 import { compareText } from '../../schedule/shifts';
 import { selectFirstDate } from '../../store/calendarSelectors';
@@ -26,14 +27,11 @@ interface ApplyFooterProps {
 }
 
 /** Null when the command can be applied. */
-function describeBlocker(
-  { proposal, hasErrors, hasChanges }: ParsedCommand,
-  { t }: Formatter,
-): string | null {
+function describeBlocker({ proposal, hasErrors, changes }: ParsedCommand, { t }: Formatter): string | null {
   const questionCount = new Set(proposal.lines.flatMap(({ question }) => question?.id ?? [])).size;
   if (questionCount > 0) return t('command.questionCount', { count: questionCount });
   if (hasErrors) return t('command.hasErrors');
-  return hasChanges ? null : t('command.nothingToChange');
+  return isChangeSetEmpty(changes) ? t('command.nothingToChange') : null;
 }
 
 function countChanges({ reviewsByLineId }: ParsedCommand): number {

@@ -13,6 +13,7 @@ import { Callout } from '../../ui/Callout';
 import { Chip } from '../../ui/Chip';
 import { SheetList } from '../../ui/sheet/SheetList';
 import { SPACING } from '../../ui/theme';
+import { PlanShortfalls } from '../shared/PlanShortfalls';
 import { listLineItems } from './lineItems';
 import { LineRow } from './LineRow';
 import { ReadingRow } from './ReadingRow';
@@ -81,6 +82,11 @@ export function ProposalList({
           <VisibleWeekToggle parsed={parsed} setReferenceDate={setReferenceDate} />
         </>
       }
+      footer={
+        <View style={styles.footer}>
+          <PlanShortfalls changes={parsed.changes} />
+        </View>
+      }
       renderItem={({ line, review, waitingLineCount, sameHoursLines }) =>
         line.operation === null ? (
           <ReadingRow line={line} updateDraft={updateDraft} />
@@ -99,4 +105,7 @@ export function ProposalList({
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

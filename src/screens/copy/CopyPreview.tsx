@@ -27,7 +27,7 @@ export function CopyPreview({ plan: { changes, warnings, result } }: { plan: Pla
         })}
       />
       <PlanWarnings warnings={warnings} />
-      <PlanShortfalls changes={changes} />
+      <PlanShortfalls changes={changes} includesExisting />
     </>
   );
 }

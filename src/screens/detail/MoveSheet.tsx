@@ -13,6 +13,7 @@ import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { EmployeeField } from '../shared/EmployeeField';
 import { FindingsCallout } from '../shared/FindingsCallout';
+import { PlanShortfalls } from '../shared/PlanShortfalls';
 import { useSubmitAndClose } from '../shared/useSubmitAndClose';
 
 /** What dragging a block does, for those who cannot or prefer not to drag. */
@@ -62,6 +63,7 @@ export function MoveSheet({ shift }: { shift: Shift }): ReactNode {
           tone={hasErrors ? 'error' : 'warning'}
           findings={hasErrors ? plan?.errors : plan?.warnings}
         />
+        {plan && !hasErrors && <PlanShortfalls changes={plan.changes} />}
       </SheetScrollView>
     </Sheet>
   );

@@ -21,6 +21,7 @@ import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
 import { useCurrentSheet, useSheets } from '../../ui/sheet/sheetContexts';
 import { useSingleFlight } from '../../ui/useSingleFlight';
 import { FindingsCallout } from '../shared/FindingsCallout';
+import { PlanShortfalls } from '../shared/PlanShortfalls';
 import { SaveFooter } from '../shared/SaveFooter';
 import { useRunThunk } from '../shared/useRunThunk';
 import { useSubmitEdit } from '../shared/useSubmitEdit';
@@ -134,7 +135,12 @@ export function EntrySheet({ initialValues, shift }: EntrySheetProps): ReactNode
             hasErrors ? (
               <FindingsCallout tone="error" findings={plan?.errors} />
             ) : (
-              <FindingsCallout tone="warning" findings={plan ? [...plan.prompts, ...plan.warnings] : []} />
+              plan && (
+                <>
+                  <FindingsCallout tone="warning" findings={[...plan.prompts, ...plan.warnings]} />
+                  <PlanShortfalls changes={plan.changes} />
+                </>
+              )
             )
           }
         />

@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Callout } from '../../ui/Callout';
 import { useAppNavigation } from '../routes';
+import { PlanShortfalls } from '../shared/PlanShortfalls';
 import { Screen } from '../shared/Screen';
 import { DifferenceCounts } from './DifferenceCounts';
 import { DifferenceSections } from './DifferenceSections';
@@ -114,6 +115,7 @@ export function ImportPreview({
             warnings={plan.warnings}
             employeesById={plan.result.employeesById}
           />
+          <PlanShortfalls changes={plan.changes} />
         </>
       )}
     </Screen>

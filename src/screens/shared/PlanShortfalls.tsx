@@ -10,8 +10,14 @@ import { selectNeeds, selectPresets } from '../../store/teamSelectors';
 import { CappedSection } from './CappedSection';
 import { useNeedName } from './useNeedName';
 
-/** The needs left unmet on the dates that a plan changes. Nothing for a team without needs. */
-export function PlanShortfalls({ changes }: { changes: ChangeSet }): ReactNode {
+interface PlanShortfallsProps {
+  changes: ChangeSet;
+  /** Also lists the unmet needs from which the plan takes nobody away. */
+  includesExisting?: boolean;
+}
+
+/** The needs that a plan leaves unmet by taking people away. Nothing for a team without needs. */
+export function PlanShortfalls({ changes, includesExisting = false }: PlanShortfallsProps): ReactNode {
   const { t, formatDate } = useFormatter();
   const getNeedName = useNeedName();
   const presets = useAppSelector(selectPresets);
@@ -21,11 +27,11 @@ export function PlanShortfalls({ changes }: { changes: ChangeSet }): ReactNode {
       [
         ...new Set(
           changes.shifts
-            .flatMap(({ before, after }) => [before, after])
+            .flatMap(({ before, after }) => (includesExisting ? [before, after] : [before]))
             .flatMap((shift) => shift?.date ?? []),
         ),
       ].sort(),
-    [changes],
+    [changes, includesExisting],
   );
   const scope = useMemo(
     () => (needs.length > 0 && dates.length > 0 ? { range: getEnclosingRange(dates) } : null),
@@ -39,12 +45,19 @@ export function PlanShortfalls({ changes }: { changes: ChangeSet }): ReactNode {
       applyRowChanges(snapshot.employees, changes.employees).map((employee) => [employee.id, employee]),
     );
     const shiftsByDate = groupBy(applyRowChanges(snapshot.shifts, changes.shifts), (shift) => shift.date);
-    return dates.flatMap((date) =>
-      getDayCoverage(date, shiftsByDate.get(date) ?? [], { presets, needs, employeesById })
-        .needs.filter(isUnderstaffed)
-        .map((coverage) => ({ ...coverage, date })),
-    );
-  }, [snapshot, isLoading, changes, dates, presets, needs]);
+    const savedShiftsByDate = groupBy(snapshot.shifts, (shift) => shift.date);
+    const setup = { presets, needs, employeesById };
+    return dates.flatMap((date) => {
+      const savedNeeds = getDayCoverage(date, savedShiftsByDate.get(date) ?? [], setup).needs;
+      return getDayCoverage(date, shiftsByDate.get(date) ?? [], setup)
+        .needs.filter(
+          ({ scheduledCount }, index) =>
+            includesExisting || scheduledCount < (savedNeeds[index]?.scheduledCount ?? 0),
+        )
+        .filter(isUnderstaffed)
+        .map((coverage) => ({ ...coverage, date }));
+    });
+  }, [snapshot, isLoading, changes, dates, presets, needs, includesExisting]);
 
   return (
     <CappedSection

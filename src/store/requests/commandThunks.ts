@@ -3,7 +3,7 @@ import type { SqlConnection } from '../../ports/sql';
 import type { FailureReason } from '../../requests/failure';
 import { type Draft, listReadyOperations, type Proposal, type ReadResult } from '../../requests/proposal';
 import type { AiCommand, InputMode } from '../../schedule/aiCommand';
-import { isChangeSetEmpty } from '../../schedule/changeSet';
+import type { ChangeSet } from '../../schedule/changeSet';
 import { toIsoDate } from '../../schedule/dates';
 import { applyOperations } from '../../schedule/edits/operations/applyOperations';
 import { type OperationReview, reviewOperations } from '../../schedule/edits/operations/reviewOperations';
@@ -31,7 +31,7 @@ export interface ParsedCommand {
   proposal: Proposal;
   /** Has an entry for each line without a question. */
   reviewsByLineId: ReadonlyMap<string, OperationReview | undefined>;
-  hasChanges: boolean;
+  changes: ChangeSet;
   hasErrors: boolean;
 }
 
@@ -62,7 +62,7 @@ function planCommand(command: AiCommand, result: ReadResult | CommandFailure): A
       command: { ...command, detectedLang: proposal.detectedLang, operations },
       proposal,
       reviewsByLineId: new Map(readyLines.map(({ id }, index) => [id, reviews[index]])),
-      hasChanges: !isChangeSetEmpty(plan.changes),
+      changes: plan.changes,
       hasErrors: plan.errors.length > 0,
     };
   };
