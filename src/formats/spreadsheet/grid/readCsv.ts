@@ -10,6 +10,8 @@ import { type Cell, cleanText, type RawSheet } from './grid';
 /** Empty lines included. Excel can write all 1,048,576 rows of a sheet. */
 const MAX_LINE_COUNT = 1_100_000;
 const EXCEL_SEPARATOR_HINT = 'sep=';
+/** Without `newline`, Papa Parse guesses it with a lazy pattern that takes quadratic time on Hermes. */
+const PARSE_OPTIONS = { newline: '\n', comments: EXCEL_SEPARATOR_HINT } as const;
 
 export function readCsv(bytes: Uint8Array): RawSheet {
   const decoded = legacyHookDecode(bytes);
@@ -17,18 +19,14 @@ export function readCsv(bytes: Uint8Array): RawSheet {
   // Papa Parse takes one kind of line end, and an opening quote only directly after its separator.
   const csv = decoded.replace(/\r\n?/g, '\n').replace(/([,;\t]) +"(?!")/g, '$1"');
   // Empty lines mislead its choice of separator, but the second pass needs them for row numbers.
-  const { delimiter } = Papa.parse(csv, {
-    preview: 1,
-    skipEmptyLines: 'greedy',
-    comments: EXCEL_SEPARATOR_HINT,
-  }).meta;
+  const { delimiter } = Papa.parse(csv, { ...PARSE_OPTIONS, preview: 1, skipEmptyLines: 'greedy' }).meta;
 
   const cells: Cell[] = [];
   let row = 0;
   let filledRowCount = 0;
   Papa.parse<string[]>(csv, {
+    ...PARSE_OPTIONS,
     delimiter,
-    comments: EXCEL_SEPARATOR_HINT,
     step({ data: fields, errors }) {
       if (errors.length > 0) throw new SheetRefusalError({ type: 'brokenQuotes', row: row + 1 });
       fields.forEach((field, column) => {
