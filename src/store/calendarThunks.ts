@@ -17,7 +17,7 @@ export function loadNextMissingWeek(): AppThunk<boolean> {
     });
 }
 
-/** One week a task, so that an edit or another page turn waits for one read at most. */
+/** One week a task, so that an edit or another week change waits for one read at most. */
 export function loadMissingWeeks(): AppThunk {
   return async (dispatch) => {
     let hasLoadedWeek = true;
@@ -40,7 +40,7 @@ export function loadShiftsAround(date: IsoDate): AppThunk<Shift[]> {
     });
 }
 
-/** Turns the calendar to the week that contains `date`. */
+/** Selects and loads the week that contains `date`. */
 export function showWeek(date: IsoDate): AppThunk {
   return (dispatch) => {
     dispatch(weekSelected(date));
@@ -48,7 +48,7 @@ export function showWeek(date: IsoDate): AppThunk {
   };
 }
 
-/** Turns the calendar to a cell's week, scrolls to its row and outlines it. */
+/** Selects and loads a cell's week, and focuses the cell. */
 export function showCell({ employeeId, date }: Cell): AppThunk {
   return (dispatch) => {
     dispatch(weekSelected(date));

@@ -35,7 +35,7 @@ export function CommandSheet({ initialInput, onDismiss }: CommandSheetProps): Re
     useCommand(initialInput);
   /** Null until the user taps the transcript. */
   const [editedText, setEditedText] = useState<string | null>(null);
-  // The sheet only grows, so that an answer does not move the next button from under the thumb.
+  // The sheet only grows, so that answering a question does not move the remaining buttons.
   const [contentHeight, raiseContentHeight] = useReducer(
     (current, height: number) => Math.max(current, height),
     MIN_CONTENT_HEIGHT,

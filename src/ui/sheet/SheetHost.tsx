@@ -52,7 +52,12 @@ function SheetLayer({
   }, [key, isClosing, setEntries]);
 
   return (
-    <View aria-hidden={!isTopmost} style={[StyleSheet.absoluteFill, isClosing && styles.closing]}>
+    // Fabric flattens a view that has only layout, and would reparent its native children when `aria-hidden` changes.
+    <View
+      aria-hidden={!isTopmost}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
+    >
       <CurrentSheetContext value={currentSheet}>{element}</CurrentSheetContext>
     </View>
   );
