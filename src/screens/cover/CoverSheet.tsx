@@ -53,6 +53,7 @@ export function CoverPickerSheet({ work, onChoose }: CoverPickerSheetProps): Rea
       {hasFailed && <ListRow title={t('common.loadFailed')} color="danger" />}
       {candidates?.length === 0 && <ListRow title={t('cover.nobody')} color="secondaryText" />}
       <SheetList
+        hasTallRows
         items={candidates ?? []}
         getKey={({ employee }) => employee.id}
         renderItem={(candidate, index) => (

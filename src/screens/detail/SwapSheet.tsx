@@ -90,6 +90,7 @@ export function SwapSheet({ work }: { work: TimedShift }): ReactNode {
     >
       {hasSearch && <SearchBox query={query} onChange={setQuery} />}
       <SheetList
+        hasTallRows
         items={coworkers.filter((employee) => matchesSearch(employee.name, query))}
         getKey={(employee) => employee.id}
         empty={

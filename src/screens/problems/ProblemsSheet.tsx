@@ -83,6 +83,7 @@ export function ProblemsSheet(): ReactNode {
     >
       {review && (
         <SheetList
+          hasTallRows
           items={review.problems}
           getKey={(_problem, index) => String(index)}
           empty={

@@ -8,12 +8,14 @@ import { SHEET_ANIMATION_MS } from './sheetContexts';
 
 /** A list of up to this length is drawn whole, and a longer one in batches. */
 export const MAX_SHORT_LIST_LENGTH = 15;
-const ROWS_PER_BATCH = 6;
+const TALL_ROWS_PER_BATCH = 6;
 
 interface SheetListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item, index: number) => string;
   renderItem: (item: Item, index: number) => ReactElement;
+  /** Set it when rows have several lines, so that a long list draws fewer of them at once. */
+  hasTallRows?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
@@ -25,12 +27,14 @@ export function SheetList<Item>({
   items,
   getKey,
   renderItem,
+  hasTallRows = false,
   header,
   footer,
   empty,
   onContentHeightChange,
 }: SheetListProps<Item>): ReactNode {
-  const initialRowCount = items.length > MAX_SHORT_LIST_LENGTH ? ROWS_PER_BATCH : MAX_SHORT_LIST_LENGTH;
+  const batchSize =
+    hasTallRows && items.length > MAX_SHORT_LIST_LENGTH ? TALL_ROWS_PER_BATCH : MAX_SHORT_LIST_LENGTH;
   // Further rows wait for the end of the sheet's slide, which rendering them would hold up.
   const [isSliding, setIsSliding] = useState(true);
   useEffect(() => {
@@ -40,7 +44,7 @@ export function SheetList<Item>({
 
   return (
     <BottomSheetFlatList
-      data={isSliding ? items.slice(0, initialRowCount) : items}
+      data={isSliding ? items.slice(0, batchSize) : items}
       keyExtractor={getKey}
       renderItem={({ item, index }: { item: Item; index: number }) => renderItem(item, index)}
       ItemSeparatorComponent={Separator}
@@ -49,8 +53,8 @@ export function SheetList<Item>({
       ListEmptyComponent={empty}
       onContentSizeChange={(_width: number, height: number) => onContentHeightChange?.(height)}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={initialRowCount}
-      maxToRenderPerBatch={ROWS_PER_BATCH}
+      initialNumToRender={batchSize}
+      maxToRenderPerBatch={batchSize}
       windowSize={3}
       style={styles.list}
       contentContainerStyle={styles.content}
