@@ -97,6 +97,7 @@ export const ar: Catalogue = {
     overContract: '{{duration}} هذا الأسبوع، فوق ساعات العقد',
     unavailable: 'خارج أوقات التوفر',
     wrongRole: 'الدور لا يطابق هذه المناوبة',
+    requestedOff: 'يوجد طلب إجازة لهذا اليوم',
   },
   week: {
     title: 'الأسبوع',
@@ -180,7 +181,6 @@ export const ar: Catalogue = {
     title: 'مَن يمكنه التغطية؟',
     free: 'بلا مناوبة',
     alsoWorking: 'مناوبة أخرى: {{hours}}',
-    askedForOff: 'يوجد طلب إجازة لهذا اليوم',
     rested: 'راحة كافية',
     rightRole: 'الدور مناسب',
     underContract: '{{duration}} دون ساعات العقد',

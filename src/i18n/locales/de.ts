@@ -91,6 +91,7 @@ export const de: Catalogue = {
     overContract: '{{duration}} diese Woche, über dem Soll',
     unavailable: 'Zu dieser Zeit nicht verfügbar',
     wrongRole: 'Hat nicht die Rolle für diese Schicht',
+    requestedOff: 'Wollte an dem Tag freihaben',
   },
   week: {
     title: 'Woche',
@@ -171,7 +172,6 @@ export const de: Catalogue = {
     title: 'Wer kann einspringen?',
     free: 'Verfügbar',
     alsoWorking: 'Arbeitet auch {{hours}}',
-    askedForOff: 'Wollte an dem Tag freihaben',
     rested: 'Ausgeruht',
     rightRole: 'Passende Rolle',
     underContract: '{{duration}} unter dem Soll',

@@ -93,6 +93,7 @@ export const es: Catalogue = {
     overContract: '{{duration}} esta semana, supera su contrato',
     unavailable: 'No disponible a esta hora',
     wrongRole: 'No tiene el puesto que pide este turno',
+    requestedOff: 'Pidió el día libre',
   },
   week: {
     title: 'Semana',
@@ -174,7 +175,6 @@ export const es: Catalogue = {
     title: '¿Quién puede cubrirlo?',
     free: 'Disponible',
     alsoWorking: 'También trabaja {{hours}}',
-    askedForOff: 'Pidió el día libre',
     rested: 'Descanso suficiente',
     rightRole: 'Puesto adecuado',
     underContract: '{{duration}} por debajo del contrato',

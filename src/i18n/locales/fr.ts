@@ -93,6 +93,7 @@ export const fr: Catalogue = {
     overContract: '{{duration}} cette semaine, au-delà du contrat',
     unavailable: 'Indisponible à cette heure',
     wrongRole: 'N’a pas le poste requis pour ce service',
+    requestedOff: 'A demandé sa journée',
   },
   week: {
     title: 'Semaine',
@@ -174,7 +175,6 @@ export const fr: Catalogue = {
     title: 'Qui peut remplacer ?',
     free: 'Disponible',
     alsoWorking: 'Travaille aussi {{hours}}',
-    askedForOff: 'A demandé sa journée',
     rested: 'Repos suffisant',
     rightRole: 'Bon poste',
     underContract: '{{duration}} de moins que le contrat',

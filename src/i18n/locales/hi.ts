@@ -100,6 +100,7 @@ export const hi: Catalogue = {
     overContract: 'इस हफ़्ते {{duration}}, कॉन्ट्रैक्ट से ज़्यादा',
     unavailable: 'इस समय उपलब्ध नहीं',
     wrongRole: 'इस शिफ़्ट के लिए ज़रूरी भूमिका नहीं है',
+    requestedOff: 'छुट्टी माँगी है',
   },
   week: {
     title: 'हफ़्ता',
@@ -179,7 +180,6 @@ export const hi: Catalogue = {
     title: 'यह शिफ़्ट कौन कर सकता है?',
     free: 'उपलब्ध',
     alsoWorking: '{{hours}} भी ड्यूटी है',
-    askedForOff: 'छुट्टी माँगी है',
     rested: 'आराम पूरा',
     rightRole: 'सही भूमिका',
     underContract: 'कॉन्ट्रैक्ट से {{duration}} कम',

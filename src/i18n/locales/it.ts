@@ -104,6 +104,7 @@ export const it: Catalogue = {
     overContract: '{{duration}} questa settimana, oltre il contratto',
     unavailable: 'Non disponibile in questo orario',
     wrongRole: 'Non ha il ruolo per questo turno',
+    requestedOff: 'Ha chiesto il giorno libero',
   },
   week: {
     title: 'Settimana',
@@ -185,7 +186,6 @@ export const it: Catalogue = {
     title: 'Chi può coprire il turno?',
     free: 'Disponibile',
     alsoWorking: 'Lavora anche {{hours}}',
-    askedForOff: 'Ha chiesto il giorno libero',
     rested: 'Riposo rispettato',
     rightRole: 'Ruolo adatto',
     underContract: '{{duration}} in meno del contratto',

@@ -88,6 +88,7 @@ export const ja: Catalogue = {
     overContract: '週{{duration}}で契約時間を超過',
     unavailable: 'この時間は勤務できません',
     wrongRole: 'このシフトに必要な役割がありません',
+    requestedOff: '休み希望あり',
   },
   week: {
     title: '週',
@@ -167,7 +168,6 @@ export const ja: Catalogue = {
     title: '代わりに入れる人',
     free: '予定なし',
     alsoWorking: '{{hours}}も勤務',
-    askedForOff: '休み希望あり',
     rested: '休息十分',
     rightRole: '役割が一致',
     underContract: '契約時間まであと{{duration}}',

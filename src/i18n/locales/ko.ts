@@ -99,6 +99,7 @@ export const ko: Catalogue = {
     overContract: '이번 주 {{duration}}, 계약 시간 초과',
     unavailable: '이 시간에는 근무 불가',
     wrongRole: '이 근무에 필요한 역할이 없어요',
+    requestedOff: '휴무 신청함',
   },
   week: {
     title: '주간',
@@ -177,7 +178,6 @@ export const ko: Catalogue = {
     title: '누가 대신할 수 있나요?',
     free: '근무 가능',
     alsoWorking: '{{hours}}에도 근무',
-    askedForOff: '휴무 신청함',
     rested: '휴식 충분',
     rightRole: '역할 일치',
     underContract: '계약보다 {{duration}} 적음',

@@ -103,6 +103,7 @@ export const pt: Catalogue = {
     overContract: '{{duration}} nesta semana, acima do contrato',
     unavailable: 'Indisponível neste horário',
     wrongRole: 'Não tem a função deste turno',
+    requestedOff: 'Pediu folga',
   },
   week: {
     title: 'Semana',
@@ -184,7 +185,6 @@ export const pt: Catalogue = {
     title: 'Quem pode cobrir?',
     free: 'Livre',
     alsoWorking: 'Também trabalha {{hours}}',
-    askedForOff: 'Pediu folga',
     rested: 'Descanso em dia',
     rightRole: 'Função certa',
     underContract: '{{duration}} abaixo do contrato',

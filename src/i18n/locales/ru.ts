@@ -95,6 +95,7 @@ export const ru: Catalogue = {
     overContract: '{{duration}} за неделю, больше нормы',
     unavailable: 'Не может в это время',
     wrongRole: 'Нет нужной роли для этой смены',
+    requestedOff: 'Просит выходной',
   },
   week: {
     title: 'Неделя',
@@ -177,7 +178,6 @@ export const ru: Catalogue = {
     title: 'Кто может подменить?',
     free: 'Нет смен',
     alsoWorking: 'Также работает {{hours}}',
-    askedForOff: 'Просит выходной',
     rested: 'Отдыха хватает',
     rightRole: 'Роль подходит',
     underContract: '{{duration}} до нормы',

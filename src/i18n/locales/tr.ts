@@ -102,6 +102,7 @@ export const tr: Catalogue = {
     overContract: 'Bu hafta {{duration}}, sözleşmenin üzerinde',
     unavailable: 'Bu saatte müsait değil',
     wrongRole: 'Görevi bu vardiyaya uygun değil',
+    requestedOff: 'O gün izin istedi',
   },
   week: {
     title: 'Hafta',
@@ -182,7 +183,6 @@ export const tr: Catalogue = {
     title: 'Yerine kim çalışabilir?',
     free: 'Müsait',
     alsoWorking: 'Diğer vardiyası: {{hours}}',
-    askedForOff: 'O gün izin istedi',
     rested: 'Dinlenmiş',
     rightRole: 'Görevi uygun',
     underContract: 'Sözleşmenin {{duration}} altında',

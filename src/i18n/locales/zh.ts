@@ -98,6 +98,7 @@ export const zh: Catalogue = {
     overContract: '本周{{duration}}，超出合同工时',
     unavailable: '该时段无法上班',
     wrongRole: '不具备该班次所需的岗位',
+    requestedOff: '已申请当天休息',
   },
   week: {
     title: '周',
@@ -176,7 +177,6 @@ export const zh: Catalogue = {
     title: '谁能替班？',
     free: '有空',
     alsoWorking: '{{hours}}也有班',
-    askedForOff: '已申请当天休息',
     rested: '休息充足',
     rightRole: '岗位匹配',
     underContract: '比合同工时少{{duration}}',

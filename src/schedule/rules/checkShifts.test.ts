@@ -1,4 +1,4 @@
-import { createBreak, createWork, MONDAY, SUNDAY_10, TUESDAY } from '../../../test/support/seeds';
+import { createBreak, createOff, createWork, MONDAY, SUNDAY_10, TUESDAY } from '../../../test/support/seeds';
 import { addDays } from '../dates';
 import { DEFAULT_RULE_SETTINGS } from '../settings';
 import { checkShifts } from './checkShifts';
@@ -72,6 +72,11 @@ test.each([
     shifts: createRun(MONDAY, 2, '09:00-17:00'),
     employee: { availability: { 1: { start: '09:00', end: '17:00' }, 2: { start: '09:00', end: '15:00' } } },
     expected: [`unavailable ${TUESDAY} 0`],
+  },
+  {
+    name: 'work on a requested day off',
+    shifts: [...createRun(MONDAY, 2, '09:00-17:00'), createOff('Ana', TUESDAY, { status: 'pending' })],
+    expected: [`requestedOff ${TUESDAY} 0`],
   },
   {
     name: 'a missing role',

@@ -2,7 +2,7 @@ import type { RuleSettings } from '../settings';
 import { compareShifts, isWork } from '../shifts';
 import type { Employee, Shift } from '../types';
 import type { Finding, Rule } from './finding';
-import { findUnavailableWork, findWrongRoles } from './suitabilityRules';
+import { findUnavailableWork, findWorkOnRequestedDaysOff, findWrongRoles } from './suitabilityRules';
 import {
   findBreaksOutsideWork,
   findMissingTimes,
@@ -22,6 +22,7 @@ const EMPLOYEE_RULES: readonly Rule[] = [
   findExcessConsecutiveDays,
   findExcessWeeklyHours,
   findUnavailableWork,
+  findWorkOnRequestedDaysOff,
   findWrongRoles,
 ];
 

@@ -15,6 +15,7 @@ export type RuleName =
   | 'weeklyHours'
   | 'overContract'
   | 'unavailable'
+  | 'requestedOff'
   | 'wrongRole';
 
 export interface Finding {

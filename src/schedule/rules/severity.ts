@@ -18,6 +18,7 @@ const SEVERITIES: Record<RuleName, Severity> = {
   weeklyHours: 'warning',
   overContract: 'warning',
   unavailable: 'warning',
+  requestedOff: 'warning',
   wrongRole: 'warning',
 };
 

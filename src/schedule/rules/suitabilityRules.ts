@@ -19,6 +19,14 @@ export function findUnavailableWork({ employee, workShifts }: PersonalSchedule):
     .map((work) => createFinding('unavailable', work));
 }
 
+/** A pending Off is a request that has not been decided. */
+export function findWorkOnRequestedDaysOff({ shifts, workShifts }: PersonalSchedule): Finding[] {
+  return shifts
+    .filter(({ kind, status }) => kind === 'off' && status === 'pending')
+    .flatMap((dayOff) => workShifts.filter((work) => work.date === dayOff.date))
+    .map((work) => createFinding('requestedOff', work));
+}
+
 export function findWrongRoles({ employee, workShifts }: PersonalSchedule): Finding[] {
   return workShifts
     .filter((work) => employee && work.roleId !== null && !employee.roleIds.includes(work.roleId))

@@ -4,6 +4,7 @@ import { describeFindings, describeHours } from '../../i18n/describe';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { CoverCandidate } from '../../schedule/cover';
+import { isWork } from '../../schedule/shifts';
 import { ColorDot } from '../../ui/ColorDot';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
@@ -26,11 +27,9 @@ function listAdvantages(candidate: CoverCandidate, { t, formatDuration }: Format
 function listDrawbacks({ sameDayShifts, warnings }: CoverCandidate, formatter: Formatter): string[] {
   const { t } = formatter;
   return [
-    ...sameDayShifts.map((shift) =>
-      shift.kind === 'off'
-        ? t('cover.askedForOff')
-        : t('cover.alsoWorking', { hours: describeHours(shift, formatter) }),
-    ),
+    ...sameDayShifts
+      .filter(isWork)
+      .map((shift) => t('cover.alsoWorking', { hours: describeHours(shift, formatter) })),
     ...describeFindings(warnings, formatter),
   ];
 }

@@ -37,6 +37,7 @@ export const finding = {
   overContract: '{{duration}} this week, over contract',
   unavailable: 'Not available at this time',
   wrongRole: 'Doesn’t have the role for this shift',
+  requestedOff: 'Asked for the day off',
 } as const;
 
 export const week = {
@@ -123,7 +124,6 @@ export const cover = {
   title: 'Who can cover?',
   free: 'Free',
   alsoWorking: 'Also works {{hours}}',
-  askedForOff: 'Asked for the day off',
   rested: 'Rested',
   rightRole: 'Right role',
   underContract: '{{duration}} under contract',
