@@ -28,6 +28,13 @@ function attachBreakToWork(draft: Draft, breakShift: TimedShift): void {
   updateShiftRow(draft, breakShift.id, work ? { date: work.date } : { status: 'pending' });
 }
 
+/** A break after midnight that was entered before its night moves to that night's date. */
+function adoptNextDayBreaks(draft: Draft, work: TimedShift): void {
+  for (const breakShift of draft.listShifts(work.employeeId, addDays(work.date, 1)).filter(isBreak)) {
+    if (isBreakInside(breakShift, work)) attachBreakToWork(draft, breakShift);
+  }
+}
+
 /** A pending Off is a request, and stays beside the work until it is decided. */
 function removeDayOff(draft: Draft, work: Shift): void {
   for (const dayOff of draft.listShifts(work.employeeId, work.date).filter(isConfirmedOff)) {
@@ -62,6 +69,7 @@ function reconcileDay(draft: Draft, shift: Shift): Shift {
   }
   if (isBreak(shift)) attachBreakToWork(draft, shift);
   if (isWork(shift)) removeDayOff(draft, shift);
+  if (isWork(shift) && shift.crossesMidnight) adoptNextDayBreaks(draft, shift);
   return draft.getRow('shifts', shift.id);
 }
 

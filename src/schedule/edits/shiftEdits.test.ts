@@ -215,3 +215,14 @@ describe('painting', () => {
     expect(await readShift('day')).toMatchObject({ start: '06:00', note: 'Keys' });
   });
 });
+
+test('a night takes over a break that was entered earlier under its second date', async () => {
+  const { commit, readShiftLines } = await openWithShifts(
+    createBreak('Ana', TUESDAY, '02:00-02:30', { status: 'pending' }),
+  );
+  await commit(addShift(NIGHT_SHIFT));
+  expect(await readShiftLines()).toEqual([
+    `Ana ${MONDAY} work 22:00-06:00`,
+    `Ana ${MONDAY} break 02:00-02:30 pending`,
+  ]);
+});
