@@ -54,6 +54,12 @@ describe('a line', () => {
     expect(line).toHaveTextContent(/^Ana.*Fri 15 Jan.*09:00–17:00.*→.*10:00–18:00.*8 h/);
   });
 
+  test('with two people says whose warning it shows', async () => {
+    await renderWithModel({ shifts: [FRIDAY_SHIFT, createWork('Ben', THURSDAY, '16:00-23:00')] });
+    const [line] = await sendRequest('Ben covers for Ana on Friday');
+    expect(line).toHaveTextContent(/Ben · Only 10 h of rest/);
+  });
+
   test('has its words marked in the transcript', async () => {
     await renderWithModel();
     await sendRequest('Ana is off tomorrow');

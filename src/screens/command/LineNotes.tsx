@@ -4,11 +4,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeFindings } from '../../i18n/describe';
+import { describeFinding, describeFindings } from '../../i18n/describe';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { Draft, OperationLine } from '../../requests/proposal';
 import type { OperationReview } from '../../schedule/edits/operations/reviewOperations';
+import type { Employee } from '../../schedule/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectEmployeesById } from '../../store/teamSelectors';
 import { Icon } from '../../ui/Icon';
@@ -31,6 +32,7 @@ interface LineNotesProps {
 function listReviewNotes(
   { operation, replaced, errors, warnings, hasEffect }: OperationReview,
   formatter: Formatter,
+  employeesById: ReadonlyMap<string | null, Employee>,
 ): Note[] {
   const { t } = formatter;
   const { action } = operation;
@@ -39,7 +41,13 @@ function listReviewNotes(
   if ((action === 'swap' || action === 'delete') && replaced.length === 0)
     return [{ color: 'warning', text: t(`line.noEffect.${action}`) }];
   if (!hasEffect) return [{ color: 'secondaryText', text: t('line.noEffect.saved') }];
-  return describeFindings(warnings, formatter).map((text) => ({ color: 'warning', text }));
+  const hasTwoPeople = action === 'swap' || operation.coverEmployeeId !== undefined;
+  const warningTexts = warnings.map((warning) => {
+    const name = hasTwoPeople && employeesById.get(warning.employeeId)?.name;
+    const text = describeFinding(warning, formatter);
+    return name ? `${name} · ${text}` : text;
+  });
+  return [...new Set(warningTexts)].map((text) => ({ color: 'warning', text }));
 }
 
 /** The names of the line, as they were said, that matched a member despite their spelling. */
@@ -65,7 +73,7 @@ export function LineNotes({ line, review, draft }: LineNotesProps): ReactNode {
   ];
   const notes = [
     ...infoTexts.map((text): Note => ({ color: 'secondaryText', text })),
-    ...(review ? listReviewNotes(review, formatter) : []),
+    ...(review ? listReviewNotes(review, formatter, employeesById) : []),
   ];
 
   return notes.map(({ color, text }) => (
