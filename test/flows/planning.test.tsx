@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import {
   answerDialog,
@@ -261,4 +262,15 @@ test('the undo bar does not follow to another screen', async () => {
   await pressButton('Employees');
 
   expect(screen.queryByTestId('undo-bar')).toBeNull();
+});
+
+test('Android’s Back ends painting', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp({ employees: ['Ana'] });
+  await pressButton('Paint');
+
+  const [, handleBack] = addBackListener.mock.lastCall;
+  await act(async () => handleBack());
+
+  expect(await findButton('Paint')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactNode, type RefObject, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, type RefObject, useCallback, useEffect, useState } from 'react';
+import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { Brush } from '../../schedule/edits/paintCell';
@@ -42,6 +43,17 @@ export function PaintBar({ brushRef, onDone }: PaintBarProps): ReactNode {
       brushRef.current = null;
     };
   }, [brushRef, brush]);
+
+  // Android's Back would otherwise leave the app.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onDone();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onDone]),
+  );
 
   return (
     <View style={styles.bar}>
