@@ -13,3 +13,17 @@ test('1. Empty app', async ({ page }) => {
   await pressButton(page, 'Install a model or add shifts by hand');
   await expect(getButton(page, 'Download')).toBeVisible();
 });
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('a fresh install has Sunday weeks and a 12-hour clock', async ({ page }) => {
+    await openApp(page);
+
+    await pressButton(page, 'Later');
+    await pressButton(page, 'Settings');
+
+    await expect(getButton(page, /^Week starts on.*Sunday/)).toBeVisible();
+    await expect(getButton(page, /^Time format.*12-hour/)).toBeVisible();
+  });
+});
