@@ -1,10 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconGlyph } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStylesHook, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+
+/** At normal text size. It fits the longest word of any label. */
+const MIN_TILE_WIDTH = 104;
 
 interface ActionTileProps {
   icon: IconGlyph;
@@ -14,8 +17,10 @@ interface ActionTileProps {
 
 /** One of a sheet's most used actions. */
 export function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Touchable onPress={() => onPress()} style={useStyles().tile}>
+    <Touchable onPress={() => onPress()} style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
       <Icon glyph={icon} color="accent" />
       <Text variant="label" color="accent" isCentered>
         {label}
@@ -33,11 +38,10 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '25%',
     maxWidth: '100%',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.control,
     backgroundColor: colors.accentFill,

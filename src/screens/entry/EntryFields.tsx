@@ -25,7 +25,7 @@ interface EntryFieldsProps {
   onChange: (patch: Partial<EntryValues>) => void;
   onKindChange: (kind: ShiftKind) => void;
   noteError: string | null;
-  /** Shown under the times, which cause most of them. */
+  /** Shown under the times and their chips, so that a finding moves no chip. */
   findings: ReactNode;
   /** For a request's line, where a null `employeeId` is this person to create and not an open shift. */
   newEmployeeName?: string;
@@ -75,7 +75,6 @@ export function EntryFields({
           </Text>
         </>
       )}
-      {findings}
       {values.kind === 'work' && quickHours.length > 0 && (
         <ChipGroup>
           {quickHours.map((hours) => (
@@ -88,6 +87,7 @@ export function EntryFields({
           ))}
         </ChipGroup>
       )}
+      {findings}
       {values.kind === 'work' && (
         <RoleField value={values.roleId} onChange={(roleId) => onChange({ roleId })} />
       )}
