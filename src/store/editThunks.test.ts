@@ -214,3 +214,13 @@ test.each(
   expect(await readAllRows(device.sql)).not.toEqual(initialRows);
   await expectStoreToMatchDatabase(app);
 });
+
+test('with stopsAtPrompts, an edit that has a prompt is not written', async () => {
+  const app = await openTestStore(SEED);
+  const initialLines = await app.readShiftLines();
+
+  const plan = await app.store.dispatch(commitEdit(markDayOff(ANA_WORK), { stopsAtPrompts: true }));
+
+  expect(plan.prompts).toMatchObject([{ rule: 'offRemovesShifts' }]);
+  expect(await app.readShiftLines()).toEqual(initialLines);
+});
