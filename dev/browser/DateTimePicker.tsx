@@ -8,8 +8,8 @@ import { getClockTime } from '../../src/schedule/times';
 export function DateTimePicker({ mode, label, value, onChange }: DateTimePickerProps): ReactNode {
   const parts = { date: toIsoDate(value), time: getClockTime(value) };
   const reportChange = ({ target }: ChangeEvent<HTMLInputElement>): void => {
-    const { date, time } = { ...parts, [mode]: target.value };
-    if (target.validity.valid) onChange(new Date(`${date}T${time}`));
+    const changedParts = { ...parts, [mode]: target.value };
+    if (target.validity.valid) onChange(new Date(`${changedParts.date}T${changedParts.time}`));
   };
   const limits = mode === 'date' ? { min: '1900-01-01', max: '2100-12-31' } : {};
   return (

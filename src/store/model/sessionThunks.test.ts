@@ -68,7 +68,7 @@ test.each([
 });
 
 test('turning AI off gives no session', async () => {
-  const { store, device } = await openStoreWithModel();
+  const { store } = await openStoreWithModel();
   await store.dispatch(setAiEnabled(false));
 
   expect(await store.dispatch(getModelSession())).toBeNull();
