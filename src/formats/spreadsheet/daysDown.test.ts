@@ -168,4 +168,27 @@ testSheetCases([
       P||14:00-21:00`,
     expected: { from: '2027-02-25', Pia: '7-14 14-21 off off', Ugo: '14-21 7-14 7-14 off' },
   },
+  {
+    title: 'Japanese: a month above day numbers, and a header over the weekdays',
+    locale: 'ja-JP',
+    sheet: `
+      3月
+      日付|曜日|佐藤|鈴木
+      1|月|9-17|休
+      2|火|休|9-17
+      3|水
+      4|木
+      5|金`,
+    expected: { from: '2027-03-01', 佐藤: '9-17 off', 鈴木: 'off 9-17' },
+  },
+  {
+    title: 'an unknown header after a known start',
+    sheet: `
+      Date|Ann|<|Bob|<
+      |In|Dep|In|Dep
+      @2027-03-01|@09:00|@17:00|off
+      @2027-03-02|off||@12:00|@20:00
+      @2027-03-03`,
+    expected: { from: '2027-03-01', Ann: '9-17 off', Bob: 'off 12-20' },
+  },
 ]);

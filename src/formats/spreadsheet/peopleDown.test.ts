@@ -220,4 +220,110 @@ testSheetCases([
       20:00|12:00|||17:00|09:00|Noa`,
     expected: { from: '2027-03-01', Noa: '9-17 . 12-20' },
   },
+  {
+    title: 'a title with a range over two months',
+    locale: 'en-US',
+    sheet: `
+      March 29 - April 4
+      Name|Mon|Tue|Wed|Thu
+      Ann|9-5|off`,
+    expected: { from: '2027-03-29', Ann: '9-17 off' },
+  },
+  {
+    title: 'bare hours under a PM header',
+    sheet: `
+      Name|Mon 1/3|<|Tue 2/3|<
+      |AM|PM|AM|PM
+      Ann|7-11|||6-11`,
+    expected: { from: '2027-03-01', Ann: '7-11 18-23' },
+  },
+  {
+    title: 'bare hours in a row for the evening',
+    sheet: `
+      Name||Mon 1/3|Tue 2/3
+      Ann|Morning|7-11
+      ^|Evening||6-11`,
+    expected: { from: '2027-03-01', Ann: '7-11 18-23' },
+  },
+  {
+    title: 'an unknown name header that is merged over the subheaders',
+    needsWorkbook: true,
+    sheet: `
+      Vet|Mon 1/3|<|Tue 2/3|<
+      ^|Surgery|Visits|Surgery|Visits
+      Ann|8-12|14-17|off`,
+    expected: { from: '2027-03-01', Ann: '8-12+14-17 off' },
+  },
+  {
+    title: 'unknown subheaders around a known end',
+    sheet: `
+      Name|Mon 1/3|<|<|<|Tue 2/3|<|<|<
+      |Arr|End|Brk|Hours|Arr|End|Brk|Hours
+      Ann|@11:30|@18:30|@00:30|@06:30|off`,
+    expected: { from: '2027-03-01', Ann: '11:30-18:30 off' },
+  },
+  {
+    title: 'lengths of break and shift without subheaders',
+    sheet: `
+      Name|Mon 1/3|<|<|<|Tue 2/3|<|<|<
+      Ann|@11:30|@18:30|@00:30|@06:30|off`,
+    expected: { from: '2027-03-01', Ann: '11:30-18:30 off' },
+  },
+  {
+    title: 'headcounts that count up, above the next week',
+    sheet: `
+      March 2027
+      Name|1|2|3|4|5
+      Ann|9-5|off
+      Total|1|2|3|4|2
+      Name|8|9|10|11|12
+      Ann|off|9-5`,
+    expected: { from: '2027-03-01', Ann: '9-17 off . . . . . off 9-17' },
+  },
+  {
+    title: 'a legend with a word for shift, and its codes combined',
+    sheet: `
+      Name|Mon 1/3|Tue 2/3|Wed 3/3|Thu 4/3
+      Ann|A|B|A+B|Long day
+      Shift A|08:00-12:00
+      Shift B|16:00-20:00
+      Long day - 08:00-20:00`,
+    expected: { from: '2027-03-01', Ann: '8-12 16-20 8-12+16-20 8-20' },
+  },
+  {
+    title: 'a legend as a table with breaks',
+    sheet: `
+      Name|Mon 1/3|Tue 2/3|Wed 3/3|Thu 4/3
+      Ann|T1|off
+      Bob|off|T1
+      Shift|Start|Break|End
+      T1|06:00|10:00-11:00|14:20`,
+    expected: { from: '2027-03-01', Ann: '6-14:20 off', Bob: 'off 6-14:20' },
+  },
+  {
+    title: 'a total directly above the next week’s unheaded names',
+    sheet: `
+      |Role|Mon 1/3|Tue 2/3
+      Ann|Cook|9-5|off
+      Total||8|0
+      |Role|Mon 8/3|Tue 9/3
+      Ann|Cook|off|9-5`,
+    expected: { from: '2027-03-01', Ann: '9-17 off . . . . . off 9-17' },
+  },
+  {
+    title: 'a legend with a split shift',
+    sheet: `
+      Name|Mon 1/3|Tue 2/3|Wed 3/3|Thu 4/3
+      Ann|S|off
+      S = 9-13 / 17-21`,
+    expected: { from: '2027-03-01', Ann: '9-13+17-21 off' },
+  },
+  {
+    title: 'hours of a legend beside the day numbers',
+    sheet: `
+      March 2027
+      Name|1|2|3|4|5|Q|7-14
+      Ann|Q|off||||Z|14-21`,
+    expected: { from: '2027-03-01', Ann: '7-14 off' },
+  },
 ]);

@@ -191,4 +191,92 @@ testSheetCases([
       T|Ann|9-5`,
     expected: { from: '2027-03-01', Ann: '9-17', unread: ['C4 noDate'] },
   },
+  {
+    title: 'names as headings between the rows',
+    sheet: `
+      Date|In|Out
+      Ann Lee
+      01/03/2027|09:00|17:00
+      02/03/2027|off
+      Bob Ray
+      01/03/2027|12:00|20:00`,
+    expected: { from: '2027-03-01', 'Ann Lee': '9-17 off', 'Bob Ray': '12-20' },
+  },
+  {
+    title: 'a table for each person under a labelled name',
+    sheet: `
+      Employee: Ann Lee
+      Date|In|Out
+      01/03/2027|09:00|17:00
+      Employee|Bob Ray
+      Date|In|Out
+      01/03/2027|12:00|20:00`,
+    expected: { from: '2027-03-01', 'Ann Lee': '9-17', 'Bob Ray': '12-20' },
+  },
+  {
+    title: 'names written once under an unknown header',
+    sheet: `
+      Barista|Date|Kind|Start|End
+      Ann|01/03/2027|Normal|09:00|17:00
+      |02/03/2027|Extra|09:00|13:00
+      |03/03/2027|Extra|09:00|13:00
+      Bob|01/03/2027|Normal|12:00|20:00
+      |02/03/2027|Normal|12:00|20:00`,
+    expected: { from: '2027-03-01', Ann: '9-17 9-13 9-13', Bob: '12-20 12-20' },
+  },
+  {
+    title: 'dates written once beside an unknown name header',
+    sheet: `
+      Date|Vet|Hours
+      01/03/2027|Ann|9-5
+      |Bob|12-8
+      |Cy|off
+      02/03/2027|Ann|off
+      |Bob|9-5`,
+    expected: { from: '2027-03-01', Ann: '9-17 off', Bob: '12-20 9-17', Cy: 'off' },
+  },
+  {
+    title: 'a hiring date, a shift code beside its hours, and zeros on a day off',
+    sheet: `
+      Name|Date of Joining|Roster Date|Shift Code|Hours|Day Type
+      Ann|12-Jun-2023|01-Mar-2027|GEN|09:30 - 18:30|Working
+      Ann|12-Jun-2023|02-Mar-2027||00:00 - 00:00|Weekly Off`,
+    expected: { from: '2027-03-01', Ann: '9:30-18:30 off' },
+  },
+  {
+    title: 'ids that look like times, under unknown headers',
+    sheet: `
+      Badge|FullName|WorkDate|Arr|Dep
+      1001|Ann|01/03/2027|0700|1530
+      1002|Bob|01/03/2027|2300|0730`,
+    expected: { from: '2027-03-01', Ann: '7-15:30', Bob: '23-7:30' },
+  },
+  {
+    title: 'a short word for start and end beside a word for time',
+    sheet: `
+      Name|Date|Time to|Time from
+      Ann|01/03/2027|17:00|09:00`,
+    expected: { from: '2027-03-01', Ann: '9-17' },
+  },
+  {
+    title: 'two columns that are both headed as times',
+    sheet: `
+      Name|Date|Arrival time|Leaving time
+      Ann|01/03/2027|09:00|17:00`,
+    expected: { from: '2027-03-01', Ann: '9-17' },
+  },
+  {
+    title: 'start and end headers with a word of another role',
+    sheet: `
+      Name|Date|Job start|Job end
+      Ann|01/03/2027|09:00|17:00`,
+    expected: { from: '2027-03-01', Ann: '9-17' },
+  },
+  {
+    title: 'timestamps with a UTC offset',
+    sheet: `
+      Name|Start|End
+      Ann|2027-03-01T09:00:00+01:00|2027-03-01T17:00:00+01:00`,
+    expected: { from: '2027-03-01', Ann: '9-17' },
+  },
 ]);

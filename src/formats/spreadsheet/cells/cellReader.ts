@@ -3,6 +3,7 @@ import { enforceLimit } from '../limits';
 import type { DayLabel, Entry, ParseContext } from '../types';
 import { matchWords, type WordMatch } from '../words/sheetWords';
 import { findExactPreset } from './matchPreset';
+import { isEveningWord } from './parseCell';
 import { readDayLabel } from './readDayLabel';
 import { readEntry } from './readEntry';
 import { readTime } from './readTime';
@@ -16,6 +17,7 @@ export interface CellReader {
   readEntry: (text: string) => Entry;
   readTime: (text: string) => SpokenTime | null;
   matchWords: (text: string) => WordMatch;
+  isEveningWord: (text: string) => boolean;
   /** The entries of a person's day and the indexes of their cells, by the roles and texts of those cells. */
   slotCache: Map<string, { cellIndex: number; entry: Entry }[]>;
 }
@@ -39,6 +41,7 @@ export function createCellReader(context: ParseContext): CellReader {
     readDayLabel: memoizeByText((text) => readDayLabel(text, context)),
     readEntry: memoizeByText((text) => readEntry(text, context)),
     readTime: memoizeByText((text) => readTime(text, context)),
+    isEveningWord: memoizeByText((text) => isEveningWord(text, context)),
     matchWords: memoizeByText((text) => matchWords(text.slice(0, MAX_HEADER_LENGTH), context.languages)),
   };
 }
@@ -64,5 +67,5 @@ export function hasCodeShape(text: string): boolean {
 
 /** True for a count or a length, which may also be one time: "8", "7,5", "37:30", "8 h". */
 export function isAmount(text: string): boolean {
-  return /^[-$£€]?[\p{Nd}.,:]+ ?(h|hrs?|[%€ч])?$/iu.test(text);
+  return /^[-$£€]?[\p{Nd}.,:]+ ?(h|hrs?|h ?\d\d? ?m|std\.?|saat|時間|시간|小时|[%€ч])?$/iu.test(text);
 }

@@ -1,15 +1,10 @@
 import { findPresets } from '../../../requests/find/findPresets';
 import { splitText } from '../../../requests/find/splitText';
-import { getLexicon, isInList } from '../../../requests/words/lexicon';
 import { toNameKey } from '../../../schedule/names';
 import type { TimeRange } from '../../../schedule/types';
 import type { ParseContext } from '../types';
-import { splitWords, toWordKey } from '../words/sheetWords';
-import { getRemainder } from './parseCell';
-
-function hasOnlyShiftWords(text: string, { languages }: ParseContext): boolean {
-  return splitWords(text).every((word) => isInList('shiftWords', word, languages.map(getLexicon)));
-}
+import { toWordKey } from '../words/sheetWords';
+import { getRemainder, hasOnlyShiftWords } from './parseCell';
 
 export function findExactPreset(text: string, { presets }: ParseContext): TimeRange | undefined {
   const key = toNameKey(text);

@@ -6,7 +6,7 @@ import { formatDateSerial, isDateSerial } from '../grid/serials';
 import type { DateOrder, DateParts, DayLabel, ParseContext } from '../types';
 import { listWeekdaysOfInitial, matchWords } from '../words/sheetWords';
 import { getRemainder, normalizeDates, parseCell, selectLongest } from './parseCell';
-import { splitTimestamp } from './readTime';
+import { isCircledNumber, splitTimestamp } from './readTime';
 
 const MAX_LABEL_LENGTH = 60;
 const MAX_DAY_OF_MONTH = 31;
@@ -74,8 +74,9 @@ function readInOrder(text: string, context: ParseContext, order: DateOrder): Rea
     return null;
   // "Mon start" and "Mon am" are days, but "Sun Li" and "Patio 2" are not.
   if (remainder !== '' && !isFullDate) {
+    const { exactRole } = matchWords(remainder, context.languages);
     const isQualifier =
-      matchWords(remainder, context.languages).exactRole !== undefined ||
+      (exactRole !== undefined && exactRole !== 'name') ||
       /^[ap]m$/.test(remainder) ||
       chart.listItems('dayPart').some((item) => item.text === remainder);
     if (weekdays.length === 0 || !isQualifier) return null;
@@ -95,11 +96,14 @@ function readInOrder(text: string, context: ParseContext, order: DateOrder): Rea
 
 /** Null unless the whole text names one day. */
 export function readDayLabel(cellText: string, context: ParseContext): DayLabel | null {
-  if (cellText.length > MAX_LABEL_LENGTH) return null;
+  if (cellText.length > MAX_LABEL_LENGTH || isCircledNumber(cellText)) return null;
   const text = foldText(normalizeDates(splitTimestamp(cellText)?.date ?? cellText, context))
     .folded.replace(/\s+/g, ' ')
-    // "1 Mar 27" ends in a year.
-    .replace(/(\d) (\p{L}{3,})\.? ([2-4]\d)$/u, '$1-$2-$3');
+    .replace('.ª', 'ª')
+    // "1 Mar 27", "01. Mrz 27" and "1/mar./27" end in a year.
+    .replace(/(\d)[./ ]*(\p{L}{3,})[./ ]*([2-4]\d)$/u, '$1-$2-$3');
+  // The header "曜日" contains the initial of Sunday.
+  if (text.length > 1 && matchWords(text, context.languages).exact.includes('date')) return null;
   if (isValidDate(text)) return createLabel(splitDate(text), false);
   if (/^(\d+|\d{5}\.\d+)$/.test(text)) return readNumber(Number(text), context);
 

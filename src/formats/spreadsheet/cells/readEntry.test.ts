@@ -77,3 +77,21 @@ test.each([
 ])('in German, "%s" gives %s', (text, expected) => {
   expect(readCell(text, 'de-DE')).toBe(expected);
 });
+
+test.each([
+  ['9h/12h - 14h/18h', 'fr-FR', '9-12+14-18'],
+  ['9:00-13:00 - 17:00-21:00', 'en-GB', '9-13+17-21'],
+  ['9-5 Till 2', 'en-GB', '9-17'],
+  ['09:00-17:00⏎Aisles 18-22', 'en-GB', '9-17'],
+  ['Night (11-7)', 'en-US', '23-7'],
+  ['12NN-12MN', 'en-PH', '12-0'],
+  ['Holiday (7.5)', 'en-GB', 'off'],
+  ['Holiday (4h)', 'en-GB', 'question'],
+  ['9.5-17.5', 'ja-JP', '9:30-17:30'],
+  ['09:00∼17:00', 'ko-KR', '9-17'],
+  ['12/00', 'ru-RU', '12-0'],
+  ['休 OFF', 'zh-SG', 'off'],
+  ['6:00 पूर्वाह्न - 2:00 अपराह्न', 'hi-IN', '6-14'],
+])('"%s" in %s gives %s', (text, locale, expected) => {
+  expect(readCell(text, locale)).toBe(expected);
+});

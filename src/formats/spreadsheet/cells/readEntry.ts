@@ -7,7 +7,8 @@ import { readHours } from './readHours';
 
 const MAX_ENTRY_LENGTH = 160;
 const MAX_CODE_LENGTH = 30;
-const BLANK_TEXT = /^([\s\-‐‑‒–—―−ー－_./／\\・·]+|0+([.,:]0+)?)$/;
+const FULL_DAY_HOURS = [7, 8];
+const BLANK_TEXT = /^([\s\-‐‑‒–—―−ー－~〜～_./／\\・·]+|0+([.,:]0+)?( ?[-–~] ?0+([.:]0+)?)?)$/;
 const ERROR_VALUE = /^(#(N\/[AD]|NV|[¡¿]?[\p{Lu}/0]+[!?]|#+)$|=\S)/u;
 
 export function isErrorValue(text: string): boolean {
@@ -55,13 +56,21 @@ function readLabelledWord(text: string, context: ParseContext): Entry | null {
   const hasQualifier =
     presets.length > 1 ||
     /\d/.test(otherWords.join('')) ||
+    isOffWord(otherWords.join(' '), context) ||
     matchWords(text, context.languages).partial.includes('off');
   return preset && !hasQualifier ? createWork([preset]) : null;
 }
 
+/** "Holiday (7.5)" and "PTO 8h". Fewer hours are a part of the day, and the 8 of "Off 8" may be a time. */
+function isFullDayOff(text: string, context: ParseContext): boolean {
+  const [, word, hours] =
+    /^(\D{2,}?)[\s(]+(\d)(?!$)(?:[.,]\d\d?)? ?(?:h|hrs?|hours|std\.?)?\)?$/i.exec(text) ?? [];
+  return word !== undefined && FULL_DAY_HOURS.includes(Number(hours)) && isOffWord(word, context);
+}
+
 function readWords(text: string, context: ParseContext): Entry | null {
   if (text.includes('?')) return null;
-  if (isOffWord(text, context)) return { kind: 'off' };
+  if (isOffWord(text, context) || isFullDayOff(text, context)) return { kind: 'off' };
   const preset = matchPreset(text, context);
   return preset ? createWork([preset]) : (readCombination(text, context) ?? readLabelledWord(text, context));
 }

@@ -8,12 +8,15 @@ import { getWallClockMinutes, toMinutes } from '../../../schedule/times';
 import type { TimeRange } from '../../../schedule/types';
 import type { Entry, ParseContext } from '../types';
 import { matchWords } from '../words/sheetWords';
-import { getRemainder, parseCell, selectLongest } from './parseCell';
+import { getRemainder, isEveningWord, parseCell, selectLongest } from './parseCell';
 import { containsRange, areRangesOverlapping } from './ranges';
 import { readDayLabel } from './readDayLabel';
 import { removeNextDayMarks } from './readTime';
 
 const LAST_HOUR = 24;
+const CLOCK_TIME = String.raw`(\d\d?(?:[:.,h]\d\d|h))`;
+/** Two ranges, whichever signs join them: "9h/12h - 14h/18h". */
+const FOUR_TIMES = new RegExp(`^${new Array(4).fill(CLOCK_TIME).join(String.raw`[-–/\s]+`)}$`, 'i');
 
 export interface WrittenRange {
   from: SpokenTime;
@@ -72,7 +75,18 @@ function readConvertedRange(text: string, context: ParseContext): Entry | null {
 function normalizeHours(text: string): string {
   return (
     removeNextDayMarks(text)
-      .replace(/(\d)ー/g, '$1-')
+      .replace(/(\d) ?[ー∼÷]/g, '$1-')
+      .replace(/٫/g, ':')
+      .replace(/[①-⑳]/g, ' ')
+      .replace(/12 ?(nn|mn)\b/gi, (_, mark: string) => (mark.toLowerCase() === 'nn' ? '12pm' : '12am'))
+      .replace(/^(\d\d?)\/00$/, '$1-24')
+      .replace(FOUR_TIMES, '$1-$2 ; $3-$4')
+      // "9.5-17.5" is in decimal hours.
+      .replace(/^\d\d?(\.[05])?[-~〜～]\d\d?(\.[05])?$/, (range) =>
+        range.replace(/\.5/g, ':30').replace(/\.0/g, ':00'),
+      )
+      // After a range, "Till 2" is a checkout.
+      .replace(/([-–] ?\d\S*(?: [ap]m)?\s+)till(?= \d\d?$)/i, '$1; ')
       // A range that is wrapped, or written as a start over an end.
       .replace(/\s*([-–~〜～])\s*/g, (spaced, dash: string) => (spaced.includes('\n') ? dash : spaced))
       .replace(/^([\d:.h]+(?: ?[ap]m)?)\s*\n\s*(?=[\d:.h]+( ?[ap]m)?$)/i, '$1-')
@@ -82,11 +96,24 @@ function normalizeHours(text: string): string {
   );
 }
 
+/** Under hours with minutes or am and pm, "Tables 10-15" is a label, and "Lunch 12-1" a break. */
+function removeNumberedLabel(text: string, { languages }: ParseContext): string {
+  const [, hours, label = ''] =
+    /^(.*\d(?::\d\d| ?[ap]m?)\b.*)\n(\p{L}{3,}) \d\d?[-–]\d\d?$/iu.exec(text) ?? [];
+  return hours === undefined || matchWords(label, languages).role ? text : hours;
+}
+
+/** "Night (11-7)" starts at 23:00. */
+function moveToEvening({ from, to }: WrittenRange): WrittenRange {
+  const isAmbiguous = [from, to].every(({ hour, dayPart, is24Hour }) => hour <= 12 && !dayPart && !is24Hour);
+  return { from: isAmbiguous && from.hour >= 6 ? { ...from, dayPart: 'night' } : from, to };
+}
+
 /** The hours that `text` spells out, whatever label is beside them. Null when it has none, or says more. */
 export function readHours(text: string, context: ParseContext): Entry | null {
   const converted = readConvertedRange(text, context);
   if (converted) return converted;
-  const chart = parseCell(normalizeHours(text), context);
+  const chart = parseCell(normalizeHours(removeNumberedLabel(text, context)), context);
   const items = selectLongest(
     chart.listItems('hours').filter((item) => /\d/.test(item.text) && /\D/.test(item.text)),
   );
@@ -106,8 +133,9 @@ export function readHours(text: string, context: ParseContext): Entry | null {
     );
   if (hasOpenRange || (exact.includes('off') && !isBreakLabel) || text.includes('?'))
     return { kind: 'unknown', code: text };
+  const isEvening = items.length === 1 && remainder !== '' && isEveningWord(remainder, context);
   return resolveRanges(
-    items.map(({ value }) => value),
+    items.map(({ value }) => (isEvening ? moveToEvening(value) : value)),
     text,
     context,
   );

@@ -5,10 +5,10 @@ import { getRemainder, parseCell, selectLongest } from './parseCell';
 
 const MAX_TIME_LENGTH = 40;
 const TIMESTAMP =
-  /^(.*\d[./-]\d+[./-]\d+\.?|.*\D\d{4}),?[ T]+((?:\D{2} )?\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?)$/i;
+  /^(.*\d[./-]\d+[./-]\d+\.?|.*\D\d{4}|\d\d?-\D{3}-\d\d),?[ T]+((?:\D{2} )?\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?)(?:(?<=:\d\d:\d\d)(?:\.\d+)?(?: ?[+-]\d\d:?\d\d)?)?$/i;
 const NEXT_DAY_MARK = /\(?\+ ?1[dj]?\)?(?![\d:.h-])|翌日?|次日|익일/g;
 
-/** The two parts of "2027-03-01 09:00". */
+/** The two parts of "2027-03-01 09:00". A time with a UTC offset is already local. */
 export function splitTimestamp(text: string): { date: string; time: string } | null {
   const [, date, time] = TIMESTAMP.exec(text) ?? [];
   return date && time ? { date, time } : null;
@@ -17,6 +17,11 @@ export function splitTimestamp(text: string): { date: string; time: string } | n
 /** An end before its start is on the next day anyway. */
 export function removeNextDayMarks(text: string): string {
   return text.replace(NEXT_DAY_MARK, '');
+}
+
+/** "①" is a code, although it folds to a digit. */
+export function isCircledNumber(text: string): boolean {
+  return /^[①-⑳]$/.test(text);
 }
 
 function createExactTime(minutes: number): SpokenTime {
@@ -39,7 +44,7 @@ function readNumericTime(text: string): SpokenTime | null {
 
 /** Null unless the whole text is one time, with or without a date. */
 export function readTime(cellText: string, context: ParseContext): SpokenTime | null {
-  if (cellText.length > MAX_TIME_LENGTH) return null;
+  if (cellText.length > MAX_TIME_LENGTH || isCircledNumber(cellText)) return null;
   const text = removeNextDayMarks(splitTimestamp(cellText)?.time ?? cellText).trim();
   const numericTime = readNumericTime(text);
   if (numericTime) return numericTime;

@@ -52,7 +52,7 @@ function readWeek(chart: Chart): Pick<Caption, 'isoWeek' | 'hasWeekNumber'> {
 function findRangeStart(chart: Chart, date: Item<DateParts>): DateParts | undefined {
   const before = chart.text.folded.slice(0, date.start);
   const [, digits, link = ''] =
-    /(?:^|[^\d./:])(\d\d?)(?:\.|\p{L}{1,2})? ?(-|\p{L}{1,7}'?) ?$/u.exec(before) ?? [];
+    /(?:^|[^\d./:])(\d\d?)(?:\.|\p{L}{1,2})? ?(-|[\p{L}\p{M}]{1,7}'?) ?$/u.exec(before) ?? [];
   const isLink = (['dayLink', 'dayTo', 'timeLink'] as const).some((category) =>
     chart.hasItemAt(category, before.lastIndexOf(link)),
   );
@@ -67,18 +67,36 @@ function findRangeStart(chart: Chart, date: Item<DateParts>): DateParts | undefi
   return month > 1 ? { day, month: month - 1, year } : { day, month: 12, year: year && year - 1 };
 }
 
+function listDates(chart: Chart): Item<DateParts>[] {
+  const dates = chart
+    .listItems('date')
+    .filter((item) => item.value.month !== undefined && /\d/.test(item.text));
+  const isSplitAt = (offset: number): boolean =>
+    dates.some(({ start, end }) => start < offset && offset < end);
+  // The middle of "March 29 - April 4" is not 29 April.
+  const joinsTwoDates = ({ start, end, text }: Item): boolean =>
+    text.includes('-') && isSplitAt(start) && isSplitAt(end);
+  // The 13 of "Week 13 March 29" and the 5 of "3월 5주차" count weeks.
+  const hasWeekNumber = ({ start, end, text }: Item): boolean =>
+    (/^\d/.test(text) && chart.hasItemBefore('weekUnit', start) && isSplitAt(end)) ||
+    (/[월月] ?\d$/.test(text) && chart.hasItemAt('weekUnit', end));
+  return selectLongest(dates.filter((item) => !joinsTwoDates(item) && !hasWeekNumber(item)));
+}
+
 export function readCaption(caption: string, context: ParseContext, order: DateOrder): Caption {
-  const text = removeMetadata(caption.slice(0, MAX_CAPTION_LENGTH), context)
+  const text = normalizeDates(removeMetadata(caption.slice(0, MAX_CAPTION_LENGTH), context), context)
     .replace(/[\s_]+/g, ' ')
+    // A Japanese fiscal year ends in March of the next calendar year.
+    .replace(/(20\d\d)年度 ?(?=[1-3]月)/, (fiscalYear, year: string) =>
+      context.languages[0] === 'ja' ? `${Number(year) + 1}年` : fiscalYear,
+    )
     // "2027-03" and "03.2027", in the form that the grammar reads as a month.
     .replace(
       /(^|[^\d./-])(20\d\d[.-]\d\d?|\d\d?[.-]20\d\d)(?![./-]? ?\d)/,
       (_, before: string, month: string) => before + month.replace(/[.-]/, '/'),
     );
-  const chart = parseCell(normalizeDates(text, context), context, order);
-  const dates = selectLongest(
-    chart.listItems('date').filter((item) => item.value.month !== undefined && /\d/.test(item.text)),
-  );
+  const chart = parseCell(text, context, order);
+  const dates = listDates(chart);
   const months = selectLongest(
     chart
       .listItems('frame')

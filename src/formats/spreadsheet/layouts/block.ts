@@ -1,6 +1,5 @@
-import { type CellReader, isAmount, isKnownEntry } from '../cells/cellReader';
+import { type CellReader, isKnownEntry } from '../cells/cellReader';
 import { type Line, listCells } from '../grid/grid';
-import type { HeaderRole } from '../words/sheetWordTable';
 import { isDescending, listLabels } from './dayAxis';
 import { listDayLines } from './dayLines';
 import { findNamePositions, isNameRole, listPossibleNames, type NameCandidate } from './names';
@@ -26,10 +25,12 @@ function countSubheaders(lines: readonly Line[], reader: CellReader): number {
       (text) => reader.matchWords(text).role && !isKnownEntry(text, reader) && text.length > 1,
     ).length;
     const roles = texts.map((text) => reader.matchWords(text).role);
+    // "Night shift" may be a person's entry.
+    const hasShiftHeader = texts.some((text) => reader.matchWords(text).exact.includes('shift'));
     return (
       headerCount * 2 > texts.length &&
       headerCount > 1 &&
-      roles.some((role) => isEdgeRole(role) || role === 'hours' || role === 'shift' || isNameRole(role))
+      (hasShiftHeader || roles.some((role) => isEdgeRole(role) || role === 'hours' || isNameRole(role)))
     );
   };
   const titleCount = Math.max(
@@ -93,7 +94,11 @@ function listNameCandidates(
       const nearbyRoles = listCells([lineAbove[position], body[0]?.[position]]).map(
         ({ text }) => reader.matchWords(text).exactRole,
       );
-      const role = roles.find(isNameRole) ?? roles.find(Boolean) ?? nearbyRoles.find(Boolean);
+      // A total above the header is the last line of the previous block.
+      const role =
+        roles.find(isNameRole) ??
+        roles.find(Boolean) ??
+        nearbyRoles.find((other) => other && other !== 'total');
       return {
         position,
         role,
@@ -140,32 +145,4 @@ export function findNameGroups(block: Block, reader: CellReader): number[][] {
     first,
     ...findRepeatedNamePositions(block, first, reader).filter((start) => !positions.includes(start)),
   ].map((start) => positions.map((position) => position - first + start));
-}
-
-/** Numbers in a day's second position, after whole shifts in its first, are the lengths of those shifts. */
-function hasLengthsAt({ dayLines, body }: Block, position: number, reader: CellReader): boolean {
-  const startsDay = (index: number): boolean =>
-    dayLines.some((line) => line[index] && line[index] !== line[index - 1]);
-  if (startsDay(position) || !startsDay(position - 1)) return false;
-  const textsBeforeAmounts = body.flatMap(
-    (line) => (isAmount(line[position]?.text ?? '') && line[position - 1]?.text) || [],
-  );
-  return (
-    textsBeforeAmounts.length > 0 &&
-    !textsBeforeAmounts.some((text) => reader.readTime(text) && !isKnownEntry(text, reader))
-  );
-}
-
-export function listPositionRoles(block: Block, reader: CellReader): (HeaderRole | undefined)[] {
-  const { band, subheaders } = block;
-  return (band[0] ?? []).map((_, position) => {
-    const subheaderRoles = listCells(subheaders.map((line) => line[position])).map(
-      ({ text }) => reader.matchWords(text).role,
-    );
-    const bandRoles = listCells(band.map((line) => line[position])).map(
-      ({ text }) => reader.matchWords(reader.readDayLabel(text)?.remainder ?? text).exactRole,
-    );
-    const headerRole = [...subheaderRoles.reverse(), ...bandRoles].find((role) => role && role !== 'date');
-    return headerRole ?? (hasLengthsAt(block, position, reader) ? 'hours' : undefined);
-  });
 }

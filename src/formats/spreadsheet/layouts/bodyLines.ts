@@ -79,7 +79,8 @@ export function describeLines(lines: readonly Line[], shape: BlockShape, reader:
       dayCells: valueCells,
       hasOnlyAmounts:
         areAmounts(valueCells, reader) &&
-        (cellsByDay.every((cells) => cells.length < 2) || valueCells.every(({ text }) => text.length === 1)),
+        (cellsByDay.every((cells) => cells.filter(({ text }) => reader.readTime(text)).length < 2) ||
+          valueCells.every(({ text }) => text.length === 1)),
     };
   });
 }

@@ -71,9 +71,10 @@ function isInOrder(labels: readonly DayLabel[], maxStep: number, minRatio: numbe
 function isAxis(line: Line, minDayCount: number, reader: CellReader): boolean {
   const labels = listLabels(line, reader);
   const strongLabels = labels.filter(({ isWeak }) => !isWeak);
+  const hasCounts = reader.matchWords(listCells(line)[0]?.text ?? '').exactRole === 'total';
   const isRun =
     (strongLabels.length >= minDayCount && isInOrder(strongLabels, DAYS_PER_WEEK, MIN_STEP_RATIO)) ||
-    (labels.length >= MIN_WEAK_DAY_COUNT && isInOrder(labels, 1, MIN_WEAK_STEP_RATIO));
+    (!hasCounts && labels.length >= MIN_WEAK_DAY_COUNT && isInOrder(labels, 1, MIN_WEAK_STEP_RATIO));
   return isRun && countEntries(line, reader) < labels.length;
 }
 
@@ -98,7 +99,7 @@ function isShortAxis(line: Line, axis: Line, acceptsWeak: boolean, reader: CellR
       !isDayPosition(position) &&
       cell.text !== axis[position]?.text &&
       !/\d/.test(cell.text) &&
-      !reader.matchWords(cell.text).role,
+      (reader.matchWords(cell.text).role ?? 'total') === 'total',
   );
   const labels = listLabels(cells, reader);
   const isAtMonthEdge = labels.some(

@@ -32,8 +32,12 @@ function filterDayCells(line: Line, reader: CellReader): Line {
   const firstRunIndex = runFlags.indexOf(true);
   const firstOfRun = days[firstRunIndex];
   const isTitle = (day: TableDay, index: number): boolean => {
-    if (!hasMonth(day) || runFlags[index]) return false;
+    if (runFlags[index]) return false;
+    // Outside a run of days, "3月" is March rather than Monday the 3rd.
+    if (!hasMonth(day)) return /^\p{Nd}+ ?[月월]$/u.test(day.cell.text);
     if (day.label.remainder !== '') return true;
+    // The "7-14" of a legend beside the header is hours.
+    if (day.label.isWeak && firstOfRun && !hasMonth(firstOfRun)) return true;
     const isBeforeHeader = firstOfRun !== undefined && days.slice(index, firstRunIndex).includes(undefined);
     return isBeforeHeader && (isSameDay(day, firstOfRun) || !areInRun(day, firstOfRun));
   };

@@ -35,6 +35,13 @@ function readDayAt(dayLines: readonly Line[], position: number, reader: CellRead
     : null;
 }
 
+/** Where the days have numbers, an initial without one heads the count of a code: "M" for mornings. */
+function removeCodeHeaders(days: readonly (TableDay | null)[]): (TableDay | null)[] {
+  const labels = days.flatMap((day) => day?.label ?? []);
+  const isNumbered = labels.filter(({ dayFirst }) => dayFirst.day).length * 2 > labels.length;
+  return days.map((day) => (isNumbered && day?.label.isWeak && !day.label.dayFirst.day ? null : day));
+}
+
 /** A month that is written over its first day, or before it, dates that day. A single month is a caption instead. */
 function addMonths(spans: readonly DaySpan[], line: Line, reader: CellReader): void {
   const months = listCells(line).flatMap((cell) => {
@@ -64,8 +71,8 @@ export function listDaySpans(
   const spans: DaySpan[] = [];
   let openSpan: DaySpan | undefined;
   let lastHeadedPosition = 0;
-  for (const position of (band[0] ?? []).keys()) {
-    const day = readDayAt(dayLines, position, reader);
+  const days = removeCodeHeaders((band[0] ?? []).map((_, position) => readDayAt(dayLines, position, reader)));
+  for (const [position, day] of days.entries()) {
     const hasOtherHeader =
       !day &&
       (isSummaryLabel(lineAbove[position], reader) ||

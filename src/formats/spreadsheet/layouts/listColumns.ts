@@ -1,3 +1,4 @@
+import { splitDate } from '../../../requests/days/calendar';
 import { narrowByPreferences } from '../../../requests/narrowByPreferences';
 import { type CellReader, isKnownEntry } from '../cells/cellReader';
 import { type Cell, type Line, listCells, transposeLines } from '../grid/grid';
@@ -34,11 +35,11 @@ interface Column {
   cells: Cell[];
 }
 
-function matchesMostCells({ cells }: Column, predicate: (text: string) => boolean): boolean {
+function matchesMostCells({ cells }: Pick<Column, 'cells'>, predicate: (text: string) => boolean): boolean {
   return cells.filter(({ text }) => predicate(text)).length * 2 > cells.length;
 }
 
-/** The column of dates, and that of weekdays. Of several dates, an end or a day of entry is not the shift's. */
+/** The column of dates, and that of weekdays. Of several dates, an end or a hiring date is not the shift's. */
 function findDayColumns(columns: readonly Column[], reader: CellReader): Column[] {
   const dayColumns = columns.filter(
     (column) =>
@@ -50,13 +51,18 @@ function findDayColumns(columns: readonly Column[], reader: CellReader): Column[
   );
   const hasPart = (column: Column, part: 'day' | 'month'): boolean =>
     matchesMostCells(column, (text) => reader.readDayLabel(text)?.dayFirst[part] !== undefined);
+  const currentYear = splitDate(reader.context.today).year;
+  const isRecent = ({ text }: Cell): boolean =>
+    (reader.readDayLabel(text)?.dayFirst.year ?? currentYear) >= currentYear - 1;
   const [dateColumn] = narrowByPreferences(
     dayColumns.filter((column) => hasPart(column, 'day') && column.role !== 'detail'),
     [
       (column) => hasPart(column, 'month'),
+      ({ cells }) => cells.every(isRecent),
       ({ role }) => role !== 'end',
       ({ role }) => role === 'date',
       ({ role }) => role === 'start',
+      ({ cells }) => cells.some(({ text }) => text !== cells[0]?.text),
     ],
   );
   const weekdayColumn = dayColumns.find((column) => !hasPart(column, 'day'));
@@ -72,35 +78,30 @@ function isHeaderShared(header: Line, position: number): boolean {
   return neighbours.includes(header[position]);
 }
 
-/** Headers say what a column is, and where they are absent or unknown its values do. Null when it is no list. */
-export function findListColumns(header: Line, rows: readonly Line[], reader: CellReader): ListColumns | null {
-  const sample = rows.slice(0, SAMPLE_ROW_COUNT);
-  const fullRows = sample.filter((row) => listCells(row).length > 1);
-  const columns = transposeLines(fullRows).map((cells, position): Column => {
-    const title = header[position];
-    return { position, role: title && reader.matchWords(title.text).role, cells: listCells(cells) };
-  });
-  const dayColumns = findDayColumns(columns, reader);
+/** "Job start" and "出勤予定" also have the word of another role, but over times they are the starts. */
+function findColumnRole(title: string, cells: Cell[], reader: CellReader): HeaderRole | undefined {
+  const { role, partial } = reader.matchWords(title);
+  const edgeRole = partial.find((category) => category === 'start' || category === 'end');
+  const isEdge =
+    (role === 'detail' || role === 'note') &&
+    edgeRole !== undefined &&
+    matchesMostCells({ cells }, (text) => reader.readTime(text) !== null);
+  return isEdge ? edgeRole : role;
+}
+
+function hasEntries(column: Column, reader: CellReader): boolean {
+  return matchesMostCells(column, (text) => isKnownEntry(text, reader));
+}
+
+/** The columns that describe the shift. Those without a role are read by their values. */
+function listSlotColumns(
+  header: Line,
+  columns: readonly Column[],
+  { namePositions, dayColumns }: { namePositions: readonly number[]; dayColumns: readonly Column[] },
+  reader: CellReader,
+): ListColumns['slotColumns'] {
   const isTime = (text: string): boolean => reader.readTime(text) !== null;
   const isPlainDate = (text: string): boolean => !isTime(text) && reader.readDayLabel(text)?.isWeak === false;
-  const hasEntries = (column: Column): boolean =>
-    matchesMostCells(column, (text) => isKnownEntry(text, reader));
-
-  const nameCandidates = columns
-    .filter((column) => !hasEntries(column))
-    .filter(
-      (column) =>
-        isNameRole(column.role) ||
-        (!column.role &&
-          !dayColumns.includes(column) &&
-          !matchesMostCells(column, isTime) &&
-          column.cells.length * 2 > fullRows.length),
-    )
-    .map((column) =>
-      column.role ? { ...column, cells: sample.map((row) => row[column.position]) } : column,
-    );
-  const namePositions = findNamePositions(nameCandidates, reader);
-
   const valueColumns = columns.filter(
     (column) =>
       !namePositions.includes(column.position) &&
@@ -108,20 +109,66 @@ export function findListColumns(header: Line, rows: readonly Line[], reader: Cel
   );
   const hasEdges =
     valueColumns.some(({ role }) => role === 'start') && valueColumns.some(({ role }) => role === 'end');
-  // Beside a column of shifts, plain numbers are ids or counts rather than times.
+  const hasShiftColumn = valueColumns.some((column) => column.role === 'shift' || hasEntries(column, reader));
+  // Beside a column of shifts, or before the name and the date, plain numbers are ids or counts rather than times.
+  const firstKeyPosition = Math.min(...namePositions, ...dayColumns.map(({ position }) => position));
   const isCount = (column: Column): boolean =>
     matchesMostCells(column, (text) => /^\d+$/.test(text)) &&
-    valueColumns.some((other) => other.role === 'shift' || hasEntries(other));
-  const slotColumns = valueColumns.flatMap((column): ListColumns['slotColumns'] => {
+    (hasShiftColumn || column.position < firstKeyPosition);
+  // Without any other hours, "Time 1" and "Time 2" are the start and the end.
+  const hoursColumns = valueColumns.filter(({ role }) => role === 'hours');
+  const hasOtherTimes = valueColumns.some(
+    (column) => !column.role && !isCount(column) && matchesMostCells(column, isTime),
+  );
+  const timeColumns =
+    hasShiftColumn || hasOtherTimes || hoursColumns.length < 2 ? [] : hoursColumns.slice(0, 2);
+  return valueColumns.flatMap((column): ListColumns['slotColumns'] => {
     const { position, role } = column;
     const hasTimes = matchesMostCells(column, (text) => isTime(text) || isKnownEntry(text, reader));
-    const sharesHeader = role === 'hours' && isHeaderShared(header, position);
-    if (!hasEdges && (isEdgeRole(role) || (hasTimes && (sharesHeader || (!role && !isCount(column))))))
+    const isTimePair = role === 'hours' && (isHeaderShared(header, position) || timeColumns.includes(column));
+    if (!hasEdges && (isEdgeRole(role) || (hasTimes && (isTimePair || (!role && !isCount(column))))))
       return [{ position, role: undefined }];
     if (SLOT_ROLES.includes(role)) return [{ position, role }];
-    if (role === 'date' || role === 'total') return [];
-    return [{ position, role: hasEntries(column) && !hasEdges ? 'shift' : 'detail' }];
+    if (dayColumns.includes(column) || role === 'total') return [];
+    if (role === 'date') return [{ position, role: 'detail' }];
+    return [{ position, role: hasEntries(column, reader) && !hasEdges ? 'shift' : 'detail' }];
   });
+}
+
+/** Headers say what a column is, and where they are absent or unknown its values do. Null when it is no list. */
+export function findListColumns(header: Line, rows: readonly Line[], reader: CellReader): ListColumns | null {
+  const sample = rows.slice(0, SAMPLE_ROW_COUNT);
+  const fullRows = sample.filter((row) => listCells(row).length > 1);
+  const columns = transposeLines(fullRows).map((line, position): Column => {
+    const [title, cells] = [header[position], listCells(line)];
+    return { position, role: title && findColumnRole(title.text, cells, reader), cells };
+  });
+  const dayColumns = findDayColumns(columns, reader);
+  // A name that is written once for a person's rows is beside the first date.
+  const startsEachPeriod = ({ position, cells }: Column): boolean => {
+    const dayPosition = dayColumns[0]?.position ?? -1;
+    const firstDayRows = fullRows.filter(
+      (row) => row[dayPosition]?.text === fullRows[0]?.[dayPosition]?.text,
+    );
+    return cells.length > 1 && firstDayRows.length > 1 && firstDayRows.every((row) => row[position]);
+  };
+
+  const nameCandidates = columns
+    .filter((column) => !hasEntries(column, reader))
+    .filter(
+      (column) =>
+        isNameRole(column.role) ||
+        (!column.role &&
+          !dayColumns.includes(column) &&
+          !matchesMostCells(column, (text) => reader.readTime(text) !== null) &&
+          (column.cells.length * 2 > fullRows.length || startsEachPeriod(column))),
+    )
+    .map((column) =>
+      column.role ? { ...column, cells: sample.map((row) => row[column.position]) } : column,
+    );
+  const namePositions = findNamePositions(nameCandidates, reader);
+
+  const slotColumns = listSlotColumns(header, columns, { namePositions, dayColumns }, reader);
   const hasShifts = slotColumns.some(
     ({ role }) => role === undefined || role === 'start' || role === 'shift' || role === 'hours',
   );

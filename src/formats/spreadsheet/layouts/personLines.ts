@@ -2,6 +2,7 @@ import { getLexicon } from '../../../requests/words/lexicon';
 import type { Language } from '../../../schedule/languages';
 import { toNameKey } from '../../../schedule/names';
 import { type CellReader, hasCodeShape, isAmount, isKnownCode, isKnownEntry } from '../cells/cellReader';
+import { findCodeKey } from '../cells/findCodeKey';
 import { type Cell, joinTexts, type Line, listCells } from '../grid/grid';
 import type { TablePerson, UnreadCell } from '../types';
 import type { HeaderRole } from '../words/sheetWordTable';
@@ -31,14 +32,25 @@ function isSummary({ labelCells, person, dayCells, hasOnlyAmounts }: BodyLine, r
 
 function isLegendHeading({ line }: BodyLine, reader: CellReader): boolean {
   const [heading = ''] = (listCells(line)[0]?.text ?? '').split(/[:：]/);
-  return reader.matchWords(heading).exact.includes('legend');
+  const roles = listCells(line).map(({ text }) => reader.matchWords(text).exactRole);
+  // "Shift, Start, End" heads a table of codes.
+  const isCodeTable = roles.filter(isEdgeRole).join() === 'start,end';
+  return isCodeTable || reader.matchWords(heading).exact.includes('legend');
 }
 
 /** The lines of people, without totals, titles and legends. Null stands for a line that ends a person's lines. */
 function removeOtherLines(body: readonly BodyLine[], reader: CellReader): (BodyLine | null)[] {
   const usedTexts = new Set(body.flatMap(({ dayCells }) => dayCells.map(({ text }) => text)));
-  const isCode = ({ cell: { text } }: TablePerson): boolean =>
-    isKnownCode(text, reader) || (usedTexts.has(text) && hasCodeShape(text));
+  const usedCodes = new Set([...usedTexts].filter(hasCodeShape).map(toNameKey));
+  const isCode = ({ cell }: TablePerson): boolean => {
+    // "M: Morning" is a code with its definition.
+    const [text = ''] = cell.text.split(/ ?[:：]| [-–] /);
+    // "Shift A" is the code A, but Ed is not the code ED.
+    const isUsedCode = usedCodes.has(toNameKey(text))
+      ? usedTexts.has(text)
+      : findCodeKey(text, usedCodes, reader) !== undefined;
+    return isKnownCode(text, reader) || isUsedCode;
+  };
   const lastPersonIndex = body
     .map(({ person, dayCells }) => person !== null && dayCells.length > 0 && !isCode(person))
     .lastIndexOf(true);

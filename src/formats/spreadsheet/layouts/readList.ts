@@ -3,6 +3,7 @@ import { type Line, listCells } from '../grid/grid';
 import { enforceLimit, MAX_HEADER_COUNT } from '../limits';
 import type { Table } from '../types';
 import { MAX_LINES_BEFORE_HEADER } from './dayAxis';
+import { appendHeadingNames } from './headingNames';
 import { findListColumns } from './listColumns';
 import { isShiftRow, readRows } from './listRows';
 import { isNameRole } from './names';
@@ -26,16 +27,20 @@ export function readList(rows: readonly Line[], reader: CellReader): Table[] {
   const headerIndexes = [...rows.keys()].filter((index) => isHeader(rows[index] ?? [], reader));
   enforceLimit('tooManyRows', headerIndexes.length, MAX_HEADER_COUNT);
   return headerIndexes.flatMap((headerIndex, index) => {
+    const header = rows[headerIndex] ?? [];
     const body = rows.slice(headerIndex + 1, headerIndexes[index + 1]);
-    const columns = findListColumns(rows[headerIndex] ?? [], body, reader);
     const rowsAbove = rows.slice(Math.max(0, headerIndex - MAX_CAPTION_COUNT), headerIndex);
-    const table = columns && readRows(body, columns, rowsAbove, reader);
+    const readTable = (tableRows: readonly Line[]): Table | null => {
+      const columns = findListColumns(header, tableRows, reader);
+      return columns && readRows(tableRows, columns, rowsAbove, reader);
+    };
+    const table = readTable(body) ?? readTable(appendHeadingNames(body, rowsAbove, reader));
     // A table without any day is a summary.
     return table && table.days.length > 0 ? table : [];
   });
 }
 
-/** A list whose header is missing or unknown. Unlike a sheet with days down, it repeats its dates. */
+/** A list whose header is missing or unknown. Unlike a sheet with days down, it has several rows for a date. */
 export function readUnheadedList(rows: readonly Line[], reader: CellReader): Table[] {
   const firstIndex = rows.slice(0, MAX_LINES_BEFORE_HEADER).findIndex((row) => isShiftRow(row, reader));
   if (firstIndex < 0) return [];
@@ -50,7 +55,7 @@ export function readUnheadedList(rows: readonly Line[], reader: CellReader): Tab
     listTexts(position).some((text) => reader.readEntry(text).kind === 'work'),
   );
   const hasDaysDown =
-    (mayHaveNamesAbove && new Set(dates).size === dates.length) ||
+    (mayHaveNamesAbove && new Set(dates).size === dates.length && dates.length * 2 > names.length) ||
     rangeColumns.length > 1 ||
     names.every(hasCodeShape) ||
     names.some((text) => isKnownEntry(text, reader));

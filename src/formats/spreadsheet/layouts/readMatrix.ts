@@ -5,12 +5,14 @@ import { type Cell, type Line, listCells, transposeLines } from '../grid/grid';
 import { enforceLimit } from '../limits';
 import type { Table, TableRecord, UnreadCell } from '../types';
 import type { HeaderRole } from '../words/sheetWordTable';
-import { type Block, createBlock, findNameGroups, isMirrored, listPositionRoles, mirrorBlock } from './block';
+import { type Block, createBlock, findNameGroups, isMirrored, mirrorBlock } from './block';
 import { splitDaysByWeek, splitPeopleByWeek, type UntitledTable } from './captions';
 import { findAxisBands } from './dayAxis';
 import { type DaySpan, listDaySpans } from './daySpans';
+import { findEveningCells, readAsEvening } from './eveningHours';
 import { numberNamesakes } from './namesakes';
 import { listPersonLines, type PersonLines } from './personLines';
+import { inferEdgeRoles, listPositionRoles } from './positionRoles';
 import { readSlot, type SlotCell } from './readSlot';
 
 const SLOT_ROLES: readonly (HeaderRole | undefined)[] = [undefined, 'start', 'end', 'shift'];
@@ -19,21 +21,28 @@ function listRecords(
   { person, lines }: PersonLines,
   spans: readonly DaySpan[],
   positionRoles: readonly (HeaderRole | undefined)[],
+  eveningCells: ReadonlySet<Cell>,
   reader: CellReader,
 ): TableRecord[] {
+  const lineRoles = inferEdgeRoles(lines.map(({ role }) => role));
   return spans.flatMap(({ day, positions }) => {
     const slot = new Map<Cell, SlotCell>();
-    for (const { line, role } of lines) {
+    for (const [index, { line }] of lines.entries()) {
       for (const position of positions) {
         const cell = line[position];
         if (cell && cell !== person.cell && !slot.has(cell))
-          slot.set(cell, { cell, role: role ?? positionRoles[position] });
+          slot.set(cell, { cell, role: lineRoles[index] ?? positionRoles[position] });
       }
     }
     enforceLimit('tooManyInDay', slot.size);
     return slot.size === 0
       ? []
-      : readSlot([...slot.values()], reader).map(({ cell, entry }) => ({ cell, entry, person, day }));
+      : readSlot([...slot.values()], reader).map((located) => ({
+          cell: located.cell,
+          entry: eveningCells.has(located.cell) ? readAsEvening(located, reader) : located.entry,
+          person,
+          day,
+        }));
   });
 }
 
@@ -63,6 +72,7 @@ function readBlock(block: Block, reader: CellReader): UntitledTable | null {
     (position) => !allNamePositions.has(position),
   );
   const positionRoles = listPositionRoles(block, reader);
+  const eveningCells = findEveningCells(block, firstGroup[0] ?? 0, reader);
   const spansByGroup = groupBy(
     spans,
     ({ positions: [first = 0] }) => nameGroups.filter(([start = 0]) => start < first).at(-1) ?? firstGroup,
@@ -72,14 +82,20 @@ function readBlock(block: Block, reader: CellReader): UntitledTable | null {
     const dayPositions = groupSpans.map(({ positions }) =>
       narrowByPreferences(positions, [(position) => SLOT_ROLES.includes(positionRoles[position])]),
     );
-    const { people, unreadCells } = listPersonLines(block.body, { namePositions, dayPositions }, reader);
+    // A header that is merged into the next line is no name, and that line is a part of the header.
+    const [namePosition = 0] = namePositions;
+    const nameHeader = block.band.at(-1)?.[namePosition];
+    const body = block.body.filter((line) => !nameHeader || line[namePosition] !== nameHeader);
+    const { people, unreadCells } = listPersonLines(body, { namePositions, dayPositions }, reader);
     const unrecognizedCells = people
       .flatMap(({ lines }) => lines)
       .flatMap(({ line }) => listCells(unrecognizedPositions.map((position) => line[position])))
       .filter(({ text }) => isKnownEntry(text, reader))
       .map((cell): UnreadCell => ({ cell, reason: 'outsideTable' }));
     return {
-      records: people.flatMap((person) => listRecords(person, groupSpans, positionRoles, reader)),
+      records: people.flatMap((person) =>
+        listRecords(person, groupSpans, positionRoles, eveningCells, reader),
+      ),
       unreadCells: [...unreadCells, ...unrecognizedCells],
     };
   });

@@ -16,6 +16,8 @@ export interface SlotCell {
 
 type CellPair = [start: Cell | undefined, end: Cell | undefined];
 
+const BREAK_LENGTH = /^0?[01]([:.,]\d\d?)?$/;
+
 export function isEdgeRole(role: HeaderRole | undefined): boolean {
   return role === 'start' || role === 'end';
 }
@@ -70,8 +72,13 @@ function readPlainCells(slot: readonly SlotCell[], reader: CellReader): LocatedE
     .map(({ cell }) => cell);
   const pairs = cells.length > 1 ? pairInOrder(cells.filter(isSingleTime)) : [];
   const pairedCells = pairs.flat();
+  // After a start and an end, "0:30" and "7:30" are the lengths of the break and of the shift.
+  const hasEdges = slot.some(({ role }) => isEdgeRole(role));
+  const rangePairs = pairs.filter(
+    ([start], index) => !((hasEdges || index > 0) && BREAK_LENGTH.test(start?.text ?? '')),
+  );
   return [
-    ...readPairs(pairs, reader),
+    ...readPairs(rangePairs, reader),
     ...cells
       .filter((cell) => !pairedCells.includes(cell))
       .map((cell) => ({ cell, entry: reader.readEntry(cell.text) })),
@@ -139,10 +146,16 @@ function combineCells(slot: readonly SlotCell[], reader: CellReader): LocatedEnt
 
   const ownRanges = entries.filter(({ entry }) => entry.hasOwnTimes).flatMap(listRanges);
   const hasWork = entries.some(({ entry }) => entry.kind === 'work');
+  // A column of shifts names the hours that are beside it. Several such columns may hold a shift each.
+  const shiftCells = listByRole(slot, 'shift');
+  const namedShiftCell = shiftCells.length === 1 || hasEdgeTimes ? shiftCells[0] : undefined;
   const isRedundant = (located: LocatedEntry, index: number): boolean => {
     const { entry } = located;
     if (entry.kind === 'unknown')
-      return plainEntries.includes(located) && isLabel(located.cell) && (ownRanges.length > 0 || index > 0);
+      return (
+        (located.cell === namedShiftCell && ownRanges.length > 0) ||
+        (plainEntries.includes(located) && isLabel(located.cell) && (ownRanges.length > 0 || index > 0))
+      );
     if (entry.kind === 'off') return hasWork;
     if (entry.kind !== 'work' || entry.hasOwnTimes) return false;
     return (

@@ -2,8 +2,9 @@ import type { SheetWordTable } from './sheetWordTable';
 
 export const es: SheetWordTable = {
   name: `nombre, nombres, nombre completo, nombre y apellidos, nombre y apellido, apellidos y nombre,
-    apellidos y nombres, empleado, empleada, empleados, trabajador, trabajadora, trabajadores,
-    personal, persona, colaborador, colaboradora, plantilla`,
+    apellidos y nombres, empleado, empleada, empleados, trabajador, trabajadora, trabajadores, personal,
+    persona, colaborador, colaboradora, plantilla, funcionario, operario, agente, profesional,
+    trabajador/a, empleado/a`,
   firstName: 'nombre de pila',
   surname: 'apellido, apellidos',
   date: 'fecha, fechas, día, días, día de la semana',
@@ -23,8 +24,10 @@ export const es: SheetWordTable = {
   metadata: 'impreso, actualizado, exportado, creado, generado',
   weekEnding: 'que termina',
   off: `libre, libra, libranza, día libre, descanso, descansa, desc, descanso semanal, franco,
-    vacaciones, vac, baja, baja médica, enfermo, enferma, enfermedad, incapacidad, permiso,
-    licencia, festivo, feriado, fiesta, asuntos propios, ausente, excedencia, maternidad, cerrado,
-    l, v, ap, it`,
+    vacaciones, vac, baja, baja médica, enfermo, enferma, enfermedad, incapacidad, permiso, licencia,
+    festivo, feriado, fiesta, asuntos propios, ausente, excedencia, maternidad, cerrado, l, v, ap, it,
+    día de descanso, descanso compensatorio, compensatorio, vacación, vacac, licencia médica,
+    permiso retribuido, baja maternal, reposo, día festivo, día personal, asueto, no trabaja, lib,
+    descanso médico`,
   weekdayInitials: 'd, do | l, lu | m, ma | x, m, mi | j, ju | v, vi | s, sa',
 };

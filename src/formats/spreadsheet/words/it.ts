@@ -2,7 +2,8 @@ import type { SheetWordTable } from './sheetWordTable';
 
 export const it: SheetWordTable = {
   name: `nome, nomi, nominativo, nome e cognome, cognome e nome, cognome nome, dipendente, dipendenti,
-    collaboratore, operatore, addetto, lavoratore, personale, persona`,
+    collaboratore, operatore, addetto, lavoratore, personale, persona, risorsa, collaboratori,
+    operatori, addetti`,
   firstName: 'nome proprio',
   surname: 'cognome',
   date: 'data, giorno, giorni, gg',
@@ -22,6 +23,8 @@ export const it: SheetWordTable = {
   metadata: 'stampato, aggiornato, esportato, creato',
   weekEnding: 'fino al',
   off: `riposo, rip, riposo settimanale, libero, libera, giorno libero, ferie, fer, malattia, mal,
-    permesso, congedo, maternità, infortunio, assente, festivo, festa, recupero, chiuso, r, f, rol`,
+    permesso, congedo, maternità, infortunio, assente, festivo, festa, recupero, chiuso, r, f, rol,
+    giorno di riposo, riposo compensativo, permesso 104, perm, congedo parentale, aspettativa, assenza,
+    festività, vacanza, vacanze`,
   weekdayInitials: 'd, do | l, lu | m, ma | m, me | g, gi | v, ve | s, sa',
 };

@@ -2,7 +2,8 @@ import type { SheetWordTable } from './sheetWordTable';
 
 export const pt: SheetWordTable = {
   name: `nome, nomes, nome completo, funcionário, funcionária, funcionários, colaborador, colaboradora,
-    colaboradores, empregado, trabalhador, profissional, pessoa, pessoal`,
+    colaboradores, empregado, trabalhador, profissional, pessoa, pessoal, servidor, plantonista,
+    operador, colaborador/a, funcionário/a`,
   firstName: 'primeiro nome, nome próprio',
   surname: 'sobrenome, apelido',
   date: 'data, dia, dias, dia da semana',
@@ -22,7 +23,8 @@ export const pt: SheetWordTable = {
   metadata: 'impresso, atualizado, exportado, criado, gerado, emitido',
   weekEnding: 'que termina',
   off: `folga, folga semanal, descanso, livre, férias, baixa, baixa médica, atestado, doente, doença,
-    licença, licença médica, licença maternidade, afastado, afastada, falta, ausente, feriado,
-    fechado, encerrado, f, fg, fe, dsr, lm`,
+    licença, licença médica, licença maternidade, afastado, afastada, falta, ausente, feriado, fechado,
+    encerrado, f, fg, fe, dsr, lm, dia de folga, folga compensatória, descanso semanal, dia livre,
+    atestado médico, afastamento, compensação, abono, descanso complementar, descanso obrigatório`,
   weekdayInitials: 'd | s, 2ª | t, 3ª | q, 4ª | q, 5ª | s, 6ª | s',
 };

@@ -26,6 +26,7 @@ import { tr } from './tr';
 import { zh } from './zh';
 
 const TABLES: Record<Language, SheetWordTable> = { en, es, fr, de, it, pt, ru, tr, ar, hi, ja, ko, zh };
+const NON_LATIN_LANGUAGES: readonly (Language | undefined)[] = ['ru', 'ar', 'hi', 'ja', 'ko', 'zh'];
 const UNSPACED_SCRIPT = /[\u3041-\u9fff\uac00-\ud7a3]/;
 const MAX_UNSPACED_WORD_LENGTH = 5;
 /** A Latin or Cyrillic word of at most this length is a code or a preposition, and counts only alone. */
@@ -50,7 +51,7 @@ export interface WordMatch {
 }
 
 export function splitWords(text: string): string[] {
-  return foldText(text).folded.match(/[\p{L}\p{M}\p{N}×✕°]+/gu) ?? [];
+  return foldText(text).folded.match(/[\p{L}\p{M}\p{N}×✕✖☓°]+/gu) ?? [];
 }
 
 export function toWordKey(text: string): string {
@@ -123,28 +124,52 @@ function listPartKeys(words: readonly string[]): string[] {
   ]);
 }
 
-/** `languages` has the sheet's own first. The short codes for Off count only in that one. */
+/** Beside a word for "time", a short word counts too: "Time to", "In time". */
+function listEdgesOfTime(categoriesByWord: readonly Category[][]): Category[] {
+  const categories = categoriesByWord.flat();
+  return categories.includes('hours')
+    ? categories.filter((category) => category === 'start' || category === 'end')
+    : [];
+}
+
+/** `languages` has the sheet's own first. Its short codes for Off count, and those in another script. */
 export function matchWords(text: string, languages: readonly Language[]): WordMatch {
   const listCategories = (key: string): Category[] =>
     languages.flatMap((language, index) =>
       (getIndex(language).categoriesByKey.get(key) ?? []).filter(
-        (category) => index === 0 || category !== 'off' || !isShortCode(key),
+        (category) =>
+          index === 0 ||
+          NON_LATIN_LANGUAGES.includes(languages[0]) ||
+          category !== 'off' ||
+          !isShortCode(key),
       ),
     );
   const listPartCategories = (key: string): Category[] =>
     listCategories(key).filter(
       (category) => !isShortCode(key) || category === 'detail' || category === 'weekEnding',
     );
-  const words = splitWords(text);
+  // "ShiftDate" is two words.
+  const words = splitWords(text.replace(/([a-z]{3})([A-Z])/g, '$1 $2'));
+  const categoriesByWord = words.length === 2 ? words.map(listCategories) : [];
   const exact = listCategories(words.join(''));
   // "Start 2" is a start.
   const unnumbered = listCategories(words.join('').replace(/\d$/, ''));
-  const partial = [...unnumbered, ...listPartKeys(words).flatMap(listPartCategories)];
-  const exactRole = unnumbered.find((category): category is HeaderRole =>
+  const partial = [
+    ...unnumbered,
+    ...listPartKeys(words).flatMap(listPartCategories),
+    ...listEdgesOfTime(categoriesByWord),
+  ];
+  // "备注 Notes" says the same in two scripts.
+  const [firstCategories = [], secondCategories = []] = categoriesByWord;
+  const isBilingual = words.filter((word) => /[a-z]/.test(word)).length === 1;
+  const repeated = isBilingual
+    ? firstCategories.filter((category) => secondCategories.includes(category))
+    : [];
+  const exactRole = [...unnumbered, ...repeated].find((category): category is HeaderRole =>
     HEADER_ROLES.some((role) => role === category),
   );
   return {
-    exact,
+    exact: [...exact, ...repeated],
     partial,
     exactRole,
     role: exactRole ?? HEADER_ROLES.find((role) => partial.includes(role)),

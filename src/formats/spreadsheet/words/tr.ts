@@ -1,14 +1,14 @@
 import type { SheetWordTable } from './sheetWordTable';
 
 export const tr: SheetWordTable = {
-  name: `ad, adı, isim, ad soyad, adı soyadı, ad soyadı, adı ve soyadı, isim soyisim, personel,
-    çalışan, çalışanlar, kişi, eleman`,
+  name: `ad, adı, isim, ad soyad, adı soyadı, ad soyadı, adı ve soyadı, isim soyisim, personel, çalışan,
+    çalışanlar, kişi, eleman, nöbetçi, görevli, personelin, çalışanın, işçi`,
   firstName: 'ön ad',
   surname: 'soyad, soyadı, soyisim',
   date: 'tarih, tarihi, gün, günler',
   month: 'ay',
-  start: 'başlangıç, başlama, giriş',
-  end: 'bitiş, çıkış',
+  start: 'başlangıç, başlama, giriş, geliş, başlangıcı',
+  end: 'bitiş, çıkış, gidiş, bitişi',
   shift: 'vardiya, vardiyası, mesai, nöbet, tür',
   hours: 'saat, saati, saatler, saatleri, süre',
   break: 'mola, ara, yemek',
@@ -22,7 +22,8 @@ export const tr: SheetWordTable = {
   metadata: 'güncelleme, güncellendi, oluşturma, yazdırma',
   weekEnding: 'biten',
   off: `izin, izinli, yıllık izin, haftalık izin, ücretsiz izin, mazeret izni, doğum izni, tatil,
-    hafta tatili, resmi tatil, bayram, rapor, raporlu, hasta, istirahat, dinlenme, boş, kapalı, i,
-    ht, yi, hi, r`,
-  weekdayInitials: 'p, pz, pa | p, pt | s, sa | ç, ça | p, pe | c, cu | c, ct',
+    hafta tatili, resmi tatil, bayram, rapor, raporlu, hasta, istirahat, dinlenme, boş, kapalı, i, ht,
+    yi, hi, r, izin günü, hafta izni, haftalık tatil, senelik izin, ücretli izin, idari izin,
+    nöbet izni, hastalık izni, sağlık raporu, bayram tatili, y.izin, h.izin, h.tatili, rt, üi, ü.izin`,
+  weekdayInitials: 'p, pz, pa | p, pt, pts, p.tesi | s, sa | ç, ça | p, pe | c, cu | c, ct, c.tesi',
 };
