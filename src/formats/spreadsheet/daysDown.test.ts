@@ -191,4 +191,28 @@ testSheetCases([
       @2027-03-03`,
     expected: { from: '2027-03-01', Ann: '9-17 off', Bob: 'off 12-20' },
   },
+  {
+    title: 'a month that looks like a date, above unheaded weekdays',
+    sheet: `
+      Mar-27
+      ||Ann|Bob
+      Mon|1|9-5|off
+      Tue|2|off|9-5
+      Wed|3
+      Thu|4
+      Fri|5`,
+    expected: { from: '2027-03-01', Ann: '9-17 off', Bob: 'off 9-17' },
+  },
+  {
+    title: 'Korean: a column of month numbers',
+    locale: 'ko-KR',
+    sheet: `
+      월|일|요일|민수|지원
+      3|30|화|9-17|휴무
+      3|31|수
+      4|1|목|휴무|9-17
+      4|2|금
+      4|3|토`,
+    expected: { from: '2027-03-30', 민수: '9-17 . off', 지원: 'off . 9-17' },
+  },
 ]);

@@ -279,4 +279,13 @@ testSheetCases([
       Ann|2027-03-01T09:00:00+01:00|2027-03-01T17:00:00+01:00`,
     expected: { from: '2027-03-01', Ann: '9-17' },
   },
+  {
+    title: 'names beside number plates, both under unknown headers',
+    sheet: `
+      Courier|Van|Date|Start|End
+      Zed|AB 12 1001|01/03/2027|09:00|17:00
+      Quil|AB 12 1002|01/03/2027|12:00|20:00
+      Zed|AB 12 1003|02/03/2027|09:00|17:00`,
+    expected: { from: '2027-03-01', Zed: '9-17 9-17', Quil: '12-20' },
+  },
 ]);

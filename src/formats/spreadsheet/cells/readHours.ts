@@ -77,6 +77,9 @@ function normalizeHours(text: string): string {
     removeNextDayMarks(text)
       .replace(/(\d) ?[ー∼÷]/g, '$1-')
       .replace(/٫/g, ':')
+      // Arabic also joins a range with a colon, and German shortens "und".
+      .replace(/(\p{Nd} ?[صم]) ?: ?(?=\p{Nd})/gu, '$1-')
+      .replace(/ u\. /gi, ' ; ')
       .replace(/[①-⑳]/g, ' ')
       .replace(/12 ?(nn|mn)\b/gi, (_, mark: string) => (mark.toLowerCase() === 'nn' ? '12pm' : '12am'))
       .replace(/^(\d\d?)\/00$/, '$1-24')

@@ -6,7 +6,7 @@ import { getRemainder, parseCell, selectLongest } from './parseCell';
 const MAX_TIME_LENGTH = 40;
 const TIMESTAMP =
   /^(.*\d[./-]\d+[./-]\d+\.?|.*\D\d{4}|\d\d?-\D{3}-\d\d),?[ T]+((?:\D{2} )?\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?)(?:(?<=:\d\d:\d\d)(?:\.\d+)?(?: ?[+-]\d\d:?\d\d)?)?$/i;
-const NEXT_DAY_MARK = /\(?\+ ?1[dj]?\)?(?![\d:.h-])|翌日?|次日|익일/g;
+const NEXT_DAY_MARK = /\(?\+ ?1[dj]?\)?(?![\d:.h-])|翌日?|当日|次日|익일/g;
 
 /** The two parts of "2027-03-01 09:00". A time with a UTC offset is already local. */
 export function splitTimestamp(text: string): { date: string; time: string } | null {

@@ -36,8 +36,8 @@ function filterDayCells(line: Line, reader: CellReader): Line {
     // Outside a run of days, "3月" is March rather than Monday the 3rd.
     if (!hasMonth(day)) return /^\p{Nd}+ ?[月월]$/u.test(day.cell.text);
     if (day.label.remainder !== '') return true;
-    // The "7-14" of a legend beside the header is hours.
-    if (day.label.isWeak && firstOfRun && !hasMonth(firstOfRun)) return true;
+    // Beside days without a month, "Feb-27" is their title and "7-14" the hours of a legend.
+    if (firstOfRun && !hasMonth(firstOfRun)) return true;
     const isBeforeHeader = firstOfRun !== undefined && days.slice(index, firstRunIndex).includes(undefined);
     return isBeforeHeader && (isSameDay(day, firstOfRun) || !areInRun(day, firstOfRun));
   };

@@ -2,10 +2,12 @@ import type { CellReader } from '../cells/cellReader';
 import { mergeDayLabels } from '../cells/readDayLabel';
 import { readCaption } from '../dates/readCaption';
 import { type Cell, type Line, listCells } from '../grid/grid';
-import type { DayLabel, TableDay } from '../types';
+import type { DateParts, DayLabel, TableDay } from '../types';
 import type { Block } from './block';
 import { isSameDay } from './dayLines';
 import { isEdgeRole } from './readSlot';
+
+const MONTH_NUMBER = /^(0?[1-9]|1[0-2])[月월]?$/;
 
 /** A day of a block, and the positions in each line that belong to it. */
 export interface DaySpan {
@@ -44,13 +46,18 @@ function removeCodeHeaders(days: readonly (TableDay | null)[]): (TableDay | null
 
 /** A month that is written over its first day, or before it, dates that day. A single month is a caption instead. */
 function addMonths(spans: readonly DaySpan[], line: Line, reader: CellReader): void {
+  const hasMonthNumbers =
+    listCells(line).some(({ text }) => reader.matchWords(text).exact.includes('month')) &&
+    listCells(line).some(({ text }) => MONTH_NUMBER.test(text));
+  const readMonth = (text: string): DateParts => {
+    if (hasMonthNumbers && MONTH_NUMBER.test(text)) return { month: parseInt(text, 10) };
+    return reader.readDayLabel(text) ? {} : readCaption(text, reader.context, 'dayFirst');
+  };
   const months = listCells(line).flatMap((cell) => {
-    const { month, year, day } = reader.readDayLabel(cell.text)
-      ? {}
-      : readCaption(cell.text, reader.context, 'dayFirst');
+    const { month, year, day } = readMonth(cell.text);
     return month !== undefined && day === undefined ? { position: line.indexOf(cell), month, year } : [];
   });
-  if (months.length < 2) return;
+  if (months.length < 2 && !hasMonthNumbers) return;
   for (const { position, ...parts } of months) {
     const day = spans.find(({ positions: [first = 0] }) => first >= position)?.day;
     if (!day || day.label.dayFirst.day === undefined || day.label.dayFirst.month !== undefined) continue;

@@ -45,7 +45,9 @@ export function findNamePositions(candidates: readonly NameCandidate[], reader: 
   const ranked = candidates
     .map((candidate) => {
       const names = listPossibleNames(candidate.cells, reader);
-      return { ...candidate, score: names.length + names.filter(isKnownName).length };
+      // Ids and number plates differ only in their numbers.
+      const distinctCount = new Set(names.map((name) => name.replace(/\d{3,}/g, ''))).size;
+      return { ...candidate, score: distinctCount + names.filter(isKnownName).length };
     })
     .filter(
       ({ score, role, cells }) =>
