@@ -5,13 +5,11 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { loadModel } from '@fugood/llama.node';
-
+import { NodeHostClient } from '../dev/llama/nodeHostClient';
 import { RELEASED_MODEL_PATH } from '../dev/llama/releasedModel';
 import { resolveArgumentPath, runCommand } from '../dev/read/command';
-import { buildData } from './data/buildData';
 
-const RELEASE_STEP_COUNT = 12_000;
+const RELEASE_STEP_COUNT = 24_000;
 const DATA_DIRECTORY = join(__dirname, '../build/model-data');
 const VIRTUAL_ENVIRONMENT_PYTHON = join(__dirname, '../.venv/bin/python');
 
@@ -35,18 +33,15 @@ async function verifyTokenizer(modelPath: string): Promise<void> {
   const expected: Record<string, number[]> = JSON.parse(
     readFileSync(join(DATA_DIRECTORY, 'tokens.json'), 'utf8'),
   );
-  const context = await loadModel({ model: modelPath, n_threads: 1 });
+  const host = new NodeHostClient();
   try {
+    await host.callMethod('loadModel', { model: modelPath, n_threads: 1 });
     for (const [prompt, [, ...tokenIdsAfterBos]] of Object.entries(expected)) {
-      const { tokens } = await context.tokenize(prompt);
-      deepStrictEqual(
-        [...tokens],
-        tokenIdsAfterBos,
-        `llama.cpp tokenises this prompt differently: ${prompt}`,
-      );
+      const tokenIds = await host.callMethod('tokenizeText', { text: prompt });
+      deepStrictEqual(tokenIds, tokenIdsAfterBos, `llama.cpp tokenises this prompt differently: ${prompt}`);
     }
   } finally {
-    await context.release();
+    host.killProcess();
   }
   console.log(`llama.cpp and the trainer agree on the tokens of ${Object.keys(expected).length} prompts`);
 }
@@ -63,6 +58,9 @@ runCommand(async () => {
   const stepCount = values.steps ? parseCount('steps', values.steps) : RELEASE_STEP_COUNT;
   const outputPath = resolveArgumentPath(values.output ?? RELEASED_MODEL_PATH);
 
+  // The finder reads the word lists on import, so they are counted first.
+  await import('./vocabulary/generate');
+  const { buildData } = await import('./data/buildData');
   buildData(DATA_DIRECTORY, values.rows ? parseCount('rows', values.rows) : Infinity);
   trainModel(stepCount, outputPath);
   await verifyTokenizer(outputPath);

@@ -40,7 +40,7 @@ test('throws synchronously on a stop after release', async () => {
 });
 
 test('applies the grammar to chat messages', async () => {
-  const messages = buildChatMessages('{P1} is off {D1}').slice(-3);
+  const messages = buildChatMessages('{P1} is off {D2}').slice(-3);
   expect(await context.completion({ ...PARAMS, messages, enable_thinking: false })).toMatchObject({
     text: '[]',
     stopped_eos: true,

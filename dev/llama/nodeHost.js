@@ -1,4 +1,4 @@
-// The child process of nodeEngine.ts. It holds one llama.node context and serves calls over IPC.
+// The child process of nodeHostClient.ts. It holds one llama.node context and serves calls over IPC.
 // It is plain JavaScript so that it starts without a compile step.
 const { read } = require('node:fs');
 
@@ -16,7 +16,7 @@ const methods = {
 
   async completion(params) {
     // llama.node stays busy for ever after an oversize prompt, so it must not see one.
-    const { tokens } = await context.tokenize(params.prompt ?? JSON.stringify(params.messages));
+    const tokens = await methods.tokenizeText({ text: params.prompt ?? JSON.stringify(params.messages) });
     if (tokens.length + 1 >= contextLength) throw new Error('Context is full');
 
     // It also stays busy if a completion ends before this call returns. A pending read of stdin holds the
@@ -29,6 +29,7 @@ const methods = {
     }
   },
 
+  tokenizeText: async ({ text }) => [...(await context.tokenize(text)).tokens],
   stopCompletion: () => context.stopCompletion(),
   clearCache: () => context.clearCache(),
 };

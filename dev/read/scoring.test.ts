@@ -2,14 +2,14 @@ import { judgeOutcome } from './scoring';
 
 const ANA_OFF = { action: 'set_off', employee: 'Ana', date: '2027-01-11' };
 const BEN_OFF = { ...ANA_OFF, employee: 'Ben' };
-const swap = (mode, employee, other) => ({ action: 'swap', mode, employee, other, date: '2027-01-11' });
+const createSwap = (mode, employee, other) => ({ action: 'swap', mode, employee, other, date: '2027-01-11' });
 
 test.each([
   ['the same operations in another order', [ANA_OFF, BEN_OFF], { operations: [BEN_OFF, ANA_OFF] }, 'right'],
   [
     'an exchange in either direction',
-    [swap('exchange', 'Ana', 'Ben')],
-    { operations: [swap('exchange', 'Ben', 'Ana')] },
+    [createSwap('exchange', 'Ana', 'Ben')],
+    { operations: [createSwap('exchange', 'Ben', 'Ana')] },
     'right',
   ],
   ['nothing, where nothing is expected', [], { operations: [] }, 'right'],
@@ -23,8 +23,8 @@ test.each([
   ['a part, without a question', [ANA_OFF, BEN_OFF], { operations: [ANA_OFF] }, 'wrong'],
   [
     'a reassign in the other direction',
-    [swap('reassign', 'Ana', 'Ben')],
-    { operations: [swap('reassign', 'Ben', 'Ana')] },
+    [createSwap('reassign', 'Ana', 'Ben')],
+    { operations: [createSwap('reassign', 'Ben', 'Ana')] },
     'wrong',
   ],
   ['another status', [ANA_OFF], { operations: [{ ...ANA_OFF, status: 'pending' }] }, 'wrong'],

@@ -1,10 +1,11 @@
 import { findMentions } from '../../src/requests/find/findMentions';
-import type { RequestContext, Span } from '../../src/requests/mentions';
+import type { RequestContext } from '../../src/requests/mentions';
 import { isPeriod, isSingleDay, labelMentions, type LabelledMention } from '../../src/requests/pattern';
 import { isValidStep } from '../../src/requests/plan/step';
-import { getLabelType, isLabel, type Label, type Plan } from '../../src/requests/plan/vocabulary';
+import { getLabelType, type Label, type Plan } from '../../src/requests/plan/vocabulary';
 import type { Language } from '../../src/schedule/languages';
-import { isSlot, type Example, type Slot } from './examples';
+import { assignMarks, type Mark } from './assignMarks';
+import { isSlot, type Example } from './examples';
 
 /** An example as the app's finder reads it, with its plan in the finder's labels. */
 export interface AlignedExample {
@@ -36,9 +37,9 @@ export function createExampleContext(
   };
 }
 
-function renderText({ parts }: Example): { text: string; marks: (Slot & Span)[] } {
+function renderText({ parts }: Example): { text: string; marks: Mark[] } {
   let text = '';
-  const marks: (Slot & Span)[] = [];
+  const marks: Mark[] = [];
   for (const part of parts) {
     const start = text.length;
     text += isSlot(part) ? part.text : part;
@@ -98,20 +99,16 @@ function repairStep(step: string): string {
 export function alignExample(example: Example, context: RequestContext): AlignedExample {
   const { text, marks } = renderText(example);
   const mentions = labelMentions(findMentions(text, context).mentions);
-  const translateWord = (word: string): string | null =>
-    !isLabel(word)
-      ? word
-      : (marks
-          .filter((mark) => mark.label === word)
-          .map((mark) =>
-            translateLabel(
-              word,
-              mentions.filter(({ start, end }) => start < mark.end && mark.start < end),
-            ),
-          )
-          .find(Boolean) ?? null);
+  const translateMark = (mark: Mark): string | null =>
+    translateLabel(
+      mark.label,
+      mentions.filter(({ start, end }) => start < mark.end && mark.start < end),
+    );
+  const foundMarks = marks.filter((mark) => translateMark(mark) !== null);
 
-  const steps = example.plan.map((step) => step.map(translateWord));
+  const steps = assignMarks(example.plan, foundMarks, text).map((step) =>
+    step.map((word) => (typeof word === 'object' ? translateMark(word) : word)),
+  );
   const plan = steps.map((words) => repairStep(words.join(' ')).split(' '));
-  return { text, mentions, plan: !steps.flat().includes(null) && plan.every(isValidStep) ? plan : null };
+  return { text, mentions, plan: steps.flat().every(Boolean) && plan.every(isValidStep) ? plan : null };
 }

@@ -2,13 +2,15 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { OWN_CONTEXT_PARAMS, OWN_MODEL_NAME } from '../../src/requests/inference/modelSession';
-import { MARKERS } from '../../src/requests/pattern';
-import { ACTIONS, KEYWORDS, LABEL_COUNTS } from '../../src/requests/plan/vocabulary';
+import { IDENTITY_MARKERS, MARKERS } from '../../src/requests/pattern';
+import { ACTIONS, KEYWORDS, LABEL_TYPES, MAX_MENTION_COUNT } from '../../src/requests/plan/vocabulary';
 import { LANGUAGES, type Language } from '../../src/schedule/languages';
 import { composeList } from './composeLists';
 import { Composer } from './composer';
 import {
+  addAside,
   composeCarryOver,
+  composeRamble,
   composeSeveralRequests,
   extendList,
   insertCorrection,
@@ -25,17 +27,19 @@ import { offsetLabels, readExample, toTrainingRow, type RowSource, type Training
 const VALIDATION_INTERVAL = 40;
 const VARIANTS_PER_EXAMPLE = 2;
 const EXPANSIONS_PER_TEMPLATE = 24;
-const COMPOSED_ROWS_PER_EXAMPLE = 1.2;
-const LABEL_OFFSET_PROBABILITY = 0.15;
+const COMPOSED_ROWS_PER_EXAMPLE = 1;
+const LABEL_OFFSET_PROBABILITY = 0.2;
 
 type Recipe = (composer: Composer) => Example;
 
 const WEIGHTED_RECIPES: [weight: number, recipe: Recipe][] = [
-  [5, composeSeveralRequests],
+  [4, composeSeveralRequests],
   [2, (composer) => repeatPerson(composer, composeSeveralRequests(composer))],
   [4, (composer) => composeCarryOver(composer, 'D')],
   [2, (composer) => composeCarryOver(composer, 'P')],
-  [3, composeList],
+  [5, composeList],
+  [4, composeRamble],
+  [3, (composer) => addAside(composer, composer.drawExample('any'))],
   [1, (composer) => makeTentative(composer, composer.drawExample('short'))],
   [3, (composer) => extendList(composer, composer.drawExample('short'))],
   [1, (composer) => extendList(composer, composer.drawExample('any'))],
@@ -111,8 +115,9 @@ export function buildData(outputDirectory: string, maxRowsPerFile: number): void
     context_length: OWN_CONTEXT_PARAMS.n_ctx,
     actions: ACTIONS,
     keywords: KEYWORDS,
-    markers: Object.values(MARKERS),
-    label_counts: LABEL_COUNTS,
+    markers: [...Object.values(MARKERS), ...IDENTITY_MARKERS],
+    label_types: LABEL_TYPES,
+    max_mention_count: MAX_MENTION_COUNT,
   };
   writeFileSync(join(outputDirectory, 'specification.json'), JSON.stringify(specification));
 }

@@ -104,7 +104,7 @@ export function composeSeveralRequests(composer: Composer): Example {
 /** A day, or a person, that is said once and carries over to further clauses. */
 export function composeCarryOver(composer: Composer, type: 'P' | 'D'): Example {
   const kind = type === 'D' ? 'oneDay' : 'personFirst';
-  const first = composer.drawExample(kind);
+  const first = composer.drawExample(type === 'D' && composer.random.drawBoolean(0.3) ? 'oneLongDay' : kind);
   const labels = listSlots(first, type).map((slot) => slot.label);
   const drawClause = (): Example => removeSlot(composer.drawExample(kind), type, composer.language, labels);
   return joinRequests(composer, [
@@ -123,4 +123,28 @@ export function repeatPerson(composer: Composer, example: Example): Example {
     (word) => getLabelType(word) === 'D' && listWords(replaced).includes(word),
   );
   return sharesDay ? example : renameLabels(example, (label) => (label === replaced ? kept : label));
+}
+
+/** A long message: requests of any length, some with a day carried over, between asides. */
+export function composeRamble(composer: Composer): Example {
+  const { random } = composer;
+  function drawPassage(): Example {
+    if (random.drawBoolean(0.2)) return { parts: [composer.drawAside()], plan: [] };
+    if (random.drawBoolean(0.25))
+      return composeCarryOver(composer, random.drawItem(['D', 'D', 'P'] as const));
+    return composer.drawExample(random.drawBoolean(0.6) ? 'complete' : 'short');
+  }
+  return repeatPerson(
+    composer,
+    joinRequests(composer, Array.from({ length: random.drawInteger(2, 5) }, drawPassage)),
+  );
+}
+
+export function addAside(composer: Composer, example: Example): Example {
+  const aside = { parts: [composer.drawAside()], plan: [] };
+  const separator = composer.random.drawItem(PUNCTUATION);
+  return concatenateExamples(
+    composer.random.drawBoolean(0.5) ? [aside, example] : [example, aside],
+    () => separator,
+  );
 }

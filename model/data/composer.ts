@@ -1,5 +1,5 @@
 import { parseStep } from '../../src/requests/plan/step';
-import { getLabelType, type Label, type LabelType } from '../../src/requests/plan/vocabulary';
+import { getLabelType, isLabel, type Label, type LabelType } from '../../src/requests/plan/vocabulary';
 import type { Language } from '../../src/schedule/languages';
 import { listConnectors } from './connectors';
 import { listSlots, measureWording, renameLabels } from './editExample';
@@ -8,6 +8,7 @@ import type { Random } from './random';
 
 const MAX_SHORT_WORDING = 42;
 const MAX_JOINABLE_WORDING = 130;
+const MIN_ASIDE_WORDING = 20;
 
 function isOneLine({ parts }: Example): boolean {
   return parts.every((part) => isSlot(part) || !part.includes('\n'));
@@ -33,9 +34,24 @@ function startsWithOnlyPerson(example: Example): boolean {
   );
 }
 
+/** The opening clause of a long request, when it mentions nothing: "the dishwasher is leaking". */
+function findAside(example: Example): string | undefined {
+  const { parts, plan } = example;
+  const isPlainRequest =
+    plan.length > 0 && plan.every(([action, ...words]) => action === 'shift' && words.every(isLabel));
+  const clause = /^([^,.!?;:\n，。、،।]{8,})[,.!，。、،।](?!\d)/.exec(String(parts[0]))?.[1];
+  return isPlainRequest && clause && measureWording({ parts: [clause], plan }) >= MIN_ASIDE_WORDING
+    ? clause
+    : undefined;
+}
+
 const EXAMPLE_TESTS = {
+  complete: () => true,
+  oneLongDay: (example: Example) => example.plan.length > 0 && hasOnePlainDay(example),
   joinable: (example: Example) => measureWording(example) <= MAX_JOINABLE_WORDING,
   short: isShort,
+  personFirstOneDay: (example: Example) =>
+    isShort(example) && startsWithOnlyPerson(example) && hasOnePlainDay(example),
   oneDay: (example: Example) => isShort(example) && hasOnePlainDay(example),
   personFirst: (example: Example) => isShort(example) && startsWithOnlyPerson(example),
 };
@@ -45,6 +61,7 @@ type ExampleKind = keyof typeof EXAMPLE_TESTS;
 /** Supplies one language's examples and slots under fresh labels, so that any of them can be combined. */
 export class Composer {
   private labelCount = 0;
+  private readonly asides: string[];
   private readonly examplesByKind = new Map<string, Example[]>();
 
   constructor(
@@ -52,6 +69,7 @@ export class Composer {
     private readonly examples: readonly Example[],
     readonly random: Random,
   ) {
+    this.asides = examples.flatMap((example) => findAside(example) ?? []);
     // A step without a day would take the day of the request that it is joined to.
     const complete = examples.filter(
       (example) => isOneLine(example) && example.plan.every((step) => parseStep(step).days.length > 0),
@@ -72,6 +90,15 @@ export class Composer {
       labels.set(label, freshLabel);
       return freshLabel;
     });
+  }
+
+  drawAside(): string {
+    return this.asides.length > 0 ? this.random.drawItem(this.asides) : '';
+  }
+
+  /** A word such as a list has beside a shift: a role, a station or a remark. */
+  drawRemark(): string {
+    return this.random.drawItem(this.drawAside().match(/[\u3040-\u9fff]{2}|[\p{L}\p{M}]{3,}/gu) ?? ['']);
   }
 
   drawConnector(kind: Parameters<typeof listConnectors>[1]): string {

@@ -11,6 +11,8 @@ const EXAMPLES_DIRECTORY = join(__dirname, '../examples');
 /** A mention in an example. In a pattern it has no `text` yet. */
 export interface Slot {
   label: Label;
+  /** The label of an earlier slot that names the same person. */
+  sameAs?: Label;
   text?: string;
   isPreset?: boolean;
   isInflected?: boolean;

@@ -81,7 +81,7 @@ export function fillSlots(example: Example, pools: PhrasePools, random: Random):
 
   const parts = example.parts.map((part) => {
     if (!isSlot(part) || part.text) return part;
-    const phrase = phraseByLabel.get(part.label) ?? drawPhrase(part.label);
+    const phrase = phraseByLabel.get(part.sameAs ?? part.label) ?? drawPhrase(part.label);
     phraseByLabel.set(part.label, phrase);
     return {
       ...phrase,

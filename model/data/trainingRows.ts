@@ -1,10 +1,9 @@
-import { buildPattern, isInVocabulary, MARKERS } from '../../src/requests/pattern';
+import { buildPattern, labelMentions, MARKERS } from '../../src/requests/pattern';
 import { listRunLabels, parseStep } from '../../src/requests/plan/step';
 import {
   getLabelType,
   isLabel,
-  LABEL_COUNTS,
-  LABEL_TYPES,
+  MAX_MENTION_COUNT,
   type Label,
   type Plan,
 } from '../../src/requests/plan/vocabulary';
@@ -45,7 +44,7 @@ function toLowerCase({ parts, plan }: Example): Example {
 /** Runs the finder on an example, with a team of its names that sometimes lacks one of them. */
 export function readExample(example: Example, { language, pools, random }: RowSource): AlignedExample {
   const filled = fillSlots(example, pools, random);
-  const people = listSlots(filled, 'P');
+  const people = listSlots(filled, 'P').filter((slot) => !slot.sameAs);
   const team = [...new Set(people.map((slot) => slot.label))]
     .filter(() => !random.drawBoolean(STRANGER_PROBABILITY))
     .map((label) => [
@@ -66,23 +65,15 @@ export function readExample(example: Example, { language, pools, random }: RowSo
   return alignExample(random.drawBoolean(LOWER_CASE_PROBABILITY) ? toLowerCase(filled) : filled, context);
 }
 
-/** Starts each type's numbers above 1, so that short rows also train the labels that only long texts reach. */
+/** Starts the count above 1, so that short rows also train the labels that only long texts reach. */
 export function offsetLabels({ text, mentions, plan }: AlignedExample, random: Random): AlignedExample {
-  const offsets = new Map(
-    LABEL_TYPES.map((type) => {
-      const usedCount = new Set(
-        mentions.map(({ label }) => label).filter((label) => getLabelType(label) === type),
-      ).size;
-      const maxOffset = random.drawInteger(0, Math.max(0, LABEL_COUNTS[type] - usedCount));
-      return [type, random.drawBoolean(0.5) ? maxOffset : random.drawInteger(0, maxOffset)];
-    }),
-  );
-  const offsetLabel = (label: Label): Label =>
-    getLabelType(label) + (Number(label.slice(1)) + (offsets.get(getLabelType(label)) ?? 0));
+  const offset = random.drawInteger(0, Math.max(0, MAX_MENTION_COUNT - mentions.length));
+  const offsetWord = (word: string): string =>
+    isLabel(word) ? `${getLabelType(word)}${Number(word.slice(1)) + offset}` : word;
   return {
     text,
-    mentions: mentions.map((mention) => ({ ...mention, label: offsetLabel(mention.label) })),
-    plan: plan && plan.map((step) => step.map((word) => (isLabel(word) ? offsetLabel(word) : word))),
+    mentions: labelMentions(mentions, 1 + offset),
+    plan: plan && plan.map((step) => step.map(offsetWord)),
   };
 }
 
@@ -109,11 +100,6 @@ function listRoles(plan: Plan): Record<Label, string[]> {
 
 /** Null for an example that the finder cannot support or that the app would refuse. */
 export function toTrainingRow({ text, mentions, plan }: AlignedExample): TrainingRow | null {
-  if (
-    !plan ||
-    countCharacters(text) > MAX_REQUEST_LENGTH ||
-    !mentions.every(({ label }) => isInVocabulary(label))
-  )
-    return null;
+  if (!plan || countCharacters(text) > MAX_REQUEST_LENGTH || mentions.length > MAX_MENTION_COUNT) return null;
   return { prompt: buildPattern(text, mentions) + MARKERS.promptEnd, plan, roles: listRoles(plan) };
 }

@@ -12,9 +12,9 @@ from torch import Tensor
 
 from trainer.vocabulary import PAD_ID, Vocabulary
 
-COMPOSED_SHARE = 0.22
-SUBWORD_SAMPLING_PROBABILITY = 0.35
-WORD_DROPOUT_PROBABILITY = 0.04
+COMPOSED_SHARE = 0.2
+SUBWORD_SAMPLING_PROBABILITY = 0.25
+WORD_DROPOUT_PROBABILITY = 0.07
 TYPO_PROBABILITY = 0.03
 UNPUNCTUATED_PROBABILITY = 0.12
 BUCKET_ROW_COUNT = 2048
@@ -62,7 +62,7 @@ def read_rows(path: Path) -> list[Row]:
 
 def add_typo(word: str) -> str:
     index = random.randrange(len(word) - 1)
-    first, second = word[index : index + 2]
+    first, second = word[index], word[index + 1]
     return (
         word[:index] + random.choice([first, second, second + first, first * 2 + second]) + word[index + 2 :]
     )

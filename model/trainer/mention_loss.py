@@ -7,8 +7,8 @@ from torch.nn.functional import binary_cross_entropy_with_logits
 from trainer.batches import Batch
 from trainer.network import Shape, compute_rotations, rotate_vectors
 
-ROLE_WEIGHT = 0.5
-PAIR_WEIGHT = 0.2
+ROLE_WEIGHT = 0.3
+PAIR_WEIGHT = 0.08
 
 
 class MentionLoss(nn.Module):

@@ -11,6 +11,7 @@ from trainer.batches import Batch
 from trainer.vocabulary import MAX_FEATURE_COUNT, Vocabulary
 
 NORM_EPSILON = 1e-5
+LABEL_NUMBER_SCALE = 0.6
 # The relative position that each of a layer's first heads attends to before training.
 INITIAL_HEAD_OFFSETS = (-1, 1)
 
@@ -43,6 +44,14 @@ def compute_rotations(positions: Tensor, shape: Shape) -> Tensor:
 def rotate_vectors(vectors: Tensor, rotations: Tensor) -> Tensor:
     pairs = torch.view_as_complex(vectors.view(*vectors.shape[:-1], -1, 2))
     return torch.view_as_real(pairs * rotations).flatten(-2)
+
+
+def encode_label_numbers(numbers: Tensor, width: int) -> Tensor:
+    """Fixed sinusoids, so that "the next mention" is the same rotation for every number."""
+    frequencies = 3 * torch.linspace(0.1, 1, width // 4) ** 2
+    angles = numbers[:, None] * frequencies
+    encodings = torch.cat([angles.cos(), angles.sin(), torch.zeros(len(numbers), width // 2)], 1)
+    return LABEL_NUMBER_SCALE * encodings * (numbers[:, None] > 0)
 
 
 class Layer(nn.Module):
@@ -88,7 +97,7 @@ class Layer(nn.Module):
         hidden = hidden + self.attn_output(attended.transpose(1, 2).flatten(2))
         normalized = normalize_rms(hidden)
         update: Tensor = self.ffn_down(functional.silu(self.ffn_gate(normalized)) * self.ffn_up(normalized))
-        return hidden + update
+        return torch.add(hidden, update)
 
 
 class Network(nn.Module):
@@ -96,6 +105,7 @@ class Network(nn.Module):
         super().__init__()
         self.shape = shape
         self.output_ids = torch.tensor(vocabulary.output_ids)
+        self.number_encodings = encode_label_numbers(torch.tensor(vocabulary.label_numbers), shape.width)
         index_by_feature: dict[str, int] = {}
         self.feature_indices = torch.tensor(
             [
@@ -118,7 +128,9 @@ class Network(nn.Module):
         sums = functional.embedding_bag(
             indices[indices >= 0], self.feature_embeddings, counts.cumsum(0) - counts, mode="sum", sparse=True
         )
-        return functional.embedding(inverse, sums * counts.rsqrt()[:, None])
+        return functional.embedding(
+            inverse, sums * counts.rsqrt()[:, None] + self.number_encodings[unique_ids]
+        )
 
     def compute_output_weights(self) -> Tensor:
         """One row for each of `output_ids`. Tying them to the embeddings lets attention copy a label."""

@@ -5,11 +5,13 @@ import json
 import random
 import time
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
+from itertools import islice, repeat
 from pathlib import Path
 
 import sentencepiece
 import torch
-from torch import Tensor
 from torch.nn import functional
 
 from trainer.batches import Batch, Batcher, read_rows
@@ -20,27 +22,29 @@ from trainer.network import Network, Shape
 from trainer.vocabulary import Specification, Vocabulary, train_sentencepiece
 
 SHAPE = Shape(
-    layer_count=4, width=128, head_count=4, key_value_head_count=4, feed_forward_width=256, rope_base=1000
+    layer_count=7, width=128, head_count=4, key_value_head_count=4, feed_forward_width=128, rope_base=100_000
 )
-PIECE_COUNT = 14_000
+PIECE_COUNT = 18_000
 TOKENS_PER_BATCH = 1024
 # A step averages batches of different row lengths.
 BATCHES_PER_STEP = 2
-MUON_LEARNING_RATE = 0.003
-ADAM_LEARNING_RATE = 0.01
-WEIGHT_DECAY = 0.05
+MUON_LEARNING_RATE = 0.002
+ADAM_LEARNING_RATE = 0.007
+WEIGHT_DECAY = 0.1
 EMBEDDING_WEIGHT_DECAY = 0.05
 WARMUP_STEP_COUNT = 40
-DECAY_SHARE = 0.7
-REPORT_INTERVAL = 500
+DECAY_SHARE = 0.85
+REPORT_INTERVAL = 1000
 SEED = 1
+# The matrices are too small to split between threads, so each thread takes a whole batch or matrix.
+THREAD_POOL = ThreadPoolExecutor(BATCHES_PER_STEP, initializer=torch.set_flush_denormal, initargs=(True,))
 
 
-def compute_loss(network: Network, mention_loss: MentionLoss, batch: Batch) -> Tensor:
+def accumulate_gradients(network: Network, mention_loss: MentionLoss, batch: Batch) -> None:
     plan_logits, mention_states = network(batch)
     loss = functional.cross_entropy(plan_logits, batch.plan_targets, reduction="sum")
     loss += mention_loss(mention_states, batch)
-    return loss / TOKENS_PER_BATCH
+    torch.autograd.backward(loss / TOKENS_PER_BATCH)
 
 
 @torch.no_grad()
@@ -72,11 +76,18 @@ def train_network(
 
     start_time = time.monotonic()
     for step in range(1, step_count + 1):
-        for _ in range(BATCHES_PER_STEP):
-            torch.autograd.backward(compute_loss(network, mention_loss, next(batches)))
+        list(
+            THREAD_POOL.map(
+                partial(accumulate_gradients, network, mention_loss), islice(batches, BATCHES_PER_STEP)
+            )
+        )
         torch.nn.utils.clip_grad_norm_(matrices, 1.0)
         rate_factor = min(step / WARMUP_STEP_COUNT, 1, (1 - (step - 1) / step_count) / DECAY_SHARE)
-        muon.update_weights(MUON_LEARNING_RATE * rate_factor)
+        list(
+            THREAD_POOL.map(
+                muon.update_weight, range(len(matrices)), repeat(MUON_LEARNING_RATE * rate_factor)
+            )
+        )
         adam.param_groups[0]["lr"] = ADAM_LEARNING_RATE * rate_factor
         adam.step()
         adam.zero_grad(set_to_none=False)
@@ -121,6 +132,7 @@ def main() -> None:
     torch.manual_seed(SEED)
     sentencepiece.set_random_generator_seed(SEED)
     torch.set_flush_denormal(True)
+    torch.set_num_threads(1)
     build_model(arguments.data, arguments.output, arguments.steps)
 
 

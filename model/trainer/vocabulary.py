@@ -25,7 +25,8 @@ class Specification:
     actions: list[str]
     keywords: list[str]
     markers: list[str]
-    label_counts: dict[str, int]
+    label_types: list[str]
+    max_mention_count: int
 
 
 def train_sentencepiece(prompts: Iterable[str], piece_count: int) -> bytes:
@@ -64,8 +65,8 @@ class Vocabulary:
         ngram_counts = Counter(ngram for piece in pieces for ngram in list_ngrams(piece))
         labels = [
             f"{label_type}{number + 1}"
-            for label_type, count in specification.label_counts.items()
-            for number in range(count)
+            for label_type in specification.label_types
+            for number in range(specification.max_mention_count)
         ]
 
         # A token's embedding is the sum of its features, so related tokens share what they learn.
@@ -74,11 +75,11 @@ class Vocabulary:
                 piece: [f"piece {piece}", *(ngram for ngram in list_ngrams(piece) if ngram_counts[ngram] > 1)]
                 for piece in pieces
             },
-            **{f"{{{label}}}": [f"label {label}", f"prompt {label[0]}"] for label in labels},
+            **{f"{{{label}}}": [f"number {label[1:]}", f"prompt {label[0]}"] for label in labels},
             **{marker: [marker] for marker in specification.markers},
         }
         plan_features = {
-            **{f',"{label}"': [f"label {label}", f"plan {label[0]}"] for label in labels},
+            **{f',"{label}"': [f"number {label[1:]}", f"plan {label[0]}"] for label in labels},
             **{f',"{keyword}"': [f"keyword {keyword}"] for keyword in specification.keywords},
             **{
                 f'{opening}"{action}"': [f"action {action}", opening]
@@ -90,6 +91,11 @@ class Vocabulary:
         features = prompt_features | plan_features
         self.tokens = list(features)
         self.features = [names[:MAX_FEATURE_COUNT] for names in features.values()]
+        # Zero for a token that is not a label.
+        self.label_numbers = [0] * self.piece_count + [
+            int(match[1]) if (match := re.search(r"[A-Z](\d+)", token)) else 0
+            for token in self.tokens[self.piece_count :]
+        ]
         self.id_by_token = {token: index for index, token in enumerate(self.tokens)}
         # PAD_ID stands for every token that is never part of a plan.
         self.output_ids = [PAD_ID, EOS_ID, *(self.id_by_token[token] for token in plan_features)]

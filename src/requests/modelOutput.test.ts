@@ -12,22 +12,22 @@ import { readRequest } from './readRequest';
 
 const TEXT = 'Ana is off tomorrow, Ben works 10 to 6 Monday, break at 1 for 30 minutes, and so for two days';
 const PLAN = [
-  ['off', 'P1', 'D1'],
-  ['shift', 'P2', 'D2', 'H1'],
-  ['break', 'P2', 'D2', 'for', 'N1', 'T1', 'L1'],
+  ['off', 'P1', 'D2'],
+  ['shift', 'P3', 'D5', 'H4'],
+  ['break', 'P3', 'D5', 'for', 'N8', 'T6', 'L7'],
 ];
 const WORDS = [
   ...ACTIONS,
   ...KEYWORDS,
   'P1',
-  'P2',
+  'P3',
   'P9',
-  'D1',
   'D2',
-  'H1',
-  'T1',
-  'L1',
-  'N1',
+  'D5',
+  'H4',
+  'T6',
+  'L7',
+  'N8',
   'P',
   '',
   '__proto__',
@@ -59,11 +59,11 @@ test.each([
   ['an object', '{"action":"off"}'],
   ['null', 'null'],
   ['an empty step', '[[]]'],
-  ['an unknown action', '[["fire","P1","D1"]]'],
-  ['a label that the text lacks', '[["off","P9","D1"]]'],
+  ['an unknown action', '[["fire","P1","D2"]]'],
+  ['a label that the text lacks', '[["off","P9","D2"]]'],
   ['a literal date', '[["off","P1","2027-01-14"]]'],
-  ['words out of order', '[["off","D1","P1"]]'],
-  ['a person who covers for themselves', '[["cover","P1","P1","D1"]]'],
+  ['words out of order', '[["off","D2","P1"]]'],
+  ['a person who covers for themselves', '[["cover","P1","P1","D2"]]'],
 ])('refuses %s', async (_, output) => {
   expect((await readWithOutput(output)).result).toEqual({ status: 'failed', reason: 'invalidOutput' });
 });
@@ -108,7 +108,7 @@ describe('a general model', () => {
   test('gets instructions, examples and then the pattern as chat messages', async () => {
     const { messages } = (await readWithOutput('[]', 'general')).engine.completionParams.at(-1);
     expect(messages.map(({ role }) => role).join()).toMatch(/^system(,user,assistant)+,user$/);
-    expect(messages.at(-1).content).toMatch(/^\{P1\} is off \{D1\} , \{P2\} works/);
+    expect(messages.at(-1).content).toMatch(/^\{P1\} is off \{D2\} , \{P3\} works/);
   });
 
   test('gets the same grammar as our own model', async () => {
@@ -117,7 +117,7 @@ describe('a general model', () => {
   });
 
   test('has its plan resolved', async () => {
-    const { result } = await readWithOutput('[["off","P1","D1"]]', 'general');
+    const { result } = await readWithOutput('[["off","P1","D2"]]', 'general');
     expect(describeLines(result.proposal.lines)).toEqual(['set_off Ana 14']);
   });
 });

@@ -7,9 +7,9 @@ import { buildPattern, labelMentions } from './pattern';
 const context = createRequestContext('en', { team: createTeam(['Ana', 'Ben', 'Дима']) });
 
 test.each([
-  ['Ana is OFF tomorrow, Ben works 10 to 6 Monday', '{P1} is off {D1} , {P2} works {H1} {D2}'],
-  ['Ana swaps with Ben, as Ana asked', '{P1} swaps with {P2} , as {P1} asked'],
-  ['Next week:\r\n\r\nCarl off', '{D1} {#} : {/} {P1} {?} carl off'],
+  ['Ana is OFF tomorrow, Ben works 10 to 6 Monday', '{P1} is off {D2} , {P3} works {H4} {D5}'],
+  ['Ana swaps with Ben, as Ana asked', '{P1} {1} swaps with {P2} , as {P3} {1} asked'],
+  ['Next week:\r\n\r\nCarl off', '{D1} {#} : {/} {P2} {?} carl off'],
   ['поставь Диму', 'поставь {P1} {~}'],
 ])('writes %j as %j', (text, expected) => {
   expect(buildPattern(text, labelMentions(findMentions(text, context).mentions))).toBe(expected);

@@ -1,11 +1,15 @@
+import { isWeekFrame } from './days/expressions';
 import type { DayExpression, Mention } from './mentions';
-import { getLabelType, LABEL_COUNTS, type Label, type LabelType } from './plan/vocabulary';
+import { getLabelType, type Label, type LabelType } from './plan/vocabulary';
 import { foldText } from './words/foldText';
 
-/** Mentions of the same person share a label. */
-export type LabelledMention = Mention & { label: Label };
+export type LabelledMention = Mention & {
+  label: Label;
+  /** The label of the first mention with the same meaning, as when a person is named twice. */
+  firstLabel: Label;
+};
 
-export const LABEL_TYPE_BY_MENTION_TYPE: Record<Mention['type'], LabelType> = {
+const LABEL_TYPE_BY_MENTION_TYPE: Record<Mention['type'], LabelType> = {
   person: 'P',
   stranger: 'P',
   day: 'D',
@@ -27,34 +31,32 @@ export const MARKERS = {
   promptEnd: '{=}',
 } as const;
 
-function getIdentity(mention: Mention): string {
+/** Every mention of a person who is named more than once carries the same one of these. */
+export const IDENTITY_MARKERS = ['{1}', '{2}', '{3}', '{4}', '{5}', '{6}'];
+
+function describeMeaning(mention: Mention): string {
   if (mention.type === 'person') return `person ${mention.employeeIds.join()}`;
   if (mention.type === 'stranger') return `stranger ${mention.name.toLowerCase()}`;
-  return `offset ${mention.start}`;
+  return JSON.stringify({ ...mention, start: 0, end: 0 });
 }
 
-/** Numbers each type from 1 in order of appearance. */
-export function labelMentions(mentions: readonly Mention[]): LabelledMention[] {
-  const labelByIdentity = new Map<string, Label>();
-  const counts = { P: 0, D: 0, H: 0, T: 0, L: 0, N: 0 };
-  return mentions.map((mention) => {
-    const type = LABEL_TYPE_BY_MENTION_TYPE[mention.type];
-    const identity = getIdentity(mention);
-    const label = labelByIdentity.get(identity) ?? `${type}${++counts[type]}`;
-    labelByIdentity.set(identity, label);
-    return { ...mention, label };
+/** One count runs through all types, so that a label also tells the model where in the text it is. */
+export function labelMentions(mentions: readonly Mention[], firstNumber = 1): LabelledMention[] {
+  const labelByMeaning = new Map<string, Label>();
+  return mentions.map((mention, index) => {
+    const label = `${LABEL_TYPE_BY_MENTION_TYPE[mention.type]}${firstNumber + index}`;
+    const meaning = describeMeaning(mention);
+    const firstLabel = labelByMeaning.get(meaning) ?? label;
+    labelByMeaning.set(meaning, firstLabel);
+    return { ...mention, label, firstLabel };
   });
-}
-
-export function isInVocabulary(label: Label): boolean {
-  return Number(label.slice(1)) <= LABEL_COUNTS[getLabelType(label)];
 }
 
 /** A week or a month, which can frame the weekdays said with it. */
 export function isPeriod(expression: DayExpression): boolean {
   return (
     expression.kind === 'period' ||
-    expression.kind === 'weekOf' ||
+    isWeekFrame(expression) ||
     expression.kind === 'month' ||
     (expression.kind === 'nth' && expression.unit === 'week')
   );
@@ -68,6 +70,8 @@ export function isSingleDay(expression: DayExpression): boolean {
       return true;
     case 'within':
       return isSingleDay(expression.days);
+    case 'following':
+      return isSingleDay(expression.day);
     case 'offset':
       return isSingleDay(expression.base);
     case 'nth':
@@ -87,7 +91,6 @@ const REPLACEMENTS: [RegExp, string][] = [
   // An allowlist, so that no text can spell a label, a marker, a piece of a plan or a control token.
   [/[^\p{L}\p{M}\d\n',.?!;:()/&+=*→↔✅❌-]/gu, ' '],
   [/[,.?!;:()/&+=*→↔✅❌-]/g, ' $& '],
-  [/\s*\n\s*/g, ` ${MARKERS.lineBreak} `],
 ];
 
 function normalizeWords(text: string): string {
@@ -113,15 +116,23 @@ function describeMention(mention: Mention, text: string): string {
   }
 }
 
-/** The text as the model sees it: `{P1} is off {D1}`. */
+/** The text as the model sees it: `{P1} is off {D2}`. */
 export function buildPattern(text: string, mentions: readonly LabelledMention[]): string {
+  const repeatedPeople = mentions.filter(
+    ({ label, firstLabel }) => getLabelType(label) === 'P' && label !== firstLabel,
+  );
+  const identities = [...new Set(repeatedPeople.map((mention) => mention.firstLabel))];
   const parts: string[] = [];
   let offset = 0;
   for (const mention of mentions) {
     parts.push(normalizeWords(text.slice(offset, mention.start)));
     parts.push(`{${mention.label}}`, describeMention(mention, text));
+    parts.push(IDENTITY_MARKERS[identities.indexOf(mention.firstLabel)] ?? '');
     offset = mention.end;
   }
   parts.push(normalizeWords(text.slice(offset)));
-  return parts.join(' ').replace(/ +/g, ' ').trim();
+  return parts
+    .join(' ')
+    .trim()
+    .replace(/\s+/g, (space) => (space.includes('\n') ? ` ${MARKERS.lineBreak} ` : ' '));
 }

@@ -8,6 +8,8 @@ import type { Plan } from './plan/vocabulary';
 /** Enough for a team of 200 on every day of a week and a half. */
 export const MAX_OPERATION_COUNT = 2000;
 
+export const ACTION_BY_KIND = { work: 'set_shift', break: 'set_break', off: 'set_off' } as const;
+
 export type LoadShifts = (
   employeeIds: string[],
   range: DateRange,

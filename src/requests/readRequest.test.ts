@@ -37,3 +37,12 @@ test('refuses a text of 501 characters', async () => {
 test('fails, without a crash, on a text that normalises to more tokens than the context holds', async () => {
   expect(await readText('ﷺ'.repeat(500))).toEqual({ status: 'failed', reason: 'invalidOutput' });
 });
+
+test('reads a pasted grid of a whole week', async () => {
+  const text = '\tMon\tTue\tWed\tThu\tFri\tSat\tSun\nAna' + '\t9-5'.repeat(7) + '\nBen' + '\t1-9'.repeat(7);
+  const days = [18, 19, 20, 21, 22, 23, 24];
+  expect(describeLines((await readText(`Next week\n${text}`)).proposal.lines)).toEqual([
+    ...days.map((day) => `set_shift Ana ${day} 09:00-17:00`),
+    ...days.map((day) => `set_shift Ben ${day} 13:00-21:00`),
+  ]);
+});

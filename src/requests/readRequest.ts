@@ -1,13 +1,13 @@
 import { countCharacters, MAX_REQUEST_LENGTH } from '../schedule/limits';
 import { RequestError } from './failure';
-import { findMentions } from './find/findMentions';
 import { generatePlans } from './inference/generatePlans';
 import { interpretPlans } from './inference/interpretPlans';
-import type { ModelSession } from './inference/modelSession';
+import type { LoadedModel, ModelSession } from './inference/modelSession';
 import { createEffectLister } from './inference/stepEffects';
 import type { RequestContext } from './mentions';
-import { buildPattern, isInVocabulary, labelMentions } from './pattern';
-import type { Draft, LoadShifts, ReadResult } from './proposal';
+import { MAX_MENTION_COUNT, type Plan } from './plan/vocabulary';
+import { prepareRequest, type Section } from './prepareRequest';
+import type { Draft, Interpretation, LoadShifts, ReadResult } from './proposal';
 import { resolveDraft } from './resolve/resolveDraft';
 
 export interface ReadOptions {
@@ -15,6 +15,21 @@ export interface ReadOptions {
   loadShifts: LoadShifts;
   /** Aborting gives the failure `cancelled` at once. */
   signal?: AbortSignal;
+}
+
+async function readSection(
+  model: LoadedModel,
+  { pattern, mentions, requestLabels }: Section,
+  context: RequestContext,
+): Promise<Interpretation> {
+  const plans = await generatePlans(model, pattern, mentions);
+  const { sureSteps, unsureParts } = interpretPlans(plans, createEffectLister(mentions, context));
+  const relabelPlan = (plan: Plan): Plan =>
+    plan.map((step) => step.map((word) => requestLabels.get(word) ?? word));
+  return {
+    sureSteps: relabelPlan(sureSteps),
+    unsureParts: unsureParts.map((readings) => readings.map(relabelPlan)),
+  };
 }
 
 async function readDraft(
@@ -25,16 +40,24 @@ async function readDraft(
   if (countCharacters(text) > MAX_REQUEST_LENGTH) {
     throw new RequestError('tooLong', `text exceeds ${MAX_REQUEST_LENGTH} characters`);
   }
-  const found = findMentions(text, context);
-  const mentions = labelMentions(found.mentions);
-  const labels = [...new Set(mentions.map((mention) => mention.label))];
-  if (!labels.every(isInVocabulary))
-    throw new RequestError('tooManyChanges', `text has ${labels.length} mentions`);
+  const { mentions, language, sections } = prepareRequest(text, context);
+  if (sections.some((section) => section.mentions.length > MAX_MENTION_COUNT)) {
+    throw new RequestError('tooManyChanges', `text has ${mentions.length} mentions`);
+  }
 
-  const pattern = buildPattern(text, mentions);
-  const plans = await session.runTask((model) => generatePlans(model, pattern, labels), signal);
-  const interpretation = interpretPlans(plans, createEffectLister(mentions));
-  return { text, detectedLang: found.language, mentions, ...interpretation, answers: {}, edits: {} };
+  const interpretations: Interpretation[] = [];
+  await session.runTask(async (model) => {
+    for (const section of sections) interpretations.push(await readSection(model, section, context));
+  }, signal);
+  return {
+    text,
+    detectedLang: language,
+    mentions,
+    sureSteps: interpretations.flatMap(({ sureSteps }) => sureSteps),
+    unsureParts: interpretations.flatMap(({ unsureParts }) => unsureParts),
+    answers: {},
+    edits: {},
+  };
 }
 
 /** Reads a typed or dictated request into a proposal. It writes nothing. */

@@ -103,7 +103,7 @@ describe('a failed request', () => {
     await act(async () => jest.advanceTimersByTime(REQUEST_TIMEOUT_MS - 1));
     expect(screen.getByText('Reading…')).toBeOnTheScreen();
     await act(async () => jest.advanceTimersByTime(1));
-    await act(async () => sendReply({ text: '[["off","P1","D1"]]' }));
+    await act(async () => sendReply({ text: '[["off","P1","D2"]]' }));
 
     expect(screen.getByText('Reading stopped after 20 seconds.')).toBeOnTheScreen();
     expect(listProposalLines()).toHaveLength(0);

@@ -121,3 +121,23 @@ test.each(LANGUAGES)('%s: any sequence of table words gives ordered mentions tha
     { seed: 1, numRuns: 200 },
   );
 });
+
+test.each<[Language, string, string]>([
+  ['en', '1. Ana Fri\n2. Ben Sat', 'Ana, 01-15, Ben, 01-16'],
+  ['de', '1. März Ana\n2. März Ben', '03-01, Ana, 03-02, Ben'],
+  ['en', 'Ana Fri 9-1/5-9', 'Ana, 01-15, 09:00-13:00, 17:00-21:00'],
+  ['en', 'Ana works for to ten', 'Ana, 16:00-22:00'],
+  ['en', 'Ana Mon-Thu-Fri', 'Ana, 01-14 01-15 01-18'],
+  ['es', 'Ana L, J y V de 8 a 15', 'Ana, 01-18, 01-14, 01-15, 08:00-15:00'],
+  ['ru', 'Ana 18, 19 и 22 с 9 до 21', 'Ana, 01-18, 01-19, 01-22, 09:00-21:00'],
+  ['ja', '【月】Ana\n【火】Ben', '01-18, Ana, 01-19, Ben'],
+  ['ja', '斎藤さん月木金', 'stranger 斎藤, 01-14 01-15 01-18'],
+  ['zh', 'Ana周一四五早九晚六', 'Ana, 01-14 01-15 01-18, 09:00-18:00'],
+  ['fr', 'Ana fait 10h 18h', 'Ana, 10:00-18:00'],
+  ['it', 'Ana\ngi 9-13\nve 14-19', 'Ana, 01-14, 09:00-13:00, 01-15, 14:00-19:00'],
+  ['tr', "Ana bu gece 22'de çıksın", 'Ana, 01-13, 22:00'],
+  ['ar', 'Ana تقعد لحد خمسة', 'Ana, 05:00'],
+  ['zh', 'Ana明后天休息', 'Ana, 01-14 01-15'],
+])('%s: reads the shorthand in %j', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language, { team }))).toBe(expected);
+});

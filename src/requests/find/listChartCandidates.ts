@@ -33,13 +33,17 @@ function isWholeWord({ start, end }: Item, chart: Chart): boolean {
 }
 
 function isLineStart({ start }: Item, { text }: Chart): boolean {
-  return /\n[ *•・-]*$/.test(text.folded.slice(Math.max(0, start - 4), start));
+  const before = text.folded.slice(Math.max(0, start - 4), start);
+  return /(\n[^\p{L}\d]*|[[【])$/u.test(before);
 }
 
 /** Judges a day whose words usually mean something else: "may", "so", "first", 月. */
 function judgeWeakDay(item: Item<DayExpression>, chart: Chart): 'accepted' | 'needsNeighbor' | 'rejected' {
   const { text } = chart;
   if (!isWholeWord(item, chart)) return 'rejected';
+  // The Arabic لحد (until) ends in حد (Sunday).
+  if (chart.listItems('through').some(({ start, end }) => start < item.start && end === item.end))
+    return 'rejected';
   const articles = chart.listItemsBefore('article', item.start);
   if ([item, ...articles].some(({ start }) => chart.hasItemBefore('dayCue', start))) return 'accepted';
   if (item.value.kind === 'month') return 'rejected';
@@ -60,8 +64,13 @@ function listDayCandidates(item: Item<DayExpression>, chart: Chart): Candidate[]
   return verdict === 'rejected' ? [] : [{ ...candidate, needsNeighbor: verdict === 'needsNeighbor' }];
 }
 
+/** The "2." or "2)" of a numbered list. */
+function isListNumber({ start, end }: Item, { text }: Chart): boolean {
+  return (start === 0 || text.folded[start - 1] === '\n') && /[.),]/.test(text.folded.charAt(end));
+}
+
 function listTimeCandidates(item: Item<SpokenTime>, chart: Chart): Candidate[] {
-  if (item.isWeak && item.value.hour > 24) return [];
+  if (item.isWeak && (item.value.hour > 24 || isListNumber(item, chart))) return [];
   const hasCue = chart.hasItemBefore('timeCue', item.start) || chart.hasItemAt('trailingTimeCue', item.next);
   const candidate = createCandidate(item, { type: 'time', time: item.value }, hasCue ? CUE_SCORE : 0);
   if (hasCue) return [candidate];

@@ -10,6 +10,7 @@ const NUMERAL = new RegExp(
   [
     /\d{4}-\d\d?-\d\d?(?!\d)/, // 2027-03-14
     /\d\d?-\d\d?-(?:20\d\d|2[5-9])(?![:-]?\d)/, // 14-03-27
+    /(?<=(?<![\d/])\d\d?-)\d\d?(?=\/\d\d?-\d\d?(?![\d/]))/, // the 1 of 9-1/5-9
     /\d\d?(?::\d\d)+/, // 9:30
     /\d\d?[,;](?:00|30|45)(?!\d)/, // 9,30
     /\d,[27]?5(?![\d:.,-])/, // 1,5
@@ -21,9 +22,9 @@ const NUMERAL = new RegExp(
   'g',
 );
 const DASHED_PAIR = /\b\d\d?-\d\d?\b(?![:.-]\d)/g;
-/** The header of a pasted chat message: "[12/01, 7:20 pm]", "12.01.27, 19:20 - ". */
+/** The header of a pasted chat message: "[12/01, 7:20 pm]", "12.01.27, 19:20 - ", "19:20 Ana:". */
 const CHAT_TIMESTAMP =
-  /\[[^\]\n:-]{0,14}\d(:\d\d)+[^\]\n:-]{0,14}\]|^\d+([./])\d+\2\d+,? \d+:\d\d( [ap]m)?(?= - \D)/gm;
+  /\[[^\]\n:-]{0,14}\d(:\d\d)+[^\]\n:-]{0,14}\]|^\d+([./])\d+\2\d+,? \d+:\d\d( [ap]m)?(?= - \D)|^\d\d?:\d\d(?= \p{L}[^\d\n:]{0,20}: ?\D)/gmu;
 /** The languages in which "14.10" is more often a date than a time. */
 const DOTTED_DATE_LANGUAGES: Language[] = ['de', 'ru', 'ja', 'ko', 'zh'];
 

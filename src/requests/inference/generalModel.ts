@@ -1,6 +1,5 @@
 import type { ChatMessage, CompletionParams, SamplingParams } from '../../ports/llama';
 import { buildPlanGrammar } from '../plan/grammar';
-import type { Plan } from '../plan/vocabulary';
 
 export const GREEDY_SAMPLING: SamplingParams = {
   temperature: 0,
@@ -12,8 +11,8 @@ export const GREEDY_SAMPLING: SamplingParams = {
 };
 
 const INSTRUCTIONS = `Turn a manager's rota request, in any language, into a JSON array of steps. Answer [] if it asks for no change.
-Labels: {P1} a person, {D1} days, {H1} hours, {T1} one time, {L1} a length of time, {N1} a number of days.
-After a label: {?} not on the team, {~} not the subject, {*} a named shift, {+} several days, {#} a week or month. {/} is a line break.
+Labels: {P1} a person, {D2} days, {H3} hours, {T4} one time, {L5} a length of time, {N6} a number of days.
+After a label: {?} not on the team, {~} not the subject, {*} a named shift, {+} several days, {#} a week or month, {1} the same person as every other {1}. {/} is a line break.
 Steps:
 shift|break WHO DAYS HOURS
 off|delete|confirm WHO DAYS
@@ -26,17 +25,11 @@ WHO: people, or all and those left out. HOURS: H, T T, T L, like P or like D.
 DAYS: days, until D, before D or for N; then within DAYS; then except DAYS.
 Leave out what was not said. End a second shift with also and a tentative step with maybe.`;
 
-const EXAMPLES: [pattern: string, plan: Plan][] = [
-  [
-    '{P1} is ill {D1} , {P2} takes over',
-    [
-      ['off', 'P1', 'D1'],
-      ['cover', 'P1', 'P2', 'D1'],
-    ],
-  ],
-  ['quizas {P1} trabaje el {D1} y el {D2} de {H1}', [['shift', 'P1', 'D1', 'D2', 'H1', 'maybe']]],
-  ['who closes on {D1} ?', []],
-  ['alle ausser {P1} gehen am {D1} {L1} fruher', [['end', 'all', 'P1', 'D1', 'earlier', 'L1']]],
+const EXAMPLES: [pattern: string, plan: string][] = [
+  ['{P1} is ill {D2} , {P3} takes over', '[["off","P1","D2"],["cover","P1","P3","D2"]]'],
+  ['quizas {P1} trabaje {D2} y {D3} de {H4}', '[["shift","P1","D2","D3","H4","maybe"]]'],
+  ['who closes on {D1} ?', '[]'],
+  ['alle ausser {P1} gehen am {D2} {L3} fruher', '[["end","all","P1","D2","earlier","L3"]]'],
 ];
 
 /** The request comes last, so that llama.cpp keeps everything before it cached. */
@@ -45,7 +38,7 @@ export function buildChatMessages(pattern: string): ChatMessage[] {
     { role: 'system', content: INSTRUCTIONS },
     ...EXAMPLES.flatMap(([request, plan]): ChatMessage[] => [
       { role: 'user', content: request },
-      { role: 'assistant', content: JSON.stringify(plan) },
+      { role: 'assistant', content: plan },
     ]),
     { role: 'user', content: pattern },
   ];

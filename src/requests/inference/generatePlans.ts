@@ -1,9 +1,9 @@
 import type { CompletionResult, SamplingParams, TokenProbabilities } from '../../ports/llama';
 import { RequestError } from '../failure';
-import { MARKERS } from '../pattern';
+import { MARKERS, type LabelledMention } from '../pattern';
 import { buildContinuationGrammar, buildPlanGrammar } from '../plan/grammar';
 import { parsePlan } from '../plan/parsePlan';
-import type { Label, Plan } from '../plan/vocabulary';
+import { isLabel, type Label, type Plan } from '../plan/vocabulary';
 import { buildChatMessages, GREEDY_SAMPLING } from './generalModel';
 import type { LoadedModel } from './modelSession';
 
@@ -13,15 +13,15 @@ import type { LoadedModel } from './modelSession';
  */
 const SAMPLING: SamplingParams = {
   temperature: 0.1,
-  top_k: 4,
+  top_k: 5,
   top_p: 1,
   min_p: 0,
-  n_probs: 4,
+  n_probs: 5,
   seed: 368_960,
 };
 
 const MAX_PLAN_TOKENS = 256;
-const MIN_BRANCH_PROBABILITY = 0.04;
+const MIN_BRANCH_PROBABILITY = 0.07;
 const MAX_CONTINUATIONS = 3;
 /** Bounds the time spent on other readings of a long request. */
 const CONTINUATION_TOKEN_BUDGET = 40;
@@ -51,7 +51,15 @@ function getOutputTokens({ text, completion_probabilities = [] }: CompletionResu
   return tokens.slice(firstIndex);
 }
 
-function recoverProbabilities({ probs }: TokenProbabilities): { token: string; probability: number }[] {
+/** The candidates are reported before the grammar applies, so labels that the text lacks are dropped. */
+function recoverProbabilities(
+  chosen: TokenProbabilities,
+  labels: readonly Label[],
+): { token: string; probability: number }[] {
+  const probs = chosen.probs.filter(({ tok_str }) => {
+    const word = tok_str.slice(',"'.length, -1);
+    return !isLabel(word) || labels.includes(word);
+  });
   const total = probs.reduce((sum, { prob }) => sum + prob ** SAMPLING.temperature, 0);
   return probs.map(({ tok_str, prob }) => ({
     token: tok_str,
@@ -59,10 +67,10 @@ function recoverProbabilities({ probs }: TokenProbabilities): { token: string; p
   }));
 }
 
-function listBranches(tokens: readonly TokenProbabilities[]): Branch[] {
+function listBranches(tokens: readonly TokenProbabilities[], labels: readonly Label[]): Branch[] {
   return tokens
     .flatMap((chosen, tokenIndex) =>
-      recoverProbabilities(chosen)
+      recoverProbabilities(chosen, labels)
         .filter(({ token }) => token !== chosen.content)
         .map((candidate) => ({ ...candidate, tokenIndex, plan: null })),
     )
@@ -78,22 +86,23 @@ function requirePlan(output: string, labels: readonly Label[]): Plan {
 async function generateWithOwnModel(
   model: LoadedModel,
   pattern: string,
-  labels: readonly Label[],
+  mentions: readonly LabelledMention[],
 ): Promise<GeneratedPlans> {
+  const labels = mentions.map((mention) => mention.label);
   const prompt = pattern + MARKERS.promptEnd;
-  const complete = (
+  const continuePlan = (
     planStart: string,
     grammar: string,
     sampling: SamplingParams,
   ): Promise<CompletionResult> =>
-    model.complete({ ...sampling, prompt: prompt + planStart, grammar, n_predict: MAX_PLAN_TOKENS });
+    model.runCompletion({ ...sampling, prompt: prompt + planStart, grammar, n_predict: MAX_PLAN_TOKENS });
 
   // A cached token has attended to the rest of its own prompt, so it is not valid for another prompt.
   await model.clearCache();
-  const result = await complete('', buildPlanGrammar(labels), SAMPLING);
+  const result = await continuePlan('', buildPlanGrammar(mentions), SAMPLING);
   const best = requirePlan(result.text, labels);
   const tokens = getOutputTokens(result);
-  const branches = listBranches(tokens);
+  const branches = listBranches(tokens, labels);
 
   // Latest first: the cache then holds each continuation's prefix, and only its last token is evaluated.
   const selected = selectBranches(branches, tokens.length).sort(
@@ -106,7 +115,7 @@ async function generateWithOwnModel(
     ].join('');
     const rest = planStart.endsWith(']')
       ? null
-      : await complete(planStart, buildContinuationGrammar(labels), GREEDY_SAMPLING).catch(() => null);
+      : await continuePlan(planStart, buildContinuationGrammar(labels), GREEDY_SAMPLING).catch(() => null);
     branch.plan = parsePlan(planStart + (rest?.text ?? ''), labels);
   }
   return { best, branches };
@@ -129,22 +138,28 @@ function selectBranches(branches: readonly Branch[], tokenCount: number): Branch
 async function generateWithGeneralModel(
   model: LoadedModel,
   pattern: string,
-  labels: readonly Label[],
+  mentions: readonly LabelledMention[],
 ): Promise<GeneratedPlans> {
-  const result = await model.complete({
+  const result = await model.runCompletion({
     ...GREEDY_SAMPLING,
     messages: buildChatMessages(pattern),
     enable_thinking: false,
-    grammar: buildPlanGrammar(labels),
+    grammar: buildPlanGrammar(mentions),
     n_predict: MAX_PLAN_TOKENS,
   });
-  return { best: requirePlan(result.text, labels), branches: [] };
+  return {
+    best: requirePlan(
+      result.text,
+      mentions.map((mention) => mention.label),
+    ),
+    branches: [],
+  };
 }
 
 export function generatePlans(
   model: LoadedModel,
   pattern: string,
-  labels: readonly Label[],
+  mentions: readonly LabelledMention[],
 ): Promise<GeneratedPlans> {
-  return (model.isGeneral ? generateWithGeneralModel : generateWithOwnModel)(model, pattern, labels);
+  return (model.isGeneral ? generateWithGeneralModel : generateWithOwnModel)(model, pattern, mentions);
 }

@@ -3,7 +3,11 @@ import type { Interpretation } from '../proposal';
 import type { Branch, GeneratedPlans } from './generatePlans';
 
 /** A step with less support than this becomes a question. */
-export const MIN_CONFIDENCE = 0.8;
+const MIN_CONFIDENCE = 0.7;
+/** A misread step often takes its neighbours with it, so beside a question they need more support. */
+const MIN_CONFIDENCE_BESIDE_DOUBT = 0.95;
+/** When it is less likely than this that no step is missing, the further step is offered. */
+const MIN_COMPLETENESS = 0.85;
 
 const MAX_READING_COUNT = 3;
 
@@ -34,19 +38,28 @@ function getStepIndex(plan: Plan, { tokenIndex, token }: Branch): number {
 /** Splits the best plan into the steps that its branches agree with and competing readings of the rest. */
 export function interpretPlans({ best, branches }: GeneratedPlans, listEffects: ListEffects): Interpretation {
   const isInBest = createCoverageTest(best, listEffects);
-  const isSure = (contradicts: (branch: Branch) => boolean): boolean =>
-    getProbabilityOfNone(branches.filter(contradicts)) >= MIN_CONFIDENCE;
-
-  const sureSteps = best.filter((step, stepIndex) =>
-    isSure((branch) =>
-      branch.plan
-        ? !createCoverageTest(branch.plan, listEffects)(step)
-        : getStepIndex(best, branch) === stepIndex,
+  const confidences = best.map((step, stepIndex) =>
+    getProbabilityOfNone(
+      branches.filter((branch) =>
+        branch.plan
+          ? !createCoverageTest(branch.plan, listEffects)(step)
+          : getStepIndex(best, branch) === stepIndex,
+      ),
     ),
   );
-  const hasEveryStep = isSure((branch) => branch.plan !== null && !branch.plan.every(isInBest));
-  if (sureSteps.length === best.length && hasEveryStep) return { sureSteps, unsureParts: [] };
+  const additions = branches.filter(
+    (branch) =>
+      branch.plan !== null &&
+      !branch.plan.every(isInBest) &&
+      best.every(createCoverageTest(branch.plan, listEffects)),
+  );
+  const isEveryStepSure = confidences.every((confidence) => confidence >= MIN_CONFIDENCE);
+  if (isEveryStepSure && getProbabilityOfNone(additions) >= MIN_COMPLETENESS)
+    return { sureSteps: best, unsureParts: [] };
 
+  const sureSteps = best.filter(
+    (_, index) => isEveryStepSure || (confidences[index] ?? 0) >= MIN_CONFIDENCE_BESIDE_DOUBT,
+  );
   const isInSureSteps = createCoverageTest(sureSteps, listEffects);
   const plans = [best, ...branches.map((branch) => branch.plan).filter((plan) => plan !== null)];
   const readingByEffects = new Map<string, Plan>();

@@ -6,14 +6,14 @@ const hangOnRequest = ({ prompt }) => (prompt === 'hang' ? new Promise(() => {})
 function createSession(respond = hangOnRequest, options = {}) {
   const engine = createScriptedEngine(respond);
   const session = new ModelSession({ engine, modelPath: 'model.gguf', ...options });
-  const complete = (prompt, signal) =>
+  const sendPrompt = (prompt, signal) =>
     session
-      .runTask((model) => model.complete({ prompt }), signal)
+      .runTask((model) => model.runCompletion({ prompt }), signal)
       .then(
         ({ text }) => text,
         (error) => error.reason,
       );
-  return { engine, session, complete };
+  return { engine, session, sendPrompt };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -24,46 +24,50 @@ test('loads nothing before the first task', () => {
 });
 
 test('runs overlapping tasks one at a time on one context', async () => {
-  const { engine, complete } = createSession();
-  expect(await Promise.all([complete('first'), complete('second')])).toEqual(['first', 'second']);
+  const { engine, sendPrompt } = createSession();
+  expect(await Promise.all([sendPrompt('first'), sendPrompt('second')])).toEqual(['first', 'second']);
   expect(engine.contextParams).toHaveLength(1);
 });
 
 test('times out, and then serves the next task', async () => {
-  const { complete } = createSession();
-  const results = Promise.all([complete('hang'), complete('next')]);
+  const { sendPrompt } = createSession();
+  const results = Promise.all([sendPrompt('hang'), sendPrompt('next')]);
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
   expect(await results).toEqual(['timeout', 'next']);
 });
 
 test('does not count loading against the timeout', async () => {
   const onLoadingChange = () => new Promise((resolve) => setTimeout(resolve, REQUEST_TIMEOUT_MS));
-  const result = createSession(hangOnRequest, { onLoadingChange }).complete('answer');
+  const result = createSession(hangOnRequest, { onLoadingChange }).sendPrompt('answer');
   await jest.advanceTimersByTimeAsync(2 * REQUEST_TIMEOUT_MS);
   expect(await result).toBe('answer');
 });
 
 test('stops a running task when its signal aborts', async () => {
-  const { complete } = createSession();
+  const { sendPrompt } = createSession();
   const controller = new AbortController();
-  const results = Promise.all([complete('hang', controller.signal), complete('next')]);
+  const results = Promise.all([sendPrompt('hang', controller.signal), sendPrompt('next')]);
   await jest.advanceTimersByTimeAsync(1);
   controller.abort();
   expect(await results).toEqual(['cancelled', 'next']);
 });
 
 test('never starts a task that was aborted in the queue', async () => {
-  const { engine, complete } = createSession();
+  const { engine, sendPrompt } = createSession();
   const controller = new AbortController();
-  const results = Promise.all([complete('first'), complete('aborted', controller.signal), complete('last')]);
+  const results = Promise.all([
+    sendPrompt('first'),
+    sendPrompt('aborted', controller.signal),
+    sendPrompt('last'),
+  ]);
   controller.abort();
   await results;
   expect(engine.completionParams.map(({ prompt }) => prompt)).toEqual(['first', 'last']);
 });
 
 test('cancels every task and frees the context on release', async () => {
-  const { engine, session, complete } = createSession();
-  const results = Promise.all([complete('hang'), complete('queued')]);
+  const { engine, session, sendPrompt } = createSession();
+  const results = Promise.all([sendPrompt('hang'), sendPrompt('queued')]);
   await jest.advanceTimersByTimeAsync(1);
   await session.release();
   expect(await results).toEqual(['cancelled', 'cancelled']);
@@ -71,17 +75,17 @@ test('cancels every task and frees the context on release', async () => {
 });
 
 test('loads again after a release', async () => {
-  const { session, complete } = createSession();
+  const { session, sendPrompt } = createSession();
   await session.preloadModel();
   await session.release();
-  expect(await complete('answer')).toBe('answer');
+  expect(await sendPrompt('answer')).toBe('answer');
 });
 
 test('renews a context whose probability list has grown long', async () => {
-  const { engine, session, complete } = createSession(() => ({
+  const { engine, session, sendPrompt } = createSession(() => ({
     completion_probabilities: Array(MAX_TOKENS_PER_CONTEXT + 1),
   }));
-  await complete('first');
+  await sendPrompt('first');
   await session.preloadModel();
   expect(engine.contextParams).toHaveLength(2);
   expect(engine.openContextCount).toBe(1);
@@ -89,11 +93,11 @@ test('renews a context whose probability list has grown long', async () => {
 
 test('reports a failed load and clears the loading mark', async () => {
   const marks = [];
-  const { engine, complete } = createSession(hangOnRequest, {
+  const { engine, sendPrompt } = createSession(hangOnRequest, {
     onLoadingChange: (isLoading) => marks.push(isLoading),
   });
   engine.createContext = () => Promise.reject(new Error('Failed to load model'));
-  expect(await complete('answer')).toBe('loadFailed');
+  expect(await sendPrompt('answer')).toBe('loadFailed');
   expect(marks).toEqual([true, false]);
 });
 
@@ -102,5 +106,5 @@ test.each([
   ['is truncated', () => ({ truncated: true })],
   ['rejects', () => Promise.reject(new Error('Context is full'))],
 ])('fails when the completion %s', async (_, respond) => {
-  expect(await createSession(respond).complete('answer')).toBe('invalidOutput');
+  expect(await createSession(respond).sendPrompt('answer')).toBe('invalidOutput');
 });

@@ -30,7 +30,7 @@ export const MAX_TOKENS_PER_CONTEXT = 300;
 export interface LoadedModel {
   isGeneral: boolean;
   /** Rejects unless the output is complete. */
-  complete(params: CompletionParams): Promise<CompletionResult>;
+  runCompletion(params: CompletionParams): Promise<CompletionResult>;
   clearCache(): Promise<void>;
 }
 
@@ -106,7 +106,7 @@ export class ModelSession {
     try {
       return await task({
         isGeneral: context.modelName !== OWN_MODEL_NAME,
-        complete: (params) => this.runCompletion(job, context, params),
+        runCompletion: (params) => this.runCompletion(job, context, params),
         clearCache: () => context.clearCache(),
       });
     } finally {

@@ -1,35 +1,33 @@
+import type { RequestContext } from '../mentions';
 import type { LabelledMention } from '../pattern';
 import { parseStep } from '../plan/step';
-import type { Label } from '../plan/vocabulary';
+import { resolveStepDays } from '../resolve/stepDays';
 import type { ListEffects } from './interpretPlans';
 
-/** Maps each label to the first one with the same meaning, as when "Friday" is said twice. */
-function mapToFirstLabels(mentions: readonly LabelledMention[]): Map<Label, Label> {
-  const labelByMeaning = new Map<string, Label>();
-  const firstLabels = new Map<Label, Label>();
-  for (const mention of mentions) {
-    const meaning = JSON.stringify({ ...mention, start: 0, end: 0, label: '' });
-    if (!labelByMeaning.has(meaning)) labelByMeaning.set(meaning, mention.label);
-    firstLabels.set(mention.label, labelByMeaning.get(meaning) ?? mention.label);
-  }
-  return firstLabels;
-}
+/** A step has one effect for each of its people on each of its dates. */
+export function createEffectLister(mentions: LabelledMention[], context: RequestContext): ListEffects {
+  const firstLabels = new Map(mentions.map(({ label, firstLabel }) => [label, firstLabel]));
+  const effectsByStep = new Map<string, string[]>();
 
-/** A step has one effect for each of its people on each of its day runs. */
-export function createEffectLister(mentions: readonly LabelledMention[]): ListEffects {
-  const firstLabels = mapToFirstLabels(mentions);
-  return (words) => {
+  function listEffects(words: readonly string[]): string[] {
     const step = parseStep(words.map((word) => firstLabels.get(word) ?? word));
-    const { action, isEveryone, within, except, direction, like, isTentative } = step;
+    const { action, isEveryone, direction, like, isTentative } = step;
     const isGroup = isEveryone || action === 'swap' || action === 'cover';
     const group = action === 'cover' ? step.people : [...step.people].sort();
     const subjects = isGroup ? [group] : step.people;
-    const dayRuns = action === 'move' || step.days.length === 0 ? [step.days] : step.days;
+    const days = resolveStepDays({ draft: { mentions, answers: {} }, context }, step);
+    const dates = days.length === 0 ? [null] : days.map(({ sourceDate, date }) => [sourceDate, date]);
     const hours = step.hours.length === 0 ? [null] : step.hours;
     // `isAdditional` is left out, because the line itself offers Replace or Add.
-    const shared = JSON.stringify([action, isEveryone, within, except, direction, like, isTentative]);
+    const shared = JSON.stringify([action, isEveryone, direction, like, isTentative]);
     return subjects.flatMap((subject) =>
-      dayRuns.flatMap((run) => hours.map((range) => shared + JSON.stringify([subject, run, range]))),
+      dates.flatMap((date) => hours.map((range) => [shared, subject, date, range].join(' '))),
     );
+  }
+
+  return (words) => {
+    const effects = effectsByStep.get(words.join()) ?? listEffects(words);
+    effectsByStep.set(words.join(), effects);
+    return effects;
   };
 }

@@ -1,3 +1,4 @@
+import type { LabelledMention } from '../pattern';
 import { ACTIONS, getLabelType, KEYWORDS, LABEL_TYPES, type Label } from './vocabulary';
 
 /** A GBNF literal that matches `text`. JSON and GBNF escape quotes alike. */
@@ -13,11 +14,13 @@ function matchWord(...words: readonly string[]): string {
   return `(${words.map((word) => toLiteral(`,"${word}"`)).join(' | ')})`;
 }
 
-/** Empty for fewer than two labels. */
-function matchDistinctPairs(labels: readonly Label[]): string {
-  if (labels.length < 2) return '';
-  return labels
-    .map((first) => `${matchWord(first)} ${matchWord(...labels.filter((label) => label !== first))}`)
+/** Empty when fewer than two different people are named. */
+function matchDistinctPeople(people: readonly LabelledMention[]): string {
+  return people
+    .flatMap(({ label, firstLabel }) => {
+      const others = people.filter((other) => other.firstLabel !== firstLabel).map((other) => other.label);
+      return others.length > 0 ? `${matchWord(label)} ${matchWord(...others)}` : [];
+    })
     .join(' | ');
 }
 
@@ -32,14 +35,14 @@ const RULES: Record<string, string[]> = {
   days: ['<run>+ <within>? <except>?'],
   range: ['<H>', '<T> <T>', '<T> <L>'],
   hours: ['<range>+', '<T>', '<L>', `${matchWord('like')} <P> <D>?`, `${matchWord('like')} <D>`],
-  change: ['<T>', `${DIRECTION} <L>?`],
+  change: ['<T>', '<H>', `${DIRECTION} <L>?`],
   body: [
     `${matchAction('shift', 'break')} <who> <days>? <hours>?`,
     `${matchAction('off', 'delete', 'confirm')} <who> <days>?`,
     `${matchAction('swap', 'cover')} <pair> <days>?`,
     `${matchAction('start', 'end')} <who> <days>? <change>?`,
     `${matchAction('slide')} <who> <days>? ${DIRECTION} <L>?`,
-    `${matchAction('move')} <who> <D> <D> <within>? <hours>?`,
+    `${matchAction('move')} <who> <D> <D>? <within>? <hours>?`,
   ],
   step: [`"[" <body> ${matchWord('also')}? ${matchWord('maybe')}? "]"`],
   root: ['"[]"', '"[" <step> ("," <step>)* "]"'],
@@ -47,15 +50,16 @@ const RULES: Record<string, string[]> = {
 
 const REFERENCE = /<(\w+)>([?*+]?)/g;
 
-/** A GBNF grammar of every plan over `labels`, so that the model cannot refer to anything else. */
-export function buildPlanGrammar(labels: readonly Label[]): string {
+/** A GBNF grammar of every plan over `mentions`, so that the model cannot refer to anything else. */
+export function buildPlanGrammar(mentions: readonly LabelledMention[]): string {
+  const labels = mentions.map((mention) => mention.label);
   const definitions = new Map<string, string>();
   for (const type of LABEL_TYPES) {
     const labelsOfType = labels.filter((label) => getLabelType(label) === type);
     if (labelsOfType.length > 0) definitions.set(type, matchWord(...labelsOfType));
   }
 
-  const pairs = matchDistinctPairs(labels.filter((label) => getLabelType(label) === 'P'));
+  const pairs = matchDistinctPeople(mentions.filter(({ label }) => getLabelType(label) === 'P'));
   if (pairs !== '') definitions.set('pair', pairs);
 
   const isSatisfiable = (alternative: string): boolean =>

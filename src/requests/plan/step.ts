@@ -12,7 +12,7 @@ export interface Step {
   /** When true, `people` are those who are left out. */
   isEveryone: boolean;
   people: Label[];
-  /** In a `move`: the source, then the destination. */
+  /** In a `move`: the source, then the destination, or one range that has both. */
   days: DayRun[];
   within: DayRun[];
   except: DayRun[];
@@ -34,9 +34,9 @@ const BODIES = [
   `(?:shift|break)${WHO}${DAYS}${HOURS}`,
   `(?:off|delete|confirm)${WHO}${DAYS}`,
   `(?:swap|cover) P P${DAYS}`,
-  `(?:start|end)${WHO}${DAYS}(?: T|${OFFSET})?`,
+  `(?:start|end)${WHO}${DAYS}(?: T| H|${OFFSET})?`,
   `slide${WHO}${DAYS}${OFFSET}`,
-  `move${WHO} D D(?: within${RUNS})?${HOURS}`,
+  `move${WHO} D(?: D)?(?: within${RUNS})?${HOURS}`,
 ];
 const STEP_SYNTAX = new RegExp(`^(?:${BODIES.join('|')})(?: also)?(?: maybe)?$`);
 

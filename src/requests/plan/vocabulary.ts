@@ -26,19 +26,20 @@ export const KEYWORDS = [
   'maybe',
 ] as const;
 
-/** The number of labels that the model has for people, days, hours, times, lengths and day counts. */
-export const LABEL_COUNTS = { P: 32, D: 32, H: 32, T: 24, L: 12, N: 12 } as const;
+/** People, days, hours, times, lengths and day counts. */
+export const LABEL_TYPES = ['P', 'D', 'H', 'T', 'L', 'N'] as const;
+
+/** The highest number for which the model has labels. */
+export const MAX_MENTION_COUNT = 96;
 
 export type Action = (typeof ACTIONS)[number];
-export type LabelType = keyof typeof LABEL_COUNTS;
+export type LabelType = (typeof LABEL_TYPES)[number];
 
-/** A type and a number, such as `P1`. It stands for a mention in a pattern and in a plan. */
+/** A mention's type and its number among all mentions of the text, such as `P1` or `D2`. */
 export type Label = string;
 
-/** The model's output: one array of words a step, such as `[["off","P1","D1"]]`. */
+/** The model's output: one array of words a step, such as `[["off","P1","D2"]]`. */
 export type Plan = string[][];
-
-export const LABEL_TYPES = Object.keys(LABEL_COUNTS) as LabelType[];
 
 export function isLabel(word: string): boolean {
   return /^[PDHTLN]\d+$/.test(word);

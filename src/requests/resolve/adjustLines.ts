@@ -31,14 +31,16 @@ function offsetHours({ action, direction }: Step, { start, end }: TimeRange, min
 /** Null when the step says neither a time nor a length. */
 function readNewHours(target: Target, work: TimeRange): HoursReading | null {
   const { step, day } = target;
-  const mention = findMention(target, step.hours[0]?.[0], 'time', 'length');
+  const mention = findMention(target, step.hours[0]?.[0], 'time', 'hours', 'length');
   if (!mention) return null;
   if (mention.type === 'length')
     return { range: offsetHours(step, work, mention.minutes), alternative: null };
+  // "Move her start from 9 to 10" is found as hours.
+  const time = mention.type === 'hours' ? mention.to : mention.time;
   const edge = step.action === 'end' ? 'end' : 'start';
   return resolveNewEdge(
     edge,
-    mention.time,
+    time,
     { start: work.start, end: work.end },
     day.dayPart ?? mention.nearbyDayPart,
   );
@@ -47,11 +49,11 @@ function readNewHours(target: Target, work: TimeRange): HoursReading | null {
 function canAdjust(target: Target, work: Work, allWork: readonly Work[]): boolean {
   const hours = readNewHours(target, work)?.range ?? work;
   const { date } = target.day;
-  const overlaps = (other: Work): boolean =>
+  const overlapsWork = (other: Work): boolean =>
     intervalsOverlap(toInterval({ ...hours, date }), toInterval({ ...other, date }));
   return (
     getWallClockMinutes(hours) <= MAX_SHIFT_MINUTES &&
-    !allWork.some((other) => other !== work && overlaps(other))
+    !allWork.some((other) => other !== work && overlapsWork(other))
   );
 }
 

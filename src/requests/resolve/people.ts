@@ -5,8 +5,10 @@ import type { OpenLine } from '../proposal';
 import { findAnswer, findMention, type Scope } from './scope';
 
 export interface Person {
-  /** The label, or the employee id of someone who is included by "everyone". An answer does not change it. */
+  /** The first label, or the employee id of someone who is included by "everyone". An answer does not change it. */
   key: string;
+  /** The mention that the step refers to. */
+  label?: Label;
   name: string;
   employeeId: string | null;
   isApproximate: boolean;
@@ -31,12 +33,13 @@ function askAboutPerson(
 export function resolvePerson(scope: Scope, label: Label): Person {
   const mention = findMention(scope, label, 'person', 'stranger');
   if (!mention) throw new RangeError(`label ${label} is not a person`);
-  const questionId = `person/${label}`;
+  const questionId = `person/${mention.firstLabel}`;
   const answer = findAnswer(scope, questionId, 'person');
   const isMatched = mention.type === 'person' && mention.employeeIds.length === 1;
   const matchedId = isMatched ? (mention.employeeIds[0] ?? null) : null;
   return {
-    key: label,
+    key: mention.firstLabel,
+    label,
     name: mention.name,
     employeeId: answer ? answer.employeeId : matchedId,
     isApproximate: !answer && isMatched && mention.isApproximate,

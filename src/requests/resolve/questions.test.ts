@@ -87,7 +87,7 @@ describe.each([
   {
     name: 'an unsure reading beside a sure line',
     row: '[P1 Ana] is off [D1 Friday], drop [P2 Ben] too => off P1 D1',
-    unsureParts: [[[['off', 'P2', 'D1']], [['delete', 'P2', 'D1']]]],
+    unsureParts: [[[['off', 'P3', 'D2']], [['delete', 'P3', 'D2']]]],
     before: ['set_off Ana 15', '?reading'],
     answer: { kind: 'reading', optionIndex: 1 },
     after: ['set_off Ana 15', 'delete Ben 15'],
@@ -139,7 +139,7 @@ test('takes the shift in the part of the day that was said', async () => {
 });
 
 test('does not ask between readings that give the same operations', async () => {
-  const unsureParts = [[[['off', 'P1', 'until', 'D1']], [['off', 'P1', 'D1']]]];
+  const unsureParts = [[[['off', 'P1', 'until', 'D2']], [['off', 'P1', 'D2']]]];
   const { lines } = await resolveRow('[P1 Ana] is off through [D1 today] => none', { unsureParts });
   expect(describeLines(lines)).toEqual(['set_off Ana 13']);
 });

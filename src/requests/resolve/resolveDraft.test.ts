@@ -24,6 +24,46 @@ describe('meaning', () => {
       ['Ana 15 22:00-06:00'],
       ['set_break Ana 15 02:00-02:30'],
     ],
+    [
+      '[P1 Ana] [H1 9 to 5] [D1 Mon-Wed], [D2 Tuesday] off => shift P1 D1 H1 ; off P1 D2',
+      [],
+      ['set_shift Ana 18 09:00-17:00', 'set_shift Ana 20 09:00-17:00', 'set_off Ana 19'],
+    ],
+    [
+      '[P1 Ana] [D1 Friday] [H1 9 to 3], no, until [T1 4] => shift P1 D1 H1 ; end P1 D1 T1',
+      [],
+      ['set_shift Ana 15 09:00-16:00'],
+    ],
+    [
+      "change [P1 Ana]'s start [D1 Friday] from 9 to [T1 10] => start P1 D1 T1",
+      [ANA_FRIDAY],
+      ['set_shift Ana 15 10:00-17:00'],
+    ],
+    [
+      'move [P1 Ana] from [D1 15] to [D2 18 January] => move P1 D1 D2',
+      [ANA_FRIDAY],
+      ['delete Ana 15', 'set_shift Ana 18 09:00-17:00'],
+    ],
+    [
+      '[P1 Ana] is off [D1 Mon-Tue], [P2 Ben] covers those [N1 two days] => off P1 D1 ; cover P1 P2 for N1',
+      [],
+      ['set_off Ana 18', 'set_off Ana 19', 'reassign Ana Ben 18', 'reassign Ana Ben 19'],
+    ],
+    [
+      '[D1 Jan 14-22]: [P1 Ana] is off on [D2 Fridays] => off P1 D1 D2',
+      [],
+      ['set_off Ana 15', 'set_off Ana 22'],
+    ],
+    [
+      '[P1 Ana] off [D1 Tuesday to Thursday] except [D2 Wednesday], on [D3 Wednesday] [H1 9 to 5] => off P1 D1 except D2 ; shift P1 D3 H1',
+      [],
+      ['set_off Ana 19', 'set_off Ana 21', 'set_shift Ana 20 09:00-17:00'],
+    ],
+    [
+      '[P1 Ana] off [D1 Jan 19-21] except [D2 the 20th], then [H1 9 to 5] => off P1 D1 except D2 ; shift P1 D2 H1',
+      [],
+      ['set_off Ana 19', 'set_off Ana 21', 'set_shift Ana 20 09:00-17:00'],
+    ],
     ['[P1 Ana] may be off [D1 Friday] => off P1 D1 maybe', [], ['set_off Ana 15 pending']],
     ['everyone but [P1 Ana] is off [D1 Friday] => off all P1 D1', [], ['set_off Ben 15', 'set_off Carla 15']],
     ['[P1 Ana] is back on [D1 Friday] => off P1 before D1', [], ['set_off Ana 13', 'set_off Ana 14']],

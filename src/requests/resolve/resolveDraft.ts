@@ -12,7 +12,8 @@ import {
   type UnsureLine,
   type UnusedPerson,
 } from '../proposal';
-import { expandSteps, resolveSteps, type ExpandedStep } from './resolveSteps';
+import { expandSteps, type ExpandedStep } from './expandSteps';
+import { resolveSteps } from './resolveSteps';
 import { findAnswer, listSpans, type Scope } from './scope';
 import { listCopyDates } from './stepDays';
 import { WorkingCalendar } from './workingCalendar';
@@ -27,8 +28,8 @@ interface UnsurePart {
   chosenReading: ExpandedStep[] | undefined;
 }
 
-function expandUnsureParts(scope: Scope): UnsurePart[] {
-  return scope.draft.unsureParts.map((plans, partIndex) => {
+function expandUnsureParts(scope: Scope, { unsureParts }: Draft): UnsurePart[] {
+  return unsureParts.map((plans, partIndex) => {
     const id = `reading${partIndex}`;
     const readings = plans.map((plan, readingIndex) => expandSteps(scope, plan, `${id}.${readingIndex}`));
     const answer = findAnswer(scope, id, 'reading');
@@ -79,16 +80,14 @@ function applyEdits({ edits }: Draft, lines: readonly ProposalLine[]): ProposalL
     });
 }
 
-function listUnusedPeople(scope: Scope): UnusedPerson[] {
-  const { mentions, sureSteps, unsureParts } = scope.draft;
+function listUnusedPeople({ mentions, sureSteps, unsureParts }: Draft): UnusedPerson[] {
   const usedLabels = new Set([...sureSteps.flat(), ...unsureParts.flat(3)]);
-  return mentions
-    .filter((mention) => mention.type === 'person')
-    .filter(
-      ({ label }, index, people) =>
-        !usedLabels.has(label) && people.findIndex((other) => other.label === label) === index,
-    )
-    .map(({ label, name, employeeIds }) => ({ name, employeeIds, spans: listSpans(scope, [label]) }));
+  const people = mentions.filter((mention) => mention.type === 'person');
+  return people.flatMap(({ label, name, employeeIds }) => {
+    const occurrences = people.filter(({ firstLabel }) => firstLabel === label);
+    if (occurrences.length === 0 || occurrences.some((mention) => usedLabels.has(mention.label))) return [];
+    return { name, employeeIds, spans: occurrences.map(({ start, end }) => ({ start, end })) };
+  });
 }
 
 /** Derives the proposal from a draft and the calendar. It does not run the model. */
@@ -98,7 +97,7 @@ export async function resolveDraft(
   loadShifts: LoadShifts,
 ): Promise<ReadResult> {
   const scope = { draft, context };
-  const parts = expandUnsureParts(scope);
+  const parts = expandUnsureParts(scope, draft);
   const steps = [
     ...expandSteps(scope, draft.sureSteps, 'step'),
     ...parts.flatMap((part) => part.chosenReading ?? []),
@@ -137,7 +136,7 @@ export async function resolveDraft(
     );
   }
   const lines = applyEdits(draft, [...sureLines, ...unsureLines]);
-  const proposal = { draft, detectedLang: draft.detectedLang, lines, unusedPeople: listUnusedPeople(scope) };
+  const proposal = { draft, detectedLang: draft.detectedLang, lines, unusedPeople: listUnusedPeople(draft) };
   return { status: 'read', proposal };
 }
 

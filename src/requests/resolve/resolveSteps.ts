@@ -1,24 +1,17 @@
 import { getWeekRange, listDates } from '../../schedule/dates';
 import type { IsoDate, OperationAction } from '../../schedule/types';
-import { parseStep, type Step } from '../plan/step';
-import { getLabelType, type Action, type Plan } from '../plan/vocabulary';
+import type { Step } from '../plan/step';
+import type { Action } from '../plan/vocabulary';
 import type { OperationLine } from '../proposal';
 import { resolveAdjustment } from './adjustLines';
-import { resolvePerson, resolveSubjects, type Person } from './people';
+import type { ExpandedStep } from './expandSteps';
+import { resolvePerson, type Person } from './people';
 import { resolveConfirm, resolveDelete, resolveMoveStep, resolveSwap } from './savedShiftLines';
-import { findAnswer, type Scope } from './scope';
+import type { Scope } from './scope';
 import { resolveBreak, resolveOff, resolveShift } from './setLines';
-import { resolveStepDays, type StepDay } from './stepDays';
+import type { StepDay } from './stepDays';
 import { createLine, type Subject, type Target } from './target';
 import type { WorkingCalendar } from './workingCalendar';
-
-/** A step with its people and dates, which do not depend on the calendar. */
-export interface ExpandedStep {
-  id: string;
-  step: Step;
-  people: Person[];
-  days: StepDay[];
-}
 
 interface ActionHandler {
   operation: OperationAction;
@@ -48,45 +41,6 @@ function getPhase({ action, like }: Step): number {
   return Math.max(HANDLERS[action].phase, like ? COPY_PHASE : 0);
 }
 
-function hasLoneTime({ hours }: Step): boolean {
-  return hours.flat().map(getLabelType).join() === 'T';
-}
-
-function hasSameTargets(first: Step, second: Step): boolean {
-  const describe = (step: Step): string => JSON.stringify({ ...step, action: null, hours: null });
-  return describe(first) === describe(second);
-}
-
-/** A shift with one time is a new start. A new start and a new end together are a whole shift. */
-function normalizeSteps(parsedSteps: readonly Step[]): Step[] {
-  const steps = parsedSteps.map((step): Step =>
-    step.action === 'shift' && hasLoneTime(step) && !step.isAdditional ? { ...step, action: 'start' } : step,
-  );
-  const findEdge = (step: Step, action: Action): Step | undefined =>
-    steps.find((other) => other.action === action && hasLoneTime(other) && hasSameTargets(step, other));
-  return steps.flatMap((step) => {
-    const [start, end] = [findEdge(step, 'start'), findEdge(step, 'end')];
-    if (step === start && end)
-      return { ...step, action: 'shift', hours: [[...start.hours, ...end.hours].flat()] };
-    return step === end && start ? [] : step;
-  });
-}
-
-/** In "Ana is sick, Ben covers" both steps are about one day of Ana's. */
-function getDayQuestionId({ people }: Step): string {
-  return `day/${people[0] ?? 'all'}`;
-}
-
-export function expandSteps(scope: Scope, plan: Plan, idPrefix: string): ExpandedStep[] {
-  return normalizeSteps(plan.map(parseStep)).map((step, index) => {
-    const id = `${idPrefix}.${index}`;
-    const answer = findAnswer(scope, getDayQuestionId(step), 'day');
-    const saidDays = resolveStepDays(scope, step);
-    const days = saidDays.length === 0 && answer ? [{ date: answer.date, labels: [] }] : saidDays;
-    return { id, step, people: resolveSubjects(scope, step), days };
-  });
-}
-
 /** The coming week, narrowed to the person's working days when the step changes saved work. */
 function listDayOptions({ context, calendar, person, step }: Subject): IsoDate[] {
   const dates = listDates(getWeekRange(context.today));
@@ -94,10 +48,36 @@ function listDayOptions({ context, calendar, person, step }: Subject): IsoDate[]
   return HANDLERS[step.action].needsSavedWork && workedDates.length > 0 ? workedDates : dates;
 }
 
+function isNamedTarget(step: Step, day: StepDay): boolean {
+  return !step.isEveryone && !day.isInSet;
+}
+
+function setsWholeDay({ action, isAdditional, isTentative }: Step): boolean {
+  return (action === 'shift' || action === 'off') && !isAdditional && !isTentative;
+}
+
+function getTargetKey(person: Person, day: StepDay): string {
+  return `${person.employeeId ?? person.key} ${day.date}`;
+}
+
+/** In "9 to 5 all week, Wednesday off" the day that is named is an exception to the set. */
+function listExceptionKeys(steps: readonly ExpandedStep[]): Set<string> {
+  return new Set(
+    steps
+      .filter(({ step }) => setsWholeDay(step))
+      .flatMap(({ step, people, days }) =>
+        days
+          .filter((day) => isNamedTarget(step, day))
+          .flatMap((day) => people.map((person) => getTargetKey(person, day))),
+      ),
+  );
+}
+
 function resolveStep(
   scope: Scope,
-  { id, step, people, days }: ExpandedStep,
+  { id, step, people, days, dayQuestionId }: ExpandedStep,
   calendar: WorkingCalendar,
+  exceptionKeys: ReadonlySet<string>,
 ): OperationLine[] {
   const handler = HANDLERS[step.action];
   const otherLabel = handler.operation === 'swap' ? step.people[1] : step.like?.person;
@@ -116,14 +96,15 @@ function resolveStep(
       createLine(
         { ...subject, id: `${subject.id}/0` },
         { action: handler.operation },
-        { question: { id: getDayQuestionId(step), kind: 'day', options: listDayOptions(subject) } },
+        { question: { id: dayQuestionId, kind: 'day', options: listDayOptions(subject) } },
       ),
     );
   }
 
   const results = subjects.flatMap((subject) =>
-    days.map((day, dayIndex) => {
-      const isNamed = !step.isEveryone && !day.isInSet;
+    days.flatMap((day, dayIndex) => {
+      const isNamed = isNamedTarget(step, day);
+      if (!isNamed && setsWholeDay(step) && exceptionKeys.has(getTargetKey(subject.person, day))) return [];
       return {
         isNamed,
         lines: handler.resolve({ ...subject, id: `${subject.id}/${dayIndex}`, day, isNamed }),
@@ -147,9 +128,11 @@ export function resolveSteps(
   const stepsByPhase = [...steps.entries()].sort(
     ([, first], [, second]) => getPhase(first.step) - getPhase(second.step),
   );
+  const exceptionKeys = listExceptionKeys(steps);
   const entryById = new Map<string, { stepIndex: number; line: OperationLine }>();
   for (const [stepIndex, step] of stepsByPhase) {
-    for (const line of resolveStep(scope, step, calendar)) entryById.set(line.id, { stepIndex, line });
+    for (const line of resolveStep(scope, step, calendar, exceptionKeys))
+      entryById.set(line.id, { stepIndex, line });
   }
 
   const lineByContent = new Map<string, OperationLine>();

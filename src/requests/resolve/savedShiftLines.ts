@@ -1,12 +1,10 @@
-import type { OperationLine } from '../proposal';
+import { ACTION_BY_KIND, type OperationLine } from '../proposal';
 import { chooseShifts, type ShiftChoice } from './chooseShifts';
 import { findMention } from './scope';
 import { createWorkLines, resolveShift } from './setLines';
 import { resolveStepHours, type HoursChoice } from './stepHours';
 import { createLine, type Target } from './target';
 import type { SavedWork } from './workingCalendar';
-
-const ACTION_BY_KIND = { work: 'set_shift', break: 'set_break', off: 'set_off' } as const;
 
 /** The id when one shift was chosen. An operation without an id applies to the whole day. */
 function getOnlyShiftId({ shifts }: ShiftChoice<SavedWork>): string | undefined {

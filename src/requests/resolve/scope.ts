@@ -1,10 +1,11 @@
 import type { Mention, RequestContext, Span } from '../mentions';
+import type { LabelledMention } from '../pattern';
 import type { Label } from '../plan/vocabulary';
 import type { Answer, Draft } from '../proposal';
 
 /** What every part of the resolver reads. */
 export interface Scope {
-  draft: Draft;
+  draft: Pick<Draft, 'mentions' | 'answers'>;
   context: RequestContext;
 }
 
@@ -12,10 +13,10 @@ export function findMention<Type extends Mention['type']>(
   { draft }: Scope,
   label: Label | undefined,
   ...types: Type[]
-): Extract<Mention, { type: Type }> | undefined {
-  const mention: Mention | undefined = draft.mentions.find((candidate) => candidate.label === label);
+): (LabelledMention & { type: Type }) | undefined {
+  const mention = draft.mentions.find((candidate) => candidate.label === label);
   return types.some((type) => type === mention?.type)
-    ? (mention as Extract<Mention, { type: Type }>)
+    ? (mention as LabelledMention & { type: Type })
     : undefined;
 }
 
@@ -31,5 +32,6 @@ export function findAnswer<Kind extends Answer['kind']>(
 export function listSpans({ draft }: Scope, labels: readonly Label[]): Span[] {
   return draft.mentions
     .filter(({ label }) => labels.includes(label))
-    .map(({ start, end }) => ({ start, end }));
+    .map(({ start, end }) => ({ start, end }))
+    .sort((first, second) => first.start - second.start);
 }

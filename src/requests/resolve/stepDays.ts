@@ -1,9 +1,9 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getFirstDateOfWeek } from '../../schedule/dates';
 import type { IsoDate } from '../../schedule/types';
-import { isBareWeekday } from '../days/expressions';
+import { isBareWeekday, removeFrame } from '../days/expressions';
 import { resolveDays, resolveMove, type DaySet } from '../days/resolveDays';
 import type { DayExpression, DayPart } from '../mentions';
-import { isPeriod } from '../pattern';
+import { isPeriod, isSingleDay } from '../pattern';
 import { listRunLabels, type DayRun, type Step } from '../plan/step';
 import type { Label } from '../plan/vocabulary';
 import { findMention, type Scope } from './scope';
@@ -29,9 +29,13 @@ function toDaySet(scope: Scope, runs: readonly DayRun[]): DaySet | undefined {
   if (runs.length === 0) return undefined;
   const findBound = (keyword: string): Label | undefined =>
     runs.find((run) => run.bound?.keyword === keyword)?.bound?.label;
+  const days = runs.flatMap((run) => getExpression(scope, run.first) ?? []);
+  const until = getExpression(scope, findBound('until'));
+  // In "12日から15日まで" the word for "until" closes a range that has its own start.
+  if (days.length === 0 && until && removeFrame(until).kind === 'range') return { days: [until] };
   return {
-    days: runs.flatMap((run) => getExpression(scope, run.first) ?? []),
-    until: getExpression(scope, findBound('until')),
+    days,
+    until,
     before: getExpression(scope, findBound('before')),
     duration: findMention(scope, findBound('for'), 'dayCount')?.duration,
   };
@@ -56,29 +60,39 @@ function findAlternativeDate(scope: Scope, run: DayRun, date: IsoDate): IsoDate 
   return isGuess ? addDays(date, DAYS_PER_WEEK) : undefined;
 }
 
-/** A week that is listed beside bare weekdays frames them, whether or not the plan says `within`. */
+function isRepeat(expression: DayExpression): boolean {
+  return expression.kind === 'repeat' && !expression.count;
+}
+
+/** A week beside bare weekdays, or a span beside a repeat, frames them even if the plan omits `within`. */
 function separateFrame(scope: Scope, step: Step): Pick<Step, 'days' | 'within'> {
-  const matches = (run: DayRun, test: (expression: DayExpression) => boolean): boolean => {
+  const startsWithDay = (run: DayRun, test: (expression: DayExpression) => boolean): boolean => {
     const expression = getExpression(scope, run.first);
     return expression !== undefined && test(expression);
   };
-  const within = step.days.filter((run) => !run.bound && matches(run, isPeriod));
-  const days = step.days.filter((run) => !within.includes(run));
-  const isFramed = within.length === 1 && days.length > 0 && days.every((run) => matches(run, isBareWeekday));
-  return step.within.length === 0 && isFramed ? { days, within } : step;
+  const [frame, secondFrame] = step.days.filter(
+    (run) => !startsWithDay(run, isBareWeekday) && !startsWithDay(run, isRepeat),
+  );
+  if (step.within.length > 0 || step.days.length < 2 || !frame || secondFrame) return step;
+  const days = step.days.filter((run) => run !== frame);
+  const isSpan = frame.bound !== undefined || !startsWithDay(frame, isSingleDay);
+  const isFramed =
+    (!frame.bound && startsWithDay(frame, isPeriod)) ||
+    (isSpan && days.every((run) => startsWithDay(run, isRepeat)));
+  return isFramed ? { days, within: [frame] } : step;
 }
 
 function resolveMoveDays(scope: Scope, step: Step): StepDay[] {
   const [source, destination] = step.days.map((run) => findMention(scope, run.first, 'day'));
-  if (!source || !destination) return [];
-  const move = resolveMove(
-    source.expression,
-    destination.expression,
-    scope.context,
-    toDaySet(scope, step.within),
-  );
+  // "From 20 to 22 January" is found as one range.
+  const { from, to } =
+    !destination && source?.expression.kind === 'range'
+      ? source.expression
+      : { from: source?.expression, to: destination?.expression };
+  if (!from || !to) return [];
+  const move = resolveMove(from, to, scope.context, toDaySet(scope, step.within));
   const labels = listRunLabels([...step.days, ...step.within]);
-  return move ? [{ date: move.to, sourceDate: move.from, labels, dayPart: destination.dayPart }] : [];
+  return move ? [{ date: move.to, sourceDate: move.from, labels, dayPart: destination?.dayPart }] : [];
 }
 
 /** Empty when no day was said, or when what was said names no date. */

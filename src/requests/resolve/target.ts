@@ -61,7 +61,7 @@ export function createLine(
     status: step.isTentative ? 'pending' : 'confirmed',
     ...fields,
   };
-  const labels = [person.key, other?.key, step.like?.day, ...(day?.labels ?? []), ...step.hours.flat()];
+  const labels = [person.label, other?.label, step.like?.day, ...(day?.labels ?? []), ...step.hours.flat()];
   const line = {
     id: `${subject.id}/${idSuffix}`,
     spans: listSpans(

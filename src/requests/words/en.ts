@@ -33,7 +33,7 @@ export const en: WordTable = {
       tuesday, tue., tues., teusday, tusday, tuseday, tuesady, tuesdy, tu? | wednesday, wed., weds.,
       wednes., wensday, wendsday, wednsday, wedensday, wendesday, wedesday, wednseday, wenesday |
       thursday, thu., thur., thurs., thrusday, thurday, thusday, thursdy, thirsday, th? |
-      friday, fri., firday, fridy, frday, fryday, friady, fr? |
+      friday, fri., firday, fridy, frday, fry-day, friady, fr? |
       saturday, sat., sat'day, saterday, satuday, saturdy, satruday, sa?`,
     ),
     pluralWeekday: numberGroups(
@@ -66,7 +66,7 @@ export const en: WordTable = {
     },
     dayOffset: {
       0: 'to-day, todays, 2day, tday, tdy, todya, toady',
-      1: `tomorrow, tomorrows, tomorow, tommorow, tommorrow, tomorrw, tomoro, tomorro, tomoz, tomo, tmrw,
+      1: `to-morrow, tomorrows, tomorow, tommorow, tommorrow, tomorrw, tomoro, tomorro, tomoz, tomo, tmrw,
       tmr, tmw, tmro, tmrrw, 2moro, 2morrow, 2mrw, the morra`,
       2: 'overmorrow, day after next',
       7: 'this day next week, this time next week, today next week',
@@ -105,6 +105,7 @@ export const en: WordTable = {
       30: 'half-past, half',
       '-15': '(a) quarter-to, (a) quarter of, (a) quarter til(l), (a) quarter before',
     },
+    misheardHour: { 1: 'won', 2: 'too', 4: 'for, fore' },
     length: { 90: 'hour and a half' },
     dayCount: { 14: '(a) fortnight' },
     weekdayInitial: numberGroups(1, 'm | t | w | th | f'),
@@ -129,7 +130,7 @@ export const en: WordTable = {
     ordinalSuffix: 'st, nd, rd, th',
     weekend: 'week-end, wknd, wkend, w/e',
     weekends: 'weekends',
-    workdays: 'week-days, work-days, working days, business days',
+    workdays: 'week-days, wkdays, work-days, working days, business days',
     everyDay:
       'every-day, each day, daily, every single day, all days, every night, every morning, every evening',
     every: 'every, each, all (the)?',

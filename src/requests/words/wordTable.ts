@@ -38,6 +38,10 @@ export interface WordValues {
   /** `MM-DD` */
   holiday: string;
   dayOffset: number;
+  /** The offset of the first of two days in a row: 明后天. */
+  dayPairOffset: number;
+  /** What dictation writes for the first hour of a range: "for to ten". */
+  misheardHour: number;
   weekOffset: number;
   /** In weeks. */
   weekendOffset: number;

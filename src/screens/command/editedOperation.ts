@@ -1,9 +1,7 @@
-import type { PartialOperation } from '../../requests/proposal';
+import { ACTION_BY_KIND, type PartialOperation } from '../../requests/proposal';
 import { hasSameTimes } from '../../schedule/times';
 import type { Operation, Preset } from '../../schedule/types';
 import type { EntryValues } from '../entry/EntryFields';
-
-const ACTION_BY_KIND = { work: 'set_shift', break: 'set_break', off: 'set_off' } as const;
 
 /** Applies `patch`, and drops the references to saved shifts that no longer fit the operation. */
 export function patchOperation(

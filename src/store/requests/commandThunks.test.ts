@@ -67,7 +67,7 @@ test('a reply after Discard is dropped', async () => {
   const { submitText, readCommands } = await openWithModel(
     createFailingModel(async () => {
       abortController.abort();
-      return { text: '[["off","P1","D1"]]' };
+      return { text: '[["off","P1","D2"]]' };
     }),
   );
   expect(await submitText('Ana is off tomorrow', abortController)).toMatchObject({ reason: 'cancelled' });

@@ -3,15 +3,18 @@ import type { Word } from '../splitText';
 import { createMatches, listMemberSpans, type NameMatch } from './nameMatch';
 import { isKnownName, isOrdinaryWord, type NameScanner, sliceFolded } from './nameScanner';
 import { listRussianNominatives } from './russianForms';
-import { findPartsByLooseSound, findPartsBySound, type NamePart } from './teamIndex';
+import { findPartsByHomophone, findPartsByLooseSound, findPartsBySound, type NamePart } from './teamIndex';
 
 const MIN_LOOSE_MATCH_LENGTH = 4;
+const HAN_NAME_LENGTHS = [2, 3, 4];
 
 function findSimilarParts(scanner: NameScanner, spelling: string, word: Word): NamePart[] {
   const {
     team,
     lexicons: [mainLexicon],
   } = scanner;
+  const listedHomophones = findPartsByHomophone(team, spelling);
+  if (listedHomophones.length > 0) return listedHomophones;
   const homophones = findPartsBySound(team, spelling, word.script).filter(({ text }) => text.length > 1);
   // A spelling that is a name of its own is no slip: Martina is not Marina.
   const isOwnName = isKnownName(scanner, spelling) || isKnownName(scanner, word.text);
@@ -39,6 +42,22 @@ function matchInflectedWord(scanner: NameScanner, word: Word): NameMatch[] {
     findSimilarParts(scanner, name, word),
   );
   return createMatches(word, parts, { isApproximate: true, isInflected: true });
+}
+
+/** Dictation often writes a Chinese or Japanese name with other characters of the same reading. */
+export function listHanHomophones(scanner: NameScanner, word: Word): NameMatch[] {
+  if (word.script !== 'han') return [];
+  const { team } = scanner;
+  return Array.from(word.text)
+    .flatMap((_, index) =>
+      HAN_NAME_LENGTHS.map((length) => ({ start: word.start + index, end: word.start + index + length })),
+    )
+    .flatMap((span) => {
+      const spelling = sliceFolded(scanner, span);
+      if (span.end > word.end || team.partsByText.has(spelling) || isOrdinaryWord(scanner, spelling))
+        return [];
+      return createMatches(span, findPartsByHomophone(team, spelling), { isApproximate: true });
+    });
 }
 
 /** The name of which `word` is a slip, a homophone or a transliteration. */

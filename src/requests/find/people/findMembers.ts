@@ -4,7 +4,7 @@ import { appendToGroup } from '../../words/appendToGroup';
 import { isInList } from '../../words/lexicon';
 import { type Candidate, scoreCoverage } from '../candidates';
 import { isLowerCase, isSentenceStart, isSpacedScript, sliceOriginal } from '../splitText';
-import { listApproximateMatches } from './approximateMatches';
+import { listApproximateMatches, listHanHomophones } from './approximateMatches';
 import { listExactMatches } from './exactMatches';
 import type { NameMatch } from './nameMatch';
 import { includeTitles, isOrdinaryWord, isTitleWord, type NameScanner, sliceFolded } from './nameScanner';
@@ -127,7 +127,10 @@ export function findMembers(scanner: NameScanner): Candidate[] {
   const { text } = scanner;
   const wordMatches = text.words.flatMap((word) => {
     const exactMatches = listExactMatches(scanner, word);
-    return exactMatches.length > 0 ? exactMatches : listApproximateMatches(scanner, word);
+    return [
+      ...(exactMatches.length > 0 ? exactMatches : listApproximateMatches(scanner, word)),
+      ...listHanHomophones(scanner, word),
+    ];
   });
   const matches = addJoinedMatches(scanner, wordMatches);
   return matches

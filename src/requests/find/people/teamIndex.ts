@@ -2,6 +2,7 @@ import type { TeamMember } from '../../mentions';
 import { appendToGroup } from '../../words/appendToGroup';
 import type { Lexicon } from '../../words/lexicon';
 import { type Script, splitText, type Word } from '../splitText';
+import { getHomophoneKey } from './homophones';
 import { getLooseSoundKey, getSoundKey, reduceSoundKey } from './soundKey';
 
 /** One word of a member's name or alias. */
@@ -135,4 +136,10 @@ export function findPartsBySound(index: TeamIndex, text: string, script: Script)
 export function findPartsByLooseSound(index: TeamIndex, text: string, lexicon: Lexicon): NamePart[] {
   const parts = getPartsBySound(index, lexicon.language, (part) => getLooseSoundKey(part.text, lexicon));
   return parts.get(getLooseSoundKey(text, lexicon)) ?? [];
+}
+
+export function findPartsByHomophone(index: TeamIndex, text: string): NamePart[] {
+  return (
+    getPartsBySound(index, 'homophone', (part) => getHomophoneKey(part.text)).get(getHomophoneKey(text)) ?? []
+  );
 }

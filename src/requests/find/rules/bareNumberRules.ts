@@ -62,9 +62,21 @@ function areDates(from: Item<number>, to: Item<number>, chart: Chart): boolean {
   );
 }
 
+/** "18, 19 and 22" */
+function isInAscendingList({ start, next, value }: Item<number>, chart: Chart): boolean {
+  const earlier = chart
+    .listItemsBefore('and', start)
+    .flatMap((link) => chart.listItemsBefore('number', link.start));
+  const later = chart.listItemsAt('and', next).flatMap((link) => chart.listItemsAt('number', link.next));
+  return earlier.some((other) => other.value < value) || later.some((other) => other.value > value);
+}
+
 function isDate(number: Item<number>, chart: Chart): boolean {
   if (!startsWithDigit(number) || !isPossibleDate({ day: number.value })) return false;
-  if (hasPlainDay(chart) || isCount(number, chart)) return false;
+  if (hasPlainDay(chart)) return false;
+  if (isInAscendingList(number, chart) && (mentionsAbsence(chart) || hasOtherHours(number, chart)))
+    return true;
+  if (isCount(number, chart)) return false;
   if (
     chart
       .listItemsBefore('article', number.start)
@@ -90,7 +102,7 @@ export const BARE_NUMBER_RULES: readonly Rule[] = [
     'day',
     ['number'],
     ([day], chart) => (isDate(day, chart) ? { kind: 'date', day: day.value } : null),
-    { score: -0.2 },
+    { score: ([day], chart) => (isInAscendingList(day, chart) ? 0.1 : -0.2) },
   ),
   // "01-20 9-5"
   defineRule(

@@ -53,7 +53,9 @@ function isOrdinalDot(dot: Item, { text }: Chart): boolean {
 
 export const DATE_RULES: readonly Rule[] = [
   // "3月", "2027年"
-  defineRule('month', ['number', 'monthSuffix'], ([{ value }]) => (value >= 1 && value <= 12 ? value : null)),
+  defineRule('month', ['number', 'monthSuffix'], ([{ value, isWeak }]) =>
+    !isWeak && value >= 1 && value <= 12 ? value : null,
+  ),
   defineRule('month', ['monthPrefix', 'number'], ([, { value }]) =>
     value >= 1 && value <= 12 ? value : null,
   ),

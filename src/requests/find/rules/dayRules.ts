@@ -56,6 +56,11 @@ function readDurationFromDay(
 /** Single days and weekends. */
 export const DAY_RULES: readonly Rule[] = [
   defineRule('day', ['dayOffset'], ([offset]) => createRelativeDay(offset.value)),
+  defineRule('day', ['dayPairOffset'], ([{ value }]) => ({
+    kind: 'range',
+    from: createRelativeDay(value),
+    to: createRelativeDay(value + 1),
+  })),
   defineRule('day', ['date'], ([date]) => ({ kind: 'date', ...date.value })),
   defineRule('day', ['holiday'], ([{ value }]) => ({
     kind: 'date',
@@ -174,10 +179,16 @@ export const PAST_RULES: readonly Rule[] = [
 ];
 
 export const DAY_PART_RULES: readonly Rule[] = [
-  defineRule('dayWithPart', ['todayPart'], ([part]) => ({
-    expression: createRelativeDay(0),
-    dayPart: part.value,
-  })),
+  defineRule(
+    'dayWithPart',
+    ['todayPart'],
+    ([part]) => ({
+      expression: createRelativeDay(0),
+      dayPart: part.value,
+    }),
+    // In the Turkish "bu gece 22" the night belongs to the day and not to the time.
+    { score: 2 },
+  ),
   defineRule(
     'dayWithPart',
     ['day', 'dayPartAfterDay'],

@@ -72,6 +72,12 @@ function areAdjacentEnds(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Ch
   return from.isWeak ? to.isWeak : from.value.minute !== 0 && !chart.text.wordAt[to.next];
 }
 
+function scoreAdjacentEnds(from: Item<SpokenTime>, to: Item<SpokenTime>): number {
+  if (from.isWeak) return startsWithDigit(from) ? 0.1 : -0.2;
+  // In "il fait 10h 18h" the first is no length.
+  return to.value.hour > 12 && from.value.hour > 4 ? RANGE_SCORE : 0.1;
+}
+
 function addDictatedRanges(chart: Chart): void {
   for (const { 0: digits, 1: from, 2: to, index: start } of chart.text.folded.matchAll(DICTATED_RANGE)) {
     if (chart.hasItemBefore('label', start) || chart.hasItemBefore('timeCue', start)) continue;
@@ -117,6 +123,10 @@ export const HOURS_RULES: readonly Rule[] = [
     ([from, , to], chart) => (from.isWeak && to.isWeak ? null : joinTimes(from, to, chart)),
     { score: -0.5 },
   ),
+  // "for to ten"
+  defineRule('hours', ['misheardHour', 'timeLink', 'time'], ([hour, link, to]) =>
+    link.text === '-' ? null : { from: { hour: hour.value, minute: 0 }, to: to.value },
+  ),
   // "9 2 5"
   defineRule('hours', ['time', 'misheardTo', 'time'], ([from, , to], chart) => joinTimes(from, to, chart)),
   // "9 15" is a range, but "nine fifteen" is a time.
@@ -124,7 +134,7 @@ export const HOURS_RULES: readonly Rule[] = [
     'hours',
     ['time', 'time'],
     ([from, to], chart) => (areAdjacentEnds(from, to, chart) ? joinTimes(from, to, chart) : null),
-    { score: ([from]) => (from.isWeak && !startsWithDigit(from) ? -0.2 : 0.1), isWeak: false },
+    { score: ([from, to]) => scoreAdjacentEnds(from, to), isWeak: false },
   ),
   addDictatedRanges,
 ];

@@ -42,6 +42,11 @@ export const REPEAT_RULES: readonly Rule[] = [
         : null,
     ),
   ),
+  // "Mon-Wed-Fri"
+  defineRule('day', ['weekday', 'dash', 'weekday', 'dash', 'weekday'], ([first, , second, , third]) => ({
+    kind: 'list',
+    items: [first, second, third].map(({ value }) => createWeekday(value)),
+  })),
   // "月水金", "월수금"
   defineRule(
     'day',
@@ -57,7 +62,8 @@ export const REPEAT_RULES: readonly Rule[] = [
       'day',
       ['day', 'comma?', 'weekdayNumeral'],
       ([day, , weekday], chart) =>
-        countItems(day.value) === itemCount && !chart.hasItemAt('numeralCompound', weekday.next)
+        countItems(day.value) === itemCount &&
+        (!chart.hasItemAt('numeralCompound', weekday.next) || chart.hasItemAt('hours', weekday.next))
           ? appendWeekdayNumeral(day.value, weekday.value)
           : null,
       { score: -0.8 },

@@ -42,7 +42,12 @@ function isWeekdayInitial({ start, end, next }: Item, chart: Chart): boolean {
   const isInRange =
     (/[-/]/.test(folded.charAt(end)) && chart.hasItemAt('weekdayInitial', end + 1)) ||
     (/[-/]/.test(folded.charAt(start - 1)) && chart.hasItemBefore('weekdayInitial', start - 1));
-  return isInRange || (wordAt[start]?.isCapitalized === true && chart.hasItemAt('hours', next));
+  // "L, X y V"
+  const isInList =
+    chart.listItemsAt('and', next).some((link) => chart.hasItemAt('weekdayInitial', link.next)) ||
+    chart.listItemsBefore('and', start).some((link) => chart.hasItemBefore('weekdayInitial', link.start));
+  const standsOut = wordAt[start]?.isCapitalized === true || folded[start - 1] === '\n';
+  return isInRange || (standsOut && (isInList || chart.hasItemAt('hours', next)));
 }
 
 /** Weekdays, and the dates that are said with one. */

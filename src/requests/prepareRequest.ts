@@ -1,0 +1,58 @@
+import type { Language } from '../schedule/languages';
+import { findMentions } from './find/findMentions';
+import { flattenTable } from './flattenTable';
+import type { RequestContext, Span } from './mentions';
+import { buildPattern, labelMentions, type LabelledMention } from './pattern';
+import type { Label } from './plan/vocabulary';
+import { splitList } from './splitList';
+
+/** What the model reads in one pass. */
+export interface Section {
+  pattern: string;
+  /** Numbered from 1 within the section. */
+  mentions: LabelledMention[];
+  /** The label that each of the section's labels has in the whole request. */
+  requestLabels: Map<Label, Label | undefined>;
+}
+
+export interface PreparedRequest {
+  /** Their spans are into the text as it was entered. */
+  mentions: LabelledMention[];
+  language: Language;
+  /** More than one only for a long list. */
+  sections: Section[];
+}
+
+function createSection(
+  text: string,
+  requestMentions: readonly LabelledMention[],
+  spans: readonly Span[],
+): Section {
+  const isInSection = (offset: number): boolean =>
+    spans.some(({ start, end }) => offset >= start && offset < end);
+  const included = requestMentions.filter((mention) => isInSection(mention.start));
+  const mentions = labelMentions(included);
+  // Blanking the other sections keeps the offsets of the mentions valid.
+  const sectionText = text.replace(/[^ ]/g, (unit, offset: number) => (isInSection(offset) ? unit : ' '));
+  return {
+    pattern: buildPattern(sectionText, mentions),
+    mentions,
+    requestLabels: new Map(mentions.map(({ label }, index) => [label, included[index]?.label])),
+  };
+}
+
+/** Everything that precedes the model. */
+export function prepareRequest(enteredText: string, context: RequestContext): PreparedRequest {
+  const { text, sourceOffsets } = flattenTable(enteredText, context);
+  const found = findMentions(text, context);
+  const mentions = labelMentions(found.mentions);
+  return {
+    mentions: mentions.map((mention) => ({
+      ...mention,
+      start: sourceOffsets[mention.start] ?? 0,
+      end: (sourceOffsets[mention.end - 1] ?? 0) + 1,
+    })),
+    language: found.language,
+    sections: splitList(text, mentions).map((spans) => createSection(text, mentions, spans)),
+  };
+}
