@@ -215,4 +215,14 @@ testSheetCases([
       4|3|토`,
     expected: { from: '2027-03-30', 민수: '9-17 . off', 지원: 'off . 9-17' },
   },
+  {
+    title: 'a count under a header with a word for staff',
+    sheet: `
+      Date|Ann|Bob
+      @2027-03-01|9-5|off
+      @2027-03-02|off|9-5
+      @2027-03-03
+      Staff shifts|1|1`,
+    expected: { from: '2027-03-01', Ann: '9-17 off', Bob: 'off 9-17' },
+  },
 ]);

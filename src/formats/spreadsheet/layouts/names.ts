@@ -55,6 +55,8 @@ export function findNamePositions(candidates: readonly NameCandidate[], reader: 
     )
     .sort((first, second) => second.score - first.score);
   const [best] = narrowByPreferences(ranked, [
+    // After unheaded names, numbers under "Staff present" are a count.
+    ({ score, position }) => score > 0 || !ranked.some((other) => !other.role && other.position < position),
     ({ role }) => isNameRole(role),
     ({ role }) => role !== 'note' && role !== 'total',
     ({ role, score }) => role !== 'detail' && score * 2 >= (ranked[0]?.score ?? 0),

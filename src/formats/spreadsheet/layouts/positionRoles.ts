@@ -29,7 +29,9 @@ export function inferEdgeRoles(roles: readonly (HeaderRole | undefined)[]): (Hea
 }
 
 function hasMostlyEntriesAt({ body }: Block, position: number, reader: CellReader): boolean {
-  const cells = listCells(body.map((line) => line[position]));
+  const cells = listCells(body.map((line) => line[position])).filter(
+    ({ text }) => reader.readEntry(text).kind !== 'blank',
+  );
   return cells.filter(({ text }) => isKnownEntry(text, reader)).length * 2 > cells.length;
 }
 

@@ -23,7 +23,7 @@ export const en: SheetWordTable = {
     client, customer, patient, project, task`,
   total: `total, totals, subtotal, headcount, count, coverage, on duty, on shift, staffing, required,
     needed, budget, forecast, labour, labor, opening hours, opening times, store hours, trading hours,
-    business hours, shop hours, sales, staff on, no. on, daily hours`,
+    business hours, shop hours, sales, staff on, no. on, daily hours, staff working`,
   vacancy: 'vacancy, vacancies, vacant, open, open shift, open shifts, unassigned, unfilled, tbc, tbd, tba',
   legend: `key, legend, codes, shift codes, shift key, abbreviations, shift times, shift hours,
     shift patterns`,
