@@ -35,12 +35,39 @@ testSheetCases([
     expected: { from: '2027-03-01', 佐藤: '7-16 9-18 off' },
   },
   {
-    title: 'French: shifts under a header that also means a job',
-    locale: 'fr-FR',
+    title: 'a legend with a word for shift, and its codes combined',
     sheet: `
-      Nom|lun 1/3|<|mar 2/3|<
-      |Poste|Durée|Poste|Durée
-      Léa|9h-17h|8|Repos`,
-    expected: { from: '2027-03-01', Léa: '9-17 off' },
+      Name|Mon 1/3|Tue 2/3|Wed 3/3|Thu 4/3
+      Ann|A|B|A+B|Long day
+      Shift A|08:00-12:00
+      Shift B|16:00-20:00
+      Long day - 08:00-20:00`,
+    expected: { from: '2027-03-01', Ann: '8-12 16-20 8-12+16-20 8-20' },
+  },
+  {
+    title: 'a legend as a table with breaks',
+    sheet: `
+      Name|Mon 1/3|Tue 2/3|Wed 3/3|Thu 4/3
+      Ann|T1|off
+      Bob|off|T1
+      Shift|Start|Break|End
+      T1|06:00|10:00-11:00|14:20`,
+    expected: { from: '2027-03-01', Ann: '6-14:20 off', Bob: 'off 6-14:20' },
+  },
+  {
+    title: 'a legend with a split shift',
+    sheet: `
+      Name|Mon 1/3|Tue 2/3|Wed 3/3|Thu 4/3
+      Ann|S|off
+      S = 9-13 / 17-21`,
+    expected: { from: '2027-03-01', Ann: '9-13+17-21 off' },
+  },
+  {
+    title: 'hours of a legend beside the day numbers',
+    sheet: `
+      March 2027
+      Name|1|2|3|4|5|Q|7-14
+      Ann|Q|off||||Z|14-21`,
+    expected: { from: '2027-03-01', Ann: '7-14 off' },
   },
 ]);
