@@ -1,5 +1,6 @@
 import type { Finding } from '../schedule/rules/finding';
 import { isTimed } from '../schedule/shifts';
+import { MINUTES_PER_HOUR } from '../schedule/times';
 import type { Shift, ShiftSummary } from '../schedule/types';
 import type { Formatter } from './formatter';
 
@@ -16,6 +17,16 @@ export function describeHours(shift: ShiftTiming, { t, formatTimeRange }: Format
 /** "Mon 11 Jan 09:00–17:00" */
 export function describeDatedHours(shift: ShiftTiming & Pick<Shift, 'date'>, formatter: Formatter): string {
   return `${formatter.formatDate(shift.date)} ${describeHours(shift, formatter)}`;
+}
+
+/** "32 h", or "32 / 30 h" for someone with a contract. */
+export function describeWeekHours(
+  paidMinutes: number,
+  contractMinutes: number | null,
+  { formatDuration, formatNumber }: Formatter,
+): string {
+  if (contractMinutes === null) return formatDuration(paidMinutes);
+  return `${formatNumber(paidMinutes / MINUTES_PER_HOUR)} / ${formatDuration(contractMinutes)}`;
 }
 
 /** For a screen reader: "Ana, Monday 11 January, work, 09:00 to 17:00, pending". */

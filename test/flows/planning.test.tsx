@@ -193,6 +193,15 @@ describe('checking a week', () => {
     expect(await screen.findByText('1 shift · 7.5 h · Cost £75.00')).toBeOnTheScreen();
   });
 
+  test('a preview shows the week’s hours against the contract', async () => {
+    await renderApp({
+      employees: [{ name: 'Ana', contractMinutes: 1800 }],
+      shifts: [createWork('Ana', TUESDAY, '09:00-17:00')],
+    });
+    await pressButton(ANA_MONDAY);
+    expect(await screen.findByText('16 / 30 h')).toBeOnTheScreen();
+  });
+
   test('a new need marks the days that fall short', async () => {
     const device = await renderApp({ employees: ['Ana'], presets: [EARLY] });
     await pressButton('Employees');

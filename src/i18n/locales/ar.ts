@@ -189,7 +189,12 @@ export const ar: Catalogue = {
     leaveOpen: 'تركها مناوبة شاغرة',
     nobody: 'الباقون في إجازة أو يعملون في ذلك الوقت.',
   },
-  preview: { warnings: 'التحذيرات', understaffed: 'نقص في الموظفين بعد التغيير', more: 'و{{number}} غيرها' },
+  preview: {
+    hours: 'الساعات بعد التغيير، {{range}}',
+    warnings: 'التحذيرات',
+    understaffed: 'نقص في الموظفين بعد التغيير',
+    more: 'و{{number}} غيرها',
+  },
   request: {
     placeholder: 'أخبرني بالتغيير…',
     send: 'إرسال',

@@ -180,7 +180,12 @@ export const de: Catalogue = {
     leaveOpen: 'Schicht offen lassen',
     nobody: 'Alle anderen haben dann frei oder arbeiten schon.',
   },
-  preview: { warnings: 'Warnungen', understaffed: 'Danach unterbesetzt', more: 'Und {{number}} weitere' },
+  preview: {
+    hours: 'Stunden danach, {{range}}',
+    warnings: 'Warnungen',
+    understaffed: 'Danach unterbesetzt',
+    more: 'Und {{number}} weitere',
+  },
   request: {
     placeholder: 'Was ändert sich?',
     send: 'Senden',

@@ -183,7 +183,12 @@ export const es: Catalogue = {
     leaveOpen: 'Dejar el turno sin cubrir',
     nobody: 'El resto tiene el día libre o ya trabaja a esa hora.',
   },
-  preview: { warnings: 'Avisos', understaffed: 'Faltará personal', more: 'Y {{number}} más' },
+  preview: {
+    hours: 'Horas resultantes, {{range}}',
+    warnings: 'Avisos',
+    understaffed: 'Faltará personal',
+    more: 'Y {{number}} más',
+  },
   request: {
     placeholder: 'Dime el cambio…',
     send: 'Enviar',

@@ -183,7 +183,12 @@ export const fr: Catalogue = {
     leaveOpen: 'Laisser le service à pourvoir',
     nobody: 'Tous les autres sont en repos ou travaillent déjà.',
   },
-  preview: { warnings: 'Alertes', understaffed: 'Sous-effectif à prévoir', more: 'Et {{number}} de plus' },
+  preview: {
+    hours: 'Heures après modification, {{range}}',
+    warnings: 'Alertes',
+    understaffed: 'Sous-effectif à prévoir',
+    more: 'Et {{number}} de plus',
+  },
   request: {
     placeholder: 'Que faut-il changer ?',
     send: 'Envoyer',

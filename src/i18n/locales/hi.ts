@@ -189,6 +189,7 @@ export const hi: Catalogue = {
     nobody: 'बाकी सब छुट्टी पर हैं या उस समय काम पर हैं।',
   },
   preview: {
+    hours: 'बदलाव के बाद घंटे, {{range}}',
     warnings: 'चेतावनियाँ',
     understaffed: 'इसके बाद स्टाफ़ कम पड़ेगा',
     more: 'और {{number}} अन्य',

@@ -195,6 +195,7 @@ export const it: Catalogue = {
     nobody: 'Tutti gli altri sono di riposo o già in turno.',
   },
   preview: {
+    hours: 'Ore risultanti, {{range}}',
     warnings: 'Avvisi',
     understaffed: 'Personale insufficiente dopo la modifica',
     more: 'E ancora {{number}}',

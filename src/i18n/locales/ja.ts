@@ -176,7 +176,12 @@ export const ja: Catalogue = {
     leaveOpen: '空きシフトにしておく',
     nobody: 'ほかの全員が休みか、その時間に勤務しています。',
   },
-  preview: { warnings: '警告', understaffed: '変更後に人員不足', more: 'ほか{{number}}件' },
+  preview: {
+    hours: '変更後の勤務時間（{{range}}）',
+    warnings: '警告',
+    understaffed: '変更後に人員不足',
+    more: 'ほか{{number}}件',
+  },
   request: {
     placeholder: '変更内容を入力…',
     send: '送信',

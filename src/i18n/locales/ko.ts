@@ -187,6 +187,7 @@ export const ko: Catalogue = {
     nobody: '다른 직원은 모두 휴무이거나 그 시간에 근무해요.',
   },
   preview: {
+    hours: '변경 후 근무 시간, {{range}}',
     warnings: '경고',
     understaffed: '변경 후 인원 부족',
     more: '외 {{number}}건',

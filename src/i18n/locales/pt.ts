@@ -194,6 +194,7 @@ export const pt: Catalogue = {
     nobody: 'Todos os outros estão de folga ou já trabalham nesse horário.',
   },
   preview: {
+    hours: 'Horas resultantes, {{range}}',
     warnings: 'Avisos',
     understaffed: 'Vai faltar pessoal',
     more: 'E mais {{number}}',

@@ -186,7 +186,12 @@ export const ru: Catalogue = {
     leaveOpen: 'Оставить смену открытой',
     nobody: 'У всех остальных выходной или смена в это время.',
   },
-  preview: { warnings: 'Предупреждения', understaffed: 'Не будет хватать людей', more: 'И ещё {{number}}' },
+  preview: {
+    hours: 'Часы после изменения, {{range}}',
+    warnings: 'Предупреждения',
+    understaffed: 'Не будет хватать людей',
+    more: 'И ещё {{number}}',
+  },
   request: {
     placeholder: 'Что изменить?',
     send: 'Отправить',

@@ -192,6 +192,7 @@ export const tr: Catalogue = {
     nobody: 'Diğer herkes izinli veya o saatte çalışıyor.',
   },
   preview: {
+    hours: 'Değişiklik sonrası saatler, {{range}}',
     warnings: 'Uyarılar',
     understaffed: 'Personel eksik kalacak',
     more: 'Ve {{number}} tane daha',

@@ -186,6 +186,7 @@ export const zh: Catalogue = {
     nobody: '其他人都在休息，或该时段已有班。',
   },
   preview: {
+    hours: '调整后的工时（{{range}}）',
     warnings: '提醒',
     understaffed: '更改后人手不足',
     more: '还有{{number}}项',

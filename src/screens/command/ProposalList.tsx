@@ -13,6 +13,7 @@ import { Callout } from '../../ui/Callout';
 import { Chip } from '../../ui/Chip';
 import { SheetList } from '../../ui/sheet/SheetList';
 import { SPACING } from '../../ui/theme';
+import { PlanHours } from '../shared/PlanHours';
 import { PlanShortfalls } from '../shared/PlanShortfalls';
 import { listLineItems } from './lineItems';
 import { LineRow } from './LineRow';
@@ -85,6 +86,7 @@ export function ProposalList({
       footer={
         <View style={styles.footer}>
           <PlanShortfalls changes={parsed.changes} />
+          <PlanHours changes={parsed.changes} />
         </View>
       }
       renderItem={({ line, review, waitingLineCount, sameHoursLines }) =>

@@ -6,6 +6,7 @@ import type { Plan } from '../../schedule/plan';
 import { Callout } from '../../ui/Callout';
 import { CappedSection } from '../shared/CappedSection';
 import { EmployeeDot } from '../shared/EmployeeDot';
+import { PlanHours } from '../shared/PlanHours';
 import { PlanShortfalls } from '../shared/PlanShortfalls';
 import { PlanWarnings } from '../shared/PlanWarnings';
 import { useEmployeeName } from '../shared/useEmployeeName';
@@ -28,6 +29,7 @@ export function CopyPreview({ plan: { changes, warnings, result } }: { plan: Pla
       />
       <PlanWarnings warnings={warnings} />
       <PlanShortfalls changes={changes} includesExisting />
+      <PlanHours changes={changes} />
     </>
   );
 }

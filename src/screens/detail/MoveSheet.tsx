@@ -13,6 +13,7 @@ import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { EmployeeField } from '../shared/EmployeeField';
 import { FindingsCallout } from '../shared/FindingsCallout';
+import { PlanHours } from '../shared/PlanHours';
 import { PlanShortfalls } from '../shared/PlanShortfalls';
 import { useSubmitAndClose } from '../shared/useSubmitAndClose';
 
@@ -64,6 +65,7 @@ export function MoveSheet({ shift }: { shift: Shift }): ReactNode {
           findings={hasErrors ? plan?.errors : plan?.warnings}
         />
         {plan && !hasErrors && <PlanShortfalls changes={plan.changes} />}
+        {plan && !hasErrors && <PlanHours changes={plan.changes} />}
       </SheetScrollView>
     </Sheet>
   );

@@ -21,6 +21,7 @@ import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
 import { useCurrentSheet, useSheets } from '../../ui/sheet/sheetContexts';
 import { useSingleFlight } from '../../ui/useSingleFlight';
 import { FindingsCallout } from '../shared/FindingsCallout';
+import { PlanHours } from '../shared/PlanHours';
 import { PlanShortfalls } from '../shared/PlanShortfalls';
 import { SaveFooter } from '../shared/SaveFooter';
 import { useRunThunk } from '../shared/useRunThunk';
@@ -144,6 +145,7 @@ export function EntrySheet({ initialValues, shift }: EntrySheetProps): ReactNode
             )
           }
         />
+        {plan && !hasErrors && <PlanHours changes={plan.changes} />}
       </SheetScrollView>
     </Sheet>
   );

@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Callout } from '../../ui/Callout';
 import { useAppNavigation } from '../routes';
+import { PlanHours } from '../shared/PlanHours';
 import { PlanShortfalls } from '../shared/PlanShortfalls';
 import { Screen } from '../shared/Screen';
 import { DifferenceCounts } from './DifferenceCounts';
@@ -116,6 +117,7 @@ export function ImportPreview({
             employeesById={plan.result.employeesById}
           />
           <PlanShortfalls changes={plan.changes} />
+          <PlanHours changes={plan.changes} />
         </>
       )}
     </Screen>

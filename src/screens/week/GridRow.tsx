@@ -1,9 +1,9 @@
 import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeWeekHours } from '../../i18n/describe';
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { Finding } from '../../schedule/rules/finding';
-import { MINUTES_PER_HOUR } from '../../schedule/times';
 import {
   selectRowFindings,
   selectRowMinutes,
@@ -35,7 +35,8 @@ function concernsWholeWeek({ rule }: Finding): boolean {
 /** Subscribes to one person's shifts, so an edit renders only the rows that it touches. */
 export const GridRow = memo(function GridRow({ employeeId, actions }: GridRowProps): ReactNode {
   const theme = useTheme();
-  const { t, formatDuration, formatNumber } = useFormatter();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const { nameWidth } = useGridLayout();
   const dates = useAppSelector(selectWeekDates);
   const employee = useAppSelector((state) => selectEmployee(state, employeeId));
@@ -54,11 +55,7 @@ export const GridRow = memo(function GridRow({ employeeId, actions }: GridRowPro
     findings.filter((finding) => !concernsWholeWeek(finding)).map((finding) => finding.shifts[0]?.id),
   );
   const isOverHours = findings.some(concernsWholeWeek);
-  const contractMinutes = employee?.contractMinutes ?? null;
-  const hoursText =
-    contractMinutes === null
-      ? formatDuration(paidMinutes)
-      : `${formatNumber(paidMinutes / MINUTES_PER_HOUR)} / ${formatDuration(contractMinutes)}`;
+  const hoursText = describeWeekHours(paidMinutes, employee?.contractMinutes ?? null, formatter);
 
   return (
     <View style={[styles.row, nameWidth > 0 && styles.tabletRow]}>

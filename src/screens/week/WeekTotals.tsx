@@ -16,7 +16,7 @@ function describeTotals(
   return [
     t('shift.count', { count: shiftCount }),
     formatDuration(paidMinutes),
-    ...(labourCost === null ? [] : [formatMoney(labourCost)]),
+    ...(labourCost === null ? [] : [t('week.labourCost', { amount: formatMoney(labourCost) })]),
   ].join(' · ');
 }
 

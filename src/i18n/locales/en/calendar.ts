@@ -134,6 +134,7 @@ export const cover = {
 } as const;
 
 export const preview = {
+  hours: 'Hours afterwards, {{range}}',
   warnings: 'Warnings',
   understaffed: 'Short of staff afterwards',
   more: 'And {{number}} more',
