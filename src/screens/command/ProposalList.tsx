@@ -109,5 +109,5 @@ export function ProposalList({
 
 const styles = StyleSheet.create({
   note: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });
