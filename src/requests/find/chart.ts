@@ -51,6 +51,8 @@ interface PhraseValues {
   weeklyDay: Extract<DayExpression, { kind: 'weekday' | 'weekend' }>;
   /** "in three days" */
   delay: DayDuration;
+  /** The day from which a following duration counts: "金曜から"3日後. */
+  offsetBase: DayExpression;
   /** "Monday and Thursday", "月水金" */
   weekdayList: Weekday[];
   /** A weekday in the singular or the plural. */

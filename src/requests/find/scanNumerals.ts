@@ -2,6 +2,7 @@ import type { Language } from '../../schedule/languages';
 import { isPossibleDate } from '../days/expressions';
 import type { Span, SpokenDate, SpokenTime } from '../mentions';
 import type { Chart } from './chart';
+import { skipSeparators } from './splitText';
 
 /** Japanese counts the hours after midnight on from 24. */
 export const MAX_HOUR = 30;
@@ -22,6 +23,16 @@ const NUMERAL = new RegExp(
   'g',
 );
 const DASHED_PAIR = /\b\d\d?-\d\d?\b(?![:.-]\d)/g;
+const SPACED_DATE = new RegExp(
+  [
+    /(?<![\d:./-])\d\d?( [/.-] |[/.-] | )\d\d?\1(?:20[2-9]\d)(?![\d:-])/, // 14 03 2027
+    /(?<![\d:./-]|[/-] )\d\d? \/ \d\d?(?![\d:]| ?[/-]|[.h]\d)/, // 14 / 3
+    /(?<![\d:.]|\. )\d\d?\. \d\d?(?=\.(?! ?\d+\.| ?\d{4}|\d))/, // 3. 14.
+  ]
+    .map((pattern) => pattern.source)
+    .join('|'),
+  'g',
+);
 /** The header of a pasted chat message: "[12/01, 7:20 pm]", "12.01.27, 19:20 - ", "19:20 Ana:". */
 const CHAT_TIMESTAMP =
   /\[[^\]\n:-]{0,14}\d(:\d\d)+[^\]\n:-]{0,14}\]|^\d+([./])\d+\2\d+,? \d+:\d\d( [ap]m)?(?= - \D)|^\d\d?:\d\d(?= \p{L}[^\d\n:]{0,20}: ?\D)/gmu;
@@ -57,6 +68,9 @@ function addInteger(chart: Chart, span: Span, digits: string): void {
   const value = Number(digits);
   if (digits.length <= 3) chart.addItem('number', { ...span, value });
   if (/^20\d\d$/.test(digits)) chart.addItem('year', { ...span, value });
+  const compactDateParts = /^(20\d\d)(\d\d)(\d\d)$/.exec(digits)?.slice(1);
+  const date = compactDateParts && readDate(compactDateParts, true);
+  if (date) chart.addItem('date', { ...span, value: date });
   const clock = digits.length >= 3 ? readClock(digits.slice(0, -2), digits.slice(-2)) : null;
   if (clock && clock.hour <= 24 && clock.minute % 5 === 0) {
     chart.addItem('compactClock', { ...span, value: clock, isWeak: true });
@@ -72,9 +86,14 @@ function addDottedNumeral(chart: Chart, span: Span, parts: string[], conventions
   }
 
   const date = readDate(parts, conventions.isMonthFirst);
-  if (!date) return;
+  const countsHours =
+    parts.length === 2 &&
+    second.length === 1 &&
+    chart.hasItemAt('hourUnit', skipSeparators(chart.text, span.end));
+  if (!date || countsHours) return;
   const isInRegionOrder = date.month === Number(conventions.isMonthFirst ? first : second);
-  const isLikely = !clock || (isInRegionOrder && DOTTED_DATE_LANGUAGES.includes(conventions.language));
+  const isUsualDate = isInRegionOrder && DOTTED_DATE_LANGUAGES.includes(conventions.language);
+  const isLikely = !clock || (isUsualDate && !chart.hasItemBefore('clockCue', span.start));
   // German closes a date with a dot: "14.3. bis 16.3."
   const next = chart.listItemsAt('dot', span.end)[0]?.next;
   chart.addItem('date', { ...span, next, value: date, score: isLikely ? 0.35 : -0.6 });
@@ -103,6 +122,12 @@ export function scanNumerals(chart: Chart, conventions: Conventions): void {
   for (const { 0: pair, index } of chart.text.folded.matchAll(DASHED_PAIR)) {
     const date = readDate(pair.split('-'), conventions.isMonthFirst);
     if (date) chart.addItem('dashedDate', { start: index, end: index + pair.length, value: date });
+  }
+  for (const { 0: digits, index } of chart.text.folded.matchAll(SPACED_DATE)) {
+    const date = readDate(digits.split(/\D+/), conventions.isMonthFirst);
+    const end = index + digits.length;
+    const next = chart.listItemsAt('dot', end)[0]?.next;
+    if (date) chart.addItem('date', { start: index, end, next, value: date, score: -0.9 });
   }
   for (const { 0: numeral, index } of chart.text.folded.matchAll(NUMERAL)) {
     const span = { start: index, end: index + numeral.length };

@@ -78,9 +78,12 @@ function startsLongerUnit(
   );
 }
 
-/** The 日 of 7日 and the 월 of 3월 are no weekdays. */
+/** The 日 of 7日 and the 월 of 3월 are neither weekdays nor numbers. */
 function isDateUnit({ folded }: SplitText, { phrase, category }: Entry, start: number): boolean {
-  return category === 'weekday' && /^\d[日月일월]$/.test(folded.charAt(start - 1) + phrase);
+  return (
+    (category === 'weekday' || category === 'number') &&
+    /^\d[日月일월]$/.test(folded.charAt(start - 1) + phrase)
+  );
 }
 
 /** True when a language that fits the text better has its own use for the entry's phrase. */

@@ -30,15 +30,20 @@ const CASES = listWordingCases({
   '08:30-16:45': `von halb neun bis Viertel vor fünf | halb 9 bis dreiviertel 5 | 8 Uhr 30 bis 16 Uhr 45 |
     acht Uhr dreißig bis sechzehn Uhr fünfundvierzig`,
   '09:00-17:00': `von 9 bis 17 Uhr | 9-17 Uhr | von neun bis fünf | zwischen 9 und 17 Uhr | 9.00-17.00 |
-    9 Uhr morgens bis 5 Uhr nachmittags | von 9 bis 17.`,
+    9 Uhr morgens bis 5 Uhr nachmittags | von 9 bis 17. |
+    von morgens 9 bis nachmittags um 5`,
   '12:30-20:00': 'halb eins bis acht',
-  '22:00-06:00': '22 bis 6 Uhr | nachts von 10 bis 6 | 10 Uhr abends bis 6 Uhr früh',
+  '22:00-06:00': `22 bis 6 Uhr | nachts von 10 bis 6 | 10 Uhr abends bis 6 Uhr früh |
+    von 22 Uhr bis zum nächsten Morgen 6 Uhr`,
   '01-14, 07:00-11:00': 'morgen 7 bis 11 | am 14. 7-11',
   '01-15, 22:00-06:00': 'am Fr. 22 bis 6 Uhr',
   '09:00, 10:00': 'von 9 auf 10 Uhr',
   '150 minutes': 'zweieinhalb Stunden | 2,5 Std.',
   '45 minutes': 'eine Dreiviertelstunde',
   '13:00, 30 minutes': 'um 13 Uhr 30 Minuten Pause | um 13 Uhr eine halbe Stunde',
+  '03-05': 'am fünften dritten | 5. Mär 27',
+  '07:10': 'um 7.10',
+  '90 minutes': '1 1/2 Stunden',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

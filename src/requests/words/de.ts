@@ -5,7 +5,8 @@ export const de: WordTable = {
     number: {
       ...numberGroups(
         0,
-        `null? | eins, ein? | zwei(e), zwo | drei(e) | vier(e), vieri | fünf(e), fuenf, füfi |
+        `null?, null null | eins, ein? | zwei(e), zwo | drei(e) |
+        vier(e), vieri | fünf(e), fuenf, füfi, null fünf |
         sechs(e), sechsi | sieben, sibni | acht, achti | neun(e), nüni | zehn(e), zäni | elf(e), elfi |
         zwölf(e), zwoelf, zwölfi | dreizehn | vierzehn | fünfzehn, fuenfzehn | sechzehn | siebzehn |
         achtzehn | neunzehn | zwanzig | einundzwanzig | zweiundzwanzig | dreiundzwanzig | vierundzwanzig |
@@ -17,12 +18,17 @@ export const de: WordTable = {
         'fünfunddreißig | vierzig | fünfundvierzig | fünfzig | fünfundfünfzig | sechzig',
         5,
       ),
+      75: 'fünfundsiebzig',
       90: 'neunzig',
+      120: '(ein)hundertzwanzig',
     },
     ordinal: numberGroups(
       1,
-      `erste*? | zweite*? | dritte*? | vierte* | fünfte* | sechste* | siebte*, siebente* | achte*? |
-      neunte* | zehnte* | elfte* | zwölfte* | dreizehnte* | vierzehnte* | fünfzehnte* | sechzehnte* |
+      `erste*? | zweite*? | dritte*? | vierte* | fünfte*, fuenfte* |
+      sechste* | siebte*, siebente* | achte*? |
+      neunte* | zehnte* | elfte* | zwölfte*, zwoelfte* | dreizehnte* |
+      vierzehnte* | fünfzehnte*, fuenfzehnte* |
+      sechzehnte* |
       siebzehnte* | achtzehnte* | neunzehnte* | zwanzigste* | einundzwanzigste* | zweiundzwanzigste* |
       dreiundzwanzigste* | vierundzwanzigste* | fünfundzwanzigste* | sechsundzwanzigste* |
       siebenundzwanzigste* | achtundzwanzigste* | neunundzwanzigste* | dreißigste* | einunddreißigste*`,
@@ -30,10 +36,11 @@ export const de: WordTable = {
     position: { '-1': 'letzte*', '-2': 'vorletzte*' },
     quantity: {
       0.25: '(eine) viertel, ne viertel',
-      0.5: '(eine) halbe, ne halbe, einer halben, 1/2',
+      0.5: '(eine) halbe, ne halbe, einer halben, 1/2, ½',
       0.75: '(eine) drei-viertel, ne dreiviertel',
       1: 'eine*, ne, nen',
       1.5: 'anderthalb, eineinhalb',
+      1.25: 'eineinviertel',
     },
     weekday: numberGroups(
       0,
@@ -57,17 +64,21 @@ export const de: WordTable = {
       '01-01': 'neujahr, neujahrstag',
       '01-06': 'dreikönigstag, heilige drei könige',
       '02-14': 'valentinstag',
+      '03-08': '(welt)frauentag',
       '05-01': 'tag der arbeit, maifeiertag',
+      '08-15': 'mariä himmelfahrt',
       '10-03': 'tag der (deutschen) einheit',
       '10-31': 'reformationstag',
       '11-01': 'allerheiligen',
+      '11-02': 'allerseelen',
+      '11-11': 'martinstag',
       '12-06': 'nikolaustag',
-      '12-24': 'heilig-abend, heiligen abend, heiliger abend',
+      '12-24': 'heilig-abend, heiligen abend, heiliger abend, weihnachtsabend',
       '12-25':
         'weihnachten, erste(n) weihnachts(feier)tag, erster weihnachts(feier)tag, (1.) weihnachts(feier)tag',
       '12-26': `zweite(n) weihnachts(feier)tag, zweiter weihnachts(feier)tag, 2. weihnachts(feier)tag,
       stefanitag, stephanstag`,
-      '12-31': 'silvester, sylvester',
+      '12-31': 'silvester, sylvester, altjahrstag',
     },
     dayOffset: {
       0: 'heute, heut, hüt, heit, heutige*',
@@ -77,25 +88,27 @@ export const de: WordTable = {
     },
     leadingDayOffset: { 1: 'tag nach', '-1': 'tag vor' },
     dayPart: {
-      morning: '(am) morgen, morgens, (in der) früh, (am) vormittag, vormittags',
+      morning: '(am) morgen, morgens, (in der) früh, (am) vormittag, vormittags, früh-morgens',
       midday: 'mittags',
       afternoon: '(am) nachmittag, nachmittags, nachm.',
       evening: '(am) abend, abends',
       night: '(in der) nacht, nachts',
     },
     trailingDayPart: {
-      morning: 'morgens, (in der) früh, vormittags, am morgen, am vormittag',
+      morning: 'morgens, (in der) früh, vormittags, am morgen, am vormittag, vorm.',
       midday: 'mittags',
-      afternoon: 'nachmittags, am nachmittag',
-      evening: 'abends, am abend',
+      afternoon: 'nachmittags, am nachmittag, nachm.',
+      evening: 'abends, am abend, abds.',
       night: 'nachts, in der nacht',
+      am: 'am folgetag, des folgetag(e)s',
     },
     leadingMinutes: {
       15: 'viertel nach, viertel ab, viertel über',
-      '-15': 'viertel vor, drei-viertel',
-      '-30': 'halb, halbi, halber',
+      '-15': 'viertel vor, drei-viertel, ¾',
+      '-30': 'halb, halbi, halber, ½',
       '-45': 'viertel',
     },
+    weekOffset: { 1: 'folgewoche' },
   },
   markers: {
     minuteUnit: 'minute(n), min., minütige*',
@@ -105,7 +118,7 @@ export const de: WordTable = {
     weekUnit: 'woche(n), wo.',
     monthUnit: 'monat(e), monaten, monats',
     yearUnit: 'jahr, jahres',
-    andHalf: '(und) einhalb',
+    andHalf: '(und) einhalb, 1/2, ½, undeinhalb, und eine halbe',
     noon: 'mittag',
     midnight: 'mitternacht',
     clockSuffix: 'uhr',
@@ -120,7 +133,7 @@ export const de: WordTable = {
     every: 'jede*, immer (am), alle(n)',
     everyOther: 'jeden zweiten, jedes zweite, jeden 2., jedes 2.',
     this: 'diese*, laufende*',
-    next: 'nächste*, naechste*, kommende*, folgende*, nä.',
+    next: 'nächste*, naechste*, kommende*, folgende*, nä., darauffolgende*',
     afterNext: 'übernächste*, uebernaechste*',
     previous: 'letzte*, vorige*, vergangene*',
     whole: 'ganze*, gesamte*, komplette*',
@@ -158,12 +171,17 @@ export const de: WordTable = {
     label: 'tisch, zimmer, station, raum, bett, kasse, nummer, nr., linie, halle, tor, etage, saal, tour',
     ignored: `guten morgen, guten abend, gute nacht, guten tag, schönes wochenende, am morgen,
       gestern morgen, gestern abend, den ganzen tag`,
+    precision: 'ca., circa, zirka, etwa, ungefähr, (so) gegen, punkt, genau, exakt, spätestens, schlag',
+    trailingPrecision: 'pünktlich, genau, ungefähr, circa',
+    centuryPrefix: 'zweitausend',
+    nextDay: 'zum nächsten morgen, zum nächsten tag, (zum) folgetag',
+    clockCue: 'um, gegen',
   },
   lists: {
     endings: 'n, r, s, m',
     suffixes: `morgen, früh, vormittag, mittag, nachmittag, abend, nacht, einhalb, stunde, ende, anfang,
-      letzten, schicht, sschicht, dienst, sdienst`,
-    prefixes: 'halb',
+      letzten, schicht, sschicht, dienst, sdienst, undeinhalb`,
+    prefixes: 'halb, zweitausend',
     nameSuffixes: 's',
     nameParticles: 'von, van, der, zu, de',
     titles: `herr, herrn, frau, hr, dr, doktor, prof, schwester, pfleger, kollege, kollegin, oberarzt,

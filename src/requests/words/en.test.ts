@@ -8,7 +8,8 @@ const CASES = listWordingCases({
   '01-15': `the day after tomorrow | day after tmrw | next Friday | this coming Friday | Friday this week |
     in two days | in a couple of days | 2 days from now | in 2 days' time | two days from today |
     Friday next | Friday, January 15th, 2027 | the 15th of this month | this Fri | Friday of this week |
-    this week Friday`,
+    this week Friday |
+    in 48 hours | Friday the 15`,
   '01-16': 'two days after tomorrow | in three days',
   '01-20': `next Wednesday | in a week | a week from today | a week today | today week | this day next week |
     Wednesday of next week`,
@@ -65,7 +66,8 @@ const CASES = listWordingCases({
     nine to five | from nine till five | between 9 and 5 | 9 2 5 | 925 | nine two five |
     9 o'clock to 5 o'clock | 9 in the morning until 5 in the afternoon | 9-5pm | 9.00-17.00 | ９－５ |
     oh nine hundred to seventeen hundred | 9 AM thru 5 PM | 9:00:00-17:00:00 | 900-1700 | 9to5 |
-    0900hrs to 1700hrs`,
+    0900hrs to 1700hrs |
+    9 sharp till 5`,
   '09:30-17:30': `9:30-5:30 | 9.30 to 5.30 | nine thirty to five thirty | half nine to half five |
     half past nine until half past five | 930-530 | 930am-530pm | 9 30 to 5 30 | 9h30-17h30`,
   '12:00-20:00': 'noon to 8 | midday till eight | 12 noon to 8pm | 12-8',
@@ -90,6 +92,13 @@ const CASES = listWordingCases({
   '7 days, 01-15': 'for a week from Friday',
   '01-22, 09:00-17:00': 'on the 22 from 9 to 5',
   '09:05-17:35': '5 past 9 to 25 to 6',
+  '03-05': '5th Mar 27 | 3 / 5 | 20270305 | 5th, March',
+  '10-05': 'Tuesday in the first week of October',
+  '03-05, 04-08': '5 March to 8 April',
+  '04:23': 'four twenty-three am',
+  '08:30': 'at 8 : 30 | half-eight',
+  '75 minutes': 'seventy-five minutes',
+  '150 minutes': '2½ hours',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

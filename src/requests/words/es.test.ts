@@ -34,7 +34,8 @@ const CASES = listWordingCases({
     de 09:00 a 17:00 hs`,
   '12:00-00:00': 'de mediodía a medianoche | del mediodía a la medianoche',
   '13:00-21:00': 'de una a nueve | de la una a las nueve',
-  '22:00-06:00': 'de 10 de la noche a 6 de la mañana | por la noche de 10 a 6',
+  '22:00-06:00': `de 10 de la noche a 6 de la mañana | por la noche de 10 a 6 |
+    desde las 22 hasta las 6 del día siguiente`,
   '01-14, 09:00': 'el 14 a las 9 | el jueves 14 a las nueve',
   '01-15, 09:00-17:00': 'viernes 15 de 9 a 5 | viernes 9 a 5 | el 15 de 9 a 17',
   '01-19, 08:00-16:00': 'mar 8-16',
@@ -42,6 +43,9 @@ const CASES = listWordingCases({
   '90 minutes': 'hora y media | una hora y media',
   '08:00, 360 minutes': 'desde las 8 durante seis horas | a las 8 seis horas',
   '60 minutes, 02:00': 'descanso de una hora a las 2',
+  '03-21': '21 del mes de marzo | el 21 del 3 | 21 de marzo del 27',
+  '15:15-21:00': 'desde 15h15 hasta las 21:00',
+  '120 minutes': 'ciento veinte minutos',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

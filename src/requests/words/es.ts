@@ -5,7 +5,8 @@ export const es: WordTable = {
     number: {
       ...numberGroups(
         0,
-        `cero | uno, una | dos | tres | cuatro | cinco, sinco | seis | siete | ocho | nueve, nuebe |
+        `cero, cero cero | uno, una | dos | tres | cuatro |
+        cinco, sinco, cero cinco | seis | siete | ocho | nueve, nuebe |
         diez, dies | once | doce, dose | trece | catorce | quince | dieciséis | diecisiete | dieciocho |
         diecinueve`,
       ),
@@ -15,7 +16,11 @@ export const es: WordTable = {
         veintiséis | veintisiete | veintiocho | veintinueve`,
       ),
     },
-    tens: { ...numberGroups(20, 'veinte | treinta | cuarenta | cincuenta | sesenta', 10), 90: 'noventa' },
+    tens: numberGroups(
+      20,
+      'veinte | treinta | cuarenta | cincuenta | sesenta | setenta | ochenta | noventa',
+      10,
+    ),
     ordinal: { 1: 'primero?' },
     position: {
       ...numberGroups(1, 'primer(a) | segundo, segunda | tercer(o), tercera | cuarto, cuarta | quinto'),
@@ -23,9 +28,9 @@ export const es: WordTable = {
       '-2': 'penúltimo',
     },
     quantity: {
-      0.25: '(un) cuarto de',
-      0.5: 'media, 1/2',
-      0.75: 'tres cuartos de',
+      0.25: '(un) cuarto de, 1/4 (de)',
+      0.5: 'media, 1/2, ½',
+      0.75: 'tres cuartos de, 3/4 (de)',
       1: 'un, otra',
       2: 'un par de',
     },
@@ -51,13 +56,18 @@ export const es: WordTable = {
       '01-05': 'noche de reyes',
       '01-06': 'día de reyes, (día de los) reyes magos, reyes?',
       '02-14': '(día de) san valentín, día de los enamorados',
+      '03-08': 'día (internacional) de la mujer',
       '05-01': 'día del trabajo, día del trabajador, día de los trabajadores',
+      '06-24': 'día de san juan',
       '10-12': 'día del pilar, día de la hispanidad',
+      '10-31': 'noche de brujas',
       '11-01': '(día de) todos los santos',
       '11-02': 'día de (los) muertos',
+      '12-08': 'día de la inmaculada (concepción)',
       '12-24': 'noche-buena, víspera de navidad',
       '12-25': '(día de) navidad',
-      '12-31': 'noche-vieja, fin de año, víspera de año nuevo',
+      '12-28': 'día de los (santos) inocentes',
+      '12-31': 'noche-vieja, fin de año, víspera de año nuevo, año viejo',
     },
     dayOffset: {
       0: '(día de) hoy, oy, hoy mismo, hoy día',
@@ -78,7 +88,7 @@ export const es: WordTable = {
       night: '(por la) noche, en la noche, a la noche, x la noche, de noche',
     },
     trailingDayPart: {
-      am: 'a. m.',
+      am: 'a. m., del día siguiente',
       pm: 'p. m.',
       morning: 'de la mañana, de la madrugada, de la mñn, por la mañana, en la mañana',
       midday: 'del medio-día, del día',
@@ -100,7 +110,7 @@ export const es: WordTable = {
     weekUnit: 'semana(s), sem.',
     monthUnit: 'mes(es)',
     yearUnit: 'año',
-    andHalf: 'y media',
+    andHalf: 'y media, ½, 1/2',
     noon: '(el) medio-día',
     midnight: '(la) media-noche',
     clockPrefix: 'las, la',
@@ -157,6 +167,16 @@ export const es: WordTable = {
     ignored: `buenos días, buenas tardes, buenas noches, la mañana, todo el día, un día libre,
       ayer por la mañana, jueves santo, viernes santo, semana santa, lunes de pascua, domingo de ramos,
       más tarde, ese día, mismo día`,
+    precision: `sobre, a eso de, eso de, hacia, tipo, como, aprox., aproximadamente, alrededor de,
+      cerca de, más o menos, exactamente`,
+    trailingPrecision: 'en punto, aprox., aproximadamente, más o menos, exactamente',
+    monthNumberLink: 'del',
+    clockMinuteSuffix: 'min?, m?',
+    hundred: 'cien(to)',
+    dateSuffix: 'del corriente, de los corrientes',
+    minutesPast: 'pasadas las',
+    nextDay: '(el) día siguiente',
+    timeTo: 'y hasta?',
   },
   lists: {
     nameParticles: 'de, del, la, los, las, y, el, san',

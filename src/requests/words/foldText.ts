@@ -17,10 +17,11 @@ const DIGIT_ZEROS = [0x0660, 0x06f0, 0x0966];
 const VARIANTS_BY_REPLACEMENT = {
   ' ': '\t\r',
   '\n': '\u2028\u2029',
-  '-': '‐‑‒–—―−~〜',
+  '-': '‐‑‒–—―−~〜∼',
   "'": '‘’`ʼ',
   ',': '،、',
-  '.': '。।॰',
+  '.': '。।॰٫',
+  '/': '\\',
   ';': '؛',
   '?': '؟',
   ae: 'æ',
@@ -41,6 +42,8 @@ const VARIANTS_BY_REPLACEMENT = {
 const foldedCharacters = new Map<string, string>([
   ['´', "'"],
   ['ª', 'ª'],
+  // Without the space, "1½" would start with 11.
+  ['½', ' 1⁄2'],
 ]);
 for (const [replacement, variants] of Object.entries(VARIANTS_BY_REPLACEMENT)) {
   for (const variant of variants) foldedCharacters.set(variant, replacement);

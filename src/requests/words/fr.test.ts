@@ -27,7 +27,8 @@ const CASES = listWordingCases({
   '08:45-17:30': `de neuf heures moins le quart à cinq heures et demie | 8h45-17h30 | de 8 h 45 à 17 h 30 |
     de huit heures quarante-cinq à dix-sept heures trente`,
   '09:00-17:00': `de 9h à 17h | 9h-17h | de 9 h à 17 h | de neuf heures à dix-sept heures | entre 9h et 17h |
-    9h 17h | 9h/17h | de 9 à 17h | de 9h du matin à 5h du soir | de 9h00 jusqu'à 17h00 | de 9h à 5h`,
+    9h 17h | 9h/17h | de 9 à 17h | de 9h du matin à 5h du soir | de 9h00 jusqu'à 17h00 | de 9h à 5h |
+    de 9h pile à 17h environ`,
   '12:30-00:00': 'de midi et demi à minuit | de midi trente à minuit',
   '18:00-23:00': 'le soir de 6 à 11',
   '01-14, 13:00': 'le 14 à 13h | jeudi 14 à 13h',
@@ -37,6 +38,11 @@ const CASES = listWordingCases({
   '60 minutes': 'une heure plus tôt | pendant 1h',
   '08:00, 360 minutes': 'à partir de 8h pendant 6h | à 8 heures pour six heures',
   '60 minutes, 12:00': "pause d'une heure à midi | pause de 1h à 12h",
+  '03-05': 'le 05 03 2027',
+  '03-05..03-08': 'du vendredi 5 au lundi 8 mars',
+  '13:05': "une heure cinq de l'après-midi | treize heures zéro cinq",
+  '15:15': '15h15min',
+  '22:00-06:00': 'de 22h au lendemain 6h',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -26,10 +26,15 @@ const CASES = listWordingCases({
     dalle otto e tre quarti alle 17 e 30`,
   '09:00-13:00': "dalle 9 all'una",
   '09:00-17:00': `dalle 9 alle 17 | dalle nove alle cinque | dalle ore 9 alle ore 17 | tra le 9 e le 17 |
-    9/17 | dalle 9 di mattina alle 5 del pomeriggio | dalle 9.00 fino alle 17.00`,
+    9/17 | dalle 9 di mattina alle 5 del pomeriggio | dalle 9.00 fino alle 17.00 |
+    dalle 9 circa alle 17`,
   '12:00-00:00': 'da mezzogiorno a mezzanotte',
   '30 minutes': "mezz'ora | mezzora",
   '90 minutes': "un'ora e mezza",
+  '01-17': 'da qui a quattro giorni',
+  '03-05': 'cinque marzo duemilaventisette',
+  '03-21': 'la 3ª domenica di marzo',
+  '14:30-22:15': 'dalle 14,30 alle 22,15',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

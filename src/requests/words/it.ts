@@ -5,17 +5,20 @@ export const it: WordTable = {
     number: {
       ...numberGroups(
         0,
-        `zero? | una, uno? | due | tre | quattro | cinque | sei | sette | otto | nove | dieci | undici |
+        `zero?, zero zero | una, uno? | due | tre | quattro | (zero) cinque |
+        sei | sette | otto | nove | dieci | undici |
         dodici | tredici | quattordici | quindici | sedici | diciassette | diciotto | diciannove | venti |
-        ventuno | ventidue | ventitré | ventiquattro | venticinque | ventisei | ventisette | ventotto |
-        ventinove | trenta | trentuno`,
+        ventun(o) | ventidue | ventitré | ventiquattro | venticinque | ventisei | ventisette | ventotto |
+        ventinove | trenta | trentun(o)`,
       ),
       ...numberGroups(
         35,
         'trentacinque | quaranta | quarantacinque | cinquanta | cinquantacinque | sessanta',
         5,
       ),
+      75: 'settantacinque',
       90: 'novanta',
+      120: 'centoventi',
     },
     ordinal: { 1: 'primo?' },
     position: {
@@ -24,9 +27,9 @@ export const it: WordTable = {
       '-2': 'penultimo, penultima',
     },
     quantity: {
-      0.25: '(un) quarto d',
-      0.5: '(una) mezz, mezza',
-      0.75: 'tre quarti d',
+      0.25: '(un) quarto d, 1/4 d',
+      0.5: '(una) mezz, mezza, 1/2, ½',
+      0.75: 'tre quarti d, 3/4 d',
       1: 'un',
       2: 'un paio d(i)',
     },
@@ -42,7 +45,7 @@ export const it: WordTable = {
     ),
     month: numberGroups(
       1,
-      `gennaio, gen. | febbraio, feb. | marzo, mar.? | aprile, apr. | maggio, mag. | giugno, giu.? |
+      `gennaio, gen. | febbraio, feb(b). | marzo, mar.? | aprile, apr. | maggio, mag. | giugno, giu.? |
       luglio, lug. | agosto, ago.? | settembre, set.?, sett.? | ottobre, ott. | novembre, nov. |
       dicembre, dic.`,
     ),
@@ -50,12 +53,16 @@ export const it: WordTable = {
       '01-01': "(giorno di) capodanno, primo dell'anno",
       '01-06': 'epifania, befana',
       '02-14': 'san valentino',
-      '04-25': 'festa della liberazione',
+      '03-08': 'festa della donna, festa delle donne',
+      '03-19': 'festa del papà, festa di san giuseppe',
+      '04-25': 'festa della liberazione, (anniversario della) liberazione',
       '05-01': 'festa del lavoro, festa dei lavoratori',
       '06-02': 'festa della repubblica',
       '08-15': 'ferragosto',
       '11-01': 'ognissanti, tutti i santi',
-      '12-08': 'immacolata?',
+      '11-02': 'giorno dei morti, commemorazione dei defunti',
+      '12-08': "immacolata?, immacolata concezione, l'immacolata, festa dell'immacolata",
+      '12-23': 'antivigilia (di natale)',
       '12-24': 'vigilia (di natale)',
       '12-25': '(giorno di) natale',
       '12-26': 'santo stefano',
@@ -63,8 +70,8 @@ export const it: WordTable = {
     },
     dayOffset: {
       0: "oggi, quest'oggi, ogg, data odierna",
-      1: 'domani, dmn, doma, domni',
-      2: "dopo-domani, domani l'altro",
+      1: 'domani, dmn, doma, domni, doman',
+      2: "dopo-domani, domani l'altro, doman l'altro",
     },
     leadingDayOffset: { 1: 'giorno dopo', '-1': 'giorno prima di, giorno prima del' },
     trailingDayOffset: { 7: 'a otto' },
@@ -86,16 +93,19 @@ export const it: WordTable = {
       afternoon: 'di pomeriggio, del pomeriggio',
       evening: 'di sera, della sera',
       night: 'di notte, della notte',
+      am: 'antimeridiane, del giorno dopo, del giorno successivo, del giorno seguente',
+      pm: 'pomeridiane',
     },
     leadingMinutes: { '-15': 'un quarto alle, un quarto all, un quarto a' },
     trailingMinutes: {
       15: 'e un quarto',
-      30: 'e mezza, e mezzo',
+      30: 'e mezza, e mezzo, e ½',
       45: 'e tre quarti',
       '-15': 'meno un quarto',
     },
     length: { 30: 'mezzora, mezzoretta', 60: 'unora' },
     weekdayInitial: numberGroups(0, 'do | lu | ma | me | gi | ve | sa'),
+    weekOffset: { 1: 'della settimana dopo' },
   },
   markers: {
     minuteUnit: 'minuti, minuto, min',
@@ -125,7 +135,8 @@ export const it: WordTable = {
     this: 'questo, questa, quest, sto, sta',
     trailingThis: 'corrente, in corso',
     next: 'prossimo, prossima, prossimi, prossime, pross., prox',
-    trailingNext: 'prossimo, prossima, pross., prox, che viene, venturo, ventura, entrante',
+    trailingNext: `prossimo, prossima, pross., prox, che viene, venturo, ventura, entrante, successivo,
+      successiva`,
     previous: 'scorso, scorsa',
     trailingPrevious: 'scorso, scorsa, passato, passata',
     whole: 'tutto, tutta, intero, intera',
@@ -135,7 +146,7 @@ export const it: WordTable = {
     startOf: 'inizio',
     middleOf: 'metà',
     endOf: 'fine, ultimo del, ultimo di',
-    in: 'tra, fra',
+    in: 'tra, fra, da qui a, di qui a',
     trailingAgo: 'fa',
     after: 'dopo',
     before: 'prima di, prima del',
@@ -144,7 +155,7 @@ export const it: WordTable = {
     and: 'e, ed',
     to: 'a, al, all, alla, ad',
     through: 'fino (a), fino al, fino all, fino alla, sino a(l)',
-    timeTo: 'alle, fino alle, sino alle, a le, ale',
+    timeTo: 'alle, fino alle, sino alle, a le, ale, e fino alle?',
     rangeEnd: 'compreso, compresa, incluso, inclusa',
     between: 'tra (il), fra (il), tra l, fra l',
     timeCue: 'alle, dalle, all, dall, verso (l), delle, entro',
@@ -160,6 +171,10 @@ export const it: WordTable = {
     ignored: `buona sera, buona notte, buon weekend, buon fine settimana, ieri sera, ieri mattina,
       tutto il giorno, tutti e due, tutte e due, lunedì dell'angelo, venerdì santo, quel giorno,
       stesso giorno`,
+    precision: "circa, verso, all'incirca, più o meno",
+    trailingPrecision: 'circa, in punto, precise, esatte, spaccate, più o meno',
+    dateSuffix: 'c.m., (del) corrente mese',
+    positionSuffix: 'ª',
   },
   lists: {
     nameParticles: 'di, de, del, della, da, la, lo, d',
@@ -167,6 +182,7 @@ export const it: WordTable = {
       dr, chef, suor, don, zio, zia, avvocato, ragionier`,
     shiftWords: 'turno, turni, servizio, orario, di, del, della',
     presetEndings: 'a, e, i, o',
+    prefixes: 'duemila',
   },
   shiftNames: {
     morning: 'mattina, mattino, mattinata, mattutino',

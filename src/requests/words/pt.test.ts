@@ -6,7 +6,8 @@ const CASES = listWordingCases({
   '01-14': `amanhã | amanhã de manhã | dia 14 | no dia catorze | quinta, dia 14 | 5ª feira |
     na quinta-feira`,
   '01-15': `depois de amanhã | na próxima sexta | sexta que vem | daqui a dois dias | em 2 dias |
-    nesta sexta-feira`,
+    nesta sexta-feira |
+    6.ª feira`,
   '01-22': 'sexta da semana que vem | na sexta-feira da próxima semana | semana que vem na sexta',
   '01-31': 'no último dia do mês | no fim do mês | dia trinta e um',
   '02-03': 'dia 3 do mês que vem | três de fevereiro | 3/fev | 03/02 | dia 3 do próximo mês | dia 03/02',
@@ -26,8 +27,13 @@ const CASES = listWordingCases({
   '12:30-00:00': 'do meio-dia e meia à meia-noite',
   '13:00-21:00': 'da uma às nove',
   '02-04..02-08, 06:00-14:00': 'de 4 a 8 das 6 às 2',
-  '90 minutes': 'uma hora e meia | por 1h30',
+  '90 minutes': 'uma hora e meia | por 1h30 | 1h30min de pausa',
   '08:00, 360 minutes': 'a partir das 8 por seis horas | às 8h por 6h',
+  '01-17': 'domingo, 17',
+  '03-05': 'dia 5 do 3',
+  '05-01': '1.º de maio',
+  '19:00': '19h00 em ponto',
+  '15:15-21:00': 'das 15h15 até às 21:00',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -4,25 +4,29 @@ export const pt: WordTable = {
   values: {
     number: numberGroups(
       0,
-      `zero? | uma, um? | dois, duas | três | quatro | cinco, sinco | seis | sete | oito | nove | dez |
+      `zero? | uma, um? | dois, duas | três | quatro | (zero) cinco, sinco | seis | sete | oito | nove | dez |
       onze | doze | treze | catorze, quatorze | quinze | dezesseis, dezasseis | dezessete, dezassete |
       dezoito | dezenove, dezanove`,
     ),
-    tens: { ...numberGroups(20, 'vinte | trinta | quarenta | cinquenta | sessenta', 10), 90: 'noventa' },
+    tens: numberGroups(
+      20,
+      'vinte | trinta | quarenta | cinquenta | sessenta | setenta | oitenta | noventa',
+      10,
+    ),
     ordinal: { 1: 'primeiro?' },
     position: {
       ...numberGroups(1, 'primeira | segundo, segunda | terceiro, terceira | quarto, quarta | quinto'),
       '-1': 'último, última',
       '-2': 'penúltimo, penúltima',
     },
-    quantity: { 0.25: 'um quarto de', 0.5: 'meia, 1/2', 0.75: 'três quartos de' },
+    quantity: { 0.25: 'um quarto de, 1/4 de', 0.5: 'meia, 1/2, ½', 0.75: 'três quartos de, 3/4 de' },
     weekday: numberGroups(
       0,
-      `domingo, dom., domigo | segunda, segunda-feira, seg., 2ª, 2ª-feira, 2a-feira, 2ªf, segnda |
-      terça, terça-feira, ter.?, 3ª, 3ª-feira, 3a-feira, 3ªf |
-      quarta, quarta-feira, qua., qta, 4ª, 4ª-feira, 4a-feira, 4ªf |
-      quinta, quinta-feira, qui., 5ª, 5ª-feira, 5a-feira, 5ªf |
-      sexta, sexta-feira, sex., sesta, 6ª, 6ª-feira, 6a-feira, 6ªf | sábado, sáb., sabdo`,
+      `domingo, dom., domigo | segunda, segunda-feira, seg., 2(.)ª, 2(.)ª-feira, 2a-feira, 2ªf, segnda |
+      terça, terça-feira, ter.?, 3(.)ª, 3(.)ª-feira, 3a-feira, 3ªf |
+      quarta, quarta-feira, qua., qta, 4(.)ª, 4(.)ª-feira, 4a-feira, 4ªf |
+      quinta, quinta-feira, qui., 5(.)ª, 5(.)ª-feira, 5a-feira, 5ªf |
+      sexta, sexta-feira, sex., sesta, 6(.)ª, 6(.)ª-feira, 6a-feira, 6ªf | sábado, sáb., sabdo`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -37,35 +41,44 @@ export const pt: WordTable = {
     holiday: {
       '01-01': '(dia de) ano-novo',
       '01-06': 'dia de reis',
+      '03-08': 'dia (internacional) da mulher',
       '04-21': '(dia de) tiradentes',
       '05-01': 'dia do trabalho, dia do trabalhador',
+      '06-10': 'dia de portugal',
+      '06-24': 'dia de são joão',
+      '09-07': 'dia da independência, independência do brasil',
       '10-12': 'dia das crianças',
+      '11-01': 'dia de todos os santos',
       '11-02': '(dia de) finados',
+      '11-15': '(dia da) proclamação da república',
+      '11-20': '(dia da) consciência negra',
       '12-24': 'véspera de natal, noite de natal, consoada',
       '12-25': '(dia de) natal',
       '12-31': 'véspera de ano-novo, noite de ano-novo, réveillon, passagem de ano, virada do ano',
     },
     dayOffset: { 0: 'hoje, hj, oje', 1: 'amanhã, amnh, amn, amanhan', 2: 'depois de amanhã, dps de amanhã' },
-    weekOffset: { 1: 'para a semana, na outra semana' },
+    weekOffset: { 1: 'para a semana, na outra semana, da outra semana' },
     leadingDayOffset: {
       1: 'dia depois de, dia depois do, dia seguinte a(o)',
       '-1': 'véspera de, véspera do, dia antes de, dia antes do',
+      '-2': 'antevéspera de, antevéspera do',
     },
-    trailingDayOffset: { 7: 'a oito (dias)' },
+    trailingDayOffset: { 7: 'a oito (dias), a uma semana', 14: 'a duas semanas' },
     todayPart: {
       morning: '(n)esta manhã, (n)essa manhã',
       afternoon: '(n)esta tarde, (n)essa tarde, logo à tarde',
       night: '(n)esta noite, (n)essa noite, logo à noite, (n)esta madrugada',
     },
     dayPart: {
-      morning: '(de) manhã, pela manhã, (de) madrugada, cedo',
-      afternoon: 'à tarde, de tarde, pela tarde',
-      night: '(à) noite, de noite, pela noite',
+      morning: '(de) manhã, pela manhã, (de) madrugada, cedo, cedinho, de manhãzinha',
+      afternoon: 'à tarde, de tarde, pela tarde, à tardinha, de tardinha',
+      night: '(à) noite, de noite, pela noite, à noitinha, de noitinha',
     },
     trailingDayPart: {
       morning: 'da manhã, da madrugada, da matina, de manhã',
       afternoon: 'da tarde',
       night: 'da noite',
+      am: 'do dia seguinte, do outro dia',
     },
     leadingMinutes: { '-15': 'um quarto para a(s), um quarto para o, um quarto pra(s)' },
     trailingMinutes: {
@@ -94,7 +107,7 @@ export const pt: WordTable = {
     minutesTo: 'para a(s), para o, pra(s), pro, pra as',
     plusMinutes: 'e',
     minusMinutes: 'menos',
-    ordinalSuffix: 'º?, °',
+    ordinalSuffix: 'º?, °, .º',
     datePrefix: 'dia(s)',
     weekend: 'fim-de-semana, final de semana, fds, findi',
     weekends: 'fins-de-semana, finais de semana',
@@ -142,6 +155,12 @@ export const pt: WordTable = {
     ignored: `bom dia, boa tarde, boa noite, bom fim de semana, o dia todo, ontem à noite, segunda vez,
       um dia de folga, as duas coisas, sexta-feira santa, domingo de páscoa, quarta-feira de cinzas,
       nesse dia, esse dia, mesmo dia, vai ter, pode ter, deve ter, segunda pausa`,
+    precision: `por volta da(s), cerca da(s), perto da(s), umas, aproximadamente, mais ou menos,
+      exatamente`,
+    trailingPrecision: 'em ponto, mais ou menos, aproximadamente',
+    monthNumberLink: 'do',
+    hundred: 'cem, cento e',
+    dateSuffix: 'do corrente (mês), deste mês, desse mês',
   },
   lists: {
     nameParticles: 'de, da, do, dos, das, e',

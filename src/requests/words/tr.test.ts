@@ -24,13 +24,19 @@ const CASES = listWordingCases({
   '11:00': 'on birde',
   '08:30-17:30': 'sekiz buçuktan beş buçuğa',
   '09:00-17:00': `9'dan 5'e | dokuzdan beşe kadar | 09.00-17.00 | sabah 9 akşam 5 | 9 ile 17 arası |
-    saat 9'dan 17'ye | 9dan 5e | 09:00'dan 17:00'ye kadar`,
+    saat 9'dan 17'ye | 9dan 5e | 09:00'dan 17:00'ye kadar |
+    09.00-17.00 saatleri arasında`,
   '10:00-18:00': "ondan altıya | on'dan altıya",
   '11:00-19:00': 'on birden yediye | onbirden yediye',
   '14:00-22:00': "ikiden ona | öğleden sonra 2'den 10'a",
   '30 minutes': 'yarım saat | 30 dk',
   '90 minutes': 'bir buçuk saat | 1,5 saat',
   '02-03, 11:00': "3 Şubat'ta 11'de",
+  '01-18': 'cumadan üç gün sonra | pazardan sonraki gün',
+  '02-09': 'gelecek ayın 2. salısı',
+  '12-30': 'yılbaşından iki gün önce',
+  '22:00-06:00': "22'den ertesi sabah 6'ya",
+  '15:00': 'ÖS 3:00',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -47,6 +47,8 @@ export interface WordValues {
   weekendOffset: number;
   monthOffset: number;
   yearOffset: number;
+  /** The year before the first of an era: "令和"9年. */
+  era: number;
   /** A week offset that is prefixed to a weekday: "下"周五. */
   weekPrefix: number;
   /** Days added to the following day: "the day after" Christmas. */
@@ -80,6 +82,7 @@ export interface WordValues {
 /** The categories whose phrases have only a grammatical role. */
 export type Marker =
   // Units
+  | 'secondUnit'
   | 'minuteUnit'
   | 'hourUnit'
   | 'dayUnit'
@@ -87,6 +90,7 @@ export type Marker =
   | 'weekUnit'
   | 'monthUnit'
   | 'yearUnit'
+  | 'hundred'
   | 'andHalf' // two "and a half" hours
   | 'numberSuffix' // 9-"ти"
   | 'extra' // two "more" hours
@@ -106,14 +110,19 @@ export type Marker =
   | 'leadingMinus' // "без" десяти девять
   | 'trailingMinus' // dokuza on "kala"
   | 'trailingPlus' // dokuzu on "geçe"
+  | 'precision' // "roughly" 9
+  | 'trailingPrecision' // 9 "sharp"
+  | 'nextDay' // 22時から"次の日"の6時
   // Dates
   | 'ordinalPrefix' // "第"2
   | 'ordinalSuffix' // 14"th"
+  | 'positionSuffix' // 2"番目"の火曜
   | 'datePrefix' // "dia" 14
   | 'dateSuffix' // 14"日"
   | 'dayPrefix' // "يوم" الخميس
   | 'monthPrefix' // "شهر" 3
   | 'monthSuffix' // 3"月"
+  | 'monthNumberLink' // dia 5 "do" 3
   | 'yearSuffix' // 2027"年"
   | 'centuryPrefix' // "two thousand" twenty-seven
   // Sets of days
@@ -152,6 +161,8 @@ export type Marker =
   | 'after' // two days "after" Monday
   | 'before' // the day "before" Christmas
   | 'from' // a week "from" Friday
+  | 'trailingFrom' // 金曜"から"3日後
+  | 'now' // "今"から3日後
   // Connectors
   | 'numberLink' // treinta "y" uno
   | 'article'
@@ -170,6 +181,7 @@ export type Marker =
   | 'trailingBetween' // 9 ile 5 "arası"
   // Context that stays outside a mention
   | 'timeCue' // "at" 9
+  | 'clockCue' // "um" 7.10: never precedes a date
   | 'trailingTimeCue' // 9'"da"
   | 'weakTimeCue' // "from" 9: admits a bare number, but does not tell a time from a length
   | 'lengthCue' // "for" 8h

@@ -24,11 +24,13 @@ test.each<Case>([
   ['ru', ['Анна Иванова', 'Иван'], 'Ивановой выходной', 'Анна Иванова'],
   ['ru', ['Павел', 'Игорь'], 'поменяй Павла с Игорем', 'Павел, Игорь'],
   ['ru', ['Александр', 'Александра'], 'Александру выходной', 'Александра or Александр'],
+  ['ru', ['Павел Толстой'], 'Толстому выходной', 'Павел Толстой'],
   ['ar', ['أحمد', 'فاطمة'], 'احمد وفاطمه', 'أحمد, فاطمة'],
   ['ar', ['ليلى', 'عبد الله'], 'من عبدالله لليلى', 'عبد الله, ليلى'],
   ['ar', ['علي'], 'حط علي على الجدول', 'علي'],
   ['ja', ['田中太郎', '林'], '田中さんと林は休み', '田中太郎, 林'],
   ['ko', ['김민수', '이지은'], '민수랑 지은이는 휴무', '김민수, 이지은'],
+  ['ko', ['최유리'], '최 사장님 휴무', '최유리'],
   ['zh', ['王小明', '张伟'], '小明和老张休息', '王小明, 张伟'],
 ])('%s: finds a member of %j in "%s"', (language, team, text, expected) => {
   expect(describePeople(language, team, text)).toBe(expected);
@@ -65,6 +67,7 @@ test.each<Case>([
   ['en', ['Sunday'], 'Sunday works Sunday', 'Sunday, 01-17'],
   ['en', ['Sunday', 'Ana'], 'Ana covers Sunday on Monday', 'Ana, Sunday, 01-18'],
   ['es', ['Domingo', 'Ana'], 'Ana libra sábado y domingo', 'Ana, 01-16, 01-17'],
+  ['ko', ['주민수'], '내일 주차장 청소', '01-14'],
   ['ja', ['高木'], '高木 2/9', '高木, 02-09'],
 ])('%s: tells %j from the word in "%s"', (language, team, text, expected) => {
   expect(describePeople(language, team, text)).toBe(expected);

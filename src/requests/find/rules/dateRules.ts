@@ -1,3 +1,4 @@
+import { splitDate } from '../../days/calendar';
 import { isPossibleDate } from '../../days/expressions';
 import type { SpokenDate } from '../../mentions';
 import { type Chart, type Item, startsWithDigit } from '../chart';
@@ -9,6 +10,17 @@ export function checkDate(date: SpokenDate): SpokenDate | null {
 
 function addYear(date: SpokenDate, year: number): SpokenDate | null {
   return date.month !== undefined && date.year === undefined ? { ...date, year } : null;
+}
+
+/** The 月 of 来月 and 三月 is no Monday. */
+function followsMonth(offset: number, chart: Chart): boolean {
+  return chart.hasItemBefore('monthOffset', offset) || chart.hasItemBefore('month', offset);
+}
+
+/** "27" is a year only when it is the current or the next one. */
+function readShortYear({ value }: Item<number>, { today }: Chart): number | null {
+  const yearOffset = 2000 + value - splitDate(today).year;
+  return yearOffset === 0 || yearOffset === 1 ? 2000 + value : null;
 }
 
 /** 3日 is both "the 3rd" and "three days". It is a count in 明日から3日, unless まで or a particle follows. */
@@ -28,7 +40,7 @@ function isDayCount(number: Item<number>, suffix: Item, chart: Chart): boolean {
   return [...links, ...(number.value === 1 ? [number] : [])].some(
     ({ start }) =>
       chart.hasItemBefore('dayOffset', start) ||
-      chart.hasItemBefore('weekday', start) ||
+      (chart.hasItemBefore('weekday', start) && !followsMonth(start, chart)) ||
       chart.listItemsBefore('date', start).some((date) => date.value.day > number.value),
   );
 }
@@ -61,6 +73,10 @@ export const DATE_RULES: readonly Rule[] = [
   ),
 
   defineRule('month', ['monthPrefix', 'month'], ([, month]) => month.value),
+  // "آذار/مارس", "آذار (مارس)"
+  defineRule('month', ['month', 'slash?', 'openBracket?', 'month', 'closeBracket?'], ([first, , , second]) =>
+    first.value === second.value && first.text !== second.text ? first.value : null,
+  ),
   // "'27", "twenty twenty-seven"
   defineRule('year', ['number'], ([{ start, end, value }], { text }) =>
     /^ '\d\d$/.test(text.folded.slice(start - 2, end)) ? 2000 + value : null,
@@ -78,6 +94,10 @@ export const DATE_RULES: readonly Rule[] = [
     followedBy: 'yearSuffix',
   }),
   defineRule('year', ['year', 'yearSuffix'], ([year]) => year.value),
+  // "27년", "令和9年", "عام 2027"
+  defineRule('year', ['number', 'yearSuffix'], ([year], chart) => readShortYear(year, chart)),
+  defineRule('year', ['era', 'number', 'yearSuffix'], ([era, year]) => era.value + year.value),
+  defineRule('year', ['yearUnit', 'year'], ([, year]) => year.value),
 
   // "14.", whose dot adds nothing to the score
   defineRule(
@@ -153,11 +173,45 @@ export const DATE_RULES: readonly Rule[] = [
   defineRule('date', ['month', 'dateSeparator', 'dayNumber'], ([month, separator, day]) =>
     month.end === separator.start ? checkDate({ day: day.value, month: month.value }) : null,
   ),
+  // "21 del mes de marzo", "mart ayının 21'i"
+  defineRule(
+    'date',
+    ['dayNumber', 'of', 'article?', 'monthUnit', 'of', 'month'],
+    ([day, link, , , , month]) => (link.isWeak ? null : checkDate({ day: day.value, month: month.value })),
+  ),
+  defineRule('date', ['month', 'monthUnit', 'possessive', 'date'], ([month, , , { value }]) =>
+    value.month === undefined ? checkDate({ day: value.day, month: month.value }) : null,
+  ),
+  // "14th, March"
+  defineRule('date', ['ordinal', 'comma', 'month'], ([day, , month], chart) =>
+    day.isWeak || month.isWeak || chart.hasItemAt('date', month.start)
+      ? null
+      : checkDate({ day: day.value, month: month.value }),
+  ),
+  // "dia 5 do 3", "am fünften dritten"
+  defineRule('date', ['date', 'monthNumberLink', 'number'], ([{ value }, , month]) =>
+    value.month === undefined ? checkDate({ day: value.day, month: month.value }) : null,
+  ),
+  defineRule(
+    'date',
+    ['ordinal', 'ordinal'],
+    ([day, month]) => (startsWithDigit(day) ? null : checkDate({ day: day.value, month: month.value })),
+    {
+      precededBy: 'dateCue',
+    },
+  ),
+  // "14 Mar 27"
+  defineRule('date', ['date', 'slash?', 'of?', 'number'], ([date, , link, number], chart) => {
+    const year = link?.isWeak ? null : readShortYear(number, chart);
+    return year && chart.hasItemBefore('month', date.next) ? addYear(date.value, year) : null;
+  }),
   // "14 March 2027", "March 14, 2027", "2027年3月14日", "2027. 3. 14.", "14-Mar-27"
   defineRule('date', ['date', 'comma?', 'dateSeparator?', 'year'], ([date, , , year]) =>
     addYear(date.value, year.value),
   ),
-  defineRule('date', ['year', 'possessive?', 'date'], ([year, , date]) => addYear(date.value, year.value)),
+  defineRule('date', ['year', 'possessive?', 'dateSeparator?', 'date'], ([year, , , date]) =>
+    addYear(date.value, year.value),
+  ),
   defineRule('date', ['year', 'dot', 'dottedNumber', 'dayNumber'], ([year, , month, day]) =>
     checkDate({ year: year.value, month: month.value, day: day.value }),
   ),

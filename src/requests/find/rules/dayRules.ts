@@ -1,4 +1,5 @@
 import { addDays, DAYS_PER_WEEK } from '../../../schedule/dates';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../schedule/times';
 import type { Weekday } from '../../../schedule/types';
 import { describesDate } from '../../days/calendar';
 import type { DayDuration, DayExpression } from '../../mentions';
@@ -9,6 +10,10 @@ import { createPeriod } from './frameRules';
 
 function createRelativeDay(dayOffset: number): DayExpression {
   return { kind: 'relative', dayOffset };
+}
+
+function readRepeatedDay(dayOffset: number, day: DayExpression, { today }: Chart): DayExpression | null {
+  return describesDate(day, addDays(today, dayOffset)) ? createRelativeDay(dayOffset) : null;
 }
 
 function addDuration(base: DayExpression, duration: DayDuration): DayExpression {
@@ -22,12 +27,21 @@ function addDayCount(base: DayExpression, count: number): DayExpression {
   return addDuration(base, { count, unit: 'day' });
 }
 
+function subtractDuration(base: DayExpression, { count, unit }: DayDuration): DayExpression | null {
+  return unit === 'day' ? addDayCount(base, -count) : null;
+}
+
 function createFollowingDay(day: DayExpression, base: DayExpression, dayCount: number): DayExpression | null {
   return base.kind === 'date' ? { kind: 'following', day, earliest: addDayCount(base, dayCount) } : null;
 }
 
 function isWholeWeeks({ count, unit }: DayDuration): boolean {
   return unit === 'day' && count % DAYS_PER_WEEK === 0;
+}
+
+function convertHoursToDays(hours: number): DayDuration | null {
+  const count = (hours * MINUTES_PER_HOUR) / MINUTES_PER_DAY;
+  return Number.isInteger(count) && count > 0 ? { count, unit: 'day' } : null;
 }
 
 /** "Friday in two weeks" */
@@ -62,11 +76,17 @@ export const DAY_RULES: readonly Rule[] = [
     to: createRelativeDay(value + 1),
   })),
   defineRule('day', ['date'], ([date]) => ({ kind: 'date', ...date.value })),
-  defineRule('day', ['holiday'], ([{ value }]) => ({
-    kind: 'date',
-    month: Number(value.slice(0, 2)),
-    day: Number(value.slice(3)),
-  })),
+  defineRule(
+    'day',
+    ['holiday'],
+    ([{ value }]) => ({
+      kind: 'date',
+      month: Number(value.slice(0, 2)),
+      day: Number(value.slice(3)),
+    }),
+    // "Yılbaşı gecesi" is New Year's Eve, not the night of New Year's Day.
+    { score: 0.05 },
+  ),
 
   defineRule('weeklyDay', ['weekday'], ([weekday]) => ({ kind: 'weekday', weekday: weekday.value })),
   defineRule('weeklyDay', ['weekend'], () => ({ kind: 'weekend' })),
@@ -102,8 +122,11 @@ export const DAY_RULES: readonly Rule[] = [
     day.value.kind === 'weekend' ? day.value : null,
   ),
   // "tomorrow, Friday", "明日15日": the second part only repeats the first.
-  defineRule('day', ['dayOffset', 'comma?', 'day'], ([offset, , day], { today }) =>
-    describesDate(day.value, addDays(today, offset.value)) ? createRelativeDay(offset.value) : null,
+  defineRule('day', ['dayOffset', 'comma?', 'possessive?', 'article?', 'day'], ([offset, , , , day], chart) =>
+    readRepeatedDay(offset.value, day.value, chart),
+  ),
+  defineRule('day', ['dayOffset', 'openBracket', 'day', 'closeBracket'], ([offset, , day], chart) =>
+    readRepeatedDay(offset.value, day.value, chart),
   ),
 
   // "in three days", "3日後"
@@ -112,6 +135,13 @@ export const DAY_RULES: readonly Rule[] = [
     word.isWeak && hasPlainDay(chart) ? null : duration.value,
   ),
   defineRule('delay', ['in', 'duration', 'fromNow'], ([, duration]) => duration.value),
+  // "今から3日後"
+  defineRule('delay', ['now', 'trailingFrom', 'delay'], ([, , delay]) => delay.value),
+  // "in 48 hours", "48時間後"
+  defineRule('delay', ['in', 'number', 'hourUnit'], ([, hours]) => convertHoursToDays(hours.value)),
+  defineRule('delay', ['number', 'hourUnit', 'fromNow'], ([hours, , word]) =>
+    word.isWeak ? null : convertHoursToDays(hours.value),
+  ),
   // "через месяц"
   defineRule('delay', ['in', 'monthUnit'], () => ({ count: 1, unit: 'month' }), {
     score: ([word]) => cancelCoverage(word),
@@ -137,19 +167,51 @@ export const DAY_RULES: readonly Rule[] = [
   defineRule('day', ['duration', 'after', 'article?', 'day'], ([duration, , , day]) =>
     addDuration(day.value, duration.value),
   ),
-  defineRule('day', ['duration', 'before', 'article?', 'day'], ([{ value }, , , day]) =>
-    value.unit === 'day' ? addDayCount(day.value, -value.count) : null,
+  defineRule('day', ['duration', 'before', 'article?', 'day'], ([duration, , , day]) =>
+    subtractDuration(day.value, duration.value),
   ),
   defineRule('day', ['duration', 'from', 'article?', 'day'], ([duration, , , day], chart) =>
     readDurationFromDay(duration, day.value, chart),
   ),
+  // "クリスマスの3日後", "cumadan iki gün önce"
+  defineRule('offsetBase', ['day', 'trailingFrom'], ([day]) => (day.isWeak ? null : day.value)),
+  defineRule('offsetBase', ['day', 'possessive?'], ([day], chart) =>
+    chart.findItem('holiday', day) ? day.value : null,
+  ),
+  defineRule('day', ['offsetBase', 'duration', 'fromNow'], ([base, duration, word], chart) =>
+    word.isWeak || chart.hasItemAt('rangeEnd', word.next) || chart.hasItemAt('suffix', word.end)
+      ? null
+      : addDuration(base.value, duration.value),
+  ),
+  defineRule(
+    'day',
+    ['offsetBase', 'duration', 'trailingAgo'],
+    ([base, duration]) => subtractDuration(base.value, duration.value),
+    // It must outscore the past day that "3日前" is alone.
+    { score: 0.6 },
+  ),
+  // "بعد ثلاثة أيام من الجمعة"
+  defineRule('day', ['delay', 'of', 'day'], ([delay, link, day], chart) =>
+    link.isWeak || !chart.hasItemAt('after', delay.start) || chart.hasItemAt('timeLink', day.next)
+      ? null
+      : addDuration(day.value, delay.value),
+  ),
+  // "قبل يومين من رأس السنة"
+  defineRule('day', ['ago', 'duration', 'of', 'day'], ([, duration, link, day]) =>
+    link.isWeak ? null : subtractDuration(day.value, duration.value),
+  ),
   defineRule('day', ['leadingDayOffset', 'article?', 'day'], ([offset, , day]) =>
     addDayCount(day.value, offset.value),
   ),
-  defineRule('day', ['day', 'trailingDayOffset'], ([day, offset]) =>
-    offset.isWeak && day.value.kind !== 'weekday' && day.value.kind !== 'relative'
-      ? null
-      : addDayCount(day.value, offset.value),
+  defineRule(
+    'day',
+    ['day', 'trailingDayOffset'],
+    ([day, offset]) =>
+      offset.isWeak && day.value.kind !== 'weekday' && day.value.kind !== 'relative'
+        ? null
+        : addDayCount(day.value, offset.value),
+    // After a day, "다음 날" is an offset and not the morning of the time that follows.
+    { score: ([, offset], chart) => (chart.hasItemAt('dayPart', offset.start) ? 0.7 : 0) },
   ),
   // "the Monday after Christmas", "the weekend of the 23rd"
   defineRule('day', ['weeklyDay', 'after', 'article?', 'day'], ([day, , , base]) =>

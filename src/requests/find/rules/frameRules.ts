@@ -1,5 +1,7 @@
+import { getWeekday } from '../../../schedule/dates';
+import { findDate } from '../../days/calendar';
 import type { DayExpression } from '../../mentions';
-import { startsWithDigit, type Values } from '../chart';
+import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
 import { defineRule, defineUnion, type Rule } from './defineRule';
 
 export function createPeriod(unit: Values['periodUnit'], offset: number): DayExpression {
@@ -13,6 +15,17 @@ function createEdgeDay(frame: DayExpression, ordinal: 1 | -1): DayExpression {
 function createMiddleDay(frame: DayExpression): DayExpression | null {
   const isMonth = frame.kind === 'month' || (frame.kind === 'period' && frame.unit === 'month');
   return isMonth ? { kind: 'within', days: { kind: 'date', day: 15 }, frame } : null;
+}
+
+/** "الثلاثاء الثاني من فبراير" is 2 February when that is a Tuesday, and otherwise the second Tuesday. */
+function startsDateOnWeekday({ start }: Item, weekday: Values['countableUnit'], chart: Chart): boolean {
+  return (
+    chart.hasItemAt('ordinal', start) &&
+    chart.listItemsAt('date', start).some(({ value }) => {
+      const date = value.month !== undefined && findDate(value, chart.today);
+      return date && getWeekday(date) === weekday;
+    })
+  );
 }
 
 /** Weeks, months and years. */
@@ -114,7 +127,11 @@ export const FRAME_PART_RULES: readonly Rule[] = [
   // "the first Monday of March", "3月の第1月曜"
   defineUnion('position', ['ordinal', 'dottedNumber']),
   defineRule('position', ['ordinalPrefix', 'number'], ([, number]) => number.value),
-  defineUnion('countableUnit', ['weekday']),
+  defineRule('position', ['number', 'positionSuffix'], ([number]) => number.value),
+  // The 日 of 最後の日 is no Sunday.
+  defineRule('countableUnit', ['weekday'], ([weekday], chart) =>
+    chart.findItem('dayUnit', weekday) ? null : weekday.value,
+  ),
   defineRule('countableUnit', ['dayUnit'], () => 'day'),
   defineRule('countableUnit', ['workdayUnit'], () => 'workday'),
   defineRule('countableUnit', ['weekUnit'], () => 'week'),
@@ -127,7 +144,7 @@ export const FRAME_PART_RULES: readonly Rule[] = [
     'nthUnit',
     ['countableUnit', 'trailingPosition'],
     ([unit, position]) => ({ ordinal: position.value, unit: unit.value }),
-    { score: 0.2 },
+    { score: ([unit, position], chart) => (startsDateOnWeekday(position, unit.value, chart) ? 0.2 : 0.9) },
   ),
   defineRule('day', ['nthUnit', 'of?', 'article?', 'scope'], ([nth, , , scope]) => ({
     kind: 'nth',
@@ -138,7 +155,8 @@ export const FRAME_PART_RULES: readonly Rule[] = [
     'day',
     ['scope', 'possessive?', 'nthUnit'],
     ([scope, , nth], chart) =>
-      // "March 1st Monday" is a date with its weekday.
+      // "March 1st Monday" is a date with its weekday, but "martın 2. salısı" is not.
+      !chart.hasItemAt('dottedNumber', nth.start) &&
       chart.listItemsAt('date', scope.start).some((date) => date.end === nth.end && startsWithDigit(nth))
         ? null
         : { kind: 'nth', ...nth.value, frame: scope.value },

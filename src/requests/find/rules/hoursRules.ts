@@ -1,6 +1,7 @@
 import type { SpokenTime } from '../../mentions';
 import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
-import { defineLink, defineRule, type Rule } from './defineRule';
+import { cancelCoverage, defineLink, defineRule, type Rule } from './defineRule';
+import { scorePrecision } from './precisionRules';
 import { isComingDate } from './weekdayRules';
 
 const RANGE_SCORE = 0.5;
@@ -58,6 +59,14 @@ function readLinkedTimes(
   return from.isWeak && link.isWeak ? null : joinTimes(from, to, chart);
 }
 
+/** "सवा तीन", "une heure dix du matin" and "9h15 em ponto" are no ranges. */
+function isSingleTime(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): boolean {
+  if (chart.hasItemBefore('leadingFraction', to.start)) return true;
+  if (from.isWeak || from.value.dayPart || !chart.findItem('time', { start: from.start, end: to.end }))
+    return false;
+  return chart.hasItemBefore('trailingDayPart', to.next) || chart.hasItemBefore('trailingPrecision', to.next);
+}
+
 /** "9h 17h", "9 17", "nine five": nothing joins the ends, so they must be in the same notation. */
 function areAdjacentEnds(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): boolean {
   // In "13:15 1h" and "a las 8 seis horas" the second is a length.
@@ -65,6 +74,7 @@ function areAdjacentEnds(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Ch
   if (isLength && (!chart.findItem('length', from) || (to.value.hour < 2 && from.value.hour < 16))) {
     return false;
   }
+  if (isSingleTime(from, to, chart)) return false;
   if (!from.isWeak && !to.isWeak) return true;
   if (startsWithDigit(from) !== startsWithDigit(to) || from.end === to.start || to.text === '00') {
     return false;
@@ -94,9 +104,29 @@ export const HOURS_RULES: readonly Rule[] = [
   defineRule('timeLink', ['dash', 'timeLink'], ([, link]) => (link.text.length === 1 ? true : null)),
   defineRule(
     'hours',
-    ['time', 'timeLink', 'time'],
-    ([from, link, to], chart) => readLinkedTimes(from, link, to, chart),
-    { score: ([, , to]) => (to.text === '00' ? 0 : RANGE_SCORE) },
+    ['time', 'trailingPrecision?', 'timeLink', 'precision?', 'time'],
+    ([from, , link, , to], chart) => readLinkedTimes(from, link, to, chart),
+    {
+      score: ([, fromPrecision, , toPrecision, to]) =>
+        (to.text === '00' ? 0 : RANGE_SCORE) + cancelCoverage(fromPrecision) + cancelCoverage(toPrecision),
+    },
+  ),
+  // "с 14-30 до 22-15": the start shows that the end is one time too.
+  defineRule(
+    'hours',
+    ['clock', 'through', 'hour', 'dash', 'minuteCount'],
+    ([from, , hour, , minutes]) =>
+      /^\d\d?-\d\d$/.test(from.text)
+        ? { from: from.value, to: { ...hour.value, minute: minutes.value } }
+        : null,
+    { score: RANGE_SCORE },
+  ),
+  // "roughly 9 to 5"
+  defineRule(
+    'hours',
+    ['precision', 'hours'],
+    ([, hours], chart) => (chart.hasItemBefore('timeCue', hours.start) ? null : hours.value),
+    { score: ([word]) => scorePrecision(word) },
   ),
   // "十点到明早六点"
   defineRule(
@@ -104,6 +134,19 @@ export const HOURS_RULES: readonly Rule[] = [
     ['time', 'timeLink', 'tomorrowPart', 'time'],
     ([from, , part, to]) => ({ from: from.value, to: { ...to.value, dayPart: part.value } }),
     { score: RANGE_SCORE },
+  ),
+  // "de 22h au lendemain 6h"
+  defineRule(
+    'hours',
+    ['time', 'timeLink', 'nextDay', 'possessive?', 'timeCue?', 'time'],
+    ([from, , , , , to]) => ({ from: from.value, to: { dayPart: 'am', ...to.value } as const }),
+    { score: RANGE_SCORE },
+  ),
+  // "zehn bis morgens um sechs"
+  defineRule('hours', ['time', 'timeLink', 'dayPart', 'timeCue', 'time'], ([from, , part, cue, to], chart) =>
+    chart.hasItemAt('dayOffset', part.start) || chart.hasItemAt('timeLink', cue.start)
+      ? null
+      : { from: from.value, to: { dayPart: part.value, ...to.value } },
   ),
   // "between 9 and 5"
   defineRule(

@@ -28,6 +28,8 @@ export const LENGTH_RULES: readonly Rule[] = [
   defineRule('length', ['number', 'dash?', 'extra?', 'minuteUnit'], ([{ value }]) =>
     value > 1 ? value : null,
   ),
+  // "ciento veinte minutos"
+  defineRule('length', ['hundred', 'number?', 'minuteUnit'], ([, rest]) => 100 + (rest?.value ?? 0)),
 
   defineRule('duration', ['dayCount'], ([days]) => createDuration(days.value, 'day')),
   defineRule('duration', ['quantity', 'extra?', 'dayUnit'], ([count]) => createDuration(count.value, 'day'), {

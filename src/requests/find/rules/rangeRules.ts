@@ -47,6 +47,12 @@ function readDateToNumber(
 ): DayExpression | null {
   if (from.value.month === undefined && !chart.hasItemAt('datePrefix', from.start)) return null;
   if (chart.hasItemAt('duration', to.start) || chart.hasItemAt('length', to.start)) return null;
+  // "5 March to 8 April"
+  if (
+    chart.hasItemBefore('month', from.next) &&
+    chart.listItemsAt('date', to.start).some((date) => date.value.month !== undefined)
+  )
+    return null;
   // "April 2 - 10-6"
   const startsHours = link.text === '-' && from.end < link.start && chart.hasItemAt('timeLink', to.next);
   return startsHours ? null : createDateRange(from.value, { day: to.value });
@@ -98,8 +104,19 @@ const WITHIN_RULES: readonly Rule[] = [
   ),
 ];
 
+function createWithinNthWeek(day: DayExpression, week: DayExpression): DayExpression | null {
+  return week.kind === 'nth' && week.unit === 'week' ? { kind: 'within', days: day, frame: week } : null;
+}
+
 export const RANGE_RULES: readonly Rule[] = [
   ...WITHIN_RULES,
+  // "Tuesday in the first week of March", "3月第1週の火曜"
+  defineRule('day', ['weeklyDay', 'of', 'article?', 'day'], ([day, , , week]) =>
+    createWithinNthWeek(day.value, week.value),
+  ),
+  defineRule('day', ['day', 'possessive?', 'weeklyDay'], ([week, , day]) =>
+    createWithinNthWeek(day.value, week.value),
+  ),
   defineRule(
     'day',
     ['number', 'of', 'article?', 'frame'],
@@ -138,6 +155,16 @@ export const RANGE_RULES: readonly Rule[] = [
     'day',
     ['dayNumber', 'dayLink', 'article?', 'date'],
     ([from, link, , to], chart) => readNumberToDate(from, link, to, chart),
+    { score: 0.25 },
+  ),
+  // "du vendredi 5 au lundi 8 mars"
+  defineRule(
+    'day',
+    ['weekday', 'number', 'dayLink', 'article?', 'date'],
+    ([weekday, from, , , { value: to }]) =>
+      to.weekday === undefined || to.month === undefined
+        ? null
+        : createDateRange({ day: from.value, weekday: weekday.value }, to),
     { score: 0.25 },
   ),
   defineRule(

@@ -4,6 +4,10 @@ import { type Chart, type Item, startsWithDigit } from '../chart';
 import { MAX_HOUR } from '../scanNumerals';
 import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
 import { hasUnit, startsInsideWeekday } from './numberRules';
+import { PRECISION_RULES } from './precisionRules';
+
+/** Digits that can be the minutes of a time, but not the end of a range. */
+const MINUTES_ONLY = /^(00|[345][05])$/;
 
 function readHour({ value, text }: Item<number>): SpokenTime | null {
   if (value > MAX_HOUR || /^\d{3}/.test(text)) return null;
@@ -28,6 +32,14 @@ function readBareMinutes(hour: Item<SpokenTime>, minutes: Item<number>): SpokenT
   return addMinutes(hour, minutes.value);
 }
 
+/** Minutes that are no multiple of 5 count only where they can be neither an hour nor a date. */
+function areExactMinutes(hour: Item<SpokenTime>, minutes: Item<number>, chart: Chart): boolean {
+  const { value } = minutes;
+  if (value % 5 === 0 || value >= MINUTES_PER_HOUR || (hour.isWeak && startsWithDigit(minutes))) return false;
+  if (chart.hasItemAt('trailingDayPart', minutes.next)) return value > 12 && hour.value.hour <= 12;
+  return value > 31 && !startsWithDigit(minutes);
+}
+
 /** "ten to six" is a range, but "at ten to six" and "twenty to six" are times. */
 function isTimeRatherThanRange(minutes: Item<number>, chart: Chart): boolean {
   if (startsWithDigit(minutes)) return minutes.value > 24;
@@ -49,7 +61,7 @@ function addLeadingDayPart(part: Item<DayPart>, time: SpokenTime, chart: Chart):
   if (chart.hasItemAt('dayOffset', part.start) && !followsDay) return null;
   if (time.dayPart) return time.dayPart === 'am' || time.dayPart === 'pm' ? time : null;
   // 晚六点 is 18:00, but 晚一点 is "a little later".
-  return part.isWeak && time.hour < 5 ? null : { ...time, dayPart: part.value };
+  return part.isWeak && part.text.length === 1 && time.hour < 5 ? null : { ...time, dayPart: part.value };
 }
 
 const HOUR_RULES: readonly Rule[] = [
@@ -96,14 +108,27 @@ const MINUTE_RULES: readonly Rule[] = [
   ),
 
   // "9:30 Uhr", "0900 hrs"
-  defineUnion('clock', ['compactClock']),
+  defineRule('clock', ['compactClock'], ([clock], chart) =>
+    chart.hasItemAt('minuteUnit', clock.end) ? null : clock.value,
+  ),
   defineRule('clock', ['clock', 'clockSuffix'], ([clock]) => clock.value),
   defineRule('clock', ['clock', 'clockSuffix24'], ([clock]) => ({ ...clock.value, is24Hour: true })),
   // "ढाई बजे"
   defineRule('clock', ['hour', 'clockSuffix'], ([hour]) => (hour.value.minute === 0 ? null : hour.value)),
   defineUnion('clock', ['hour']),
 
-  defineRule('clock', ['hour', 'number'], ([hour, minutes]) => readBareMinutes(hour, minutes)),
+  defineRule('clock', ['hour', 'number'], ([hour, minutes]) => readBareMinutes(hour, minutes), {
+    // In "das 9h15 até 17h" the 15 starts no range.
+    score: ([hour]) => (hour.isWeak ? 0 : 0.05),
+  }),
+  // "four twenty-three am", "las nueve y treinta y siete"
+  defineRule(
+    'clock',
+    ['hour', 'plusMinutes?', 'number'],
+    ([hour, , minutes], chart) =>
+      areExactMinutes(hour, minutes, chart) ? addMinutes(hour, minutes.value) : null,
+    { score: 0.6 },
+  ),
   // "nine-thirty"
   defineRule(
     'clock',
@@ -117,10 +142,27 @@ const MINUTE_RULES: readonly Rule[] = [
     'clock',
     ['hour', 'dash', 'number'],
     ([hour, dash, minutes]) =>
-      hour.isWeak && hour.end === dash.start && /^(00|30|45)$/.test(minutes.text)
+      hour.isWeak && hour.end === dash.start && MINUTES_ONLY.test(minutes.text)
         ? addMinutes(hour, minutes.value)
         : null,
     { score: -0.1 },
+  ),
+  // "9 : 30"
+  defineRule('clock', ['hour', 'colon', 'number'], ([hour, , minutes], chart) =>
+    hour.isWeak && MINUTES_ONLY.test(minutes.text) && !hasUnit(minutes, chart)
+      ? addMinutes(hour, minutes.value)
+      : null,
+  ),
+  // "alle 9,15"
+  defineRule(
+    'clock',
+    ['hour', 'comma', 'minuteCount'],
+    ([hour, , minutes], chart) =>
+      /^\d\d?,\d\d$/.test(chart.text.folded.slice(hour.start, minutes.end)) &&
+      !chart.hasItemBefore('dateCue', hour.start)
+        ? addMinutes(hour, minutes.value)
+        : null,
+    { precededBy: 'timeCue' },
   ),
   // "9時30分"
   defineRule(
@@ -130,10 +172,16 @@ const MINUTE_RULES: readonly Rule[] = [
       hour.isWeak || minutes.value >= MINUTES_PER_HOUR || (suffix.isWeak && hour.end < minutes.start)
         ? null
         : addMinutes(hour, minutes.value),
-    { score: 0.6 },
+    // "1h30min" is as likely a length.
+    {
+      score: ([hour], chart) =>
+        hour.value.hour <= 4 && chart.hasItemBefore('hourUnit', hour.next) ? 0 : 0.6,
+    },
   ),
+  // "9時30分00秒"
+  defineRule('clock', ['clock', 'number', 'secondUnit'], ([clock]) => (clock.isWeak ? null : clock.value)),
   // "half past nine", "halb neun", "un cuarto para las nueve", "полдевятого", "सवा नौ"
-  defineRule('clock', ['leadingMinutes', 'clockPrefix?', 'hour'], ([minutes, , hour]) =>
+  defineRule('clock', ['leadingMinutes', 'dash?', 'clockPrefix?', 'hour'], ([minutes, , , hour]) =>
     addMinutes(hour, minutes.value),
   ),
   defineRule('clock', ['leadingMinutes', 'dash?', 'comingHour'], ([minutes, , hour]) => ({
@@ -161,8 +209,10 @@ const MINUTE_RULES: readonly Rule[] = [
   defineRule('clock', ['hour', 'suffix?', 'minuteCount', 'trailingPlus'], ([hour, , minutes]) =>
     addMinutes(hour, minutes.value),
   ),
-  defineRule('clock', ['hour', 'suffix?', 'minuteCount', 'trailingMinus'], ([hour, , minutes]) =>
-    addMinutes(hour, -minutes.value),
+  defineRule(
+    'clock',
+    ['hour', 'suffix?', 'possessive?', 'minuteCount', 'trailingMinus'],
+    ([hour, , , minutes]) => addMinutes(hour, -minutes.value),
   ),
   // "без десяти девять", "двадцать минут пятого"
   defineRule('clock', ['leadingMinus', 'minuteCount', 'hour'], ([, minutes, hour]) =>
@@ -202,13 +252,14 @@ export const TIME_RULES: readonly Rule[] = [
   // "9 pm", "9p", "9 de la noche"
   defineRule(
     'time',
-    ['time', 'trailingDayPart'],
-    ([time, part], chart) => addTrailingDayPart(time, part, chart),
-    { score: ([, part], chart) => (chart.hasItemAt('dayPart', part.start) ? 0.5 : 0.7) },
+    ['time', 'trailingPrecision?', 'trailingDayPart'],
+    ([time, , part], chart) => addTrailingDayPart(time, part, chart),
+    { score: ([, , part], chart) => (chart.hasItemAt('dayPart', part.start) ? 0.5 : 0.7) },
   ),
+  ...PRECISION_RULES,
   // "翌日の朝", "다음날 아침"
   defineRule('dayPart', ['dayPart', 'possessive?', 'dayPart'], ([first, , second]) =>
-    first.value === 'am' && second.value === 'morning' ? 'am' : null,
+    first.value === 'am' && (second.value === 'morning' || second.value === 'am') ? 'am' : null,
   ),
   // "abends 9", "夜の9時"
   defineRule(

@@ -2,7 +2,7 @@ import { addDays, getWeekday } from '../../../schedule/dates';
 import type { Weekday } from '../../../schedule/types';
 import { findDate } from '../../days/calendar';
 import type { SpokenDate } from '../../mentions';
-import type { Chart, Item } from '../chart';
+import { type Chart, type Item, startsWithDigit } from '../chart';
 import { checkDate } from './dateRules';
 import { cancelCoverage, defineRule, type Rule } from './defineRule';
 import { isCount } from './numberRules';
@@ -101,6 +101,32 @@ export const WEEKDAY_RULES: readonly Rule[] = [
     ['weekday', 'number'],
     ([weekday, number], chart) => readWeekdayAndNumber(weekday, number, chart),
     { score: ([, number]) => 0.3 + cancelCoverage(number) },
+  ),
+  // "domingo, 17"
+  defineRule(
+    'date',
+    ['weekday', 'comma', 'number'],
+    ([weekday, , number], chart) =>
+      isComingDate(number.value, weekday.value, chart) &&
+      !chart.hasItemAt('weekday', number.next) &&
+      !isCount(number, chart) &&
+      !chart.hasItemAt('hours', number.start)
+        ? readWeekdayAndNumber(weekday, number, chart)
+        : null,
+    { score: ([, comma, number]) => 0.3 + cancelCoverage(comma) + cancelCoverage(number) },
+  ),
+  // "Friday the 15"
+  defineRule(
+    'date',
+    ['weekday', 'article', 'number'],
+    ([weekday, article, number], chart) =>
+      article.isWeak ||
+      !startsWithDigit(number) ||
+      chart.hasItemAt('clockPrefix', article.start) ||
+      chart.hasItemAt('date', number.start)
+        ? null
+        : readWeekdayAndNumber(weekday, number, chart),
+    { score: ([, article]) => cancelCoverage(article) },
   ),
   defineRule('date', ['weekday', 'comma?', 'dottedNumber'], ([weekday, , number], chart) =>
     readWeekdayAndNumber(weekday, number, chart),
