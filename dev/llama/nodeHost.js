@@ -7,6 +7,13 @@ const { loadModel } = require('@fugood/llama.node');
 let context;
 let contextLength;
 
+/** A text has at most two more tokens than characters, so a short one is not tokenised. */
+async function isOversize(text) {
+  return (
+    text.length + 2 >= contextLength && (await context.tokenize(text)).tokens.length + 1 >= contextLength
+  );
+}
+
 const methods = {
   async loadModel(params) {
     context = await loadModel(params);
@@ -16,8 +23,8 @@ const methods = {
 
   async completion(params) {
     // llama.node stays busy for ever after an oversize prompt, so it must not see one.
-    const tokens = await methods.tokenizeText({ text: params.prompt ?? JSON.stringify(params.messages) });
-    if (tokens.length + 1 >= contextLength) throw new Error('Context is full');
+    if (await isOversize(params.prompt ?? JSON.stringify(params.messages)))
+      throw new Error('Context is full');
 
     // It also stays busy if a completion ends before this call returns. A pending read of stdin holds the
     // thread pool's only thread until the parent answers `isQueued`.

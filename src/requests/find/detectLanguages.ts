@@ -34,7 +34,7 @@ export function listCharacterPairs(text: string): string[] {
   return Array.from({ length: text.length - 1 }, (_, index) => text.slice(index, index + 2));
 }
 
-function knowsWord(language: Language, text: string): boolean {
+function isKnownWord(language: Language, text: string): boolean {
   return getVocabulary(language).commonWords.has(text) || getLexicon(language).words.has(text);
 }
 
@@ -43,7 +43,7 @@ function listEvidence({ text, script }: Word, hasKana: boolean): Evidence[] {
   if (languages.length === 1) return [{ text, languages, isConclusive: true }];
   return (script === 'han' ? listCharacterPairs(text) : [text]).map((unit) => ({
     text: unit,
-    languages: languages.filter((language) => knowsWord(language, unit)),
+    languages: languages.filter((language) => isKnownWord(language, unit)),
     isConclusive: script === 'han',
   }));
 }

@@ -24,27 +24,29 @@ function shareClause(first: Span, second: Span, chart: Chart): boolean {
   );
 }
 
-function listOtherDays(rival: Candidate, { others }: Readings): Candidate[] {
-  return others.filter((other) => other !== rival && other.mention?.type === 'day' && !other.needsNeighbor);
+function listOtherDays(overlappingCandidate: Candidate, { others }: Readings): Candidate[] {
+  return others.filter(
+    (other) => other !== overlappingCandidate && other.mention?.type === 'day' && !other.needsNeighbor,
+  );
 }
 
 /** A clause needs a person and a day, so the word is taken for the one that the clause lacks. */
-function isPersonMeant(name: Candidate, rival: Candidate, readings: Readings): boolean {
+function isPersonMeant(name: Candidate, overlappingCandidate: Candidate, readings: Readings): boolean {
   const { chart, names, others } = readings;
   // Of two such words the first is the person: "Sunday works Sunday".
   const otherPeople = names.filter(
     (other) =>
       other.mention?.type === 'person' &&
-      !spansOverlap(other, rival) &&
+      !spansOverlap(other, overlappingCandidate) &&
       (other.start < name.start || !others.some((day) => spansOverlap(day, other))),
   );
-  const hasOtherDay = listOtherDays(rival, readings).some(
+  const hasOtherDay = listOtherDays(overlappingCandidate, readings).some(
     (day) =>
       !otherPeople.some((person) => spansOverlap(person, day)) &&
-      (rival.needsNeighbor || shareClause(day, name, chart)),
+      (overlappingCandidate.needsNeighbor || shareClause(day, name, chart)),
   );
   if (chart.hasItemBefore('dayCue', name.start)) {
-    return hasOtherDay && rival.end === name.end && otherPeople.length === 0;
+    return hasOtherDay && overlappingCandidate.end === name.end && otherPeople.length === 0;
   }
   if (otherPeople.length === 0) return true;
 
@@ -54,14 +56,17 @@ function isPersonMeant(name: Candidate, rival: Candidate, readings: Readings): b
     ...chart.listItemsBefore('dayLink', name.start),
   ];
   const continuesDays = links.some((link) => chart.hasItemBefore('day', link.start));
-  if (continuesDays && (!hasOtherDay || (!chart.hasItemBefore('and', name.start) && rival.end > name.end))) {
+  if (
+    continuesDays &&
+    (!hasOtherDay || (!chart.hasItemBefore('and', name.start) && overlappingCandidate.end > name.end))
+  ) {
     return false;
   }
-  return hasOtherDay || (rival.end === name.end && chart.hasItemAt('month', name.start));
+  return hasOtherDay || (overlappingCandidate.end === name.end && chart.hasItemAt('month', name.start));
 }
 
 /** "Mañana" is the preset when the day is said elsewhere, and is neither listed with it nor the end of a move. */
-function isPresetMeant(name: Candidate, rival: Candidate, readings: Readings): boolean {
+function isPresetMeant(name: Candidate, overlappingCandidate: Candidate, readings: Readings): boolean {
   const { chart, names, others } = readings;
   const isLinked = ({ start }: Span): boolean =>
     [start, ...chart.listItemsBefore('article', start).map((article) => article.start)].some(
@@ -72,30 +77,41 @@ function isPresetMeant(name: Candidate, rival: Candidate, readings: Readings): b
       (other.mention?.type === 'hours' || (other.mention?.type === 'preset' && other.start >= name.end)) &&
       shareClause(other, name, chart),
   );
-  return !isLinked(name) && !hasOtherHours && listOtherDays(rival, readings).some((day) => !isLinked(day));
+  return (
+    !isLinked(name) &&
+    !hasOtherHours &&
+    listOtherDays(overlappingCandidate, readings).some((day) => !isLinked(day))
+  );
 }
 
 function settleHomonym(name: Candidate, readings: Readings): Candidate[] {
-  const rival = readings.others.find((other) => spansOverlap(other, name));
-  if (!rival) return [name];
+  const overlappingCandidate = readings.others.find((other) => spansOverlap(other, name));
+  if (!overlappingCandidate) return [name];
   const isPerson = name.mention?.type === 'person';
   // In "高木 2/9" the 木 is no weekday.
-  if (isPerson && (name.start < rival.start || name.end > rival.end)) return [addScore(name, HOMONYM_SCORE)];
+  if (isPerson && (name.start < overlappingCandidate.start || name.end > overlappingCandidate.end))
+    return [addScore(name, HOMONYM_SCORE)];
   // A preset may be named "2nd shift", which is otherwise ignored.
-  if (!rival.mention && name.start <= rival.start && name.end >= rival.end) {
+  if (
+    !overlappingCandidate.mention &&
+    name.start <= overlappingCandidate.start &&
+    name.end >= overlappingCandidate.end
+  ) {
     return [addScore(name, HOMONYM_SCORE)];
   }
-  if (rival.mention?.type !== 'day') return [addScore(name, isPerson ? 0.1 : 0)];
-  if (name.start === rival.start) {
-    const isMeant = isPerson ? isPersonMeant(name, rival, readings) : isPresetMeant(name, rival, readings);
+  if (overlappingCandidate.mention?.type !== 'day') return [addScore(name, isPerson ? 0.1 : 0)];
+  if (name.start === overlappingCandidate.start) {
+    const isMeant = isPerson
+      ? isPersonMeant(name, overlappingCandidate, readings)
+      : isPresetMeant(name, overlappingCandidate, readings);
     return isMeant ? [addScore(name, HOMONYM_SCORE)] : [];
   }
   // A day with its part splits into the day and a preset, whatever joins them: "lunes por la tarde".
   const dayEnds = readings.chart
-    .listItemsAt('day', rival.start)
+    .listItemsAt('day', overlappingCandidate.start)
     .map((day) => day.end)
     .filter((end) => end <= name.start);
-  const isDayPart = !isPerson && rival.mention.dayPart !== undefined && dayEnds.length > 0;
+  const isDayPart = !isPerson && overlappingCandidate.mention.dayPart !== undefined && dayEnds.length > 0;
   return [addScore(name, isDayPart ? name.start - Math.max(...dayEnds) + 0.4 : 0)];
 }
 

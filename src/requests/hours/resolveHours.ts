@@ -48,7 +48,7 @@ function isWithinLimit(range: TimeRange): boolean {
   return getWallClockMinutes(range) <= MAX_SHIFT_MINUTES;
 }
 
-function containsRange(outer: TimeRange, inner: TimeRange): boolean {
+export function containsRange(outer: TimeRange, inner: TimeRange): boolean {
   const offset = wrapMinutes(toMinutes(inner.start) - toMinutes(outer.start));
   return offset + getWallClockMinutes(inner) <= getWallClockMinutes(outer);
 }

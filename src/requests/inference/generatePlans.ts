@@ -9,7 +9,8 @@ import type { LoadedModel } from './modelSession';
 
 /**
  * llama.rn reports probabilities after temperature, so temperature 0 reports only 1 and 0. A low
- * temperature is greedy except in a near tie, and `recoverProbabilities` undoes it.
+ * temperature is greedy except in a near tie, and `recoverProbabilities` undoes it. The seed is fixed so
+ * that a text always gives the same proposal.
  */
 const SAMPLING: SamplingParams = {
   temperature: 0.1,
@@ -83,6 +84,27 @@ function requirePlan(output: string, labels: readonly Label[]): Plan {
   return plan;
 }
 
+/** Null when `planStart` does not lead to a valid plan within the token budget. */
+async function continuePlan(
+  model: LoadedModel,
+  prompt: string,
+  planStart: string,
+  labels: readonly Label[],
+): Promise<Plan | null> {
+  if (planStart.endsWith(']')) return parsePlan(planStart, labels);
+  return model
+    .runCompletion({
+      ...GREEDY_SAMPLING,
+      prompt: prompt + planStart,
+      grammar: buildContinuationGrammar(labels),
+      n_predict: CONTINUATION_TOKEN_BUDGET,
+    })
+    .then(
+      ({ text }) => parsePlan(planStart + text, labels),
+      () => null,
+    );
+}
+
 async function generateWithOwnModel(
   model: LoadedModel,
   pattern: string,
@@ -90,16 +112,15 @@ async function generateWithOwnModel(
 ): Promise<GeneratedPlans> {
   const labels = mentions.map((mention) => mention.label);
   const prompt = pattern + MARKERS.promptEnd;
-  const continuePlan = (
-    planStart: string,
-    grammar: string,
-    sampling: SamplingParams,
-  ): Promise<CompletionResult> =>
-    model.runCompletion({ ...sampling, prompt: prompt + planStart, grammar, n_predict: MAX_PLAN_TOKENS });
 
   // A cached token has attended to the rest of its own prompt, so it is not valid for another prompt.
   await model.clearCache();
-  const result = await continuePlan('', buildPlanGrammar(mentions), SAMPLING);
+  const result = await model.runCompletion({
+    ...SAMPLING,
+    prompt,
+    grammar: buildPlanGrammar(mentions),
+    n_predict: MAX_PLAN_TOKENS,
+  });
   const best = requirePlan(result.text, labels);
   const tokens = getOutputTokens(result);
   const branches = listBranches(tokens, labels);
@@ -113,10 +134,7 @@ async function generateWithOwnModel(
       ...tokens.slice(0, branch.tokenIndex).map(({ content }) => content),
       branch.token,
     ].join('');
-    const rest = planStart.endsWith(']')
-      ? null
-      : await continuePlan(planStart, buildContinuationGrammar(labels), GREEDY_SAMPLING).catch(() => null);
-    branch.plan = parsePlan(planStart + (rest?.text ?? ''), labels);
+    branch.plan = await continuePlan(model, prompt, planStart, labels);
   }
   return { best, branches };
 }

@@ -13,7 +13,7 @@ export const REQUEST_TIMEOUT_MS = 20_000;
 /** The `general.name` of our own model. Any other file is treated as a general instruction-tuned model. */
 export const OWN_MODEL_NAME = 'shift-reader';
 
-/** Our model attends in both directions over its prompt, so the prompt has to fit one batch. */
+/** Our model attends in both directions over its prompt, so the prompt must fit one batch or llama.cpp aborts. */
 export const OWN_CONTEXT_PARAMS: LlamaContextParams = {
   n_ctx: 768,
   n_batch: 768,

@@ -189,7 +189,7 @@ export const de: WordTable = {
     shiftWords: '(s)schicht, (s)schichten, (s)dienst, dienste',
     presetEndings: 'e, en, es, s',
   },
-  soundAlikes: { j: 'i', ae: 'a', oe: 'o', ue: 'u', ai: 'ei', ay: 'ei', dt: 't' },
+  phoneticRules: { j: 'i', ae: 'a', oe: 'o', ue: 'u', ai: 'ei', ay: 'ei', dt: 't' },
   shiftNames: {
     early: 'früh, frueh, fruehschicht, fruehdienst',
     day: 'tagdienst, tagschicht',

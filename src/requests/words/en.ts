@@ -203,7 +203,7 @@ export const en: WordTable = {
     shiftWords: 'shift(s), duty, turn, the',
     presetEndings: 's, es, y, ies, ys, e, ing',
   },
-  soundAlikes: { ai: 'a', ay: 'a', ea: 'i', ei: 'i' },
+  phoneticRules: { ai: 'a', ay: 'a', ea: 'i', ei: 'i' },
   shiftNames: {
     early: 'early, earlies',
     morning: 'morning(s)',

@@ -185,7 +185,7 @@ export const es: WordTable = {
     shiftWords: 'turno(s), jornada, horario, guardia, de, del, la, el',
     presetEndings: 's, es, o, a, os, as',
   },
-  soundAlikes: { ce: 'se', ci: 'si', j: '', h: '', v: 'b', ll: 'y', qu: 'k' },
+  phoneticRules: { ce: 'se', ci: 'si', j: '', h: '', v: 'b', ll: 'y', qu: 'k' },
   shiftNames: {
     morning: 'mañana(s), la mañana, matutino, matinal',
     day: 'diurno, día',

@@ -172,7 +172,7 @@ export const fr: WordTable = {
     shiftWords: 'service, poste, équipe, quart, horaire, garde, de, du, le, la',
     presetEndings: 's, e, es, ée',
   },
-  soundAlikes: {
+  phoneticRules: {
     eau: 'o',
     au: 'o',
     ot$: 'o',

@@ -45,7 +45,7 @@ export interface Lexicon {
   words: Set<string>;
   lists: Record<ListName, Set<string>>;
   shiftNameByPhrase: Map<string, string>;
-  soundAlikes: [spelling: string, replacement: string][];
+  phoneticRules: [spelling: string, replacement: string][];
 }
 
 function expandSpellings(phrase: string): string[] {
@@ -106,7 +106,7 @@ function buildLexicon(language: Language): Lexicon {
     words: new Set(entries.flatMap((entry) => entry.phrase.split(' '))),
     lists: Object.fromEntries(lists) as Lexicon['lists'],
     shiftNameByPhrase: new Map(shiftNames),
-    soundAlikes: Object.entries(table.soundAlikes ?? {}),
+    phoneticRules: Object.entries(table.phoneticRules ?? {}),
   };
 }
 

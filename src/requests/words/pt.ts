@@ -169,7 +169,7 @@ export const pt: WordTable = {
     shiftWords: 'turno, plantão, horário, escala, de, da, do',
     presetEndings: 's, o, a, os, as',
   },
-  soundAlikes: { ce: 'se', ci: 'si', ge: 'je', gi: 'ji', h: '' },
+  phoneticRules: { ce: 'se', ci: 'si', ge: 'je', gi: 'ji', h: '' },
   shiftNames: {
     morning: 'manhã(s), matutino',
     day: 'diurno',

@@ -147,7 +147,7 @@ export const tr: WordTable = {
     shiftWords: 'vardiya, vardiyası, nöbet, nöbeti, mesai, mesaisi',
     presetEndings: 'a, e, ya, ye, da, de, ta, te, ci, cu, i, yi, leri, ları, dan, den',
   },
-  soundAlikes: { b$: 'p', d$: 't' },
+  phoneticRules: { b$: 'p', d$: 't' },
   shiftNames: {
     morning: 'sabah, sabahçı',
     day: 'gündüz',

@@ -203,7 +203,7 @@ export interface WordTable {
   markers: Partial<Record<Marker, Phrases>>;
   lists: Partial<Record<ListName, Phrases>>;
   /** Spellings that dictation confuses in names, and the one that stands for each. `$` is the end of the name. */
-  soundAlikes?: Record<string, string>;
+  phoneticRules?: Record<string, string>;
   /** Words for the same shift, so that "noite" finds a preset named "Noturno". */
   shiftNames: Partial<Record<ShiftName, Phrases>>;
 }

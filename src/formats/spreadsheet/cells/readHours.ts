@@ -1,7 +1,7 @@
 import { isMonthFirst } from '../../../requests/days/regions';
 import { spansOverlap } from '../../../requests/find/candidates';
 import { getLiteralMinutes } from '../../../requests/hours/clockReadings';
-import { resolveRange } from '../../../requests/hours/resolveHours';
+import { containsRange, resolveRange } from '../../../requests/hours/resolveHours';
 import type { SpokenTime } from '../../../requests/mentions';
 import { MAX_SHIFT_MINUTES } from '../../../schedule/limits';
 import { getWallClockMinutes, toMinutes } from '../../../schedule/times';
@@ -9,7 +9,7 @@ import type { TimeRange } from '../../../schedule/types';
 import type { Entry, ParseContext } from '../types';
 import { matchWords } from '../words/sheetWords';
 import { getRemainder, isEveningWord, parseCell, selectLongest } from './parseCell';
-import { containsRange, areRangesOverlapping } from './ranges';
+import { areRangesOverlapping } from './ranges';
 import { readDayLabel } from './readDayLabel';
 import { removeNextDayMarks } from './readTime';
 

@@ -1,7 +1,7 @@
-import { resolveRange } from '../../../requests/hours/resolveHours';
+import { containsRange, resolveRange } from '../../../requests/hours/resolveHours';
 import type { TimeRange } from '../../../schedule/types';
 import { type CellReader, hasCodeShape, isAmount } from '../cells/cellReader';
-import { containsRange, areRangesOverlapping } from '../cells/ranges';
+import { areRangesOverlapping } from '../cells/ranges';
 import { isErrorValue } from '../cells/readEntry';
 import { resolveRanges, type WrittenRange } from '../cells/readHours';
 import type { Cell } from '../grid/grid';

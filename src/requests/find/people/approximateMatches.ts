@@ -20,9 +20,9 @@ function findSimilarParts(scanner: NameScanner, spelling: string, word: Word): N
   const isOwnName = isKnownName(scanner, spelling) || isKnownName(scanner, word.text);
   if (homophones.length > 0 || isOwnName) return homophones;
 
-  const slips =
+  const typoMatches =
     team.partsByInitial.get(spelling.charAt(0))?.filter(({ text }) => isSlipOf(spelling, text)) ?? [];
-  if (slips.length > 0 || spelling.length < MIN_LOOSE_MATCH_LENGTH || !mainLexicon) return slips;
+  if (typoMatches.length > 0 || spelling.length < MIN_LOOSE_MATCH_LENGTH || !mainLexicon) return typoMatches;
   return findPartsByLooseSound(team, spelling, mainLexicon);
 }
 

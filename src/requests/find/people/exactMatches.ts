@@ -27,7 +27,7 @@ function matchWordPair({ text, team }: NameScanner, word: Word): NameMatch[] {
 }
 
 /** Without spaces a name's letters also occur inside other words, and the shorter the name, the more often. */
-function standsAlone(scanner: NameScanner, part: NamePart, word: Word, span: Span): boolean {
+function isStandalone(scanner: NameScanner, part: NamePart, word: Word, span: Span): boolean {
   const { text, chart, lexicons } = scanner;
   const { length } = part.text;
   const titled = includeTitles(scanner, span);
@@ -61,7 +61,7 @@ function matchInsideWord(scanner: NameScanner, word: Word): NameMatch[] {
     for (const name of new Set(parts.map((part) => part.text))) {
       const span = { start, end: start + name.length };
       const fittingParts = parts.filter(
-        (part) => part.text === name && standsAlone(scanner, part, word, span),
+        (part) => part.text === name && isStandalone(scanner, part, word, span),
       );
       matches.push(...createMatches(span, fittingParts));
     }

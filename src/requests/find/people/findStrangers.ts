@@ -90,7 +90,7 @@ function scoreContext(scanner: NameScanner, name: Span, selected: readonly Candi
   const isBesideMention = selected.some(
     ({ start, end, mention }) => mention && (start === next || skipSeparators(text, end) === name.start),
   );
-  const clues: [isPresent: boolean, score: number][] = [
+  const features: [isPresent: boolean, score: number][] = [
     [isKnownName(scanner, text.folded.slice(name.start, name.end)), 3],
     [includeTitles(scanner, name).hasTitle, 3],
     [!selected.some(({ mention }) => mention?.type === 'person'), 1],
@@ -99,7 +99,7 @@ function scoreContext(scanner: NameScanner, name: Span, selected: readonly Candi
     [isSentenceStart(text, name.start) || getTokenBefore(text, name.start) === ',', 0.5],
     [isBesideMention, 0.5],
   ];
-  return clues.reduce((sum, [isPresent, score]) => (isPresent ? sum + score : sum), 0);
+  return features.reduce((sum, [isPresent, score]) => (isPresent ? sum + score : sum), 0);
 }
 
 function listSimilarMembers({ team }: NameScanner, name: string): string[] {

@@ -107,8 +107,8 @@ export function reduceSoundKey(soundKey: string, script: Script): string {
 }
 
 /** A looser key, equal for the spellings that one language pronounces alike: Javier and Havier. */
-export function getLooseSoundKey(word: string, { soundAlikes }: Lexicon): string {
-  const respelled = soundAlikes.reduce(
+export function getLooseSoundKey(word: string, { phoneticRules }: Lexicon): string {
+  const respelled = phoneticRules.reduce(
     (result, [spelling, replacement]) => result.replaceAll(spelling, replacement),
     `${word}$`,
   );
