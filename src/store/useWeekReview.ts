@@ -4,6 +4,9 @@ import { useAppSelector, useAppStore } from './hooks';
 import { type WeekReview, weekReviewed } from './reviewReducer';
 import { reviewWeek } from './weekReview';
 
+/** Half a frame. */
+const SLICE_DURATION_MS = 8;
+
 /** Reviews the week on screen after each change. Mount it once; `useWeekReview` reads the result. */
 export function useReviewUpdates(): void {
   const store = useAppStore();
@@ -14,12 +17,14 @@ export function useReviewUpdates(): void {
 
   useEffect(() => {
     if (!weeks[firstDate]) return;
-    const slices = reviewWeek(store.getState());
+    const steps = reviewWeek(store.getState());
     let timer: ReturnType<typeof setTimeout> | undefined;
     const scheduleSlice = (): void => {
       timer = setTimeout(() => {
-        const slice = slices.next();
-        if (slice.done) store.dispatch(weekReviewed(slice.value));
+        const deadline = performance.now() + SLICE_DURATION_MS;
+        let step = steps.next();
+        while (!step.done && performance.now() < deadline) step = steps.next();
+        if (step.done) store.dispatch(weekReviewed(step.value));
         else scheduleSlice();
       });
     };

@@ -12,9 +12,6 @@ import type { Problem, WeekReview } from './reviewReducer';
 import type { RootState } from './store';
 import { selectEmployee } from './teamSelectors';
 
-/** About a frame's work on a slow phone. */
-const ROWS_PER_SLICE = 10;
-
 function listRowProblems(state: RootState, employeeId: string | null): Problem[] {
   const shifts = selectRowShifts(state, employeeId);
   const findings = selectRowFindings(state, employeeId);
@@ -30,7 +27,7 @@ function listRowProblems(state: RootState, employeeId: string | null): Problem[]
   ];
 }
 
-/** Totals and problems of the week on screen. It yields between slices of rows, so that a large team never delays a tap. */
+/** Totals and problems of the week on screen. It yields before each row, so that a large team never delays a tap. */
 export function* reviewWeek(state: RootState): Generator<void, WeekReview> {
   const review: WeekReview = {
     firstDate: state.calendar.firstDate,
@@ -39,8 +36,8 @@ export function* reviewWeek(state: RootState): Generator<void, WeekReview> {
     paidMinutes: 0,
     labourCost: null,
   };
-  for (const [index, employeeId] of selectRowIds(state).entries()) {
-    if (index > 0 && index % ROWS_PER_SLICE === 0) yield;
+  for (const employeeId of selectRowIds(state)) {
+    yield;
     review.problems.push(...listRowProblems(state, employeeId));
     const employee = selectEmployee(state, employeeId);
     const paidMinutes = selectRowMinutes(state, employeeId);
