@@ -13,6 +13,7 @@ import {
   type UnusedPerson,
 } from '../proposal';
 import { expandSteps, type ExpandedStep } from './expandSteps';
+import { findEvidentReading } from './findEvidentReading';
 import { resolveSteps } from './resolveSteps';
 import { findAnswer, listSpans, type Scope } from './scope';
 import { listCopyDates } from './stepDays';
@@ -125,27 +126,13 @@ export async function resolveDraft(
     };
   });
 
-  const settledLine = unsureLines.find(
-    ({ question }) => new Set(question.options.map(describeOutcome)).size === 1,
-  );
-  if (settledLine) {
-    return resolveDraft(
-      answerQuestion(draft, settledLine.id, { kind: 'reading', optionIndex: 0 }),
-      context,
-      loadShifts,
-    );
+  for (const { id, question } of unsureLines) {
+    const optionIndex = findEvidentReading(question.options);
+    if (optionIndex !== undefined) {
+      return resolveDraft(answerQuestion(draft, id, { kind: 'reading', optionIndex }), context, loadShifts);
+    }
   }
   const lines = applyEdits(draft, [...sureLines, ...unsureLines]);
   const proposal = { draft, detectedLang: draft.detectedLang, lines, unusedPeople: listUnusedPeople(draft) };
   return { status: 'read', proposal };
-}
-
-/** Equal for readings that would leave the same calendar, which need no question. */
-function describeOutcome(lines: readonly OperationLine[]): string {
-  return lines
-    .map(({ operation: { action, employeeRef, otherEmployeeRef, mode, date, start, end, status } }) =>
-      [action, employeeRef, otherEmployeeRef, mode, date, start, end, status].join(),
-    )
-    .sort()
-    .join();
 }
