@@ -137,6 +137,7 @@ test.each<[Language, string, string]>([
   ['it', 'Ana\ngi 9-13\nve 14-19', 'Ana, 01-14, 09:00-13:00, 01-15, 14:00-19:00'],
   ['tr', "Ana bu gece 22'de çıksın", 'Ana, 01-13, 22:00'],
   ['ar', 'Ana تقعد لحد خمسة', 'Ana, 05:00'],
+  ['tr', "Ana 10'dan itibaren 5 saat", 'Ana, 10:00, 300 minutes'],
   ['zh', 'Ana明后天休息', 'Ana, 01-14 01-15'],
 ])('%s: reads the shorthand in %j', (language, text, expected) => {
   expect(describeMentions(text, createRequestContext(language, { team }))).toBe(expected);

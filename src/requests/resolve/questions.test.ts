@@ -149,7 +149,7 @@ test.each([
   [[ANA_FRIDAY], ['?reading']],
 ])('considers a move only when there is a shift to move: %j', async (shifts, expected) => {
   const unsureParts = [[[['move', 'P1', 'D2', 'D3', 'H4']], [['shift', 'P1', 'D2', 'until', 'D3', 'H4']]]];
-  const { lines } = await resolveRow('[P1 Ana] from Friday to Saturday, 8 to 4 => none', {
+  const { lines } = await resolveRow('[P1 Ana] from Friday to Saturday, 8 to 16 => none', {
     shifts,
     unsureParts,
   });

@@ -56,6 +56,9 @@ function readLinkedTimes(
   chart: Chart,
 ): Values['hours'] | null {
   if (isDateBeforeTime(from, link, to, chart) || isLengthBeforeTime(from, link, to, chart)) return null;
+  // "10'dan itibaren 5 saat" is a start and a length.
+  const startsLength = to.isWeak && chart.hasItemAt('length', to.start);
+  if (startsLength && chart.hasItemAt('trailingFrom', link.start)) return null;
   return from.isWeak && link.isWeak ? null : joinTimes(from, to, chart);
 }
 
