@@ -15,6 +15,7 @@ test('11. Language', async ({ page }) => {
   await pressButton(page, 'Settings');
   await pressButton(page, /^Language/);
   await pressButton(page, '日本語');
+  await page.getByText('Deutsch').waitFor({ state: 'detached' });
   await page.getByLabel(/back$/).click();
 
   await expect(getButton(page, /1月11日 – 17日/)).toBeVisible();
