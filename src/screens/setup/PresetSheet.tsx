@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { type Formatter, REFERENCE_SUNDAY } from '../../i18n/formatter';
+import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
+import { containsRange } from '../../requests/hours/resolveHours';
 import { deletePreset, savePreset } from '../../schedule/edits/setupEdits';
 import { MAX_SHIFT_MINUTES } from '../../schedule/limits';
-import { isBreakInside } from '../../schedule/shifts';
 import { getWallClockMinutes } from '../../schedule/times';
 import type { Preset, TimeRange } from '../../schedule/types';
 import { DEFAULT_HOURS, guessBreakHours } from '../../schedule/usualHours';
@@ -27,10 +27,7 @@ function findTimesError(
 ): string | null {
   const minutes = getWallClockMinutes(hours);
   if (minutes > MAX_SHIFT_MINUTES) return t('finding.tooLong', { duration: formatDuration(minutes) });
-  const date = REFERENCE_SUNDAY;
-  return breakRange && !isBreakInside({ ...breakRange, date }, { ...hours, date })
-    ? t('setup.breakOutside')
-    : null;
+  return breakRange && !containsRange(hours, breakRange) ? t('setup.breakOutside') : null;
 }
 
 export function PresetSheet({ preset }: { preset?: Preset }): ReactNode {
