@@ -1,20 +1,20 @@
-import { type HoursClues, resolveNewEdge, resolveRange, resolveStartAndLength } from './resolveHours';
+import { type HoursContext, resolveNewEdge, resolveRange, resolveStartAndLength } from './resolveHours';
 import { createRequestContext } from '../../../test/support/mentions';
 import { findMentions } from '../find/findMentions';
 
-const NO_CLUES: HoursClues = { presets: [], shifts: [] };
+const EMPTY_HOURS_CONTEXT: HoursContext = { presets: [], shifts: [] };
 
 function parseRange(text: string) {
   return { start: text.slice(0, 5), end: text.slice(6) };
 }
 
-function resolveText(text: string, clues: Partial<HoursClues> = {}) {
+function resolveText(text: string, hoursContext: Partial<HoursContext> = {}) {
   const [mention] = findMentions(text, createRequestContext('en')).mentions;
   if (mention?.type !== 'hours') throw new Error(`text "${text}" has no hours mention`);
-  return resolveRange(mention.from, mention.to, { ...NO_CLUES, ...clues });
+  return resolveRange(mention.from, mention.to, { ...EMPTY_HOURS_CONTEXT, ...hoursContext });
 }
 
-test.each<[string, Partial<HoursClues>, string]>([
+test.each<[string, Partial<HoursContext>, string]>([
   ['10 to 6', {}, '10:00-18:00'],
   ['2 to 10', {}, '14:00-22:00'],
   ['4 to 12', {}, '16:00-00:00'],
@@ -39,8 +39,8 @@ test.each<[string, Partial<HoursClues>, string]>([
   ['2 to 2:30', { breakWithin: [parseRange('22:00-06:00')] }, '02:00-02:30'],
   ['7 to 7:30', { breakWithin: [parseRange('14:00-22:00')] }, '19:00-19:30'],
   ['13 to 2', { breakWithin: [] }, '13:00-14:00'],
-])('resolves "%s" with the clues %j to %s', (text, clues, expected) => {
-  expect(resolveText(text, clues).range).toEqual(parseRange(expected));
+])('resolves "%s" with the context %j to %s', (text, hoursContext, expected) => {
+  expect(resolveText(text, hoursContext).range).toEqual(parseRange(expected));
 });
 
 test('offers the other reading when am or pm was a guess', () => {
@@ -51,15 +51,18 @@ test.each(['10am to 6pm', '10-18', '05:00-12:00'])('offers no other reading of "
   expect(resolveText(text).alternative).toBeNull();
 });
 
-test.each<[number, number, Partial<HoursClues>, string]>([
+test.each<[number, number, Partial<HoursContext>, string]>([
   [8, 360, {}, '08:00-14:00'],
   [3, 480, {}, '15:00-23:00'],
   [1, 30, { breakWithin: [parseRange('22:00-06:00')] }, '01:00-01:30'],
-])('resolves a start at %i for %i minutes with the clues %j to %s', (hour, minutes, clues, expected) => {
-  expect(resolveStartAndLength({ hour, minute: 0 }, minutes, { ...NO_CLUES, ...clues }).range).toEqual(
-    parseRange(expected),
-  );
-});
+])(
+  'resolves a start at %i for %i minutes with the context %j to %s',
+  (hour, minutes, hoursContext, expected) => {
+    expect(
+      resolveStartAndLength({ hour, minute: 0 }, minutes, { ...EMPTY_HOURS_CONTEXT, ...hoursContext }).range,
+    ).toEqual(parseRange(expected));
+  },
+);
 
 test.each<['start' | 'end', string, number, string]>([
   ['end', '09:00-17:00', 8, '09:00-20:00'],

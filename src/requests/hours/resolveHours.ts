@@ -19,7 +19,7 @@ import {
 } from './clockReadings';
 
 /** What settles am or pm when the times themselves do not. */
-export interface HoursClues {
+export interface HoursContext {
   presets: readonly TimeRange[];
   /** That person's shifts, on any day. */
   shifts: readonly TimeRange[];
@@ -85,8 +85,12 @@ function getStartInLooseDayPart(from: SpokenTime, to: SpokenTime | undefined, da
   return getMinutesInDayPart(from, from.hour === 12 || endsByMorning ? 'am' : 'pm');
 }
 
-function listEvidence(from: SpokenTime, to: SpokenTime | undefined, clues: HoursClues): Preference[] {
-  const { presets, shifts, dayPart, breakWithin } = clues;
+function listEvidence(
+  from: SpokenTime,
+  to: SpokenTime | undefined,
+  hoursContext: HoursContext,
+): Preference[] {
+  const { presets, shifts, dayPart, breakWithin } = hoursContext;
   const usualRanges = breakWithin ? [] : [...presets, ...shifts];
   const isLiteralStart: Preference = ({ start }) =>
     from.is24Hour === true && toMinutes(start) === getLiteralMinutes(from);
@@ -109,7 +113,7 @@ function listEndReadings(to: SpokenTime): number[] {
 }
 
 /** The hours from `from` to `to`, whether they were said together or apart. */
-export function resolveRange(from: SpokenTime, to: SpokenTime, clues: HoursClues): HoursReading {
+export function resolveRange(from: SpokenTime, to: SpokenTime, hoursContext: HoursContext): HoursReading {
   const literalRange = createRange(getLiteralMinutes(from), getLiteralMinutes(to));
   // "08:00-08:00" is a 24-hour shift, which the schedule refuses; it must not become a 12-hour one.
   if (
@@ -124,10 +128,10 @@ export function resolveRange(from: SpokenTime, to: SpokenTime, clues: HoursClues
   const ranges = listClockReadings(from).flatMap((start) =>
     listEndReadings(to).map((end) => createRange(start, end)),
   );
-  const isBreak = clues.breakWithin !== undefined;
+  const isBreak = hoursContext.breakWithin !== undefined;
   const minMinutes = isBreak || from.hour < 6 ? 0 : MIN_LIKELY_SHIFT_MINUTES;
   const isShortest: Preference = (range) => getWallClockMinutes(range) <= HALF_DAY;
-  return chooseReading(ranges, listEvidence(from, to, clues), [
+  return chooseReading(ranges, listEvidence(from, to, hoursContext), [
     // "7 to 11 pm"
     (range) => to.dayPart !== undefined && isShortest(range) && getWallClockMinutes(range) >= minMinutes,
     ({ start }) => toMinutes(start) === getConventionalStart(from, to),
@@ -137,9 +141,13 @@ export function resolveRange(from: SpokenTime, to: SpokenTime, clues: HoursClues
   ]);
 }
 
-export function resolveStartAndLength(from: SpokenTime, minutes: number, clues: HoursClues): HoursReading {
+export function resolveStartAndLength(
+  from: SpokenTime,
+  minutes: number,
+  hoursContext: HoursContext,
+): HoursReading {
   const ranges = listClockReadings(from).map((start) => createRange(start, start + minutes));
-  return chooseReading(ranges, listEvidence(from, undefined, clues), [
+  return chooseReading(ranges, listEvidence(from, undefined, hoursContext), [
     ({ start }) => toMinutes(start) === getConventionalStart(from),
   ]);
 }

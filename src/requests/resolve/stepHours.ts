@@ -3,7 +3,7 @@ import type { TimeRange } from '../../schedule/types';
 import {
   resolveRange,
   resolveStartAndLength,
-  type HoursClues,
+  type HoursContext,
   type HoursReading,
 } from '../hours/resolveHours';
 import type { DayPart } from '../mentions';
@@ -50,7 +50,10 @@ export function listUsualHours(target: Target): HoursOption[] {
     .sort((first, second) => countShifts(second) - countShifts(first));
 }
 
-function getClues({ context, calendar, person, day, step }: Target, nearbyDayPart?: DayPart): HoursClues {
+function getHoursContext(
+  { context, calendar, person, day, step }: Target,
+  nearbyDayPart?: DayPart,
+): HoursContext {
   return {
     presets: context.presets,
     shifts: calendar.listSavedWork(person),
@@ -65,7 +68,8 @@ function listBreakOptions(target: Target, label?: Label): HoursOption[] {
   const length = findMention(target, label, 'length');
   const [work] = target.calendar.listWork(target.person, target.day.date);
   return (length ? [length.minutes] : USUAL_BREAK_MINUTES).flatMap((minutes) => {
-    if (time) return resolveStartAndLength(time.time, minutes, getClues(target, time.nearbyDayPart)).range;
+    if (time)
+      return resolveStartAndLength(time.time, minutes, getHoursContext(target, time.nearbyDayPart)).range;
     if (!work) return [];
     const middle = toMinutes(work.start) + getWallClockMinutes(work) / 2;
     const start = middle - (middle % MINUTES_PER_HALF_HOUR);
@@ -83,10 +87,10 @@ function readClockHours(target: Target, [firstLabel, secondLabel]: readonly Labe
   const first = findMention(target, firstLabel, 'hours', 'time');
   const second = findMention(target, secondLabel, 'time', 'length');
   if (!first) return null;
-  const clues = getClues(target, first.nearbyDayPart);
-  if (first.type === 'hours') return resolveRange(first.from, first.to, clues);
-  if (second?.type === 'time') return resolveRange(first.time, second.time, clues);
-  return second ? resolveStartAndLength(first.time, second.minutes, clues) : null;
+  const hoursContext = getHoursContext(target, first.nearbyDayPart);
+  if (first.type === 'hours') return resolveRange(first.from, first.to, hoursContext);
+  if (second?.type === 'time') return resolveRange(first.time, second.time, hoursContext);
+  return second ? resolveStartAndLength(first.time, second.minutes, hoursContext) : null;
 }
 
 function resolveSaidHours(target: Target, labels: readonly Label[]): HoursChoice {
