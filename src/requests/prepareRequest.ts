@@ -8,6 +8,8 @@ import { splitList } from './splitList';
 
 /** What the model reads in one pass. */
 export interface Section {
+  /** The request with the other sections blanked. The spans of `mentions` are into it. */
+  text: string;
   pattern: string;
   /** Numbered from 1 within the section. */
   mentions: LabelledMention[];
@@ -35,6 +37,7 @@ function createSection(
   // Blanking the other sections keeps the offsets of the mentions valid.
   const sectionText = text.replace(/[^ ]/g, (unit, offset: number) => (isInSection(offset) ? unit : ' '));
   return {
+    text: sectionText,
     pattern: buildPattern(sectionText, mentions),
     mentions,
     requestLabels: new Map(mentions.map(({ label }, index) => [label, included[index]?.label])),

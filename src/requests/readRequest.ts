@@ -8,6 +8,7 @@ import type { RequestContext } from './mentions';
 import { MAX_MENTION_COUNT, type Plan } from './plan/vocabulary';
 import { prepareRequest, type Section } from './prepareRequest';
 import type { Draft, Interpretation, LoadShifts, ReadResult } from './proposal';
+import { getPlausibility } from './resolve/plausibility';
 import { resolveDraft } from './resolve/resolveDraft';
 
 export interface ReadOptions {
@@ -19,11 +20,15 @@ export interface ReadOptions {
 
 async function readSection(
   model: LoadedModel,
-  { pattern, mentions, requestLabels }: Section,
+  { text, pattern, mentions, requestLabels }: Section,
   context: RequestContext,
+  loadShifts: LoadShifts,
 ): Promise<Interpretation> {
-  const plans = await generatePlans(model, pattern, mentions);
-  const { sureSteps, unsureParts } = interpretPlans(plans, createEffectLister(mentions, context));
+  const scope = { draft: { text, mentions, answers: {} }, context };
+  const plans = await generatePlans(model, pattern, mentions, (plan) =>
+    getPlausibility(scope, plan, loadShifts),
+  );
+  const { sureSteps, unsureParts } = interpretPlans(plans, createEffectLister(scope));
   const relabelPlan = (plan: Plan): Plan =>
     plan.map((step) => step.map((word) => requestLabels.get(word) ?? word));
   return {
@@ -35,7 +40,7 @@ async function readSection(
 async function readDraft(
   text: string,
   context: RequestContext,
-  { session, signal }: ReadOptions,
+  { session, signal, loadShifts }: ReadOptions,
 ): Promise<Draft> {
   if (countCharacters(text) > MAX_REQUEST_LENGTH) {
     throw new RequestError('tooLong', `text exceeds ${MAX_REQUEST_LENGTH} characters`);
@@ -47,7 +52,8 @@ async function readDraft(
 
   const interpretations: Interpretation[] = [];
   await session.runTask(async (model) => {
-    for (const section of sections) interpretations.push(await readSection(model, section, context));
+    for (const section of sections)
+      interpretations.push(await readSection(model, section, context, loadShifts));
   }, signal);
   return {
     text,

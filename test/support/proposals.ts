@@ -27,10 +27,10 @@ function parseShift(text) {
 }
 
 /**
- * Resolves a row in the notation of the training examples, as if the model had given its plan.
+ * The draft of a row in the notation of the training examples, as if the model had given its plan.
  * Today is Wednesday 13 January 2027.
  */
-export async function resolveRow(
+export function prepareRow(
   row,
   { team = createTeam(['Ana', 'Ben', 'Carla']), shifts = [], unsureParts = [] } = {},
 ) {
@@ -41,6 +41,11 @@ export async function resolveRow(
       .filter((shift) => employeeIds.includes(shift.employeeId) && isDateInRange(shift.date, range));
   const { text, mentions, plan } = alignExample(parseExample(row), context);
   const draft = { text, detectedLang: 'en', mentions, sureSteps: plan, unsureParts, answers: {}, edits: {} };
+  return { draft, context, loadShifts };
+}
+
+export async function resolveRow(row, options) {
+  const { draft, context, loadShifts } = prepareRow(row, options);
   const result = await resolveDraft(draft, context, loadShifts);
   const resolveAgain = async (changedDraft) =>
     (await resolveDraft(changedDraft, context, loadShifts)).proposal;

@@ -1,6 +1,6 @@
 import type { Plan } from '../plan/vocabulary';
 import type { Interpretation } from '../proposal';
-import type { Branch, GeneratedPlans } from './generatePlans';
+import type { WeightedPlan } from './generatePlans';
 
 /** A step with less support than this becomes a question. */
 const MIN_CONFIDENCE = 0.85;
@@ -19,49 +19,9 @@ function createCoverageTest(plan: Plan, listEffects: ListEffects): (step: readon
   return (step) => listEffects(step).every((effect) => effects.has(effect));
 }
 
-/** The probability that none of `branches` is taken. Branches at one index exclude each other. */
-function getProbabilityOfNone(branches: readonly Branch[]): number {
-  const totalByIndex = new Map<number, number>();
-  for (const { tokenIndex, probability } of branches) {
-    totalByIndex.set(tokenIndex, (totalByIndex.get(tokenIndex) ?? 0) + probability);
-  }
-  return [...totalByIndex.values()].reduce((product, total) => product * (1 - total), 1);
-}
-
-/** The step that a branch changes first, or `plan.length` when it starts a further step. */
-function getStepIndex(plan: Plan, { tokenIndex, token }: Branch): number {
-  const stepIndexByToken = plan.flatMap((step, stepIndex) => step.map(() => stepIndex));
-  const extendsPreviousWord = token.startsWith(',');
-  return stepIndexByToken[extendsPreviousWord ? tokenIndex - 1 : tokenIndex] ?? plan.length;
-}
-
-/** Splits the best plan into the steps that its branches agree with and competing readings of the rest. */
-export function interpretPlans({ best, branches }: GeneratedPlans, listEffects: ListEffects): Interpretation {
-  const isInBest = createCoverageTest(best, listEffects);
-  const confidences = best.map((step, stepIndex) =>
-    getProbabilityOfNone(
-      branches.filter((branch) =>
-        branch.plan
-          ? !createCoverageTest(branch.plan, listEffects)(step)
-          : getStepIndex(best, branch) === stepIndex,
-      ),
-    ),
-  );
-  const additions = branches.filter(
-    (branch) =>
-      branch.plan !== null &&
-      !branch.plan.every(isInBest) &&
-      best.every(createCoverageTest(branch.plan, listEffects)),
-  );
-  const isEveryStepSure = confidences.every((confidence) => confidence >= MIN_CONFIDENCE);
-  if (isEveryStepSure && getProbabilityOfNone(additions) >= MIN_COMPLETENESS)
-    return { sureSteps: best, unsureParts: [] };
-
-  const sureSteps = best.filter(
-    (_, index) => isEveryStepSure || (confidences[index] ?? 0) >= MIN_CONFIDENCE_BESIDE_DOUBT,
-  );
+/** The distinct remainders of `plans` without `sureSteps`. A lone remainder is set against no change. */
+function listReadings(plans: readonly Plan[], sureSteps: Plan, listEffects: ListEffects): Plan[] {
   const isInSureSteps = createCoverageTest(sureSteps, listEffects);
-  const plans = [best, ...branches.map((branch) => branch.plan).filter((plan) => plan !== null)];
   const readingByEffects = new Map<string, Plan>();
   for (const plan of plans) {
     const reading = plan.filter((step) => !isInSureSteps(step));
@@ -69,6 +29,33 @@ export function interpretPlans({ best, branches }: GeneratedPlans, listEffects: 
     if (!readingByEffects.has(key)) readingByEffects.set(key, reading);
   }
   if (readingByEffects.size === 1) readingByEffects.set('', []);
-  const readings = [...readingByEffects.values()].slice(0, MAX_READING_COUNT);
+  return [...readingByEffects.values()].slice(0, MAX_READING_COUNT);
+}
+
+/** Splits the likeliest plan into the steps that the others agree with and competing readings of the rest. */
+export function interpretPlans(plans: readonly WeightedPlan[], listEffects: ListEffects): Interpretation {
+  const rankedPlans = plans
+    .map((weighted) => ({ ...weighted, hasStep: createCoverageTest(weighted.plan, listEffects) }))
+    .sort((first, second) => second.weight - first.weight);
+  const [best] = rankedPlans;
+  if (!best) throw new RangeError('plans must not be empty');
+  const getSupport = (rivals: readonly WeightedPlan[]): number =>
+    best.weight / rivals.reduce((sum, { weight }) => sum + weight, best.weight);
+
+  const confidences = best.plan.map((step) =>
+    getSupport(rankedPlans.filter(({ hasStep }) => !hasStep(step))),
+  );
+  const longerPlans = rankedPlans.filter(
+    ({ plan, hasStep }) => best.plan.every(hasStep) && !plan.every(best.hasStep),
+  );
+  const isEveryStepSure = confidences.every((confidence) => confidence >= MIN_CONFIDENCE);
+  if (isEveryStepSure && getSupport(longerPlans) >= MIN_COMPLETENESS)
+    return { sureSteps: best.plan, unsureParts: [] };
+
+  const sureSteps = best.plan.filter(
+    (_, index) => isEveryStepSure || (confidences[index] ?? 0) >= MIN_CONFIDENCE_BESIDE_DOUBT,
+  );
+  const completePlans = rankedPlans.filter(({ isComplete }) => isComplete).map(({ plan }) => plan);
+  const readings = listReadings(completePlans, sureSteps, listEffects);
   return { sureSteps, unsureParts: readings.length > 1 ? [readings] : [] };
 }

@@ -29,7 +29,7 @@ export const MAX_TOKENS_PER_CONTEXT = 300;
 
 export interface LoadedModel {
   isGeneral: boolean;
-  /** Rejects unless the output is complete. */
+  /** Rejects when the completion is stopped or runs out of context. */
   runCompletion(params: CompletionParams): Promise<CompletionResult>;
   clearCache(): Promise<void>;
 }
@@ -125,8 +125,8 @@ export class ModelSession {
       throw new RequestError('invalidOutput', 'completion failed', { cause });
     });
     this.tokenCount = result.completion_probabilities?.length ?? 0;
-    if (!result.stopped_eos || result.interrupted || result.truncated) {
-      throw new RequestError('invalidOutput', 'completion ended before the end-of-sequence token');
+    if (result.interrupted || result.truncated) {
+      throw new RequestError('invalidOutput', 'completion was interrupted or truncated');
     }
     return result;
   }

@@ -1,12 +1,11 @@
-import type { RequestContext } from '../mentions';
-import type { LabelledMention } from '../pattern';
 import { parseStep } from '../plan/step';
+import type { Scope } from '../resolve/scope';
 import { resolveStepDays } from '../resolve/stepDays';
 import type { ListEffects } from './interpretPlans';
 
 /** A step has one effect for each of its people on each of its dates. */
-export function createEffectLister(mentions: LabelledMention[], context: RequestContext): ListEffects {
-  const firstLabels = new Map(mentions.map(({ label, firstLabel }) => [label, firstLabel]));
+export function createEffectLister(scope: Scope): ListEffects {
+  const firstLabels = new Map(scope.draft.mentions.map(({ label, firstLabel }) => [label, firstLabel]));
   const effectsByStep = new Map<string, string[]>();
 
   function listEffects(words: readonly string[]): string[] {
@@ -15,7 +14,7 @@ export function createEffectLister(mentions: LabelledMention[], context: Request
     const isGroup = isEveryone || action === 'swap' || action === 'cover';
     const group = action === 'cover' ? step.people : [...step.people].sort();
     const subjects = isGroup ? [group] : step.people;
-    const days = resolveStepDays({ draft: { mentions, answers: {} }, context }, step);
+    const days = resolveStepDays(scope, step);
     const dates = days.length === 0 ? [null] : days.map(({ sourceDate, date }) => [sourceDate, date]);
     const hours = step.hours.length === 0 ? [null] : step.hours;
     // `isAdditional` is left out, because the line itself offers Replace or Add.

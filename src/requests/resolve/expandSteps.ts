@@ -1,5 +1,6 @@
 import { listRunLabels, parseStep, type DayRun, type Step } from '../plan/step';
 import { getLabelType, type Action, type Label, type Plan } from '../plan/vocabulary';
+import { findInheritedFrame } from './inheritedFrames';
 import { resolveSubjects, type Person } from './people';
 import { findAnswer, findMention, type Scope } from './scope';
 import { resolveStepDays, type StepDay } from './stepDays';
@@ -49,6 +50,13 @@ function frameExceptedDays(scope: Scope, step: Step, steps: readonly Step[]): St
   return owner ? { ...step, within: owner.within.length > 0 ? owner.within : owner.days } : step;
 }
 
+/** Under "Rota 15-19 March", a Saturday is left without the frame, since the frame has none. */
+function inheritFrame(scope: Scope, step: Step, steps: readonly Step[]): Step {
+  const frame = findInheritedFrame(scope.draft, step, steps);
+  const framedStep = { ...step, within: [{ first: frame }] };
+  return frame && resolveStepDays(scope, framedStep).length > 0 ? framedStep : step;
+}
+
 /** In "Ana is off Monday to Wednesday, Ben covers those three days" the count refers back. */
 function findReferencedDays(step: Step, saidDays: StepDay[], previousDays: StepDay[]): StepDay[] {
   const [run, secondRun] = step.days;
@@ -60,7 +68,7 @@ function findReferencedDays(step: Step, saidDays: StepDay[], previousDays: StepD
 export function expandSteps(scope: Scope, plan: Plan, idPrefix: string): ExpandedStep[] {
   let previousDays: StepDay[] = [];
   return normalizeSteps(plan.map(parseStep)).map((saidStep, index, steps) => {
-    const step = frameExceptedDays(scope, saidStep, steps);
+    const step = inheritFrame(scope, frameExceptedDays(scope, saidStep, steps), steps);
     const id = `${idPrefix}.${index}`;
     const people = resolveSubjects(scope, step);
     // In "Ana is sick, Ben covers" both steps are about one day of Ana's.
@@ -71,4 +79,10 @@ export function expandSteps(scope: Scope, plan: Plan, idPrefix: string): Expande
     const days = saidDays.length === 0 && answer ? [{ date: answer.date, labels: [] }] : saidDays;
     return { id, step, people, days, dayQuestionId };
   });
+}
+
+export function countOperations(steps: readonly ExpandedStep[]): number {
+  const countTargets = ({ step, people, days }: ExpandedStep): number =>
+    people.length * Math.max(1, days.length) * Math.max(1, step.hours.length);
+  return steps.reduce((total, step) => total + countTargets(step), 0);
 }

@@ -1,5 +1,3 @@
-import { DAYS_PER_WEEK, expandRange, getEnclosingRange } from '../../schedule/dates';
-import type { ShiftSummary } from '../../schedule/types';
 import type { RequestContext } from '../mentions';
 import {
   answerQuestion,
@@ -12,15 +10,12 @@ import {
   type UnsureLine,
   type UnusedPerson,
 } from '../proposal';
-import { expandSteps, type ExpandedStep } from './expandSteps';
-import { findEvidentReading } from './findEvidentReading';
+import { countOperations, expandSteps, type ExpandedStep } from './expandSteps';
+import { haveSameOutcome } from './haveSameOutcome';
+import { loadCalendar } from './loadCalendar';
 import { resolveSteps } from './resolveSteps';
 import { findAnswer, listSpans, type Scope } from './scope';
-import { listCopyDates } from './stepDays';
 import { WorkingCalendar } from './workingCalendar';
-
-/** Shifts this close to a request's dates tell a person's usual hours. */
-const CALENDAR_MARGIN_DAYS = 2 * DAYS_PER_WEEK;
 
 interface UnsurePart {
   id: string;
@@ -36,35 +31,6 @@ function expandUnsureParts(scope: Scope, { unsureParts }: Draft): UnsurePart[] {
     const answer = findAnswer(scope, id, 'reading');
     return { id, labels: plans.flat(2), readings, chosenReading: answer && readings[answer.optionIndex] };
   });
-}
-
-function countOperations(steps: readonly ExpandedStep[]): number {
-  const countTargets = ({ step, people, days }: ExpandedStep): number =>
-    people.length * Math.max(1, days.length) * Math.max(1, step.hours.length);
-  return steps.reduce((total, step) => total + countTargets(step), 0);
-}
-
-async function loadCalendar(
-  scope: Scope,
-  steps: readonly ExpandedStep[],
-  loadShifts: LoadShifts,
-): Promise<readonly ShiftSummary[]> {
-  const { draft, context } = scope;
-  const employeeIds = new Set([
-    ...steps.flatMap(({ people }) => people.flatMap((person) => person.employeeId ?? [])),
-    ...draft.mentions.flatMap((mention) => (mention.type === 'person' ? mention.employeeIds : [])),
-    ...Object.values(draft.answers).flatMap((answer) =>
-      answer.kind === 'person' ? (answer.employeeId ?? []) : [],
-    ),
-  ]);
-  if (steps.length === 0 || employeeIds.size === 0) return [];
-  const dates = steps.flatMap(({ step, days }) =>
-    days.flatMap(({ date, sourceDate = date }) => [date, sourceDate, ...listCopyDates(scope, step, date)]),
-  );
-  return loadShifts(
-    [...employeeIds],
-    expandRange(getEnclosingRange([context.today, ...dates]), CALENDAR_MARGIN_DAYS),
-  );
 }
 
 function applyEdits({ edits }: Draft, lines: readonly ProposalLine[]): ProposalLine[] {
@@ -126,11 +92,10 @@ export async function resolveDraft(
     };
   });
 
-  for (const { id, question } of unsureLines) {
-    const optionIndex = findEvidentReading(question.options);
-    if (optionIndex !== undefined) {
-      return resolveDraft(answerQuestion(draft, id, { kind: 'reading', optionIndex }), context, loadShifts);
-    }
+  const settledLine = unsureLines.find(({ question }) => haveSameOutcome(question.options));
+  if (settledLine) {
+    const settledDraft = answerQuestion(draft, settledLine.id, { kind: 'reading', optionIndex: 0 });
+    return resolveDraft(settledDraft, context, loadShifts);
   }
   const lines = applyEdits(draft, [...sureLines, ...unsureLines]);
   const proposal = { draft, detectedLang: draft.detectedLang, lines, unusedPeople: listUnusedPeople(draft) };

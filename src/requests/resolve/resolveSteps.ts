@@ -4,12 +4,12 @@ import type { Step } from '../plan/step';
 import type { Action } from '../plan/vocabulary';
 import type { OperationLine } from '../proposal';
 import { resolveAdjustment } from './adjustLines';
+import { createExceptionTest, isNamedTarget, type IsExcepted } from './exceptions';
 import type { ExpandedStep } from './expandSteps';
-import { resolvePerson, type Person } from './people';
+import { resolvePerson } from './people';
 import { resolveConfirm, resolveDelete, resolveMoveStep, resolveSwap } from './savedShiftLines';
 import type { Scope } from './scope';
 import { resolveBreak, resolveOff, resolveShift } from './setLines';
-import type { StepDay } from './stepDays';
 import { createLine, type Subject, type Target } from './target';
 import type { WorkingCalendar } from './workingCalendar';
 
@@ -48,37 +48,13 @@ function listDayOptions({ context, calendar, person, step }: Subject): IsoDate[]
   return HANDLERS[step.action].needsSavedWork && workedDates.length > 0 ? workedDates : dates;
 }
 
-function isNamedTarget(step: Step, day: StepDay): boolean {
-  return !step.isEveryone && !day.isInSet;
-}
-
-function setsWholeDay({ action, isAdditional, isTentative }: Step): boolean {
-  return (action === 'shift' || action === 'off') && !isAdditional && !isTentative;
-}
-
-function getTargetKey(person: Person, day: StepDay): string {
-  return `${person.employeeId ?? person.key} ${day.date}`;
-}
-
-/** In "9 to 5 all week, Wednesday off" the day that is named is an exception to the set. */
-function listExceptionKeys(steps: readonly ExpandedStep[]): Set<string> {
-  return new Set(
-    steps
-      .filter(({ step }) => setsWholeDay(step))
-      .flatMap(({ step, people, days }) =>
-        days
-          .filter((day) => isNamedTarget(step, day))
-          .flatMap((day) => people.map((person) => getTargetKey(person, day))),
-      ),
-  );
-}
-
 function resolveStep(
   scope: Scope,
-  { id, step, people, days, dayQuestionId }: ExpandedStep,
+  expanded: ExpandedStep,
   calendar: WorkingCalendar,
-  exceptionKeys: ReadonlySet<string>,
+  isExcepted: IsExcepted,
 ): OperationLine[] {
+  const { id, step, people, days, dayQuestionId } = expanded;
   const handler = HANDLERS[step.action];
   const otherLabel = handler.operation === 'swap' ? step.people[1] : step.like?.person;
   const other = otherLabel ? resolvePerson(scope, otherLabel) : null;
@@ -104,7 +80,7 @@ function resolveStep(
   const results = subjects.flatMap((subject) =>
     days.flatMap((day, dayIndex) => {
       const isNamed = isNamedTarget(step, day);
-      if (!isNamed && setsWholeDay(step) && exceptionKeys.has(getTargetKey(subject.person, day))) return [];
+      if (isExcepted(expanded, subject.person, day)) return [];
       return {
         isNamed,
         lines: handler.resolve({ ...subject, id: `${subject.id}/${dayIndex}`, day, isNamed }),
@@ -128,10 +104,10 @@ export function resolveSteps(
   const stepsByPhase = [...steps.entries()].sort(
     ([, first], [, second]) => getPhase(first.step) - getPhase(second.step),
   );
-  const exceptionKeys = listExceptionKeys(steps);
+  const isExcepted = createExceptionTest(steps);
   const entryById = new Map<string, { stepIndex: number; line: OperationLine }>();
   for (const [stepIndex, step] of stepsByPhase) {
-    for (const line of resolveStep(scope, step, calendar, exceptionKeys))
+    for (const line of resolveStep(scope, step, calendar, isExcepted))
       entryById.set(line.id, { stepIndex, line });
   }
 

@@ -5,7 +5,7 @@ import type { Answer, Draft } from '../proposal';
 
 /** What every part of the resolver reads. */
 export interface Scope {
-  draft: Pick<Draft, 'mentions' | 'answers'>;
+  draft: Pick<Draft, 'text' | 'mentions' | 'answers'>;
   context: RequestContext;
 }
 
