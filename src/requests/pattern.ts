@@ -91,6 +91,8 @@ const REPLACEMENTS: [RegExp, string][] = [
   // An allowlist, so that no text can spell a label, a marker, a piece of a plan or a control token.
   [/[^\p{L}\p{M}\d\n',.?!;:()/&+=*→↔✅❌-]/gu, ' '],
   [/[,.?!;:()/&+=*→↔✅❌-]/g, ' $& '],
+  // An elided word is a word of its own ("l' ouverture"), but an English contraction is not.
+  [/'(?!(?:s|t|re|ll|ve|d|m)\b)/g, "' "],
 ];
 
 function normalizeWords(text: string): string {
@@ -135,4 +137,9 @@ export function buildPattern(text: string, mentions: readonly LabelledMention[])
     .join(' ')
     .trim()
     .replace(/\s+/g, (space) => (space.includes('\n') ? ` ${MARKERS.lineBreak} ` : ' '));
+}
+
+/** Each word gets its own space on both sides, by which the tokenizer's glossary matches whole words. */
+export function buildPrompt(pattern: string): string {
+  return ` ${pattern.replaceAll(' ', '  ')} ${MARKERS.promptEnd}`;
 }

@@ -59,6 +59,14 @@ export function findDate({ day, month, year }: SpokenDate, earliest: IsoDate): I
   return null;
 }
 
+/** Of the next two dates that "Thursday the 18th" can mean, the first that is a Thursday. Null when a month was said. */
+export function findDateOnWeekday({ day, month, weekday }: SpokenDate, earliest: IsoDate): IsoDate | null {
+  if (month !== undefined || weekday === undefined) return null;
+  const first = findDate({ day }, earliest);
+  const second = first && findDate({ day }, addDays(first, 1));
+  return [first, second].find((date) => date && getWeekday(date) === weekday) ?? null;
+}
+
 /** True when `expression` is a weekday or a calendar date that `date` has. */
 export function describesDate(expression: DayExpression, date: IsoDate): boolean {
   if (expression.kind === 'weekday') return expression.weekday === getWeekday(date);

@@ -14,6 +14,7 @@ import {
   type CalendarContext,
   describesDate,
   findDate,
+  findDateOnWeekday,
   findWeekday,
   getFirstDateOfMonth,
   getLastDateOfMonth,
@@ -148,6 +149,14 @@ export function selectDates(
       return selectRepeats(expression, dates, context);
     case 'list':
       return expression.items.flatMap((item) => selectDates(item, dates, context));
+    case 'offset':
+      return selectDates(expression.base, dates, context).map((date) =>
+        addDuration(date, expression.duration, context),
+      );
+    case 'following':
+      return selectDates(expression.earliest, dates, context).flatMap((date) =>
+        resolveExpression(expression.day, context, date),
+      );
     case 'range': {
       const { from, to } = expression;
       if (isBareWeekday(from) && isBareWeekday(to) && dates.length > DAYS_PER_WEEK) {
@@ -198,7 +207,7 @@ export function resolveExpression(
       return listWeekend(findWeekday(getWeekendDays(context)[0], start));
     }
     case 'date': {
-      const date = findDate(expression, earliest);
+      const date = findDateOnWeekday(expression, earliest) ?? findDate(expression, earliest);
       return date ? [date] : [];
     }
     case 'month':

@@ -23,6 +23,8 @@ interface PhraseValues {
   year: number;
   /** "0900", "930" */
   compactClock: SpokenTime;
+  /** "1523", whose minutes are no multiple of 5. */
+  exactCompactClock: SpokenTime;
   /** A whole hour, which minutes may still follow. */
   hour: SpokenTime;
   minuteCount: number;
@@ -61,6 +63,8 @@ interface PhraseValues {
   /** "next four" */
   repeatCount: number;
   day: DayExpression;
+  /** A `dependentDayOffset` that has a day to count from. */
+  dependentDay: number;
   dayWithPart: { expression: DayExpression; dayPart: DayPart };
 }
 
@@ -93,12 +97,14 @@ const NO_ITEMS: readonly Item[] = [];
 export class Chart {
   readonly text: SplitText;
   readonly today: IsoDate;
+  readonly region: string | null;
   private readonly indexes = new Map<Category, CategoryIndex>();
   private readonly boundaries = new Set<number>();
 
-  constructor(text: SplitText, today: IsoDate) {
+  constructor(text: SplitText, today: IsoDate, region: string | null) {
     this.text = text;
     this.today = today;
+    this.region = region;
   }
 
   addItem<Name extends Category>(category: Name, fields: ItemFields<Values[Name]>): void {

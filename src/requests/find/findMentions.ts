@@ -2,13 +2,14 @@ import type { FoundMentions, Mention, RequestContext } from '../mentions';
 import { attachNearbyDayParts, includeArticles, removeUnsupported, shareFrames } from './applyContext';
 import { selectCandidates } from './candidates';
 import { detectLanguages } from './detectLanguages';
-import { findPresets } from './findPresets';
 import { listChartCandidates } from './listChartCandidates';
 import { parseText } from './parseText';
 import { findMembers } from './people/findMembers';
 import { findStrangers } from './people/findStrangers';
 import { createNameScanner } from './people/nameScanner';
 import { getTeamIndex } from './people/teamIndex';
+import { findPresets } from './presets/findPresets';
+import { rebaseDependentDays } from './rebaseDependentDays';
 import { settleHomonyms } from './settleHomonyms';
 import { splitText, toOriginalSpan } from './splitText';
 
@@ -24,8 +25,11 @@ export function findMentions(request: string, context: RequestContext): FoundMen
   const scanner = createNameScanner(chart, team, languages);
 
   const chartCandidates = listChartCandidates(chart, languages);
-  const names = [...findMembers(scanner), ...findPresets(text, context.presets, languages)];
-  const known = selectCandidates([...settleHomonyms(names, chartCandidates, chart), ...chartCandidates]);
+  const chartReading = selectCandidates(chartCandidates);
+  const members = findMembers(scanner);
+  const presets = findPresets(text, context.presets, languages, [...members, ...chartReading]);
+  const names = settleHomonyms([...members, ...presets], chartReading, chart);
+  const known = selectCandidates([...names, ...chartCandidates]);
   const strangers = findStrangers(scanner, known);
   const selected = removeUnsupported(
     [...known, ...strangers].sort((first, second) => first.start - second.start),
@@ -33,6 +37,7 @@ export function findMentions(request: string, context: RequestContext): FoundMen
   );
 
   shareFrames(selected, chart);
+  rebaseDependentDays(selected, chart);
   attachNearbyDayParts(selected, chart);
   includeArticles(selected, chart);
   const mentions = selected.flatMap((candidate): Mention[] =>

@@ -4,16 +4,22 @@ import type { CalendarContext } from '../days/calendar';
 import { isMonthFirst } from '../days/regions';
 import { getLexicon } from '../words/lexicon';
 import { addListedDates, BARE_NUMBER_RULES } from './rules/bareNumberRules';
+import { CORRECTION_RULES, FILLER_RULES } from './rules/cueRules';
 import { DATE_RULES } from './rules/dateRules';
 import { DAY_PART_RULES, DAY_RULES, PAST_RULES } from './rules/dayRules';
+import { DEPENDENT_DAY_RULES } from './rules/dependentDayRules';
 import { FRAME_PART_RULES, FRAME_RULES } from './rules/frameRules';
+import { HOLIDAY_RULES } from './rules/holidayRules';
 import { HOURS_RULES } from './rules/hoursRules';
 import { LENGTH_RULES } from './rules/lengthRules';
+import { MISHEARD_RULES } from './rules/misheardRules';
 import { NUMBER_RULES } from './rules/numberRules';
 import { DAY_LINK_RULES, RANGE_RULES } from './rules/rangeRules';
 import { REPEAT_RULES } from './rules/repeatRules';
 import { TIME_RULES } from './rules/timeRules';
 import { WEEKDAY_RULES } from './rules/weekdayRules';
+import { scanDates } from './scanDates';
+import { scanNoise } from './scanNoise';
 import { scanNumerals } from './scanNumerals';
 import { scanPhrases } from './scanPhrases';
 import { scanTypos } from './scanTypos';
@@ -25,7 +31,10 @@ import type { SplitText } from './splitText';
  */
 const RULES = [
   ...NUMBER_RULES,
+  ...FILLER_RULES,
+  ...MISHEARD_RULES,
   ...TIME_RULES,
+  ...CORRECTION_RULES,
   ...LENGTH_RULES,
   ...HOURS_RULES,
   ...DATE_RULES,
@@ -33,21 +42,25 @@ const RULES = [
   addListedDates,
   ...FRAME_RULES,
   ...FRAME_PART_RULES,
+  ...HOLIDAY_RULES,
   ...DAY_RULES,
   ...PAST_RULES,
   ...DAY_LINK_RULES,
   ...REPEAT_RULES,
   ...RANGE_RULES,
   ...BARE_NUMBER_RULES,
+  ...DEPENDENT_DAY_RULES,
   ...DAY_PART_RULES,
 ];
 
 /** Every reading of the days, times and lengths in `text`. `languages` has the main one first. */
 export function parseText(text: SplitText, languages: readonly Language[], context: CalendarContext): Chart {
-  const chart = new Chart(text, context.today);
+  const chart = new Chart(text, context.today, context.region);
   const lexicons = languages.map(getLexicon);
   scanPhrases(chart, lexicons);
   scanTypos(chart, lexicons);
+  scanNoise(chart);
+  scanDates(chart, isMonthFirst(context));
   scanNumerals(chart, { language: languages[0] ?? context.language, isMonthFirst: isMonthFirst(context) });
   for (const applyRule of RULES) applyRule(chart);
   return chart;

@@ -17,6 +17,7 @@ const PUNCTUATION: Partial<Record<string, Category[]>> = {
   ')': ['closeBracket'],
   '→': ['to'],
   '>': ['to'],
+  '÷': ['timeTo'],
   '@': ['timeCue'],
   '#': ['label'],
   '№': ['label'],
@@ -36,6 +37,9 @@ const UNIT_CATEGORIES: Category[] = [
 
 /** Harmless in any language, since they only join two times. */
 const TIME_LINKS: Category[] = ['to', 'through', 'timeTo'];
+
+/** Markers that would draw another language's common word into a mention: "we", "est". */
+const SHADOWED_MARKERS: Category[] = ['weekend', 'trailingPrecision', 'filler'];
 
 function splitsNumber({ folded }: SplitText, offset: number): boolean {
   return offset > 0 && /^\d\d/.test(folded.slice(offset - 1, offset + 1));
@@ -95,12 +99,15 @@ function isShadowed(
   if (betterLexicons.length === 0 || TIME_LINKS.includes(category)) return false;
   // "9am" in a German text
   if (category === 'trailingDayPart' && followsDigit && phrase.length > 1) return false;
+  // "PM5:00" in a text that is too short to be recognised as Japanese
+  if (category === 'dayPart' && /^[ap]m$/.test(phrase)) return false;
   // "Tu" and "Do" are weekdays only in a text that is mainly English or German.
   if (category === 'weekday' && /^[a-z]{2}$/.test(phrase)) return true;
-  const isMentionAlone = value === true ? category === 'weekend' : category !== 'trailingDayPart';
+  const yieldsToCommonWord =
+    value === true ? SHADOWED_MARKERS.includes(category) : category !== 'trailingDayPart';
   return betterLexicons.some(
     ({ phrases, language }) =>
-      phrases.has(phrase) || (isMentionAlone && getVocabulary(language).commonWords.has(phrase)),
+      phrases.has(phrase) || (yieldsToCommonWord && getVocabulary(language).commonWords.has(phrase)),
   );
 }
 

@@ -1,26 +1,30 @@
 import { numberGroups, type WordTable } from './wordTable';
 
+function spellDecade(value: number, tens: string): Record<number, string> {
+  const units = ['ein', 'zwei', 'drei', 'vier', 'fünf', 'sechs', 'sieben', 'acht', 'neun'];
+  return numberGroups(value, [tens, ...units.map((unit) => `${unit}und${tens}`)].join('|'));
+}
+
 export const de: WordTable = {
   values: {
     number: {
       ...numberGroups(
         0,
-        `null?, null null | eins, ein? | zwei(e), zwo | drei(e) |
+        `null?, null null | eins, ein? | zwei(e), zwo, zwee, zwoa | drei(e) |
         vier(e), vieri | fünf(e), fuenf, füfi, null fünf |
-        sechs(e), sechsi | sieben, sibni | acht, achti | neun(e), nüni | zehn(e), zäni | elf(e), elfi |
+        sechs(e), sechsi | sieben, sibni | acht, achti, achte | neun(e), nüni | zehn(e), zäni | elf(e), elfi |
         zwölf(e), zwoelf, zwölfi | dreizehn | vierzehn | fünfzehn, fuenfzehn | sechzehn | siebzehn |
         achtzehn | neunzehn | zwanzig | einundzwanzig | zweiundzwanzig | dreiundzwanzig | vierundzwanzig |
-        fünfundzwanzig | sechsundzwanzig | siebenundzwanzig | achtundzwanzig | neunundzwanzig | dreißig |
-        einunddreißig`,
+        fünfundzwanzig | sechsundzwanzig | siebenundzwanzig | achtundzwanzig | neunundzwanzig`,
       ),
-      ...numberGroups(
-        35,
-        'fünfunddreißig | vierzig | fünfundvierzig | fünfzig | fünfundfünfzig | sechzig',
-        5,
-      ),
+      ...spellDecade(30, 'dreißig'),
+      ...spellDecade(40, 'vierzig'),
+      ...spellDecade(50, 'fünfzig'),
+      60: 'sechzig',
       75: 'fünfundsiebzig',
       90: 'neunzig',
       120: '(ein)hundertzwanzig',
+      150: '(ein)hundertfünfzig',
     },
     ordinal: numberGroups(
       1,
@@ -45,8 +49,8 @@ export const de: WordTable = {
     weekday: numberGroups(
       0,
       `sonntag, so.?, sontag, sonntach, sunntig | montag, mo.?, montach, mäntig |
-      dienstag, di.?, dinstag, diensttag, dienstach, zischtig | mittwoch, mi.?, mitwoch, mittw., mittwuch |
-      donnerstag, do.?, donerstag, donnerstach, dunschtig | freitag, fr.?, freitach, fritig, freitg |
+      dienstag, di.?, dinstag, diens tag, diensttag, dienstach, zischtig | mittwoch, mi.?, mitwoch, mittw., mittwuch |
+      donnerstag, do.?, donerstag, donnerstach, dunschtig | freitag, fr.?, freitach, frei tag, fritig, freitg |
       samstag, sa.?, sonnabend, samstach, samschtig, samschdig`,
     ),
     pluralWeekday: numberGroups(
@@ -62,7 +66,7 @@ export const de: WordTable = {
     ),
     holiday: {
       '01-01': 'neujahr, neujahrstag',
-      '01-06': 'dreikönigstag, heilige drei könige',
+      '01-06': 'dreikönigstag, heilige drei könige, dreikönig',
       '02-14': 'valentinstag',
       '03-08': '(welt)frauentag',
       '05-01': 'tag der arbeit, maifeiertag',
@@ -82,7 +86,7 @@ export const de: WordTable = {
     },
     dayOffset: {
       0: 'heute, heut, hüt, heit, heutige*',
-      1: 'morgen, morgn, morn, morje(n), morschn, mrgn, morgige*',
+      1: 'morgen, morgn, morn, morje(n), morschn, mrgn, morgige*, morga, moing',
       2: 'über-morgen, uebermorgen',
       3: 'überübermorgen',
     },
@@ -103,16 +107,45 @@ export const de: WordTable = {
       am: 'am folgetag, des folgetag(e)s',
     },
     leadingMinutes: {
-      15: 'viertel nach, viertel ab, viertel über',
-      '-15': 'viertel vor, drei-viertel, ¾',
-      '-30': 'halb, halbi, halber, ½',
+      15: 'viertel nach, viertel ab, viertel über, 1/4 nach',
+      '-15': 'viertel vor, drei-viertel, ¾, 3/4, 1/4 vor',
+      '-30': 'halb, halbi, halber, ½, 1/2',
       '-45': 'viertel',
     },
     weekOffset: { 1: 'folgewoche' },
+    movableHoliday: {
+      fatThursday: 'weiberfastnacht, altweiber',
+      shroveMonday: 'rosenmontag',
+      shroveTuesday: 'faschingsdienstag, fastnachtsdienstag, karnevalsdienstag',
+      ashWednesday: 'aschermittwoch',
+      palmSunday: 'palmsonntag',
+      maundyThursday: 'gründonnerstag',
+      goodFriday: 'karfreitag',
+      holySaturday: 'karsamstag, ostersamstag',
+      easter: 'ostern, oster-sonntag',
+      easterMonday: 'oster-montag',
+      ascension: '(christi) himmelfahrt',
+      pentecost: 'pfingsten, pfingst-sonntag',
+      whitMonday: 'pfingst-montag',
+      corpusChristi: 'fronleichnam',
+      mothersDay: 'muttertag',
+      repentanceDay: 'buß- und bettag',
+      firstAdvent: '1. advent, ersten advent, erster advent',
+      secondAdvent: '2. advent, zweiten advent, zweiter advent',
+      thirdAdvent: '3. advent, dritten advent, dritter advent',
+      fourthAdvent: '4. advent, vierten advent, vierter advent',
+    },
+    dependentDayOffset: {
+      1: `tag danach, tag darauf, tag drauf, tags darauf, nächsten tag, folgetag, folgenden tag,
+      nacht danach, nacht darauf`,
+      '-1': 'tag davor, tag vorher, tag zuvor, tags zuvor, vortag, vorabend, abend davor, nacht davor',
+    },
+    monthHalf: { 1: 'erste(n) hälfte', 2: 'zweite(n) hälfte' },
+    length: { 15: '(ein) viertelstündchen, viertelstund' },
   },
   markers: {
     minuteUnit: 'minute(n), min., minütige*',
-    hourUnit: 'stunde(n), std., h, stündchen, stündige*',
+    hourUnit: 'stunde(n), std., h, stündchen, stündige*, stund',
     dayUnit: 'tag(e), tagen, nächte',
     workdayUnit: 'werktag(e), werktagen, arbeitstag(e), arbeitstagen, wochentag',
     weekUnit: 'woche(n), wo.',
@@ -158,11 +191,11 @@ export const de: WordTable = {
     timeTo: 'bis um, bis ca., bis gegen',
     between: 'zwischen (dem), zw.',
     timeCue: 'um, ab, bis, gegen, statt, beginn, ende, feierabend',
-    weakTimeCue: 'von, auf, nein, nee, vor',
+    weakTimeCue: 'von, auf, nein, nee, vor, erst, schon',
     lengthCue: 'für',
     trailingLengthCue: 'früher, später, länger, kürzer, eher, pause, ab, nach hinten, nach vorn(e)',
     dayCue: 'am, im, ab, bis, vom, zum, für, außer, exkl., ohne',
-    dateCue: 'am, vom, zum, ab dem, auf den, für den',
+    dateCue: 'am, vom, zum, ab dem, auf den, für den, ihren, seinen, meinen',
     extra: 'weitere, ganze, volle, gute',
     absence: 'urlaub, krank, frei, krankgeschrieben',
     weekNumberPrefix: 'kw, kalenderwoche',
@@ -170,12 +203,19 @@ export const de: WordTable = {
     on: 'am',
     label: 'tisch, zimmer, station, raum, bett, kasse, nummer, nr., linie, halle, tor, etage, saal, tour',
     ignored: `guten morgen, guten abend, gute nacht, guten tag, schönes wochenende, am morgen,
-      gestern morgen, gestern abend, den ganzen tag`,
+      gestern morgen, gestern abend, den ganzen tag, to do`,
     precision: 'ca., circa, zirka, etwa, ungefähr, (so) gegen, punkt, genau, exakt, spätestens, schlag',
     trailingPrecision: 'pünktlich, genau, ungefähr, circa',
     centuryPrefix: 'zweitausend',
     nextDay: 'zum nächsten morgen, zum nächsten tag, (zum) folgetag',
     clockCue: 'um, gegen',
+    following: 'folgende*, darauffolgende*, folgewoche, darauf',
+    trailingNext: 'darauf',
+    filler: 'äh(m), öhm, so, halt, sagen wir',
+    correction: 'nein, nee, quatsch, sorry, lieber, besser',
+    except: 'außer, ohne',
+    leave: 'urlaub',
+    frequentWord: 'so',
   },
   lists: {
     endings: 'n, r, s, m',
@@ -187,13 +227,7 @@ export const de: WordTable = {
     titles: `herr, herrn, frau, hr, dr, doktor, prof, schwester, pfleger, kollege, kollegin, oberarzt,
       chefarzt, azubi, sr`,
     shiftWords: '(s)schicht, (s)schichten, (s)dienst, dienste',
-    presetEndings: 'e, en, es, s',
+    presetEndings: 'e, en, es, s, n, er',
   },
   phoneticRules: { j: 'i', ae: 'a', oe: 'o', ue: 'u', ai: 'ei', ay: 'ei', dt: 't' },
-  shiftNames: {
-    early: 'früh, frueh, fruehschicht, fruehdienst',
-    day: 'tagdienst, tagschicht',
-    late: 'spät, spaet, spaetschicht, spaetdienst',
-    night: 'nacht, nächte, nachtwache',
-  },
 };

@@ -9,12 +9,17 @@ export const hi: WordTable = {
         छह, छः, सिक्स, छे, छ, छै, chhe, che, chhah, cheh | सात, saat, सेवन | आठ, aath, एट, ath |
         नौ, नौं, नाइन, nau | दस, das, टेन, dus | ग्यारह, gyarah, इलेवन, gyara |
         बारह, barah, ट्वेल्व, baarah, bara | तेरह, terah | चौदह, chaudah | पंद्रह, पन्द्रह, pandrah | सोलह, solah |
-        सत्रह, सतरह, satrah | अठारह, अट्ठारह, atharah | उन्नीस, unnis | बीस, bees | इक्कीस, ikkis |
+        सत्रह, सतरह, satrah | अठारह, अट्ठारह, atharah | उन्नीस, unnis, unnees | बीस, bees | इक्कीस, ikkis |
         बाईस, बाइस, bais | तेईस, तेइस, teis | चौबीस, chaubis | पच्चीस, पचीस, pachchis, pachis |
         छब्बीस, chhabbis | सत्ताईस, सत्ताइस, sattais | अट्ठाईस, अट्ठाइस, अठाईस, atthais | उनतीस, उन्तीस, untis |
-        तीस, tees | इकतीस, इकत्तीस, iktis`,
+        तीस, tees, थर्टी | इकतीस, इकत्तीस, iktis`,
       ),
-      ...numberGroups(35, 'पैंतीस | चालीस, chalis | पैंतालीस, paintalis | पचास, pachas | पचपन | साठ', 5),
+      ...numberGroups(
+        32,
+        `बत्तीस | तैंतीस | चौंतीस | पैंतीस | छत्तीस | सैंतीस | अड़तीस | उनतालीस | चालीस, chalis | इकतालीस |
+        बयालीस | तैंतालीस | चौवालीस | पैंतालीस, paintalis | छियालीस | सैंतालीस | अड़तालीस | उनचास |
+        पचास, pachas | इक्यावन | बावन | तिरपन | चौवन | पचपन | छप्पन | सत्तावन | अट्ठावन | उनसठ | साठ`,
+      ),
       75: 'पचहत्तर',
       90: 'नब्बे',
     },
@@ -28,8 +33,8 @@ export const hi: WordTable = {
       '-1': 'आख़िरी, आखरी, अंतिम, aakhri, akhri, aakhiri, अन्तिम',
     },
     quantity: {
-      0.5: 'आधा, आधे, aadha, adha, aadhe, adhe',
-      0.75: 'पौन, पौना, पौने, pauna',
+      0.5: 'आधा, आधे, aadha, adha, aadhe, adhe, हाफ (एन)',
+      0.75: 'पौन, पौना, पौने, pauna, paun',
       1.25: 'सवा, sawa',
       1.5: 'डेढ़, dedh, derh',
       2.5: 'ढाई, अढ़ाई, dhai, dhaai',
@@ -45,9 +50,9 @@ export const hi: WordTable = {
       सोमवार, सोम, पीर, मंडे, somvar, somwar, somvaar, somwaar, som? |
       मंगलवार, मंगल, ट्यूज़डे, ट्यूसडे, mangalvar, mangalwar, mangalvaar, mangalwaar, mangal |
       बुधवार, बुद्धवार, बुध, वेडनसडे, वेडनेसडे, budhvar, budhwar, budhvaar, budhwaar, budh | गुरुवार, गुरूवार,
-      बृहस्पतिवार, बृहस्पति, वीरवार, गुरु, जुमेरात, थर्सडे, guruvar, guruwar, guruvaar, guruwaar, veervar, veerwar,
+      बृहस्पतिवार, बृहस्पति, बृस्पतवार, वीरवार, गुरु, जुमेरात, थर्सडे, guruvar, guruwar, guruvaar, guruwaar, veervar, veerwar,
       jumerat, brihaspativar, guru? | शुक्रवार, सुक्रवार, शुक्कर(वार), शुक्र, जुमा, जुमे, जुम्मा, जुम्मे, फ्राइडे, shukravar,
-      shukrawar, shukravaar, shukrawaar, shukra, jumma | शनिवार, सनिवार, शनि, शनिचर, सैटरडे, shanivar,
+      shukrawar, shukravaar, shukrawaar, shukra, jumma, jumme, shukr?, शुक्र वार | शनिवार, सनिवार, शनि, शनिचर, सनीचर, सनीवार, सैटरडे, shanivar,
       sanivar, saniwar, shaniwar, shanivaar, shaniwaar, shani`,
     ),
     month: numberGroups(
@@ -68,11 +73,12 @@ export const hi: WordTable = {
       '12-24': 'क्रिसमस की पूर्व संध्या, क्रिसमस ईव',
       '12-25': 'क्रिसमस',
       '12-31': 'नए साल की पूर्व संध्या, न्यू ईयर ईव',
+      '02-14': 'वैलेंटाइन डे',
     },
     dayOffset: {
       0: 'आज, टुडे, aaj, aj',
       1: 'कल, टुमॉरो, kal, kl, आने वाले कल, आने वाला कल',
-      2: 'परसों, परसो, parso, parson',
+      2: 'परसों, परसो, parso, parson, prso',
       3: 'नरसों, तरसों, narso, tarso',
     },
     dayPart: {
@@ -96,10 +102,16 @@ export const hi: WordTable = {
     length: { 60: 'घंटा भर, घंटे भर, ghanta bhar' },
     dayCount: { 7: 'हफ़्ते भर, हफ़्ता भर, hafte bhar', 14: '(एक) पखवाड़ा, (एक) पखवाड़े' },
     trailingDayOffset: { 1: 'के अगले दिन, ke agle din' },
+    movableHoliday: { goodFriday: 'गुड फ्राइडे', easter: 'ईस्टर' },
+    dependentDayOffset: {
+      1: '(उसके) अगले दिन, (uske) agle din, अगली रात, अगली सुबह',
+      '-1': 'उससे एक दिन पहले, उसके पिछले दिन, usse ek din pehle',
+    },
+    misheardHour: { 5: 'पंज', 7: 'साथ', 9: 'नो' },
   },
   markers: {
     minuteUnit: 'मिनट, मिनिट, minat, mint',
-    hourUnit: 'घंटा, घंटे, घण्टा, घण्टे, घन्टे, घंटों, ghanta, ghante, घं., ghnte',
+    hourUnit: 'घंटा, घंटे, घण्टा, घण्टे, घन्टे, घंटों, ghanta, ghante, घं., ghnte, घन्टा, आवर',
     dayUnit: 'दिन, दिनों, din, dino, तारीख़?, रोज़?',
     weekUnit: 'हफ़्ता, हफ़्ते, हफ़्तों, सप्ताह, वीक, hafta, hafte, hafton, saptah',
     monthUnit: 'महीना, महीने, माह, mahina, mahine',
@@ -114,10 +126,10 @@ export const hi: WordTable = {
     weekend: 'वीकेंड, वीकएंड, सप्ताहांत',
     workdays: 'वीकडेज़, वीकडे, कामकाजी दिन, कामकाजी दिनों, कार्यदिवस, कार्यदिवसों',
     everyDay: '(हर) रोज़, रोज़ाना, हर दिन, प्रतिदिन, डेली, (har) roz, roj, rozana, har din',
-    every: 'हर, प्रत्येक, सभी, सारे, har',
+    every: 'हर, प्रत्येक, सभी, सारे, har, प्रति',
     everyOther: 'हर दूसरे, har dusre',
     this: 'इस, इसी, यह, ये, is, iss, isi',
-    next: 'अगले, अगला, अगली, आने वाले, आते, आगामी, नेक्स्ट, agle, agla, agli, aane wale',
+    next: 'अगले, अगला, अगली, आने वाले, आते, आगामी, नेक्स्ट, agle, agla, agli, aane wale, आइंदा',
     afterNext: 'अगले से अगले, अगले के अगले, agle se agle',
     previous: 'पिछले, पिछला, पिछली, बीते, pichle, pichhle',
     whole: 'पूरे, पूरा, सारा, pure, poore, pura, poora',
@@ -137,7 +149,7 @@ export const hi: WordTable = {
     trailingTimeCue: 'से, तक, पर, पे, se, tak, pe, par',
     absence: 'छुट्टी, chutti, chhutti',
     centuryPrefix: 'दो हज़ार',
-    trailingDateCue: 'को, ko, की शिफ़्ट, की ड्यूटी, वाली',
+    trailingDateCue: 'को, ko, की शिफ़्ट, की ड्यूटी, वाली, वाला',
     minusMinutes: 'बजने में, bajne mein, bajne me',
     datePrefix: 'दिनांक',
     label: 'टेबल, कमरा, रूम, वार्ड, बेड, नंबर, गेट, काउंटर, लाइन',
@@ -148,24 +160,15 @@ export const hi: WordTable = {
     now: 'अब, अभी, ab, abhi',
     hundred: '(एक) सौ',
     nextDay: 'अगले दिन, अगली, दूसरे दिन, agle din',
+    following: 'उसके अगले, uske agle',
+    filler: 'मतलब, यानी, matlab',
+    frequentWord: 'रवि, guru',
   },
   lists: {
     nameSuffixes: 'को, ने, जी',
     titles: `श्री, श्रीमती, सुश्री, डॉ, डॉक्टर, मिस्टर, मिसेज़, सिस्टर, शेफ़, चाचा, shri, नर्स, कु, सि`,
-    trailingTitles:
-      'जी, भाई, भैया, दीदी, साहब, सर, मैडम, मैम, अंकल, आंटी, काका, बहन, ji, bhai, bhaiya, didi, sahab, saab',
-    shiftWords: 'शिफ़्ट, पाली, ड्यूटी, की, वाली',
-  },
-  shiftNames: {
-    early: 'अर्ली',
-    morning: 'सुबह, मॉर्निंग, subah',
-    day: 'डे',
-    middle: 'मिड',
-    afternoon: 'दोपहर, आफ्टरनून, dopahar',
-    evening: 'शाम, इवनिंग, ईवनिंग, shaam, sham',
-    late: 'लेट',
-    night: 'रात, नाइट, नाईट, raat',
-    opening: 'ओपनिंग',
-    closing: 'क्लोज़िंग',
+    trailingTitles: `जी, भाई, भैया, दीदी, साहब, सर, मैडम, मैम, अंकल, आंटी, काका, बहन, ji, bhai, bhaiya, didi, sahab, saab,
+      सिस्टर, चाचा, चचा, चाची, भाभी, मौसी, दादा, दी, भइया, बाबू, बाई, साब, साहिब, बहनजी, भाईसाहब, bhaiyya, bhaisahab, sahib, chacha, kaka, bhabhi, aunty, uncle, mam, sister`,
+    shiftWords: 'शिफ़्ट, पाली, ड्यूटी, की, वाली, पारी, pali, wali',
   },
 };

@@ -1,5 +1,10 @@
 import { numberGroups, type WordTable } from './wordTable';
 
+function spellDecade(value: number, stem: string): Record<number, string> {
+  const endings = ['a', 'un(o)', 'adue', 'atré', 'aquattro', 'acinque', 'asei', 'asette', 'otto', 'anove'];
+  return numberGroups(value, endings.map((ending) => stem + ending).join('|'));
+}
+
 export const it: WordTable = {
   values: {
     number: {
@@ -9,16 +14,16 @@ export const it: WordTable = {
         sei | sette | otto | nove | dieci | undici |
         dodici | tredici | quattordici | quindici | sedici | diciassette | diciotto | diciannove | venti |
         ventun(o) | ventidue | ventitré | ventiquattro | venticinque | ventisei | ventisette | ventotto |
-        ventinove | trenta | trentun(o)`,
+        ventinove`,
       ),
-      ...numberGroups(
-        35,
-        'trentacinque | quaranta | quarantacinque | cinquanta | cinquantacinque | sessanta',
-        5,
-      ),
+      ...spellDecade(30, 'trent'),
+      ...spellDecade(40, 'quarant'),
+      ...spellDecade(50, 'cinquant'),
+      60: 'sessanta',
       75: 'settantacinque',
       90: 'novanta',
       120: 'centoventi',
+      150: 'centocinquanta',
     },
     ordinal: { 1: 'primo?' },
     position: {
@@ -45,7 +50,7 @@ export const it: WordTable = {
     ),
     month: numberGroups(
       1,
-      `gennaio, gen. | febbraio, feb(b). | marzo, mar.? | aprile, apr. | maggio, mag. | giugno, giu.? |
+      `gennaio, gen., genn. | febbraio, feb(b)., febbr. | marzo, mar.? | aprile, apr. | maggio, mag. | giugno, giu.? |
       luglio, lug. | agosto, ago.? | settembre, set.?, sett.? | ottobre, ott. | novembre, nov. |
       dicembre, dic.`,
     ),
@@ -84,7 +89,7 @@ export const it: WordTable = {
     tomorrowPart: { morning: 'domattina' },
     dayPart: {
       morning: '(di) mattina, (al) mattino, la mattina, (in) mattinata',
-      afternoon: '(di) pomeriggio, nel pomeriggio, il pomeriggio, pome',
+      afternoon: '(di) pomeriggio, nel pomeriggio, il pomeriggio, pome, pom.',
       evening: '(di) sera, la sera, (in) serata',
       night: '(di) notte, la notte',
     },
@@ -98,21 +103,44 @@ export const it: WordTable = {
     },
     leadingMinutes: { '-15': 'un quarto alle, un quarto all, un quarto a' },
     trailingMinutes: {
-      15: 'e un quarto',
-      30: 'e mezza, e mezzo, e ½',
-      45: 'e tre quarti',
+      15: 'e un quarto, e 1/4',
+      30: 'e mezza, e mezzo, e ½, e 1/2',
+      45: 'e tre quarti, e 3/4',
       '-15': 'meno un quarto',
     },
-    length: { 30: 'mezzora, mezzoretta', 60: 'unora' },
+    length: {
+      30: 'mezzora, mezzoretta',
+      60: 'unora',
+      10: 'una decina di minuti',
+      20: 'una ventina di minuti',
+    },
     weekdayInitial: numberGroups(0, 'do | lu | ma | me | gi | ve | sa'),
-    weekOffset: { 1: 'della settimana dopo' },
+    weekOffset: { 1: 'della settimana dopo, la settimana dopo' },
+    movableHoliday: {
+      fatThursday: 'giovedì grasso',
+      shroveTuesday: 'martedì grasso',
+      ashWednesday: 'mercoledì delle ceneri',
+      palmSunday: 'domenica delle palme',
+      goodFriday: 'venerdì santo',
+      holySaturday: 'sabato santo, vigilia di pasqua',
+      easter: '(domenica di) pasqua, giorno di pasqua',
+      easterMonday: "pasquetta, lunedì dell'angelo, lunedì di pasqua",
+      mothersDay: 'festa della mamma',
+    },
+    dependentDayOffset: {
+      1: 'giorno dopo, giorno successivo, giorno seguente, indomani, notte dopo, mattina dopo, sera dopo',
+      '-1': 'giorno prima, giorno precedente, sera prima, notte prima',
+    },
+    monthHalf: { 1: 'prima metà, prima quindicina', 2: 'seconda metà, seconda quindicina' },
+    dayCount: { 10: 'una decina di giorni', 15: 'una quindicina di giorni', 20: 'una ventina di giorni' },
+    misheardHour: { 1: 'tocco' },
   },
   markers: {
     minuteUnit: 'minuti, minuto, min',
     hourUnit: 'ora, ore, oretta, orette, h',
     dayUnit: 'giorno, giorni, gg, notti?, sere',
     workdayUnit: 'giorno lavorativo, giorni lavorativi, giorno feriale',
-    weekUnit: 'settimana, settimane, sett.',
+    weekUnit: 'settimana, settimane, sett., settimanella, settimanina',
     monthUnit: 'mese, mesi',
     yearUnit: 'anno',
     andHalf: 'e mezza, e mezzo',
@@ -128,18 +156,18 @@ export const it: WordTable = {
     weekend: 'fine-settimana, week-end, we',
     weekends: 'i weekend, nei weekend, i fine settimana, nei fine settimana',
     workdays: '(tutti i) giorni feriali, feriali, (tutti i) giorni lavorativi, (giorni) infrasettimanali',
-    everyDay:
-      'ogni giorno, tutti i giorni, tutte le sere, tutte le mattine, tutte le notti, ogni mattina, ogni sera',
+    everyDay: `ogni giorno, tutti i giorni, tutte le sere, tutte le mattine, tutte le notti,
+      ogni mattina, ogni sera, tutti i pomeriggi`,
     every: 'ogni, tutti (i), tutte le',
     trailingEveryOther: 'sì e uno no, alterni',
     this: 'questo, questa, quest, sto, sta',
     trailingThis: 'corrente, in corso',
     next: 'prossimo, prossima, prossimi, prossime, pross., prox',
     trailingNext: `prossimo, prossima, pross., prox, che viene, venturo, ventura, entrante, successivo,
-      successiva`,
+      successiva, p.v., seguente`,
     previous: 'scorso, scorsa',
     trailingPrevious: 'scorso, scorsa, passato, passata',
-    whole: 'tutto, tutta, intero, intera',
+    whole: 'tutto, tutta, intero, intera, tt',
     trailingWhole: 'intero, intera',
     rest: '(tutto il) resto',
     weekOf: 'settimana del, settimana dell',
@@ -162,19 +190,26 @@ export const it: WordTable = {
     lengthCue: 'per, di',
     trailingLengthCue: 'prima, dopo, in più, in meno, di pausa, più tardi, dalle',
     dayCue: 'il, di, a, da, in, per',
-    dateCue: 'il, dal, al, del, l, dall, all, dell',
+    dateCue: 'il, dal, al, del, l, dall, all, dell, il suo, il mio',
     absence: 'ferie, malattia',
     centuryPrefix: 'duemila',
     fromNow: 'dopo?',
     on: 'di',
-    label: 'tavolo, camera, stanza, sala, letto, piano, cassa, numero, linea, reparto',
+    label: `tavolo, camera, stanza, sala, letto, piano, cassa, numero, linea, reparto, tavolo da,
+      tavolo di`,
     ignored: `buona sera, buona notte, buon weekend, buon fine settimana, ieri sera, ieri mattina,
-      tutto il giorno, tutti e due, tutte e due, lunedì dell'angelo, venerdì santo, quel giorno,
-      stesso giorno`,
+      tutto il giorno, tutti e due, tutte e due, quel giorno, stesso giorno`,
     precision: "circa, verso, all'incirca, più o meno",
     trailingPrecision: 'circa, in punto, precise, esatte, spaccate, più o meno',
     dateSuffix: 'c.m., (del) corrente mese',
     positionSuffix: 'ª',
+    following: 'successivo, successiva, seguente, settimana dopo',
+    extra: 'altra, altro',
+    filler: 'ehm, tipo, diciamo, boh',
+    correction: 'no, anzi, scusa, cioè',
+    except: 'tranne, eccetto, escluso',
+    leave: 'ferie',
+    frequentWord: 'sei',
   },
   lists: {
     nameParticles: 'di, de, del, della, da, la, lo, d',
@@ -183,14 +218,5 @@ export const it: WordTable = {
     shiftWords: 'turno, turni, servizio, orario, di, del, della',
     presetEndings: 'a, e, i, o',
     prefixes: 'duemila',
-  },
-  shiftNames: {
-    morning: 'mattina, mattino, mattinata, mattutino',
-    day: 'diurno, giornata, giornaliero',
-    afternoon: 'pomeriggio, pomeriggi, pome, pomeridiano',
-    evening: 'sera, serale, serata',
-    night: 'notte, notturno, nottata',
-    opening: 'apertura, apre, aprono, aprire',
-    closing: 'chiusura, chiude, chiudono, chiudere',
   },
 };

@@ -15,7 +15,7 @@ export const ja: WordTable = {
     position: { 1: '最初', '-1': '最終, 最後' },
     weekday: numberGroups(
       0,
-      `日曜(日), にちよう(び), 日よう(び), 日? | 月曜(日), げつよう(び), 月よう(び), 月? |
+      `日曜(日), にちよう(び), 日よう(び), 日? | 月曜(日), 週明け, げつよう(び), 月よう(び), 月? |
       火曜(日), かよう(び), 火よう(び), 火? | 水曜(日), すいよう(び), 水よう(び), 水? |
       木曜(日), もくよう(び), 木よう(び), 木? | 金曜(日), きんよう(び), 金よう(び), 金? |
       土曜(日), どよう(び), 土よう(び), 土?`,
@@ -65,7 +65,7 @@ export const ja: WordTable = {
       '今週, こんしゅう | 来週, らいしゅう, 次週, 翌週 | 再来週, さらいしゅう, 翌々週',
     ),
     monthOffset: numberGroups(0, '今月, こんげつ | 来月, らいげつ, 翌月 | 再来月'),
-    yearOffset: numberGroups(0, '今年 | 来年'),
+    yearOffset: numberGroups(0, '今年, 年内 | 来年'),
     weekPrefix: numberGroups(0, '今 | 来 | 再来'),
     trailingDayOffset: { 1: 'の翌日, の次の日', '-1': 'の前日, の前の日', 2: 'の翌々日', '-2': 'の前々日' },
     todayPart: { morning: '今朝, けさ', night: '今夜, 今晩, こんや, 今宵', evening: '今夕' },
@@ -81,6 +81,19 @@ export const ja: WordTable = {
     trailingMinutes: { 30: '半, はん' },
     length: { 30: '半時間' },
     era: { 2018: '令和' },
+    movableHoliday: {
+      comingOfAgeDay: '成人の日',
+      mothersDay: '母の日',
+      marineDay: '海の日',
+      respectForTheAgedDay: '敬老の日',
+      sportsDay: 'スポーツの日, 体育の日',
+    },
+    dependentDayOffset: {
+      1: '(その)翌日, (その)次の日, あくる日',
+      2: '(その)翌々日',
+      '-1': '(その)前日, (その)前の日, 前の晩',
+    },
+    monthHalf: { 1: '前半', 2: '後半' },
   },
   markers: {
     minuteUnit: '分(間), ふん, ぷん',
@@ -106,7 +119,7 @@ export const ja: WordTable = {
     every: '毎週(の), 毎, まいしゅう',
     everyOther: '隔週(の), 隔週で',
     this: 'この',
-    next: '次の, つぎの, 今度の, こんどの, 今後, 向こう, これから',
+    next: '次の, つぎの, 今度の, こんどの, 今後, 向こう, これから, この先',
     previous: '先, 先々, この前の, 前の',
     trailingWhole: 'いっぱい, 一杯, (は)ずっと, 中, (は)全部, 丸々, まるごと, 一週間, 1週間',
     trailingRest: '残り',
@@ -127,8 +140,8 @@ export const ja: WordTable = {
     centuryPrefix: '二〇, 二千',
     trailingEvery: 'ごと',
     yearUnit: '年?',
-    ignored: `一時的, 一時間違, 十分に, 十分な, 十分です, 一日中, 1日中, 丸一日, 丸1日, 昨日の夜, ごじゃ,
-      さんじゃ, よじゃ, くじゃ, きょうだい, きょうし, にじゃ`,
+    ignored: `一時的, 一時間違, 十分に, 十分な, 十分です, 一日中, 1日中, 丸一日, 丸1日, 昨日の夜,
+      ごじゃ, さんじゃ, よじゃ, くじゃ, きょうだい, きょうし, にじゃ, 日にち`,
     precision: 'およそ, だいたい, 大体, ちょうど',
     trailingPrecision: `頃, ごろ, ころ, くらい, ぐらい, ちょうど, 丁度, きっかり, ぴったり, ジャスト,
       前後, あたり`,
@@ -138,23 +151,18 @@ export const ja: WordTable = {
     now: '今, いま',
     hundred: '百',
     nextDay: '次の日, あくる日',
+    following: '翌週, その次の',
+    times: '回',
+    filler: 'えーと, えっと, えー, あのー',
+    trailingWeekdayCue: 'は, を, に, で, と, も, だけ, のみ, から, まで, 以外, 除, 休',
+    frequentWord: '日',
   },
   lists: {
     nameSuffixes: `は, が, を, に, と, の, も, で, へ, には, とは, さん, さんは, さんが, さんを, さんの,
       さんに, さんと, くん, ちゃん, って, から, だけ`,
     trailingTitles: `さん, くん, 君, ちゃん, 様, さま, 氏, 先生, 先輩, 店長, 主任, 係長, 課長, 部長,
       師長, チーフ, リーダー, マネージャー, 隊員, san, kun, chan, 殿, 副店長, 看護師, 社長, 所長, 班長,
-      次長`,
-    shiftWords: '番, 勤, 勤務, シフト, 出',
-  },
-  shiftNames: {
-    early: '早番, 早出, はやばん',
-    morning: '朝番, 朝勤, 朝シフト, モーニング',
-    day: '日勤, にっきん, 昼勤',
-    middle: '中番, なかばん',
-    late: '遅番, 遅出, おそばん',
-    night: '夜勤, やきん, 夜番, ナイト',
-    opening: 'オープン, 開店',
-    closing: 'クローズ, 閉店, ラスト, 締め',
+      次長, ns, sv, コーチ, シェフ, 料理長, 園長, 院長, っち`,
+    shiftWords: '番, 勤, 勤務, シフト, 出, 直',
   },
 };

@@ -44,7 +44,6 @@ export interface Lexicon {
   /** Every word of those phrases. */
   words: Set<string>;
   lists: Record<ListName, Set<string>>;
-  shiftNameByPhrase: Map<string, string>;
   phoneticRules: [spelling: string, replacement: string][];
 }
 
@@ -59,7 +58,8 @@ function expandSpellings(phrase: string): string[] {
   return spellings.map((spelling) => spelling.replace(/\s+/g, ' ').trim());
 }
 
-function listPhrases(phrases: Phrases = ''): string[] {
+/** Every folded spelling of `phrases`, each with its trailing `.`, `*` or `?`. */
+export function listPhrases(phrases: Phrases = ''): string[] {
   const spellings = foldText(phrases)
     .folded.split(',')
     .map((phrase) => phrase.trim())
@@ -96,16 +96,12 @@ function buildLexicon(language: Language): Lexicon {
   const entriesByInitial = new Map<string, Entry[]>();
   for (const entry of entries) appendToGroup(entriesByInitial, entry.phrase.charAt(0), entry);
   const lists = LIST_NAMES.map((name) => [name, new Set(listPhrases(table.lists[name]))]);
-  const shiftNames = Object.entries(table.shiftNames).flatMap(([name, phrases]) =>
-    listPhrases(phrases).map((phrase) => [phrase, name] as const),
-  );
   return {
     language,
     entriesByInitial,
     phrases: new Set(entries.map((entry) => entry.phrase)),
     words: new Set(entries.flatMap((entry) => entry.phrase.split(' '))),
     lists: Object.fromEntries(lists) as Lexicon['lists'],
-    shiftNameByPhrase: new Map(shiftNames),
     phoneticRules: Object.entries(table.phoneticRules ?? {}),
   };
 }

@@ -11,13 +11,13 @@ export const tr: WordTable = {
       ...numberGroups(1, 'ilk, birinci | ikinci | üçüncü | dördüncü | beşinci'),
       '-1': 'son, sonuncu',
     },
-    quantity: { 0.25: 'çeyrek', 0.5: 'yarım, yarımşar', 1: 'birer', 2: 'ikişer', 0.75: 'üç çeyrek' },
+    quantity: { 0.25: 'çeyrek', 0.5: 'yarım, yarımşar', 1: 'birer, bi', 2: 'ikişer', 0.75: 'üç çeyrek' },
     weekday: numberGroups(
       0,
-      `pazar (günü), paz., pzr., pazar günkü | pazartesi (günü), pzt., ptesi, pztesi, pazartesi günkü |
-      salı (günü), sal.?, salı günkü | çarşamba (günü), çar., çrş., çarş., çarşamba günkü |
-      perşembe (günü), per., prş., perş., perşembe günkü | cuma (günü), cum., cuma günkü |
-      cumartesi (günü), cmt., cts., ctesi, cmrtesi, cumartesi günkü`,
+      `pazar (günü), paz., pzr., pazar günkü | pazartesi (günü), pzt., pzt, ptesi, pztesi, pazartesi günkü |
+      salı (günü), sal.?, salı günkü, salıyı | çarşamba (günü), çar., çrş., çrş, çarş., çarşamba günkü |
+      perşembe (günü), per., prş., prş, perş., perşembe günkü | cuma (günü), cum., cuma günkü |
+      cumartesi (günü), cmt., cmt, cts., ctesi, cmrtesi, cumartesi günkü`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -43,7 +43,7 @@ export const tr: WordTable = {
       '12-31': 'yılbaşı gecesi, yılbaşı akşamı, yılbaşı arifesi',
     },
     dayOffset: {
-      0: 'bu-gün, bgn',
+      0: 'bu-gün, bgn, bugünlük',
       1: 'yarın, yrn, yarn',
       7: 'haftaya bugün',
       8: 'haftaya yarın',
@@ -66,7 +66,7 @@ export const tr: WordTable = {
       am: 'öö, ö.ö.',
       pm: 'ös, ö.s.',
     },
-    namedHour: { 12.5: 'saat yarım' },
+    namedHour: { 12.5: 'saat yarım, yarımda' },
     trailingMinutes: {
       15: 'çeyrek geçe, çeyrek geçiyor',
       30: 'buçuk, buçuğ',
@@ -77,10 +77,16 @@ export const tr: WordTable = {
       1: 'dan sonraki gün, den sonraki gün, tan sonraki gün, ten sonraki gün',
       '-1': 'dan önceki gün, den önceki gün, tan önceki gün, ten önceki gün',
     },
+    movableHoliday: { mothersDay: 'anneler günü' },
+    dependentDayOffset: {
+      1: 'ertesi gün(ü), (bir) sonraki gün, ertesi sabah, ertesi akşam, ertesi gece',
+      '-1': 'bir önceki gün, bir gün öncesi, bir önceki gece',
+    },
+    monthHalf: { 1: 'ilk yarısı', 2: 'ikinci yarısı' },
   },
   markers: {
-    minuteUnit: 'dakika(lık), dk(lık), dak., dakka',
-    hourUnit: 'saat(lik), sa, sa.',
+    minuteUnit: 'dakika(lık), dk(lık), dak., dakka, dakikalığına',
+    hourUnit: 'saat(lik), sa, sa., saatliğine',
     dayUnit: 'gün(lük), günü, günlüğüne',
     workdayUnit: 'iş günü',
     weekUnit: 'hafta(lık), haftası, haftalığına',
@@ -102,7 +108,7 @@ export const tr: WordTable = {
     trailingEvery: 'günleri',
     everyOther: 'iki haftada bir',
     this: 'bu',
-    next: 'gelecek, önümüzdeki, (bir) sonraki, gelen',
+    next: 'gelecek, önümüzdeki, (bir) sonraki, gelen, sıradaki, takip eden',
     previous: 'geçen, geçtiğimiz, önceki',
     whole: 'bütün, tüm',
     trailingWhole: 'boyunca, boyu, komple',
@@ -133,6 +139,10 @@ export const tr: WordTable = {
     hundred: 'yüz',
     nextDay: 'ertesi (gün), ertesi sabah',
     yearSuffix: 'yılı',
+    following: 'ertesi, takip eden',
+    numberSuffix: 'er, şer, şar',
+    filler: 'şey, ıı(ı), yani',
+    frequentWord: 'sal, on, altı, yedi',
   },
   lists: {
     prefixes: 'on, yirmi, otuz, kırk, elli',
@@ -141,19 +151,14 @@ export const tr: WordTable = {
       ndeki, inde, inda, unde, unda, sinde, sinda, inden, unden, undan, sinden, sindan, ine, une, una,
       sine, sina, dir, buçuk, buçukta, m, im, um, lar, ler`,
     nameSuffixes: `a, e, ya, ye, i, u, yi, yu, in, un, nin, nun, da, de, ta, te, dan, den, tan, ten, la,
-      le, yla, yle, inki, ninki, inkini, ninkini, cim, cum, ciğim, cuğum`,
+      le, yla, yle, inki, ninki, inkini, ninkini, cim, cum, ciğim, cuğum,
+      inkine, ninkine, unki, nunki, unkini, nunkini, inkiyle, ninkiyle`,
     titles: 'dr, doktor, hemşire, şef, sayın, bay, bayan, hem, fzt',
     trailingTitles: 'bey, hanım, abi, abla, usta, hoca, hemşire, öğretmen, amca, teyze, şef, hn, ağabey',
-    shiftWords: 'vardiya, vardiyası, nöbet, nöbeti, mesai, mesaisi',
-    presetEndings: 'a, e, ya, ye, da, de, ta, te, ci, cu, i, yi, leri, ları, dan, den',
+    shiftWords: `vardiya, vardiyası, nöbet, nöbeti, mesai, mesaisi,
+      vardiyaya, vardiyada, vardiyasına, vardiyasında`,
+    presetEndings: `a, e, ya, ye, da, de, ta, te, ci, cu, i, yi, leri, ları, dan, den,
+      u, si, su, na, ne, nda, nde, ina, ine, inda, inde, lar, ler`,
   },
   phoneticRules: { b$: 'p', d$: 't' },
-  shiftNames: {
-    morning: 'sabah, sabahçı',
-    day: 'gündüz',
-    evening: 'akşam, akşamcı',
-    night: 'gece, gececi',
-    opening: 'açılış, açıyor, açsın, açacak',
-    closing: 'kapanış, kapatıyor, kapatsın, kapatacak',
-  },
 };

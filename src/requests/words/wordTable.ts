@@ -1,4 +1,5 @@
 import type { Weekday } from '../../schedule/types';
+import type { MovableHoliday } from '../days/movableHolidays';
 import type { DayPart } from '../mentions';
 
 /**
@@ -37,10 +38,15 @@ export interface WordValues {
   month: number;
   /** `MM-DD` */
   holiday: string;
+  movableHoliday: MovableHoliday;
   dayOffset: number;
   /** The offset of the first of two days in a row: 明后天. */
   dayPairOffset: number;
-  /** What dictation writes for the first hour of a range: "for to ten". */
+  /** Days added to the day that was mentioned last: "the day after", "la veille". */
+  dependentDayOffset: number;
+  /** 1 or 2: the "first half" of July. */
+  monthHalf: number;
+  /** What dictation writes for an hour: "for to ten". */
   misheardHour: number;
   weekOffset: number;
   /** In weeks. */
@@ -90,6 +96,7 @@ export type Marker =
   | 'weekUnit'
   | 'monthUnit'
   | 'yearUnit'
+  | 'countedUnit' // the form of a unit that can precede its count: "минут" пятнадцать
   | 'hundred'
   | 'andHalf' // two "and a half" hours
   | 'numberSuffix' // 9-"ти"
@@ -112,6 +119,8 @@ export type Marker =
   | 'trailingPlus' // dokuzu on "geçe"
   | 'precision' // "roughly" 9
   | 'trailingPrecision' // 9 "sharp"
+  | 'filler' // at "like" two
+  | 'correction' // at two, "no", one
   | 'nextDay' // 22時から"次の日"の6時
   // Dates
   | 'ordinalPrefix' // "第"2
@@ -138,6 +147,8 @@ export type Marker =
   | 'trailingThis'
   | 'next'
   | 'trailingNext' // lundi "prochain"
+  | 'following' // a `next` or `trailingNext` that counts from the day mentioned last
+  | 'times' // 火曜を4"回"
   | 'afterNext' // "übernächsten" Montag
   | 'trailingAfterNext' // the Monday "after next"
   | 'previous'
@@ -188,15 +199,16 @@ export type Marker =
   | 'trailingLengthCue' // 2h "plus tôt"
   | 'dayCue' // "on" Sat
   | 'trailingDayCue' // 3日"に"
+  | 'trailingWeekdayCue' // 木"以外"
+  | 'except' // the 20th to the 26th "except" 23
   | 'dateCue' // "le" 14
   | 'dateListCue' // "les" 11 et 12
   | 'trailingDateCue' // 14 "को"
   | 'absence' // "off" 12-15
+  | 'leave' // an absence of whole days: "vacation" 12-15
+  | 'frequentWord' // needs a cue to be the weekday or the hour that it spells: "so", "ate"
   | 'label' // "table" 12
   | 'ignored'; // "good morning"
-
-export type ShiftName =
-  'early' | 'morning' | 'day' | 'middle' | 'afternoon' | 'evening' | 'late' | 'night' | 'opening' | 'closing';
 
 export interface WordTable {
   values: { [Category in keyof WordValues]?: Partial<Record<WordValues[Category], Phrases>> };
@@ -204,8 +216,6 @@ export interface WordTable {
   lists: Partial<Record<ListName, Phrases>>;
   /** Spellings that dictation confuses in names, and the one that stands for each. `$` is the end of the name. */
   phoneticRules?: Record<string, string>;
-  /** Words for the same shift, so that "noite" finds a preset named "Noturno". */
-  shiftNames: Partial<Record<ShiftName, Phrases>>;
 }
 
 export const LIST_NAMES = [

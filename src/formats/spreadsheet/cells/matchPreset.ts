@@ -1,4 +1,4 @@
-import { findPresets } from '../../../requests/find/findPresets';
+import { findPresets } from '../../../requests/find/presets/findPresets';
 import { splitText } from '../../../requests/find/splitText';
 import { toNameKey } from '../../../schedule/names';
 import type { TimeRange } from '../../../schedule/types';
@@ -23,7 +23,8 @@ export function matchPreset(cellText: string, context: ParseContext): TimeRange 
     breakRange: null,
   }));
   const text = splitText(cellText);
-  const foundIds = findPresets(text, presets, context.languages)
+  const foundIds = findPresets(text, presets, context.languages, [])
+    .filter(({ isLoose }) => !isLoose)
     .filter((candidate) => hasOnlyShiftWords(getRemainder({ text }, [candidate]), context))
     .flatMap(({ mention }) => (mention?.type === 'preset' ? mention.presetIds : []));
   const matches = presets.filter(({ id, name }) => {

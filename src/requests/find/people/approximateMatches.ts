@@ -6,7 +6,13 @@ import { listRussianNominatives } from './russianForms';
 import { findPartsByHomophone, findPartsByLooseSound, findPartsBySound, type NamePart } from './teamIndex';
 
 const MIN_LOOSE_MATCH_LENGTH = 4;
-const HAN_NAME_LENGTHS = [2, 3, 4];
+const SILENT_H_LANGUAGES = ['es', 'fr', 'it', 'pt'];
+
+/** Where an initial h is silent, Elena is also Helena. */
+function listEqualSpellings({ languages }: NameScanner, spelling: string): string[] {
+  if (!SILENT_H_LANGUAGES.includes(languages[0] ?? '') || !/^h?[aeiou]/.test(spelling)) return [spelling];
+  return [spelling, spelling.startsWith('h') ? spelling.slice(1) : `h${spelling}`];
+}
 
 function findSimilarParts(scanner: NameScanner, spelling: string, word: Word): NamePart[] {
   const {
@@ -15,7 +21,9 @@ function findSimilarParts(scanner: NameScanner, spelling: string, word: Word): N
   } = scanner;
   const listedHomophones = findPartsByHomophone(team, spelling);
   if (listedHomophones.length > 0) return listedHomophones;
-  const homophones = findPartsBySound(team, spelling, word.script).filter(({ text }) => text.length > 1);
+  const homophones = listEqualSpellings(scanner, spelling)
+    .flatMap((variant) => findPartsBySound(team, variant, word.script))
+    .filter(({ text }) => text.length > 1);
   // A spelling that is a name of its own is no slip: Martina is not Marina.
   const isOwnName = isKnownName(scanner, spelling) || isKnownName(scanner, word.text);
   if (homophones.length > 0 || isOwnName) return homophones;
@@ -42,22 +50,6 @@ function matchInflectedWord(scanner: NameScanner, word: Word): NameMatch[] {
     findSimilarParts(scanner, name, word),
   );
   return createMatches(word, parts, { isApproximate: true, isInflected: true });
-}
-
-/** Dictation often writes a Chinese or Japanese name with other characters of the same reading. */
-export function listHanHomophones(scanner: NameScanner, word: Word): NameMatch[] {
-  if (word.script !== 'han') return [];
-  const { team } = scanner;
-  return Array.from(word.text)
-    .flatMap((_, index) =>
-      HAN_NAME_LENGTHS.map((length) => ({ start: word.start + index, end: word.start + index + length })),
-    )
-    .flatMap((span) => {
-      const spelling = sliceFolded(scanner, span);
-      if (span.end > word.end || team.partsByText.has(spelling) || isOrdinaryWord(scanner, spelling))
-        return [];
-      return createMatches(span, findPartsByHomophone(team, spelling), { isApproximate: true });
-    });
 }
 
 /** The name of which `word` is a slip, a homophone or a transliteration. */

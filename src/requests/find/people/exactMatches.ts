@@ -7,6 +7,7 @@ import { listRussianNominatives } from './russianForms';
 import type { NamePart } from './teamIndex';
 
 const MIN_WORD_PAIR_LENGTH = 5;
+const COMPOUND_SURNAMES = '欧阳 歐陽 司马 上官 诸葛 司徒 东方 皇甫 慕容 夏侯 令狐 尉迟 端木'.split(' ');
 
 function matchWord(scanner: NameScanner, word: Word): NameMatch[] {
   const { partsByText } = scanner.team;
@@ -38,16 +39,25 @@ function isStandalone(scanner: NameScanner, part: NamePart, word: Word, span: Sp
     if (!part.isFragment) return length > 1 || titled.hasTitle || (isAtStart && isAtEnd);
     // 李小明 is not 王小明.
     if (!part.isFirst && isInList('surnames', text.folded.charAt(titled.start - 1), lexicons)) return false;
-    return length === 1 ? titled.hasTitle : !part.isFirst;
+    return length === 1 ? titled.hasTitle : !part.isFirst || COMPOUND_SURNAMES.includes(part.text);
+  }
+  // A Korean given name of one syllable takes 이 before its particle: 산이가.
+  if (length === 1 && word.script === 'hangul' && !part.isFirst && isAtStart && isAtEnd) {
+    return titled.hasTitle || (/^.(이|$)/.test(word.text) && !isOrdinaryWord(scanner, word.text));
   }
   if (length === 1) return isAtStart && (part.isFragment ? titled.hasTitle : isAtEnd);
-  if (word.script === 'katakana') return isAtStart && isAtEnd;
+  if (word.script === 'katakana') return isAtStart && (isAtEnd || length > 3);
   if (length > 2 || word.script === 'han') return true;
   if (word.script === 'hangul') return isAtStart && (isAtEnd || !isOrdinaryWord(scanner, word.text));
 
   const isParticle = (offset: number): boolean =>
     isInList('nameSuffixes', text.folded.charAt(offset), lexicons);
-  return titled.hasTitle || ((isAtStart || isParticle(span.start - 1)) && (isAtEnd || isParticle(span.end)));
+  const isSubject = /[はが]/.test(text.folded.charAt(span.end));
+  return (
+    titled.hasTitle ||
+    isSubject ||
+    ((isAtStart || isParticle(span.start - 1)) && (isAtEnd || isParticle(span.end)))
+  );
 }
 
 function matchInsideWord(scanner: NameScanner, word: Word): NameMatch[] {

@@ -3,63 +3,15 @@ import { narrowByPreferences } from '../../narrowByPreferences';
 import { appendToGroup } from '../../words/appendToGroup';
 import { isInList } from '../../words/lexicon';
 import { type Candidate, scoreCoverage } from '../candidates';
-import { isLowerCase, isSentenceStart, isSpacedScript, sliceOriginal } from '../splitText';
-import { listApproximateMatches, listHanHomophones } from './approximateMatches';
+import { isLowerCase, isSentenceStart, isSpacedScript, sliceOriginal, type Word } from '../splitText';
+import { listApproximateMatches } from './approximateMatches';
 import { listExactMatches } from './exactMatches';
+import { addJoinedMatches } from './joinMatches';
 import type { NameMatch } from './nameMatch';
 import { includeTitles, isOrdinaryWord, isTitleWord, type NameScanner, sliceFolded } from './nameScanner';
-
-function areAdjacent({ text }: NameScanner, end: number, start: number): boolean {
-  if (start < end || start > end + 2) return false;
-  const isAfterInitial = text.wordAt[end - 1]?.text.length === 1;
-  return (isAfterInitial ? /^\.?[ '・·-]?$/ : /^[ '・·-]?$/).test(text.folded.slice(end, start));
-}
-
-/** "Sam" and "Lee" → "Sam Lee", for the members who have both parts. */
-function joinMatches(first: NameMatch, second: NameMatch): NameMatch | null {
-  const addedParts = second.parts.filter(
-    (part) => !first.parts.some(({ member, text }) => member === part.member && text === part.text),
-  );
-  const members = new Set(addedParts.map((part) => part.member));
-  const keptParts = first.parts.filter((part) => members.has(part.member));
-  if (keptParts.length === 0) return null;
-  return {
-    start: first.start,
-    end: second.end,
-    parts: [
-      ...keptParts,
-      ...addedParts.filter((part) => keptParts.some(({ member }) => member === part.member)),
-    ],
-    isInflected: first.isInflected,
-    isApproximate: first.isApproximate || second.isApproximate,
-  };
-}
-
-/** "Sam L": an initial that tells two members apart. */
-function matchInitial(scanner: NameScanner, match: NameMatch): NameMatch[] {
-  const { text, team } = scanner;
-  const word = text.folded[match.end] === ' ' ? text.wordAt[match.end + 1] : undefined;
-  if (!word || word.text.length > 1 || !isSpacedScript(word.script)) return [];
-  // The "y" and "a" of "sam y ana" and "sam a las 9" are words.
-  if (!word.isCapitalized && (match.parts.length < 2 || scanner.lexicons[0]?.phrases.has(word.text))) {
-    return [];
-  }
-  const parts = (team.partsByInitial.get(word.text) ?? []).filter((part) => !part.isFirst);
-  return [{ start: word.start, end: word.end, parts, isInflected: false, isApproximate: false }];
-}
-
-function addJoinedMatches(scanner: NameScanner, wordMatches: readonly NameMatch[]): NameMatch[] {
-  const matches = [...wordMatches];
-  // The loop also visits the matches that it adds, and so joins three parts or more.
-  for (const first of matches) {
-    const followers = wordMatches.filter((second) => areAdjacent(scanner, first.end, second.start));
-    for (const second of followers.length > 0 ? followers : matchInitial(scanner, first)) {
-      const joined = joinMatches(first, second);
-      if (joined) matches.push(joined);
-    }
-  }
-  return matches;
-}
+import { listNicknameMatches } from './nicknames';
+import { isRussianSurname } from './russianForms';
+import { listUnspacedHomophones } from './unspacedHomophones';
 
 /** "van", "Dr" and an initial name nobody by themselves. */
 function isOnlyParticle(scanner: NameScanner, match: NameMatch): boolean {
@@ -109,6 +61,26 @@ function isUsedAsWord(scanner: NameScanner, match: NameMatch, matches: readonly 
   );
 }
 
+/** "Катя Лаврова" is not Екатерина Шубина. */
+function precedesOtherSurname(
+  { text, team }: NameScanner,
+  match: NameMatch,
+  matches: readonly NameMatch[],
+): boolean {
+  const next = text.folded[match.end] === ' ' ? text.wordAt[match.end + 1] : undefined;
+  if (
+    !next?.isCapitalized ||
+    !isRussianSurname(next.text) ||
+    matches.some(({ start }) => start === next.start)
+  )
+    return false;
+  return match.parts.every(
+    ({ isFirst, member }) =>
+      isFirst &&
+      team.parts.some((part) => part.member === member && !part.isFirst && isRussianSurname(part.text)),
+  );
+}
+
 /** Active members come before archived ones, and "Ana" is Ana before it is Ana Maria. */
 function chooseMembers({ team }: NameScanner, { parts }: NameMatch): TeamMember[] {
   const textsByMember = new Map<TeamMember, string[]>();
@@ -122,19 +94,26 @@ function chooseMembers({ team }: NameScanner, { parts }: NameMatch): TeamMember[
   );
 }
 
+/** The matches of the strictest kind that has any. */
+function listWordMatches(scanner: NameScanner, word: Word): NameMatch[] {
+  for (const listMatches of [listExactMatches, listApproximateMatches, listNicknameMatches]) {
+    const matches = listMatches(scanner, word);
+    if (matches.length > 0) return matches;
+  }
+  return [];
+}
+
 /** The members of the team that the text names. */
 export function findMembers(scanner: NameScanner): Candidate[] {
   const { text } = scanner;
-  const wordMatches = text.words.flatMap((word) => {
-    const exactMatches = listExactMatches(scanner, word);
-    return [
-      ...(exactMatches.length > 0 ? exactMatches : listApproximateMatches(scanner, word)),
-      ...listHanHomophones(scanner, word),
-    ];
-  });
+  const wordMatches = text.words.flatMap((word) => [
+    ...listWordMatches(scanner, word),
+    ...listUnspacedHomophones(scanner, word),
+  ]);
   const matches = addJoinedMatches(scanner, wordMatches);
   return matches
     .filter((match) => !isOnlyParticle(scanner, match) && !isUsedAsWord(scanner, match, matches))
+    .filter((match) => !precedesOtherSurname(scanner, match, matches))
     .map((match) => {
       const { start, end } = includeTitles(scanner, match);
       const { isApproximate, isInflected } = match;

@@ -14,6 +14,7 @@ test.each<[Language, string, string, string]>([
   ['en', 'Ana', "put Carl O'Shea on Friday", "Carl O'Shea"],
   ['de', 'Anna', 'Tausche Anna und Zorvan am Montag', 'Zorvan'],
   ['tr', 'Ali', "Zorvan'ın vardiyasını sil", 'Zorvan'],
+  ['tr', 'Ali', 'yarın Zorvanayı yaz', 'Zorvana'],
   ['ru', 'Анна', 'завтра зорван работает за анну', 'зорван'],
   ['ar', 'أحمد', 'أحمد وزرفان إجازة بكرة', 'زرفان'],
   ['hi', 'राहुल', 'कल ज़ोरवन जी की छुट्टी है', 'ज़ोरवन'],
@@ -31,7 +32,7 @@ test.each([
   ['Mario', 'Maria'],
   ['Mason', 'Jason'],
   ['Andreas', 'Andrea'],
-  ['Ben', 'Benjamin'],
+  ['Paul', 'Pauline'],
 ])('%s is not %s, who is offered first', (name, member) => {
   expect(findStrangers('en', ['Yusuf', member], `${name} is off`)).toMatchObject([
     { name, similarEmployeeIds: [member] },

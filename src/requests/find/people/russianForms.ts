@@ -4,7 +4,7 @@ const DECLENSIONS: [nominative: string, otherCases: string[]][] = [
   ['цкии', ['цкого', 'цкому', 'цким', 'цком']],
   ['ои', ['ого', 'ому', 'ым', 'оя', 'ою', 'оем', 'ое']],
   ['ыи', ['ого', 'ому', 'ым']],
-  ['кая', ['кои', 'кую']],
+  ['ая', ['ои', 'ую', 'аи', 'ае', 'аю', 'аеи']],
   ['павел', ['павла', 'павлу', 'павлом', 'павле']],
   ['лев', ['льва', 'льву', 'львом', 'льве', 'лева', 'леву', 'левым', 'леве']],
   ['а', ['ы', 'и', 'е', 'у', 'ои', 'еи', 'ин', 'ину', 'ина', 'инои', 'ины']],
@@ -12,7 +12,9 @@ const DECLENSIONS: [nominative: string, otherCases: string[]][] = [
   ['и', ['я', 'ю', 'ем', 'е']],
   ['ь', ['я', 'ю', 'ем', 'е', 'и', 'ью']],
   ['ец', ['ца', 'цу', 'цом', 'цем', 'це']],
-  ['ек', ['ька', 'ьку', 'ьком', 'ека', 'еку', 'еком', 'еке']],
+  ['яц', ['ица', 'ицу', 'ицем', 'ице']],
+  ['ок', ['ка', 'ку', 'ком', 'ке', 'ока', 'оку', 'оком', 'оке']],
+  ['ек', ['ька', 'ьку', 'ьком', 'ьке', 'ека', 'еку', 'еком', 'еке']],
   ['', ['а', 'у', 'ом', 'ем', 'ым', 'е']],
 ];
 
@@ -31,4 +33,14 @@ export function listRussianNominatives(form: string): string[] {
       .map((ending) => form.slice(0, -ending.length) + nominative),
   );
   return names.filter((name) => listRussianForms(name).includes(form));
+}
+
+/** True for a folded patronymic in any case: "петровне", "иваныча". */
+export function isPatronymic(word: string): boolean {
+  return /..(([ое]вич|ыч|[аеь]ич)(а|у|ем|ом|е)?|([ое]вн|ичн)(а|ы|е|у|ои))$/.test(word);
+}
+
+/** True for a folded word with an ending that only surnames have: "лавровой", "вишневский". */
+export function isRussianSurname(word: string): boolean {
+  return /...([ое]в(а|у|ым|е|ои)?|[сц]к(ии|ая|ого|ому|им|ои|ую))$/.test(word);
 }

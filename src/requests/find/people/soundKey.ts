@@ -10,7 +10,7 @@ const LETTERS = `
   アa イi ウu エe オo カka キki クku ケke コko サsa シshi スsu セse ソso タta チchi ツtsu テte トto
   ナna ニni ヌnu ネne ノno ハha ヒhi フfu ヘhe ホho マma ミmi ムmu メme モmo ヤya ユyu ヨyo
   ラra リri ルru レre ロro ワwa ヲo ンn ガga ギgi グgu ゲge ゴgo ザza ジji ズzu ゼze ゾzo ダda ヂji ヅzu デde ドdo
-  バba ビbi ブbu ベbe ボbo パpa ピpi プpu ペpe ポpo ヴvu ッ ー ャya ュyu ョyo ァ<a ィ<i ゥ<u ェ<e ォ<o`;
+  バba ビbi ブbu ベbe ボbo パpa ピpi プpu ペpe ポpo ヴvu ッ ー ャ<ya ュ<yu ョ<yo ァ<a ィ<i ゥ<u ェ<e ォ<o`;
 const LATIN_BY_LETTER = new Map(
   LETTERS.trim()
     .split(/\s+/)
@@ -30,6 +30,7 @@ const SOUND_REPLACEMENTS: [RegExp, string][] = [
   [/x/g, 'ks'],
   [/z/g, 's'],
   [/w/g, 'v'],
+  [/(...)ei$/, '$1i'],
   [/ee|ie$|ey$|y/g, 'i'],
   [/oo|ou/g, 'u'],
   [/([^cs])h/g, '$1'],
@@ -42,11 +43,19 @@ const LOSSES_BY_SCRIPT: Partial<Record<Script, [RegExp, string][]>> = {
     [/^i(?=e)|^k(?=a[lm])/g, ''],
     [/^j(?=u)/g, 'i'],
     [/dj/g, 'j'],
+    [/j/g, 'sh'],
+    [/c(?!h)/g, 's'],
+    [/(nd)er$/, '$1r'],
   ],
   devanagari: [
+    [/ai/g, 'e'],
+    [/au/g, 'o'],
     [/(.)a/g, '$1'],
     [/m(?=[bp])/g, 'n'],
-    [/j/g, 's'],
+    [/j|c(?!h)/g, 's'],
+    [/ksh/g, 'ks'],
+    [/ng$/, 'n'],
+    [/(.)\1/g, '$1'],
   ],
   arabic: [
     [/^u/, 'v'],
@@ -55,11 +64,14 @@ const LOSSES_BY_SCRIPT: Partial<Record<Script, [RegExp, string][]>> = {
 
     [/g/g, 'j'],
     [/p/g, 'b'],
+    [/c/g, 's'],
   ],
   katakana: [
     [/l/g, 'r'],
     [/v/g, 'b'],
+    [/c(?!h)|sh(?=i)/g, 's'],
     [/([^aeiou])u/g, '$1'],
+    [/([ao])r(?=[^aeiou])/g, '$1'],
     [/([td])o$/, '$1'],
   ],
   hangul: [
@@ -91,14 +103,17 @@ function applyReplacements(text: string, replacements: readonly [RegExp, string]
   return replacements.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
 }
 
-/** Equal for spellings that sound the same: Anna and Ana, Sophia and София. */
-export function getSoundKey(word: string, script: Script): string {
-  if (script === 'latin') return applyReplacements(word, SOUND_REPLACEMENTS);
+export function romanize(word: string, script: Script): string {
+  if (script === 'latin') return word;
   const latin = Array.from(word, (letter) => romanizeLetter(letter, script)).join('');
   // A small kana replaces the vowel before it.
   const isKana = script === 'hiragana' || script === 'katakana';
-  const merged = isKana ? latin.replace(/.</g, '').replace(/(sh|ch|j)iy/g, '$1') : latin;
-  return applyReplacements(merged, SOUND_REPLACEMENTS);
+  return isKana ? latin.replace(/.</g, '').replace(/(sh|ch|j)y/g, '$1') : latin;
+}
+
+/** Equal for spellings that sound the same: Anna and Ana, Sophia and София. */
+export function getSoundKey(word: string, script: Script): string {
+  return applyReplacements(romanize(word, script), SOUND_REPLACEMENTS);
 }
 
 /** What is left of `soundKey` when it is written in `script`. */

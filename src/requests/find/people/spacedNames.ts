@@ -13,15 +13,25 @@ import {
 } from './nameScanner';
 import { listRussianNominatives } from './russianForms';
 
+/** A name with one of the endings that hardly any name has as its own. */
+const TURKISH_INFLECTED_NAME = /^(..+[aeiou])(n[iu]n|yl[ae]|y[iu])$/;
+
 /** The word without an attached prefix or particle. Null when what is left is an ordinary word. */
 function findNameInWord(scanner: NameScanner, word: Word): Span | null {
   const spans = listNameSpans(scanner, word).filter((span) => span === word || span.end - span.start > 2);
+  const { text, languages, lexicons } = scanner;
+  // Turkish endings are often typed without their apostrophe.
+  const mayHaveEnding = languages[0] === 'tr' && text.folded[word.end] !== "'";
   // "Hannes" is a name, but "Hannes Schicht" may be Hanne's.
-  if (word.isCapitalized && !isInList('shiftWords', getTokenAt(scanner.text, word.end), scanner.lexicons)) {
-    return word;
-  }
+  const mayBePossessive =
+    isInList('shiftWords', getTokenAt(text, word.end), lexicons) ||
+    (languages[0] === 'de' && !/[ao]s$/.test(word.text));
+  if (word.isCapitalized && !mayHaveEnding && !mayBePossessive) return word;
   const knownName = spans.find((span) => isKnownName(scanner, sliceFolded(scanner, span)));
   if (knownName) return knownName;
+  const [, turkishName] =
+    (word.isCapitalized && mayHaveEnding && TURKISH_INFLECTED_NAME.exec(word.text)) || [];
+  if (turkishName) return { start: word.start, end: word.start + turkishName.length };
   return !word.isCapitalized && spans.some((span) => isOrdinaryWord(scanner, sliceFolded(scanner, span)))
     ? null
     : word;

@@ -31,7 +31,7 @@ export interface TeamIndex {
 function listFragments({ text, script }: Word): string[] {
   if (script !== 'han' && script !== 'hangul') return [];
   const cutsByLength: Record<number, number[]> =
-    script === 'hangul' ? { 3: [1], 4: [2] } : { 2: [1], 3: [1, 2], 4: [2, 3], 5: [2, 3], 6: [3] };
+    script === 'hangul' ? { 2: [1], 3: [1], 4: [2] } : { 2: [1], 3: [1, 2], 4: [2, 3], 5: [2, 3], 6: [3] };
   return (cutsByLength[text.length] ?? []).flatMap((cut) => [text.slice(0, cut), text.slice(cut)]);
 }
 
@@ -96,7 +96,8 @@ export function getTeamIndex(team: readonly TeamMember[]): TeamIndex {
   return index;
 }
 
-function getPartsBySound(
+/** The parts by their key of one kind. `getKey` must be the same for each call with that `keyKind`. */
+export function getPartsBySound(
   index: TeamIndex,
   keyKind: string,
   getKey: (part: NamePart) => string,

@@ -47,7 +47,21 @@ function hasDayCue({ start }: Item, chart: Chart): boolean {
   );
 }
 
+/** "de férias de 20 a 22": leave takes whole days, and its clause names no others. */
+function followsLeave(from: Item, to: Item, chart: Chart): boolean {
+  const { folded } = chart.text;
+  const clauseEnd = to.end + folded.slice(to.end).search(/[,.;\n]|$/);
+  const clause = { start: folded.slice(0, from.start).search(/[^,.;\n]*$/), end: clauseEnd };
+  return (
+    chart
+      .listItems('leave')
+      .some(({ end }) => end <= from.start && /^ (\p{L}+ )?$/u.test(folded.slice(end, from.start))) &&
+    !DAY_CATEGORIES.some((category) => chart.listItems(category).some((day) => spansOverlap(day, clause)))
+  );
+}
+
 function areDates(from: Item<number>, to: Item<number>, chart: Chart): boolean {
+  if (chart.listItems('leave').length > 0 && followsLeave(from, to, chart)) return true;
   if (to.value > 24) {
     return mentionsAbsence(chart) || !hasPlainDay(chart) || !chart.hasItemAt('hours', from.start);
   }
@@ -71,8 +85,21 @@ function isInAscendingList({ start, next, value }: Item<number>, chart: Chart): 
   return earlier.some((other) => other.value < value) || later.some((other) => other.value > value);
 }
 
+/** After a date, the numbers of "кроме 23" and "para 27" are dates too. */
+function continuesDates(number: Item<number>, chart: Chart): boolean {
+  const hasCue =
+    chart.hasItemBefore('except', number.start) ||
+    (number.value > 24 && chart.hasItemBefore('dayCue', number.start));
+  return (
+    hasCue &&
+    !isCount(number, chart) &&
+    chart.listItems('date').some((date) => !date.isWeak && date.end < number.start)
+  );
+}
+
 function isDate(number: Item<number>, chart: Chart): boolean {
   if (!startsWithDigit(number) || !isPossibleDate({ day: number.value })) return false;
+  if (continuesDates(number, chart)) return true;
   if (hasPlainDay(chart)) return false;
   if (isInAscendingList(number, chart) && (mentionsAbsence(chart) || hasOtherHours(number, chart)))
     return true;
@@ -134,19 +161,31 @@ export function addListedDates(chart: Chart): void {
       .listItemsBefore(link, date.start)
       .flatMap(({ start }) => chart.listItemsBefore('number', start));
   }
+  function continuesList(number: Item, previous: Item): boolean {
+    if (chart.hasItemAt('and', number.next)) return true;
+    const startsHours =
+      chart.hasItemAt('timeLink', number.next) && !chart.text.folded.startsWith(' - ', number.end);
+    return (
+      chart.hasItemBefore('comma', previous.start) &&
+      Boolean(chart.findItem('number', previous)) &&
+      !startsHours
+    );
+  }
 
   // The loop also visits the dates that it adds.
   for (const date of chart.listItems('date')) {
     if (date.isWeak) continue;
     const earlier = listNumbersBefore('and', date).filter(
-      (number) => number.value < date.value.day && !chart.hasItemBefore('timeCue', number.start),
+      (number) =>
+        number.value < date.value.day &&
+        (!chart.hasItemBefore('timeCue', number.start) || chart.hasItemBefore('dateListCue', number.start)),
     );
     const later = chart.listItemsAt('and', date.next).flatMap((link) => {
       const numbers = chart
         .listItemsAt('number', link.next)
         .filter((number) => number.value > date.value.day);
       // "on the 3rd, 12 guests" is no list.
-      return link.text === ',' ? numbers.filter((number) => chart.hasItemAt('and', number.next)) : numbers;
+      return link.text === ',' ? numbers.filter((number) => continuesList(number, date)) : numbers;
     });
     for (const number of [...earlier, ...later, ...listNumbersBefore('moveTo', date)]) addDate(number);
   }

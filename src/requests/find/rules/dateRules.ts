@@ -45,12 +45,25 @@ function isDayCount(number: Item<number>, suffix: Item, chart: Chart): boolean {
   );
 }
 
+function readDayAndMonth(
+  day: Item<number>,
+  separator: Item | undefined,
+  month: Item<number>,
+): SpokenDate | null {
+  // "lun 5-12 / mar 5-12" lists weekdays, and the く of 除く2月 is no 9.
+  const separatesList = separator?.text === '/' && day.end < separator.start && month.isWeak;
+  if (separator?.isWeak || separatesList || (day.isWeak && startsWithDigit(month))) return null;
+  return checkDate({ day: day.value, month: month.value });
+}
+
 function readMonthAndDay(month: Item<number>, day: Item<number>, chart: Chart): SpokenDate | null {
   // The Portuguese "dez" (ten) and the Spanish "mar" (Tuesday)
   const isOtherWord = chart.hasItemAt('number', month.start) || chart.hasItemAt('weekday', month.start);
-  // In "3 Şubat'ta 11'de" the month has its day already, and 11 is a time.
+  // In "3 Şubat'ta 11'de" and "29 Oct 9-11" the month has its day already, and a time follows.
   const hasLeadingDay =
-    chart.hasItemBefore('date', month.next) && chart.hasItemAt('trailingTimeCue', day.next);
+    chart.hasItemBefore('date', month.next) &&
+    (chart.hasItemAt('trailingTimeCue', day.next) ||
+      (chart.hasItemAt('hours', day.start) && !chart.hasItemBefore('hours', month.start)));
   if ((month.isWeak && isOtherWord) || hasLeadingDay || chart.hasItemBefore('year', day.next)) return null;
   return checkDate({ day: day.value, month: month.value });
 }
@@ -139,7 +152,11 @@ export const DATE_RULES: readonly Rule[] = [
   ),
   defineRule('date', ['dottedNumber'], ([day]) => checkDate({ day: day.value }), { precededBy: 'dateCue' }),
 
-  defineRule('date', ['dottedNumber'], ([day]) => checkDate({ day: day.value }), { precededBy: 'article' }),
+  defineRule('date', ['dottedNumber'], ([day], chart) =>
+    chart.listItemsBefore('article', day.start).some((article) => !article.isWeak)
+      ? checkDate({ day: day.value })
+      : null,
+  ),
   defineRule(
     'date',
     ['number'],
@@ -148,14 +165,11 @@ export const DATE_RULES: readonly Rule[] = [
   ),
 
   // "les 11 et 12"
-  defineRule(
-    'date',
-    ['number'],
-    ([day], chart) =>
-      chart.listItemsAt('and', day.next).some((link) => chart.hasItemAt('number', link.next))
-        ? checkDate({ day: day.value })
-        : null,
-    { precededBy: 'dateListCue' },
+  defineRule('date', ['number'], ([day], chart) =>
+    chart.listItemsBefore('dateListCue', day.start).some((cue) => !cue.isWeak) &&
+    chart.listItemsAt('and', day.next).some((link) => chart.hasItemAt('number', link.next))
+      ? checkDate({ day: day.value })
+      : null,
   ),
 
   // "14 March", "the 14th of March", "14-Mar", "March the 14th", "3月14日"
@@ -163,8 +177,7 @@ export const DATE_RULES: readonly Rule[] = [
   defineRule(
     'date',
     ['dayNumber', 'dateSeparator?', 'month'],
-    ([day, separator, month]) =>
-      separator?.isWeak ? null : checkDate({ day: day.value, month: month.value }),
+    ([day, separator, month]) => readDayAndMonth(day, separator, month),
     { score: 0.1 },
   ),
   defineRule('date', ['month', 'possessive?', 'article?', 'dayNumber'], ([month, , article, day], chart) =>
@@ -228,6 +241,14 @@ export const DATE_RULES: readonly Rule[] = [
     { score: 0.6 },
   ),
 
+  // "اليوم الثالث من آذار"
+  defineRule(
+    'date',
+    ['dayPrefix', 'date'],
+    ([, date], chart) =>
+      date.value.month !== undefined && chart.hasItemAt('ordinal', date.start) ? date.value : null,
+    { score: 0.1 },
+  ),
   // "dia 14/03"
   defineRule('date', ['datePrefix', 'date'], ([, date]) =>
     date.value.month === undefined ? null : date.value,

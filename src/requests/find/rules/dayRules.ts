@@ -76,17 +76,6 @@ export const DAY_RULES: readonly Rule[] = [
     to: createRelativeDay(value + 1),
   })),
   defineRule('day', ['date'], ([date]) => ({ kind: 'date', ...date.value })),
-  defineRule(
-    'day',
-    ['holiday'],
-    ([{ value }]) => ({
-      kind: 'date',
-      month: Number(value.slice(0, 2)),
-      day: Number(value.slice(3)),
-    }),
-    // "Yılbaşı gecesi" is New Year's Eve, not the night of New Year's Day.
-    { score: 0.05 },
-  ),
 
   defineRule('weeklyDay', ['weekday'], ([weekday]) => ({ kind: 'weekday', weekday: weekday.value })),
   defineRule('weeklyDay', ['weekend'], () => ({ kind: 'weekend' })),
@@ -176,7 +165,7 @@ export const DAY_RULES: readonly Rule[] = [
   // "クリスマスの3日後", "cumadan iki gün önce"
   defineRule('offsetBase', ['day', 'trailingFrom'], ([day]) => (day.isWeak ? null : day.value)),
   defineRule('offsetBase', ['day', 'possessive?'], ([day], chart) =>
-    chart.findItem('holiday', day) ? day.value : null,
+    chart.findItem('holiday', day) || chart.findItem('movableHoliday', day) ? day.value : null,
   ),
   defineRule('day', ['offsetBase', 'duration', 'fromNow'], ([base, duration, word], chart) =>
     word.isWeak || chart.hasItemAt('rangeEnd', word.next) || chart.hasItemAt('suffix', word.end)

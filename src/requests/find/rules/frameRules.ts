@@ -12,9 +12,21 @@ function createEdgeDay(frame: DayExpression, ordinal: 1 | -1): DayExpression {
   return { kind: 'nth', ordinal, unit: 'day', frame };
 }
 
+function isMonth(frame: DayExpression): boolean {
+  return frame.kind === 'month' || (frame.kind === 'period' && frame.unit === 'month');
+}
+
+function createMonthHalf(half: number, frame: DayExpression): DayExpression | null {
+  const [firstDay, length] = half === 1 ? [1, 15] : [16, 16];
+  const items = Array.from({ length }, (_, index): DayExpression => ({
+    kind: 'date',
+    day: firstDay + index,
+  }));
+  return isMonth(frame) ? { kind: 'within', days: { kind: 'list', items }, frame } : null;
+}
+
 function createMiddleDay(frame: DayExpression): DayExpression | null {
-  const isMonth = frame.kind === 'month' || (frame.kind === 'period' && frame.unit === 'month');
-  return isMonth ? { kind: 'within', days: { kind: 'date', day: 15 }, frame } : null;
+  return isMonth(frame) ? { kind: 'within', days: { kind: 'date', day: 15 }, frame } : null;
 }
 
 /** "الثلاثاء الثاني من فبراير" is 2 February when that is a Tuesday, and otherwise the second Tuesday. */
@@ -122,6 +134,14 @@ export const FRAME_PART_RULES: readonly Rule[] = [
     ['scope', 'possessive?', 'trailingEndOf'],
     ([scope, , end]) => (end.isWeak && scope.end < end.start ? null : createEdgeDay(scope.value, -1)),
     { score: -0.1 },
+  ),
+
+  // "the first half of July", "7月前半"
+  defineRule('day', ['monthHalf', 'of?', 'article?', 'scope'], ([half, , , scope]) =>
+    createMonthHalf(half.value, scope.value),
+  ),
+  defineRule('day', ['scope', 'possessive?', 'monthHalf'], ([scope, , half]) =>
+    createMonthHalf(half.value, scope.value),
   ),
 
   // "the first Monday of March", "3月の第1月曜"

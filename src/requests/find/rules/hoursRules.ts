@@ -1,6 +1,7 @@
 import type { SpokenTime } from '../../mentions';
 import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
-import { cancelCoverage, defineLink, defineRule, type Rule } from './defineRule';
+import { cancelCoverage, defineRule, type Rule } from './defineRule';
+import { isCount } from './numberRules';
 import { scorePrecision } from './precisionRules';
 import { isComingDate } from './weekdayRules';
 
@@ -56,8 +57,11 @@ function readLinkedTimes(
   chart: Chart,
 ): Values['hours'] | null {
   if (isDateBeforeTime(from, link, to, chart) || isLengthBeforeTime(from, link, to, chart)) return null;
-  // "10'dan itibaren 5 saat" is a start and a length.
-  const startsLength = to.isWeak && chart.hasItemAt('length', to.start);
+  // "une table de 12 à 20h" is a party and a time.
+  if (from.isWeak && chart.hasItemBefore('label', from.start) && chart.hasItemBefore('of', from.start))
+    return null;
+  // "10'dan itibaren 5 saat" and "13:30から1h" are a start and a length.
+  const startsLength = chart.hasItemAt('length', to.start) && (to.isWeak || !chart.findItem('length', from));
   if (startsLength && chart.hasItemAt('trailingFrom', link.start)) return null;
   return from.isWeak && link.isWeak ? null : joinTimes(from, to, chart);
 }
@@ -70,6 +74,13 @@ function isSingleTime(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart
   return chart.hasItemBefore('trailingDayPart', to.next) || chart.hasItemBefore('trailingPrecision', to.next);
 }
 
+function isNoonOrMidnight(time: Item, chart: Chart): boolean {
+  return (
+    Boolean(chart.findItem('noon', time) ?? chart.findItem('midnight', time)) &&
+    !chart.findItem('dayPart', time)
+  );
+}
+
 /** "9h 17h", "9 17", "nine five": nothing joins the ends, so they must be in the same notation. */
 function areAdjacentEnds(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): boolean {
   // In "13:15 1h" and "a las 8 seis horas" the second is a length.
@@ -77,8 +88,17 @@ function areAdjacentEnds(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Ch
   if (isLength && (!chart.findItem('length', from) || (to.value.hour < 2 && from.value.hour < 16))) {
     return false;
   }
-  if (isSingleTime(from, to, chart)) return false;
+  if (
+    isSingleTime(from, to, chart) ||
+    (to.isWeak && chart.hasItemAt('length', to.start) && !chart.hasItemAt('clockSuffix', to.next))
+  )
+    return false;
   if (!from.isWeak && !to.isWeak) return true;
+  // "üç üç buçuk"
+  if (from.isWeak && from.value.hour === to.value.hour && to.value.minute > 0 && !startsWithDigit(from))
+    return true;
+  // "mezzogiorno otto", but not "midi dix"
+  if (isNoonOrMidnight(from, chart) && to.value.hour < 10 && to.value.hour !== 5) return !isCount(to, chart);
   if (startsWithDigit(from) !== startsWithDigit(to) || from.end === to.start || to.text === '00') {
     return false;
   }
@@ -91,6 +111,16 @@ function scoreAdjacentEnds(from: Item<SpokenTime>, to: Item<SpokenTime>): number
   return to.value.hour > 12 && from.value.hour > 4 ? RANGE_SCORE : 0.1;
 }
 
+function isTenAndEndHour(ten: Item<number>, unit: Item<number>, chart: Chart): boolean {
+  // "On bir" and "on iki" are hours themselves.
+  if (ten.value !== 10 || unit.value < 3 || unit.value > 9 || startsWithDigit(unit)) return false;
+  return (
+    ten.end < unit.start &&
+    !chart.hasItemAt('suffix', unit.next) &&
+    !chart.hasItemBefore('clockPrefix', ten.start)
+  );
+}
+
 function addDictatedRanges(chart: Chart): void {
   for (const { 0: digits, 1: from, 2: to, index: start } of chart.text.folded.matchAll(DICTATED_RANGE)) {
     if (chart.hasItemBefore('label', start) || chart.hasItemBefore('timeCue', start)) continue;
@@ -100,11 +130,6 @@ function addDictatedRanges(chart: Chart): void {
 }
 
 export const HOURS_RULES: readonly Rule[] = [
-  defineLink('timeLink', ['dash', 'to', 'through', 'timeTo']),
-  // "nine-to-five"
-  defineRule('timeLink', ['dash', 'to', 'dash'], () => true),
-  // "9 -> 5", "9 -- 5"
-  defineRule('timeLink', ['dash', 'timeLink'], ([, link]) => (link.text.length === 1 ? true : null)),
   defineRule(
     'hours',
     ['time', 'trailingPrecision?', 'timeLink', 'precision?', 'time'],
@@ -169,9 +194,23 @@ export const HOURS_RULES: readonly Rule[] = [
     ([from, , to], chart) => (from.isWeak && to.isWeak ? null : joinTimes(from, to, chart)),
     { score: -0.5 },
   ),
-  // "for to ten"
-  defineRule('hours', ['misheardHour', 'timeLink', 'time'], ([hour, link, to]) =>
-    link.text === '-' ? null : { from: { hour: hour.value, minute: 0 }, to: to.value },
+  // "5 to half past"
+  defineRule('hours', ['time', 'timeLink', 'leadingMinutes'], ([{ value: from }, , minutes], chart) =>
+    chart.hasItemAt('clock', minutes.start) ||
+    chart.hasItemAt('length', minutes.start) ||
+    startsWithDigit(minutes)
+      ? null
+      : { from, to: { hour: from.hour + (minutes.value > from.minute ? 0 : 1), minute: minutes.value } },
+  ),
+  // The Turkish "on altı arası" is 10 to 6, and not 16.
+  defineRule(
+    'hours',
+    ['tens', 'number'],
+    ([ten, unit], chart) =>
+      isTenAndEndHour(ten, unit, chart)
+        ? { from: { hour: ten.value, minute: 0 }, to: { hour: unit.value, minute: 0 } }
+        : null,
+    { score: 1.2, isWeak: true },
   ),
   // "9 2 5"
   defineRule('hours', ['time', 'misheardTo', 'time'], ([from, , to], chart) => joinTimes(from, to, chart)),

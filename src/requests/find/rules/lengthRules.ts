@@ -1,10 +1,57 @@
-import { cancelCoverage, defineRule, type Rule } from './defineRule';
 import { DAYS_PER_WEEK } from '../../../schedule/dates';
 import { MINUTES_PER_HOUR } from '../../../schedule/times';
 import type { DayDuration } from '../../mentions';
+import type { Chart, Item } from '../chart';
+import { cancelCoverage, defineRule, type Rule } from './defineRule';
+import { isCount } from './numberRules';
 
 function createDuration(count: number, unit: DayDuration['unit']): DayDuration | null {
   return Number.isInteger(count) && count > 0 ? { count, unit } : null;
+}
+
+const USUAL_MINUTES = [15, 20, 30, 40, 45, 60, 90];
+
+/** "a break at 7 for 20", "takes a 30", "running 15 late" */
+function areBareMinutes(number: Item<number>, chart: Chart): boolean {
+  if (!USUAL_MINUTES.includes(number.value) || chart.hasItemBefore('timeLink', number.start)) return false;
+  // A number up to 24 can also be an hour.
+  const isPossibleHour = number.value <= 24;
+  if (chart.hasItemAt('trailingLengthCue', number.next) && !chart.hasItemAt('timeCue', number.next)) {
+    return number.value > 31;
+  }
+  if (isCount(number, chart) || chart.hasItemAt('timeLink', number.next)) return false;
+  return chart
+    .listItemsBefore('lengthCue', number.start)
+    .some((cue) => !isPossibleHour || chart.hasItemBefore('time', cue.start));
+}
+
+/** False for the numbers of "6am-2 weekdays", "Nov 3 Days", "第2週", "at 10 day after tomorrow" and "9 يوم الأحد". */
+function countsUnit(count: Item<number>, unit: Item, chart: Chart): boolean {
+  // "le 9 j'ai dit oui"
+  if (unit.text.length === 1 && chart.text.folded[unit.end] === "'") return false;
+  const endsHours = chart
+    .listItemsBefore('timeLink', count.start)
+    .filter((link) => !chart.hasItemAt('trailingFrom', link.start))
+    .some((link) => chart.listItemsBefore('time', link.start).some((time) => !time.isWeak));
+  const followsMonth =
+    count.end < unit.start &&
+    chart
+      .listItemsBefore('month', count.start)
+      .some((month) => !month.isWeak && !chart.hasItemBefore('number', month.start));
+  const startsDay =
+    count.value > 1 &&
+    (chart.listItemsAt('leadingDayOffset', unit.start).some(({ value }) => value === 1) ||
+      (chart.hasItemAt('dayPrefix', unit.start) && chart.hasItemAt('weekday', unit.next)));
+  return !endsHours && !followsMonth && !startsDay && !chart.hasItemBefore('ordinalPrefix', count.start);
+}
+
+/** Russian puts the unit first to mean "about": "минут пятнадцать", "дней на пять". */
+function isApproximation(unit: Item, count: Item, chart: Chart): boolean {
+  return (
+    chart.hasItemAt('countedUnit', unit.start) &&
+    !chart.hasItemBefore('quantity', unit.start) &&
+    !chart.hasItemAt('timeLink', count.next)
+  );
 }
 
 export const LENGTH_RULES: readonly Rule[] = [
@@ -30,15 +77,54 @@ export const LENGTH_RULES: readonly Rule[] = [
   ),
   // "ciento veinte minutos"
   defineRule('length', ['hundred', 'number?', 'minuteUnit'], ([, rest]) => 100 + (rest?.value ?? 0)),
+  // "30'"
+  defineRule('length', ['number'], ([{ start, end, value }], { text }) =>
+    /^[^']\d\d'(?![\p{L}\d])/u.test(text.folded.slice(start - 1, end + 2)) ? value : null,
+  ),
+  defineRule(
+    'length',
+    ['number'],
+    ([number], chart) => (areBareMinutes(number, chart) ? number.value : null),
+    {
+      isWeak: true,
+    },
+  ),
+  // "for 2:30 hours"
+  defineRule(
+    'length',
+    ['clock', 'hourUnit'],
+    ([{ text, value }]) => (/^\d:\d\d$/.test(text) ? value.hour * MINUTES_PER_HOUR + value.minute : null),
+    { precededBy: 'lengthCue' },
+  ),
+  defineRule('length', ['minuteUnit', 'lengthCue?', 'number'], ([unit, , count], chart) =>
+    isApproximation(unit, count, chart) ? count.value : null,
+  ),
+  defineRule('length', ['hourUnit', 'lengthCue?', 'quantity'], ([unit, , count], chart) =>
+    isApproximation(unit, count, chart) ? count.value * MINUTES_PER_HOUR : null,
+  ),
 
   defineRule('duration', ['dayCount'], ([days]) => createDuration(days.value, 'day')),
-  defineRule('duration', ['quantity', 'extra?', 'dayUnit'], ([count]) => createDuration(count.value, 'day'), {
-    // "7 to 7 nights"
-    score: ([, , unit]) => (unit.isWeak ? cancelCoverage(unit) : 0),
-  }),
-  defineRule('duration', ['quantity', 'workdayUnit'], ([count]) => createDuration(count.value, 'workday')),
-  defineRule('duration', ['quantity', 'extra?', 'weekUnit'], ([count]) =>
-    createDuration(count.value * DAYS_PER_WEEK, 'day'),
+  defineRule(
+    'duration',
+    ['quantity', 'extra?', 'dayUnit'],
+    ([count, , unit], chart) => (countsUnit(count, unit, chart) ? createDuration(count.value, 'day') : null),
+    {
+      // "7 to 7 nights"
+      score: ([, , unit]) => (unit.isWeak ? cancelCoverage(unit) : 0),
+    },
+  ),
+  defineRule('duration', ['quantity', 'workdayUnit'], ([count, unit], chart) =>
+    countsUnit(count, unit, chart) ? createDuration(count.value, 'workday') : null,
+  ),
+  defineRule('duration', ['dayUnit', 'lengthCue?', 'number'], ([unit, , count], chart) =>
+    isApproximation(unit, count, chart) ? createDuration(count.value, 'day') : null,
+  ),
+  // "48 heures d'arrêt"
+  defineRule('duration', ['number', 'hourUnit'], ([{ value }]) =>
+    value === 48 || value === 72 ? createDuration(value / 24, 'day') : null,
+  ),
+  defineRule('duration', ['quantity', 'extra?', 'weekUnit'], ([count, , unit], chart) =>
+    countsUnit(count, unit, chart) ? createDuration(count.value * DAYS_PER_WEEK, 'day') : null,
   ),
   defineRule('duration', ['quantity', 'monthUnit'], ([count, unit]) =>
     unit.isWeak ? null : createDuration(count.value, 'month'),

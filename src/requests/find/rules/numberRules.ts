@@ -18,6 +18,8 @@ const NON_NOUNS: Category[] = [
   'weakTimeCue',
   'lengthCue',
   'absence',
+  'timeLink',
+  'correction',
 ];
 
 function addUnit(tens: Item<number>, unit: Item<number>): number | null {
@@ -32,8 +34,12 @@ export function hasUnit({ end, next }: Item, chart: Chart): boolean {
 
 /** True for "3 trucks", but not for "9 on Monday". */
 export function isCount({ next }: Item, chart: Chart): boolean {
+  const word = chart.text.wordAt[next];
+  // The Arabic و (and) is attached to the word after it.
   return (
-    chart.text.wordAt[next] !== undefined && !NON_NOUNS.some((category) => chart.hasItemAt(category, next))
+    word !== undefined &&
+    !word.text.startsWith('و') &&
+    !NON_NOUNS.some((category) => chart.hasItemAt(category, next))
   );
 }
 

@@ -119,6 +119,24 @@ export const REPEAT_RULES: readonly Rule[] = [
     days: [weekday.value],
     count: count.value,
   })),
+  // "الجمع الثلاثة الجايين"
+  defineRule('day', ['pluralWeekday', 'number', 'trailingNext'], ([weekday, count]) => ({
+    kind: 'repeat',
+    days: [weekday.value],
+    count: count.value,
+  })),
+  // "毎週火曜を4回", "앞으로 화요일 네 번"
+  ...(['every', 'next'] as const).map((prefix) =>
+    defineRule(
+      'day',
+      [prefix, 'weekday', 'trailingWeekdayCue?', 'number', 'times'],
+      ([, weekday, , count]) => ({
+        kind: 'repeat',
+        days: [weekday.value],
+        count: count.value,
+      }),
+    ),
+  ),
   defineRule('day', ['repeatCount', 'weekends'], ([count]) => ({
     kind: 'repeat',
     days: 'weekends',

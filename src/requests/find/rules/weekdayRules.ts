@@ -14,15 +14,33 @@ export function isComingDate(day: number, weekday: Weekday, { today }: Chart): b
   return [first, second].some((date) => date && getWeekday(date) === weekday);
 }
 
+/** "Sábado 14" alone on its line, or before a colon. */
+function isHeading(weekday: Item, number: Item, { text: { folded } }: Chart): boolean {
+  const lineStart = folded.lastIndexOf('\n', weekday.start) + 1;
+  return (
+    !/[\p{L}\d]/u.test(folded.slice(lineStart, weekday.start)) &&
+    /^\*?(\n|:(?!\d)|$)/.test(folded.slice(number.next))
+  );
+}
+
+/** The 29 of "samedi 29", and the 12 of "mié 12 9h-17h". */
+function cannotBeTime(number: Item<number>, chart: Chart): boolean {
+  if (!startsWithDigit(number)) return false;
+  return (
+    (number.value > 24 && !isCount(number, chart)) ||
+    chart.listItemsAt('hours', number.next).some((hours) => /^\d.*-/.test(hours.text))
+  );
+}
+
 function readWeekdayAndNumber(weekday: Item<Weekday>, number: Item<number>, chart: Chart): SpokenDate | null {
   const date = checkDate({ day: number.value, weekday: weekday.value });
   if (!date || number.isWeak || weekday.end === number.start || chart.hasItemAt('suffix', number.next)) {
     return null;
   }
   if (weekday.isWeak && chart.hasItemAt('hours', number.start)) return null;
-  const isWholeText = weekday.start === 0 && number.next >= chart.text.folded.length;
   const hasDateCue = chart.hasItemBefore('dateCue', weekday.start);
-  return isWholeText ||
+  return isHeading(weekday, number, chart) ||
+    cannotBeTime(number, chart) ||
     (hasDateCue && !isCount(number, chart)) ||
     isComingDate(date.day, weekday.value, chart)
     ? date
@@ -34,6 +52,17 @@ function addWeekday(date: Item<SpokenDate>, weekday: Weekday, chart: Chart): Spo
   const { day, month } = date.value;
   const isDoubtful = month === undefined && day <= 3 && chart.text.wordAt[date.next] !== undefined;
   return isDoubtful && !isComingDate(day, weekday, chart) ? null : { ...date.value, weekday };
+}
+
+/** The 월 of 월차 (a day of leave) is no Monday. */
+function startsOtherWord({ isWeak, start, end }: Item, chart: Chart): boolean {
+  return (
+    isWeak &&
+    chart.text.wordAt[start]?.end !== end &&
+    !chart.hasItemAt('trailingWeekdayCue', end) &&
+    !chart.hasItemAt('timeLink', end) &&
+    !chart.hasItemAt('rangeEnd', end)
+  );
 }
 
 function isWeekdayInitial({ start, end, next }: Item, chart: Chart): boolean {
@@ -50,14 +79,39 @@ function isWeekdayInitial({ start, end, next }: Item, chart: Chart): boolean {
   return isInRange || (standsOut && (isInList || chart.hasItemAt('hours', next)));
 }
 
+/** "X libre" in a list whose other lines start like "J 15-23". */
+function continuesInitials(initial: Item, chart: Chart): boolean {
+  const startsEntry = ({ start }: Item): boolean =>
+    /(\n|[,|] )$/.test(chart.text.folded.slice(Math.max(0, start - 2), start));
+  return (
+    startsEntry(initial) &&
+    chart.text.folded[initial.end] === ' ' &&
+    (chart.text.folded[initial.start - 1] === '\n' ||
+      chart.text.wordAt[initial.start]?.isCapitalized === true) &&
+    !chart.hasItemAt('weekday', initial.start) &&
+    chart.listItems('weekday').some((other) => other.text.length <= 2 && startsEntry(other))
+  );
+}
+
 /** Weekdays, and the dates that are said with one. */
 export const WEEKDAY_RULES: readonly Rule[] = [
-  defineRule('weekday', ['dayPrefix', 'weekday'], ([, weekday]) => weekday.value, { score: 0.1 }),
+  defineRule(
+    'weekday',
+    ['dayPrefix', 'weekday'],
+    ([prefix, weekday]) => (prefix.isWeak ? null : weekday.value),
+    { score: 0.1 },
+  ),
   // "M-F", "W 12-8"
   defineRule(
     'weekday',
     ['weekdayInitial'],
     ([initial], chart) => (isWeekdayInitial(initial, chart) ? initial.value : null),
+    { isWeak: true },
+  ),
+  defineRule(
+    'weekday',
+    ['weekdayInitial'],
+    ([initial], chart) => (continuesInitials(initial, chart) ? initial.value : null),
     { isWeak: true },
   ),
 
@@ -93,7 +147,9 @@ export const WEEKDAY_RULES: readonly Rule[] = [
     'date',
     ['date', 'possessive?', 'weekday'],
     ([date, , weekday], chart) =>
-      date.isWeak || date.value.weekday !== undefined ? null : addWeekday(date, weekday.value, chart),
+      date.isWeak || date.value.weekday !== undefined || startsOtherWord(weekday, chart)
+        ? null
+        : addWeekday(date, weekday.value, chart),
     { score: -0.1 },
   ),
   defineRule(

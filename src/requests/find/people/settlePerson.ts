@@ -1,0 +1,74 @@
+import type { Span } from '../../mentions';
+import { type Candidate, spansOverlap } from '../candidates';
+import { addScore, HOMONYM_SCORE, listOtherDays, type Readings, shareClause } from '../homonymReadings';
+
+/** True for the "Mo 11-7" below "Keira 7-3": its line lacks a person, where the lines around it have one. */
+function isListedPerson(
+  name: Candidate,
+  otherPeople: readonly Candidate[],
+  { chart, others }: Readings,
+): boolean {
+  const { folded } = chart.text;
+  const getLineIndex = ({ start }: Span): number => folded.slice(0, start).split('\n').length;
+  const isEntry = (person: Span): boolean =>
+    others.some((other) => !spansOverlap(other, person) && getLineIndex(other) === getLineIndex(person));
+  const getDistance = (person: Span): number => Math.abs(getLineIndex(person) - getLineIndex(name));
+  return (
+    isEntry(name) &&
+    otherPeople.every((person) => getDistance(person) > 0) &&
+    otherPeople.some((person) => getDistance(person) === 1 && isEntry(person))
+  );
+}
+
+/** A clause needs a person and a day, so the word is taken for the one that the clause lacks. */
+function isPersonMeant(name: Candidate, overlappingCandidate: Candidate, readings: Readings): boolean {
+  const { chart, names, others } = readings;
+  // Of two such words the first is the person: "Sunday works Sunday".
+  const otherPeople = names.filter(
+    (other) =>
+      other.mention?.type === 'person' &&
+      !spansOverlap(other, overlappingCandidate) &&
+      (other.start < name.start || !others.some((day) => spansOverlap(day, other))),
+  );
+  const hasOtherDay = listOtherDays(overlappingCandidate, readings).some(
+    (day) =>
+      !otherPeople.some((person) => spansOverlap(person, day)) &&
+      (overlappingCandidate.needsNeighbor || shareClause(day, name, chart)),
+  );
+  if (chart.hasItemBefore('dayCue', name.start)) {
+    return hasOtherDay && overlappingCandidate.end === name.end && otherPeople.length === 0;
+  }
+  if (otherPeople.length === 0) return true;
+  if (overlappingCandidate.end === name.end && isListedPerson(name, otherPeople, readings)) return true;
+
+  // "Saturday and Sunday", "May 3 to May 7"
+  const links = [
+    ...chart.listItemsBefore('and', name.start),
+    ...chart.listItemsBefore('dayLink', name.start),
+  ];
+  const continuesDays = links.some((link) => chart.hasItemBefore('day', link.start));
+  if (
+    continuesDays &&
+    (!hasOtherDay || (!chart.hasItemBefore('and', name.start) && overlappingCandidate.end > name.end))
+  ) {
+    return false;
+  }
+  return hasOtherDay || (overlappingCandidate.end === name.end && chart.hasItemAt('month', name.start));
+}
+
+/** `name` with a score that decides between it and `overlappingCandidate`, or nothing when that is meant. */
+export function settlePerson(
+  name: Candidate,
+  overlappingCandidate: Candidate,
+  readings: Readings,
+): Candidate[] {
+  // In "高木 2/9" the 木 is no weekday.
+  if (name.start < overlappingCandidate.start || name.end > overlappingCandidate.end) {
+    return [addScore(name, HOMONYM_SCORE)];
+  }
+  const { mention, start, end } = overlappingCandidate;
+  if (!mention && name.start === start && name.end === end) return [addScore(name, HOMONYM_SCORE)];
+  if (mention?.type !== 'day') return [addScore(name, 0.1)];
+  if (name.start > start) return [name];
+  return isPersonMeant(name, overlappingCandidate, readings) ? [addScore(name, HOMONYM_SCORE)] : [];
+}

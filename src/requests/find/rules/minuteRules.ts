@@ -1,0 +1,227 @@
+import { MINUTES_PER_HOUR } from '../../../schedule/times';
+import type { SpokenTime } from '../../mentions';
+import { type Chart, type Item, startsWithDigit } from '../chart';
+import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
+import { hasUnit, isCount } from './numberRules';
+
+/** Digits that can be the minutes of a time, but not the end of a range. */
+const MINUTES_ONLY = /^(00|[345][05])$/;
+
+function addMinutes({ value }: Item<SpokenTime>, minutes: number): SpokenTime {
+  return { ...value, minute: value.minute + minutes };
+}
+
+/** Minutes that follow their hour without a connector or a unit: "9h30", "9 Uhr 30", "nine thirty". */
+function readBareMinutes(hour: Item<SpokenTime>, minutes: Item<number>): SpokenTime | null {
+  if (minutes.value >= MINUTES_PER_HOUR || /^\d$/.test(minutes.text)) return null;
+  const isAttached = hour.end === minutes.start;
+  if (!isAttached && minutes.value % 5 !== 0) return null;
+  if (isAttached && (hour.isWeak || (minutes.text.length === 1 && minutes.value < 10))) return null;
+  if (hour.isWeak && startsWithDigit(hour) !== startsWithDigit(minutes)) return null;
+  // "14 20" is a range, or a date and a time.
+  if (hour.isWeak && /^[12]0$/.test(minutes.text)) return null;
+  // "nine five" is a range; 9:05 is "nine oh five".
+  if (hour.isWeak && minutes.value === 5 && !/^0| /.test(minutes.text)) return null;
+  return addMinutes(hour, minutes.value);
+}
+
+/** Minutes that are no multiple of 5 count only where they can be neither an hour, a date nor a count. */
+function areExactMinutes(hour: Item<SpokenTime>, minutes: Item<number>, chart: Chart): boolean {
+  const { value } = minutes;
+  if (value % 5 === 0 || value >= MINUTES_PER_HOUR || minutes.isWeak || /^\d$/.test(minutes.text))
+    return false;
+  const hasCue = chart.hasItemBefore('timeCue', hour.start);
+  if (hour.isWeak && startsWithDigit(minutes) && !hasCue) return false;
+  if (chart.hasItemAt('trailingDayPart', minutes.next)) return value > 12 && hour.value.hour <= 12;
+  if (value > 31 && !startsWithDigit(minutes)) return true;
+  if (!hasCue || (value <= 12 && !minutes.text.startsWith('0')) || isCount(minutes, chart)) return false;
+  // "с 9 18" is a range, but "в 9 18" and "alle 9 e 18" are times.
+  return (
+    !hour.isWeak || hour.next < minutes.start || value > 24 || chart.hasItemBefore('clockCue', hour.start)
+  );
+}
+
+/** The German "3/4 12" is a time only where one is expected, since "3/4" is also a date. */
+function isDateRatherThanFraction({ text, start }: Item, chart: Chart): boolean {
+  const cues = ['timeCue', 'weakTimeCue', 'timeLink'] as const;
+  return /^\d\/\d$/.test(text) && !cues.some((cue) => chart.hasItemBefore(cue, start));
+}
+
+/** "ten to six" is a range, but "at ten to six" and "twenty to six" are times. */
+function isTimeRatherThanRange(minutes: Item<number>, chart: Chart): boolean {
+  if (startsWithDigit(minutes)) {
+    return minutes.value > 24 || (minutes.value > 12 && chart.hasItemBefore('clockCue', minutes.start));
+  }
+  return minutes.value > 12 || chart.hasItemBefore('timeCue', minutes.start);
+}
+
+/** Clock times with their minutes. */
+export const MINUTE_RULES: readonly Rule[] = [
+  defineRule(
+    'minuteCount',
+    ['number'],
+    ([{ value }]) => (value > 0 && value < MINUTES_PER_HOUR && value % 5 === 0 ? value : null),
+    { isWeak: true },
+  ),
+  defineRule('minuteCount', ['number', 'minuteUnit'], ([{ value }]) =>
+    value < MINUTES_PER_HOUR ? value : null,
+  ),
+
+  // "9:30 Uhr", "0900 hrs"
+  defineRule('clock', ['compactClock'], ([clock], chart) =>
+    chart.hasItemAt('minuteUnit', clock.end) ? null : clock.value,
+  ),
+  defineRule('clock', ['clock', 'clockSuffix'], ([clock]) => clock.value),
+  defineRule('clock', ['clock', 'clockSuffix24'], ([clock]) => ({ ...clock.value, is24Hour: true })),
+  // "ढाई बजे"
+  defineRule('clock', ['hour', 'clockSuffix'], ([hour]) => (hour.value.minute === 0 ? null : hour.value)),
+  defineUnion('clock', ['hour']),
+
+  defineRule('clock', ['hour', 'number'], ([hour, minutes]) => readBareMinutes(hour, minutes), {
+    // In "das 9h15 até 17h" the 15 starts no range.
+    score: ([hour]) => (hour.isWeak ? 0 : 0.05),
+  }),
+  // "four twenty-three am", "las nueve y treinta y siete"
+  defineRule(
+    'clock',
+    ['hour', 'plusMinutes?', 'number'],
+    ([hour, , minutes], chart) =>
+      areExactMinutes(hour, minutes, chart) ? addMinutes(hour, minutes.value) : null,
+    { score: 0.6 },
+  ),
+  // "nine-thirty"
+  defineRule(
+    'clock',
+    ['hour', 'dash', 'number'],
+    ([hour, , minutes]) =>
+      startsWithDigit(minutes) || minutes.value < 15 ? null : readBareMinutes(hour, minutes),
+    { score: 0.6 },
+  ),
+  // "с 9-00 до 17-30"
+  defineRule(
+    'clock',
+    ['hour', 'dash', 'number'],
+    ([hour, dash, minutes]) =>
+      hour.isWeak && hour.end === dash.start && MINUTES_ONLY.test(minutes.text)
+        ? addMinutes(hour, minutes.value)
+        : null,
+    { score: -0.1 },
+  ),
+  // "9 : 30"
+  defineRule('clock', ['hour', 'colon', 'number'], ([hour, , minutes], chart) =>
+    hour.isWeak && MINUTES_ONLY.test(minutes.text) && !hasUnit(minutes, chart)
+      ? addMinutes(hour, minutes.value)
+      : null,
+  ),
+  // "alle 9,15"
+  defineRule('clock', ['hour', 'comma', 'minuteCount'], ([hour, , minutes], chart) =>
+    /^\d\d?,\d\d$/.test(chart.text.folded.slice(hour.start, minutes.end)) &&
+    (chart.hasItemBefore('timeCue', hour.start) || chart.hasItemBefore('clockPrefix', hour.start)) &&
+    !chart.hasItemBefore('dateCue', hour.start)
+      ? addMinutes(hour, minutes.value)
+      : null,
+  ),
+  // "9時30分"
+  defineRule(
+    'clock',
+    ['hour', 'number', 'clockMinuteSuffix'],
+    ([hour, minutes, suffix]) =>
+      hour.isWeak || minutes.value >= MINUTES_PER_HOUR || (suffix.isWeak && hour.end < minutes.start)
+        ? null
+        : addMinutes(hour, minutes.value),
+    // "1h30min" is as likely a length.
+    {
+      score: ([hour], chart) =>
+        hour.value.hour <= 4 && chart.hasItemBefore('hourUnit', hour.next) ? 0 : 0.6,
+    },
+  ),
+  // "à 15 heures 15 minutes". In "à 13h 30 min de pause" and "at 1 o'clock 30 minutes" the minutes are a length.
+  defineRule(
+    'clock',
+    ['hour', 'and?', 'number', 'minuteUnit'],
+    ([hour, link, minutes, unit], chart) => {
+      const hasSpacedUnit = hour.text.includes(' ') && (link ?? chart.hasItemBefore('hourUnit', hour.next));
+      const isLength = link?.text === ',' || chart.hasItemAt('trailingLengthCue', unit.next);
+      return hasSpacedUnit && !isLength && minutes.value < MINUTES_PER_HOUR
+        ? addMinutes(hour, minutes.value)
+        : null;
+    },
+    { score: ([hour]) => (hour.value.hour <= 4 ? 0 : 0.05) },
+  ),
+  // "323pm", "1523 hrs"
+  defineRule('clock', ['exactCompactClock'], ([clock]) => clock.value, { followedBy: 'trailingDayPart' }),
+  defineRule('clock', ['exactCompactClock', 'clockSuffix24'], ([clock]) => clock.value),
+  // "9時30分00秒"
+  defineRule('clock', ['clock', 'number', 'secondUnit'], ([clock]) => (clock.isWeak ? null : clock.value)),
+  // "half past nine", "halb neun", "un cuarto para las nueve", "полдевятого", "सवा नौ"
+  defineRule('clock', ['leadingMinutes', 'dash?', 'clockPrefix?', 'hour'], ([minutes, , , hour], chart) =>
+    isDateRatherThanFraction(minutes, chart) ? null : addMinutes(hour, minutes.value),
+  ),
+  defineRule('clock', ['leadingMinutes', 'dash?', 'comingHour'], ([minutes, , hour]) => ({
+    hour: hour.value,
+    minute: minutes.value,
+  })),
+  defineRule('clock', ['leadingFraction', 'hour'], ([fraction, hour]) =>
+    addMinutes(hour, fraction.value * MINUTES_PER_HOUR),
+  ),
+  // "nueve y media", "9時半", "dokuza çeyrek kala"
+  defineRule('clock', ['hour', 'suffix?', 'trailingMinutes'], ([hour, , minutes]) =>
+    // "9h 1/2" is a time, but "17h 1/2" ends in a date.
+    startsWithDigit(minutes) && minutes.text.includes('/') && (hour.isWeak || hour.value.hour > 12)
+      ? null
+      : addMinutes(hour, minutes.value),
+  ),
+  // "nueve y diez", "nueve menos diez"
+  defineRule(
+    'clock',
+    ['hour', 'plusMinutes', 'minuteCount'],
+    ([hour, , minutes]) => addMinutes(hour, minutes.value),
+    { score: -0.4 },
+  ),
+  defineRule('clock', ['hour', 'minusMinutes', 'minuteCount'], ([hour, , minutes]) =>
+    addMinutes(hour, -minutes.value),
+  ),
+  // "dokuzu on geçe", "9時10分前"
+  defineRule('clock', ['hour', 'suffix?', 'minuteCount', 'trailingPlus'], ([hour, , minutes]) =>
+    addMinutes(hour, minutes.value),
+  ),
+  defineRule(
+    'clock',
+    ['hour', 'suffix?', 'possessive?', 'minuteCount', 'trailingMinus'],
+    ([hour, , , minutes]) => addMinutes(hour, -minutes.value),
+  ),
+  // "без десяти девять", "двадцать минут пятого"
+  defineRule('clock', ['leadingMinus', 'minuteCount', 'hour'], ([, minutes, hour]) =>
+    addMinutes(hour, -minutes.value),
+  ),
+  defineRule('clock', ['minuteCount', 'comingHour'], ([minutes, hour]) =>
+    minutes.isWeak ? null : { hour: hour.value, minute: minutes.value - MINUTES_PER_HOUR },
+  ),
+  // "ten past nine", "fünf vor halb neun"
+  defineRule('clock', ['minuteCount', 'minutesPast', 'clock'], ([minutes, , clock]) =>
+    minutes.value < 30 ? addMinutes(clock, minutes.value) : null,
+  ),
+  // "at twenty-three past three"
+  defineRule(
+    'clock',
+    ['number', 'minutesPast', 'hour'],
+    ([{ value }, , hour]) => (value < 30 && value % 5 !== 0 ? addMinutes(hour, value) : null),
+    { precededBy: 'clockCue' },
+  ),
+  defineRule(
+    'clock',
+    ['minuteCount', 'minutesTo', 'clock'],
+    ([minutes, link, clock]) =>
+      minutes.value >= 30 || (link.isWeak && minutes.isWeak && startsWithDigit(minutes))
+        ? null
+        : addMinutes(clock, -minutes.value),
+    { score: ([, link]) => (link.isWeak ? cancelCoverage(link) : 0) },
+  ),
+  defineRule(
+    'clock',
+    ['minuteCount', 'minutesTo', 'hour'],
+    ([minutes, , hour], chart) =>
+      minutes.value < 30 && isTimeRatherThanRange(minutes, chart) ? addMinutes(hour, -minutes.value) : null,
+    { score: 0.6, isWeak: false },
+  ),
+];

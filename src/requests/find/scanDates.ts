@@ -1,0 +1,72 @@
+import { isPossibleDate } from '../days/expressions';
+import type { SpokenDate } from '../mentions';
+import type { Chart } from './chart';
+
+const DASHED_PAIR = /\b\d\d?-\d\d?\b(?![:.-]\d)/g;
+const SPACED_DATE = new RegExp(
+  [
+    /(?<![\d:./-])\d\d?( [/.-] |[/.-] | )\d\d?\1(?:20[2-9]\d)(?![\d:-])/, // 14 03 2027
+    /(?<![\d:./-]|[/-] )\d\d? \/ \d\d?(?![\d:]| ?[/-]|[.h]\d)/, // 14 / 3
+    /(?<![\d:.]|\. )\d\d?\. \d\d?(?=\.(?! ?\d+\.| ?\d{4}|\d))/, // 3. 14.
+  ]
+    .map((pattern) => pattern.source)
+    .join('|'),
+  'g',
+);
+const ROMAN_MONTHS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x', 'xi', 'xii'];
+const ROMAN_DATE = /(?<![\d:.-])(\d\d?)(\. ?|[/ -])([ivx]{1,4})\b(?:(?:\. ?|[/ -])(20\d\d)\b|\2(2[5-9])\b)?/g;
+/** "R9.3.14": the Japanese era Reiwa, whose first year is 2019. */
+const REIWA_DATE = /\br(\d\d?)([./])(\d\d?)\2(\d\d?)(?!\d)/g;
+const REIWA_YEAR_OFFSET = 2018;
+
+/** Takes the region's order of day and month, or the other order when only that gives a date. */
+export function readDate(parts: readonly string[], isMonthFirst: boolean): SpokenDate | undefined {
+  const [first = 0, second = 0, third] = parts.map(Number);
+  if (parts.length > 3) return undefined;
+  if (first >= 1900) return [{ year: first, month: second, day: third ?? 0 }].find(isPossibleDate);
+  if (third !== undefined && !/^(19|20)?\d\d$/.test(parts[2] ?? '')) return undefined;
+  const year = third === undefined ? {} : { year: third < 100 ? 2000 + third : third };
+  const readings = [
+    { day: first, month: second, ...year },
+    { day: second, month: first, ...year },
+  ];
+  return (isMonthFirst ? readings.reverse() : readings).find(isPossibleDate);
+}
+
+/** "14.III.2027", "14/XI" */
+function addRomanDates(chart: Chart): void {
+  for (const match of chart.text.folded.matchAll(ROMAN_DATE)) {
+    const [text, day = '', separator = '', numeral = '', fullYear, shortYear] = match;
+    const year = fullYear ?? shortYear;
+    // Without a year, "i", "v", "x" and "vi" are more often words or weekdays.
+    if (!year && (numeral.length === 1 || separator === ' ')) continue;
+    const month = String(ROMAN_MONTHS.indexOf(numeral) + 1);
+    const date = readDate(year ? [day, month, year] : [day, month], false);
+    if (date) chart.addItem('date', { start: match.index, end: match.index + text.length, value: date });
+  }
+}
+
+function addReiwaDates(chart: Chart): void {
+  for (const { 0: text, 1: year, 3: month = '', 4: day = '', index } of chart.text.folded.matchAll(
+    REIWA_DATE,
+  )) {
+    const date = readDate([String(REIWA_YEAR_OFFSET + Number(year)), month, day], true);
+    if (date) chart.addItem('date', { start: index, end: index + text.length, value: date });
+  }
+}
+
+/** Adds the dates that span several numerals: "3-20", "14 03 2027", "14.III.2027". */
+export function scanDates(chart: Chart, isMonthFirst: boolean): void {
+  for (const { 0: pair, index } of chart.text.folded.matchAll(DASHED_PAIR)) {
+    const date = readDate(pair.split('-'), isMonthFirst);
+    if (date) chart.addItem('dashedDate', { start: index, end: index + pair.length, value: date });
+  }
+  for (const { 0: digits, index } of chart.text.folded.matchAll(SPACED_DATE)) {
+    const date = readDate(digits.split(/\D+/), isMonthFirst);
+    const end = index + digits.length;
+    const next = chart.listItemsAt('dot', end)[0]?.next;
+    if (date) chart.addItem('date', { start: index, end, next, value: date, score: -0.9 });
+  }
+  addRomanDates(chart);
+  addReiwaDates(chart);
+}

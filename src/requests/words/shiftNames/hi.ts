@@ -1,0 +1,28 @@
+import type { ShiftNameTable } from './shiftName';
+
+export const hi: ShiftNameTable = {
+  early: 'अर्ली',
+  morning: 'सुबह, सवेरे, सबेरे, प्रातः, मॉर्निंग, मोर्निंग, मार्निंग, subah, subha, subeh, savere',
+  day: 'डे, दिन वाली, दिन की, दिन में, दिन?, din wali, din ki, din me(in)',
+  middle: 'मिड, मिडिल, बीच वाली, beech wali',
+  afternoon: 'दोपहर, दुपहर, आफ्टरनून, dopahar, dopehar, dophar',
+  evening: 'शाम, सांझ, इवनिंग, ईवनिंग, shaam, sham',
+  late: 'लेट',
+  night: 'रात, रातों, रात्रि, नाइट, नाईट, नाइटें, नाइट्स, raat, ratri',
+  opening: 'ओपनिंग, ओपन, खोल*, khol*',
+  closing: 'क्लोज़िंग, क्लोज़, बंद करेगा, बंद करेगी, बंद करेंगे, band karega, band karegi, band karenge',
+  long: 'लॉन्ग, लंबी, फुल डे, डबल',
+  short: 'हाफ डे, शॉर्ट',
+  split: 'स्प्लिट',
+  regular: 'जनरल, सामान्य, general',
+  onCall: 'ऑन कॉल',
+  breakfast: 'ब्रेकफास्ट, नाश्ता, नाश्ते',
+  lunch: 'लंच',
+  dinner: 'डिनर',
+  first: 'पहली, प्रथम, फर्स्ट, pehli, pahli',
+  second: 'दूसरी, द्वितीय, सेकंड, सेकेंड, dusri, doosri',
+  third: 'तीसरी, तृतीय, थर्ड, teesri, tisri',
+  letterA: 'ए?',
+  letterB: 'बी?',
+  letterC: 'सी?',
+};

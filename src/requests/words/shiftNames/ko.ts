@@ -1,0 +1,25 @@
+import type { ShiftNameTable } from './shiftName';
+
+export const ko: ShiftNameTable = {
+  early: '조출, 조기, 조근, 얼리, 새벽, 전반',
+  morning: '오전, 아침, 모닝',
+  day: '주간, 데이, 낮 근무, 낮근무, 낮번, 낮?',
+  middle: '미들, 미드, 중간',
+  afternoon: '오후',
+  evening: '저녁, 이브닝, 이브, 석간, 초번',
+  late: '후반, 레이트',
+  night: '야간, 나이트, 나잇, 밤 근무, 밤근무, 밤번, 밤샘, 철야, 밤?',
+  lateNight: '심야',
+  opening: '오픈, 오프닝, 개점, 열고, 열어, 열게, 열기, 연다, 엽니다, 여는',
+  closing: '마감, 클로징, 클로즈, 폐점, 닫고, 닫아, 닫게, 닫기, 닫는, 닫습니다',
+  long: '풀타임, 풀근무, 종일, 풀?',
+  short: '하프, 반일',
+  regular: '통상, 상근',
+  onCall: '당직, 숙직, 온콜',
+  breakfast: '조식',
+  lunch: '런치, 점심, 중식',
+  dinner: '디너, 석식',
+  letterA: '에이조, 에이 조, 에이?',
+  letterB: '비조, 비 조, 비?',
+  letterC: '씨조, 씨 조',
+};

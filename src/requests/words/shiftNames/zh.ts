@@ -1,0 +1,26 @@
+import type { ShiftNameTable } from './shiftName';
+
+export const zh: ShiftNameTable = {
+  early: '早班, 早斑, 早般, 早更, 早?',
+  morning: '上午班, 早市, 上午?, 早上?',
+  day: '白班, 白斑, 日班, 日更, 白天, 长白, 白?',
+  middle: '中班, 中斑, 中更, 中?',
+  afternoon: '下午班, 午班, 下午?',
+  evening: '小夜(班), 前夜(班), 上半夜',
+  late: '晚班, 晚斑, 玩班, 碗班, 晚更, 晚?, 晚上?',
+  night: '夜班, 夜斑, 叶班, 夜更, 值夜, 通宵(班), 夜?, 夜里?',
+  lateNight: '大夜(班), 后夜(班), 後夜(班), 下半夜',
+  opening: '开店, 开门, 开档, 开早, 開店, 開門, 開早, 開檔',
+  closing: '打烊, 打样, 关店, 关门, 收档, 闭店, 收尾, 關店, 關門, 閉店, 收檔',
+  long: '通班, 全班, 全天(班), 长班, 长白班',
+  short: '半天(班), 半班, 短班',
+  split: '两头班, 兩頭班',
+  regular: '正常班, 行政班, 常日班',
+  onCall: '值班, 备班, 听班',
+  breakfast: '早餐',
+  lunch: '午市, 午餐',
+  dinner: '晚市, 晚餐',
+  first: '一班?, 第一班, 头班',
+  second: '二班?, 第二班',
+  third: '三班?, 第三班',
+};
