@@ -61,7 +61,7 @@ runCommand(async () => {
   // The finder reads the word lists on import, so they are counted first.
   await import('./vocabulary/generate');
   const { buildData } = await import('./data/buildData');
-  buildData(DATA_DIRECTORY, values.rows ? parseCount('rows', values.rows) : Infinity);
+  await buildData(DATA_DIRECTORY, values.rows ? parseCount('rows', values.rows) : Infinity);
   trainModel(stepCount, outputPath);
   await verifyTokenizer(outputPath);
 });

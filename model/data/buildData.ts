@@ -1,115 +1,37 @@
+import { execFile } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
 import { OWN_CONTEXT_PARAMS, OWN_MODEL_NAME } from '../../src/requests/inference/modelSession';
 import { IDENTITY_MARKERS, MARKERS } from '../../src/requests/pattern';
 import { ACTIONS, KEYWORDS, LABEL_TYPES, MAX_MENTION_COUNT } from '../../src/requests/plan/vocabulary';
-import { LANGUAGES, type Language } from '../../src/schedule/languages';
-import { composeList } from './composeLists';
-import { Composer } from './composer';
-import {
-  addAside,
-  composeCarryOver,
-  composeRamble,
-  composeSeveralRequests,
-  extendList,
-  insertCorrection,
-  makeTentative,
-  repeatPerson,
-} from './composeSentences';
-import { removeSlot } from './editExample';
-import { expandTemplate, parseExample, readExampleRows, type Example } from './examples';
-import { collectPhrases } from './fillSlots';
-import { Random } from './random';
-import { offsetLabels, readExample, toTrainingRow, type RowSource, type TrainingRow } from './trainingRows';
+import { LANGUAGES } from '../../src/schedule/languages';
+import { readGlossary } from './readGlossary';
 
-/** Every nth row of each file is kept out of training. Rows that retell each other have the same index. */
-const VALIDATION_INTERVAL = 40;
-const VARIANTS_PER_EXAMPLE = 2;
-const EXPANSIONS_PER_TEMPLATE = 24;
-const COMPOSED_ROWS_PER_EXAMPLE = 1;
-const LABEL_OFFSET_PROBABILITY = 0.2;
+const WORKER_PATH = join(__dirname, 'writeLanguageRows.ts');
 
-type Recipe = (composer: Composer) => Example;
-
-const WEIGHTED_RECIPES: [weight: number, recipe: Recipe][] = [
-  [4, composeSeveralRequests],
-  [2, (composer) => repeatPerson(composer, composeSeveralRequests(composer))],
-  [4, (composer) => composeCarryOver(composer, 'D')],
-  [2, (composer) => composeCarryOver(composer, 'P')],
-  [5, composeList],
-  [4, composeRamble],
-  [3, (composer) => addAside(composer, composer.drawExample('any'))],
-  [1, (composer) => makeTentative(composer, composer.drawExample('short'))],
-  [3, (composer) => extendList(composer, composer.drawExample('short'))],
-  [1, (composer) => extendList(composer, composer.drawExample('any'))],
-  [1, (composer) => insertCorrection(composer, composer.drawExample('short'))],
-  [1, (composer) => insertCorrection(composer, composer.drawExample('joinable'))],
-  [1, (composer) => removeSlot(composer.drawExample('oneDay'), 'D', composer.language, [])],
-];
-const RECIPES = WEIGHTED_RECIPES.flatMap(([weight, recipe]) => Array<Recipe>(weight).fill(recipe));
-
-function composeExample(composer: Composer): Example {
-  const { random } = composer;
-  const composed = random.drawItem(RECIPES)(composer);
-  const { parts, plan } = random.drawBoolean(0.12) ? extendList(composer, composed) : composed;
-  const drawFiller = (kind: 'opening' | 'closing'): string =>
-    random.drawBoolean(0.12) ? composer.drawConnector(kind) : '';
-  return { parts: [drawFiller('opening'), ...parts, drawFiller('closing')], plan };
-}
-
-type Split = 'written' | 'composed' | 'validation';
-
-function buildLanguageRows(
-  language: Language,
-  maxRowsPerFile: number,
-): Record<Split, (TrainingRow | null)[]> {
-  const files = (['patterns', 'sentences'] as const).map((kind) =>
-    readExampleRows(language, kind).slice(0, maxRowsPerFile).map(parseExample),
-  );
-  const random = new Random(20_270_111 + LANGUAGES.indexOf(language));
-  const expansions = readExampleRows(language, 'templates').flatMap((template) =>
-    Array.from({ length: EXPANSIONS_PER_TEMPLATE }, () => expandTemplate(template, random)),
-  );
-  const training = [
-    ...files.flatMap((examples) => examples.filter((_, index) => index % VALIDATION_INTERVAL !== 0)),
-    ...[...new Set(expansions)].slice(0, maxRowsPerFile).map(parseExample),
-  ];
-  const validation = files.flatMap((examples) =>
-    examples.filter((_, index) => index % VALIDATION_INTERVAL === 0),
-  );
-
-  const source: RowSource = { language, random, pools: collectPhrases(training, language) };
-  const composer = new Composer(language, training, random);
-  const buildRow = (example: Example): TrainingRow | null => toTrainingRow(readExample(example, source));
-  const buildComposedRow = (): TrainingRow | null => {
-    const aligned = readExample(composeExample(composer), source);
-    return toTrainingRow(
-      random.drawBoolean(LABEL_OFFSET_PROBABILITY) ? offsetLabels(aligned, random) : aligned,
-    );
-  };
-  return {
-    written: training.flatMap((example) =>
-      Array.from({ length: VARIANTS_PER_EXAMPLE }, () => buildRow(example)),
-    ),
-    composed: Array.from({ length: training.length * COMPOSED_ROWS_PER_EXAMPLE }, buildComposedRow),
-    validation: validation.map(buildRow),
-  };
-}
-
-/** Writes the trainer's input: a JSON Lines file for each split, and the words that the app and the model share. */
-export function buildData(outputDirectory: string, maxRowsPerFile: number): void {
-  mkdirSync(outputDirectory, { recursive: true });
-  const rowsByLanguage = LANGUAGES.map((language) => buildLanguageRows(language, maxRowsPerFile));
-  for (const split of ['written', 'composed', 'validation'] as const) {
-    const attempts = rowsByLanguage.flatMap((rows) => rows[split]);
-    const rows = attempts.filter((row) => row !== null);
-    writeFileSync(
-      join(outputDirectory, `${split}.jsonl`),
-      rows.map((row) => `${JSON.stringify(row)}\n`).join(''),
-    );
-    console.log(`${split}: ${rows.length} of ${attempts.length} rows aligned with the finder`);
+async function writeRows(outputDirectory: string, maxRowsPerFile: number): Promise<void> {
+  // The workers share this iterator, so each language is built once.
+  const languages = LANGUAGES.values();
+  async function runWorker(): Promise<void> {
+    for (const language of languages) {
+      const workerArguments = [WORKER_PATH, language, outputDirectory, String(maxRowsPerFile)];
+      const { stdout } = await promisify(execFile)(process.execPath, [
+        ...process.execArgv,
+        ...workerArguments,
+      ]);
+      process.stdout.write(stdout);
+    }
   }
+  await Promise.all(Array.from({ length: availableParallelism() }, runWorker));
+}
+
+/** Writes the trainer's input: each language's rows, the glossary, and the words that the app and the model share. */
+export async function buildData(outputDirectory: string, maxRowsPerFile: number): Promise<void> {
+  mkdirSync(outputDirectory, { recursive: true });
+  await writeRows(outputDirectory, maxRowsPerFile);
   const specification = {
     name: OWN_MODEL_NAME,
     context_length: OWN_CONTEXT_PARAMS.n_ctx,
@@ -120,4 +42,5 @@ export function buildData(outputDirectory: string, maxRowsPerFile: number): void
     max_mention_count: MAX_MENTION_COUNT,
   };
   writeFileSync(join(outputDirectory, 'specification.json'), JSON.stringify(specification));
+  writeFileSync(join(outputDirectory, 'glossary.json'), JSON.stringify(readGlossary()));
 }

@@ -22,8 +22,8 @@ function joinRequests(composer: Composer, examples: readonly Example[]): Example
 
 /** "A, B and C" */
 export function listItems(composer: Composer, slots: readonly Slot[]): Part[] {
-  const comma = composer.random.drawItem([', ', ', ', ' ']);
-  const conjunction = composer.random.drawBoolean(0.8) ? composer.drawConnector('and') : comma;
+  const comma = composer.random.drawItem([', ', ', ', ', ', ' ', ' ', '/', ' + ']);
+  const conjunction = composer.random.drawBoolean(0.7) ? composer.drawConnector('and') : comma;
   return slots.flatMap((slot, index) =>
     index === 0 ? [slot] : [index === slots.length - 1 ? conjunction : comma, slot],
   );
@@ -129,7 +129,7 @@ export function repeatPerson(composer: Composer, example: Example): Example {
 export function composeRamble(composer: Composer): Example {
   const { random } = composer;
   function drawPassage(): Example {
-    if (random.drawBoolean(0.2)) return { parts: [composer.drawAside()], plan: [] };
+    if (random.drawBoolean(0.2)) return composer.drawAside();
     if (random.drawBoolean(0.25))
       return composeCarryOver(composer, random.drawItem(['D', 'D', 'P'] as const));
     return composer.drawExample(random.drawBoolean(0.6) ? 'complete' : 'short');
@@ -141,10 +141,16 @@ export function composeRamble(composer: Composer): Example {
 }
 
 export function addAside(composer: Composer, example: Example): Example {
-  const aside = { parts: [composer.drawAside()], plan: [] };
+  const aside = composer.drawAside();
   const separator = composer.random.drawItem(PUNCTUATION);
   return concatenateExamples(
     composer.random.drawBoolean(0.5) ? [aside, example] : [example, aside],
     () => separator,
+  );
+}
+
+export function addReason(composer: Composer, example: Example): Example {
+  return concatenateExamples([example, composer.drawFragment('reason')], () =>
+    composer.random.drawItem([', ', ' ']),
   );
 }

@@ -1,9 +1,10 @@
 import { parseStep } from '../../src/requests/plan/step';
 import { getLabelType, isLabel, type Label, type LabelType } from '../../src/requests/plan/vocabulary';
+import { appendToGroup } from '../../src/requests/words/appendToGroup';
 import type { Language } from '../../src/schedule/languages';
 import { listConnectors } from './connectors';
 import { listSlots, measureWording, renameLabels } from './editExample';
-import { isSlot, type Example, type Slot } from './examples';
+import { isSlot, parseExample, readExampleRows, type Example, type Slot } from './examples';
 import type { Random } from './random';
 
 const MAX_SHORT_WORDING = 42;
@@ -58,11 +59,26 @@ const EXAMPLE_TESTS = {
 
 type ExampleKind = keyof typeof EXAMPLE_TESTS;
 
+/** model/examples/README.md describes each kind. */
+type FragmentKind =
+  | 'title'
+  | 'week'
+  | 'notice'
+  | 'reason'
+  | 'remark'
+  | 'signoff'
+  | 'off'
+  | 'delete'
+  | 'unchanged'
+  | 'maybe'
+  | 'break';
+
 /** Supplies one language's examples and slots under fresh labels, so that any of them can be combined. */
 export class Composer {
   private labelCount = 0;
   private readonly asides: string[];
   private readonly examplesByKind = new Map<string, Example[]>();
+  private readonly fragmentsByKind = new Map<string, Example[]>();
 
   constructor(
     readonly language: Language,
@@ -76,6 +92,10 @@ export class Composer {
     );
     for (const [kind, test] of Object.entries(EXAMPLE_TESTS))
       this.examplesByKind.set(kind, complete.filter(test));
+    for (const row of readExampleRows(language, 'fragments')) {
+      const [kind = '', text] = row.split(/: (.*)/);
+      appendToGroup(this.fragmentsByKind, kind, parseExample(`${text} => none`));
+    }
   }
 
   createSlot(type: LabelType): Slot {
@@ -84,21 +104,27 @@ export class Composer {
   }
 
   drawExample(kind: ExampleKind | 'any'): Example {
+    return this.drawWithFreshLabels(this.examplesByKind.get(kind) ?? this.examples);
+  }
+
+  drawFragment(kind: FragmentKind): Example {
+    return this.drawWithFreshLabels(this.fragmentsByKind.get(kind) ?? []);
+  }
+
+  private drawWithFreshLabels(examples: readonly Example[]): Example {
     const labels = new Map<Label, Label>();
-    return renameLabels(this.random.drawItem(this.examplesByKind.get(kind) ?? this.examples), (label) => {
+    return renameLabels(this.random.drawItem(examples), (label) => {
       const freshLabel = labels.get(label) ?? this.createSlot(getLabelType(label)).label;
       labels.set(label, freshLabel);
       return freshLabel;
     });
   }
 
-  drawAside(): string {
-    return this.asides.length > 0 ? this.random.drawItem(this.asides) : '';
-  }
-
-  /** A word such as a list has beside a shift: a role, a station or a remark. */
-  drawRemark(): string {
-    return this.random.drawItem(this.drawAside().match(/[\u3040-\u9fff]{2}|[\p{L}\p{M}]{3,}/gu) ?? ['']);
+  /** A sentence that asks for nothing. */
+  drawAside(): Example {
+    return this.asides.length > 0 && this.random.drawBoolean(0.4)
+      ? { parts: [this.random.drawItem(this.asides)], plan: [] }
+      : this.drawFragment('notice');
   }
 
   drawConnector(kind: Parameters<typeof listConnectors>[1]): string {

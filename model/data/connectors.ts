@@ -8,10 +8,6 @@ interface Connectors {
   then: string;
   /** Between a slip and its correction. */
   correction: string;
-  /** "Break", as a list has it. */
-  break: string;
-  /** "Off", as a list has it. */
-  off: string;
   /** Before a request that is tentative. */
   maybeBefore: string;
   /** After a request that is tentative. */
@@ -32,8 +28,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     then: ' and |, and |, then | but |. Oh and | and uh | and then |, plus ',
     correction:
       ', no, | no wait |, sorry, |, I mean | uh no |, actually |, no make that |... scratch that, | or rather ',
-    break: 'break|lunch',
-    off: 'off|off|OFF|day off|sick|holiday|leave|A/L|PTO|vacation|not in',
     maybeBefore: 'maybe |perhaps |tentatively, |possibly |provisional: |tentative: ',
     maybeAfter:
       ', tbc|, to be confirmed| (tentative)|, not confirmed yet|, maybe|, pending|, not sure yet| (unconfirmed)',
@@ -45,8 +39,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     and: ' y | y | e | + ',
     then: ' y |, y |, luego | pero |. Ah, y | y luego ',
     correction: ', no, | no espera |, perdón, |, digo |, mejor dicho | no no |, quiero decir |, mejor ',
-    break: 'descanso|comida|pausa',
-    off: 'libre|libra|libre|día libre|vacaciones|de baja|franco|no viene|descansa',
     maybeBefore: 'quizá |a lo mejor |en principio |provisionalmente |tentativo: |posiblemente ',
     maybeAfter:
       ', por confirmar|, a confirmar| (provisional)|, sin confirmar|, pendiente de confirmar|, no es seguro|, pendiente',
@@ -58,8 +50,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     and: ' et | et | & | + ',
     then: ' et |, et |, puis | mais |. Ah et | et puis ',
     correction: ', non, | non attends |, pardon, |, je veux dire | euh non |, enfin |, non plutôt ',
-    break: 'pause|repas',
-    off: 'repos|repos|off|congé|CP|RTT|malade|absent|absente',
     maybeBefore: 'peut-être que |a priori |provisoirement |sous réserve, |à confirmer : |éventuellement ',
     maybeAfter:
       ', à confirmer| (provisoire)|, sous réserve|, pas sûr|, peut-être|, en attente|, pas encore confirmé|, en option',
@@ -72,8 +62,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     then: ' und |, und |, dann | aber |. Ach ja, und | und dann ',
     correction:
       ', nein, | nee warte |, sorry, |, ich meine | äh nein |, Quatsch, |, ach nee, |, doch lieber ',
-    break: 'Pause|Mittag',
-    off: 'frei|frei|Urlaub|krank|nicht da|abwesend',
     maybeBefore: 'vielleicht |vorläufig: |eventuell |unter Vorbehalt: |evtl. |provisorisch ',
     maybeAfter:
       ', noch nicht sicher| (vorläufig)|, unter Vorbehalt|, noch unbestätigt|, noch offen|, muss noch bestätigt werden|, nicht fix',
@@ -85,8 +73,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     and: ' e | e | ed | + ',
     then: ' e |, e |, poi | ma |. Ah, e | e poi |, mentre ',
     correction: ', no, | no aspetta |, scusa, |, anzi |, cioè |, volevo dire | anzi no ',
-    break: 'pausa|pranzo',
-    off: 'riposo|riposo|ferie|malattia|libero|libera|assente|a casa',
     maybeBefore: 'forse |probabilmente |provvisoriamente |in forse: |da confermare: |in teoria ',
     maybeAfter:
       ', da confermare| (provvisorio)|, non è sicuro|, forse|, in attesa di conferma|, in sospeso|, con riserva',
@@ -98,8 +84,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     and: ' e | e | + ',
     then: ' e |, e |, depois | mas |. Ah, e | e aí ',
     correction: ', não, | não pera |, desculpa, |, quer dizer |, aliás |, ou melhor |, digo ',
-    break: 'intervalo|almoço|pausa',
-    off: 'folga|folga|de folga|férias|atestado|não vem',
     maybeBefore: 'talvez |provisoriamente |em princípio |a confirmar: |se calhar |possivelmente ',
     maybeAfter:
       ', a confirmar|, por confirmar| (provisório)|, ainda não é certo|, pendente|, talvez|, falta confirmar',
@@ -111,8 +95,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     and: ' и | и | + ',
     then: ' и |, а |, потом |, но |. Да, и | а ',
     correction: ', нет, | нет стоп |, ой, |, то есть |, точнее |, вернее | ой нет ',
-    break: 'обед|перерыв',
-    off: 'выходной|выходной|вых|отпуск|больничный|отгул',
     maybeBefore: 'возможно, |предварительно |может быть |наверное |под вопросом: |скорее всего ',
     maybeAfter:
       ', под вопросом|, пока не точно| (предварительно)|, надо подтвердить|, но это не точно|, ещё не подтверждено',
@@ -124,8 +106,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     and: ' ve | ve | ile | + ',
     then: ' ve |, sonra | ama |. Ha bir de |, bir de ',
     correction: ', hayır, | yok yok |, pardon, |, yani | değil |, yok ',
-    break: 'mola|yemek',
-    off: 'izinli|izinli|izin|raporlu|yok|tatil|off',
     maybeBefore: 'belki |muhtemelen |geçici olarak |kesin değil ama |şimdilik taslak: ',
     maybeAfter: ', kesin değil|, henüz belli değil| (taslak)|, onay bekliyor|, teyit edilecek|, beklemede',
     closing: ' lütfen|, teşekkürler|.|!|, sağ ol',
@@ -136,8 +116,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     and: ' و| و| و ',
     then: ' و|، و|، وبعدين | بس |، أما ',
     correction: '، لا، | لا لا |، قصدي |، أقصد |، عفوا |، آسف ',
-    break: 'استراحة|بريك',
-    off: 'إجازة|إجازة|أوف|عطلة|مرضي|غايب',
     maybeBefore: 'يمكن |ربما |مبدئيا |احتمال |غير مؤكد: ',
     maybeAfter: '، غير مؤكد|، لسه مش أكيد| مبدئيا|، بانتظار التأكيد|، مو أكيد|، معلق',
     closing: ' لو سمحت|، شكرا|.|!| من فضلك',
@@ -148,8 +126,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     and: ' और | और | व ',
     then: ' और |, और |, फिर | लेकिन |। और हाँ ',
     correction: ', नहीं, | नहीं नहीं |, सॉरी, |, मतलब |, अरे नहीं ',
-    break: 'ब्रेक|लंच',
-    off: 'छुट्टी|छुट्टी|ऑफ|off|बीमार|अवकाश',
     maybeBefore: 'शायद |हो सकता है |फिलहाल अस्थायी तौर पर |पक्का नहीं पर ',
     maybeAfter: ', अभी पक्का नहीं|, कन्फर्म नहीं है| (टेंटेटिव)|, पेंडिंग रखो|, पुष्टि बाकी है|, शायद',
     closing: ' प्लीज़|, धन्यवाद|।|!| ठीक है',
@@ -160,8 +136,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     and: 'と|と|、|・',
     then: '、あと|。それと|。それから|、で',
     correction: '、いや|じゃなくて|、あ違う|、ごめん|ではなく|、間違えた、',
-    break: '休憩',
-    off: '休み|休み|休|公休|有休|欠勤',
     maybeBefore: 'たぶん|仮で|未定だけど|もしかしたら|暫定で|仮：',
     maybeAfter: '、仮で|（仮）|、まだ未定|、未確定です|、要確認|、たぶん',
     closing: '。|、お願いします|。よろしく|！',
@@ -172,8 +146,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     and: '랑 |하고 |, |과 |이랑 ',
     then: ' 그리고 |, 그리고 |. 아 그리고 |, 또 ',
     correction: ', 아니 | 아니다 | 말고 |, 아 아니 | 아니고 ',
-    break: '휴게|휴식',
-    off: '휴무|휴무|오프|연차|쉼|병가',
     maybeBefore: '아마 |일단 임시로 |미정인데 |어쩌면 |잠정적으로 ',
     maybeAfter: ', 아직 미정| (미정)|, 확정 아님|, 확실하진 않아요| (임시)|, 확인 필요',
     closing: '.|, 부탁해요|!|, 감사합니다',
@@ -184,8 +156,6 @@ const CONNECTORS: Record<Language, Connectors> = {
     and: '和|和|、|跟',
     then: '，然后|，还有|。另外|，对了',
     correction: '，不对，|不是不是|，说错了，是|，哦不，|，啊不对是',
-    break: '午休|吃饭',
-    off: '休息|休|请假|休假|病假|调休',
     maybeBefore: '暂定|可能|也许|待定：|先暂定',
     maybeAfter: '，待定|，还没确定|（暂定）|，待确认|，不一定|，还不确定',
     closing: '。|，谢谢|吧|！|哈',

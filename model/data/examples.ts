@@ -11,7 +11,7 @@ const EXAMPLES_DIRECTORY = join(__dirname, '../examples');
 /** A mention in an example. In a pattern it has no `text` yet. */
 export interface Slot {
   label: Label;
-  /** The label of an earlier slot that names the same person. */
+  /** Slots that share this are filled with the same phrase. */
   sameAs?: Label;
   text?: string;
   isPreset?: boolean;
@@ -62,7 +62,10 @@ export function parseExample(row: string): Example {
   return { parts, plan };
 }
 
-export function readExampleRows(language: Language, kind: 'patterns' | 'sentences' | 'templates'): string[] {
+export function readExampleRows(
+  language: Language,
+  kind: 'patterns' | 'sentences' | 'templates' | 'fragments',
+): string[] {
   return readFileSync(join(EXAMPLES_DIRECTORY, kind, `${language}.txt`), 'utf8')
     .split(/\r?\n/)
     .filter(Boolean);

@@ -72,17 +72,18 @@ export function fillSlots(example: Example, pools: PhrasePools, random: Random):
   const dayPools = chooseDayPools(example.plan, random);
   const phraseByLabel = new Map<Label, Slot>();
 
-  function drawPhrase(label: Label): Slot {
+  function drawPhrase({ label, isPreset }: Slot): Slot {
     const isInflected = slots.some((slot) => slot.label === label && slot.isInflected);
     const poolName = getLabelType(label) === 'D' ? (dayPools.get(label) ?? 'singleDay') : getLabelType(label);
     const inflectedNames = isInflected ? pools.get('inflectedName') : undefined;
-    return random.drawItem(inflectedNames ?? pools.get(poolName) ?? [{ label, text: '' }]);
+    const presets = isPreset ? pools.get('preset') : undefined;
+    return random.drawItem(inflectedNames ?? presets ?? pools.get(poolName) ?? [{ label, text: '' }]);
   }
 
   const parts = example.parts.map((part) => {
     if (!isSlot(part) || part.text) return part;
-    const phrase = phraseByLabel.get(part.sameAs ?? part.label) ?? drawPhrase(part.label);
-    phraseByLabel.set(part.label, phrase);
+    const phrase = phraseByLabel.get(part.sameAs ?? part.label) ?? drawPhrase(part);
+    phraseByLabel.set(part.sameAs ?? part.label, phrase);
     return {
       ...phrase,
       label: part.label,

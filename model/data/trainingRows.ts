@@ -1,4 +1,4 @@
-import { buildPattern, labelMentions, MARKERS } from '../../src/requests/pattern';
+import { buildPattern, buildPrompt, labelMentions } from '../../src/requests/pattern';
 import { listRunLabels, parseStep } from '../../src/requests/plan/step';
 import {
   getLabelType,
@@ -7,6 +7,7 @@ import {
   type Label,
   type Plan,
 } from '../../src/requests/plan/vocabulary';
+import { findInheritedFrame } from '../../src/requests/resolve/inheritedFrames';
 import type { Language } from '../../src/schedule/languages';
 import { countCharacters, MAX_REQUEST_LENGTH } from '../../src/schedule/limits';
 import { alignExample, createExampleContext, type AlignedExample } from './alignExample';
@@ -98,8 +99,22 @@ function listRoles(plan: Plan): Record<Label, string[]> {
   return roles;
 }
 
+/** The resolver frames the lines under a title by itself, so the model need not repeat the frame in every step. */
+function removeTitleFrames({ text, mentions }: AlignedExample, plan: Plan): Plan {
+  return plan.map((words) => {
+    const { within, ...step } = parseStep(words);
+    const [frame, secondFrame] = listRunLabels(within);
+    const isInherited =
+      frame && !secondFrame && frame === findInheritedFrame({ text, mentions }, { ...step, within: [] }, []);
+    return isInherited ? words.filter((word) => word !== 'within' && word !== frame) : words;
+  });
+}
+
 /** Null for an example that the finder cannot support or that the app would refuse. */
-export function toTrainingRow({ text, mentions, plan }: AlignedExample): TrainingRow | null {
-  if (!plan || countCharacters(text) > MAX_REQUEST_LENGTH || mentions.length > MAX_MENTION_COUNT) return null;
-  return { prompt: buildPattern(text, mentions) + MARKERS.promptEnd, plan, roles: listRoles(plan) };
+export function toTrainingRow(example: AlignedExample): TrainingRow | null {
+  const { text, mentions } = example;
+  if (!example.plan || countCharacters(text) > MAX_REQUEST_LENGTH || mentions.length > MAX_MENTION_COUNT)
+    return null;
+  const plan = removeTitleFrames(example, example.plan);
+  return { prompt: buildPrompt(buildPattern(text, mentions)), plan, roles: listRoles(plan) };
 }

@@ -55,9 +55,9 @@ class Batch:
     step_bits: Tensor
 
 
-def read_rows(path: Path) -> list[Row]:
-    with path.open(encoding="utf-8") as lines:
-        return [Row(**json.loads(line)) for line in lines]
+def read_rows(data_directory: Path, split: str) -> list[Row]:
+    paths = sorted(data_directory.glob(f"{split}-*.jsonl"))
+    return [Row(**json.loads(line)) for path in paths for line in path.read_bytes().splitlines()]
 
 
 def add_typo(word: str) -> str:
@@ -81,7 +81,7 @@ def add_noise(prompt: str) -> str:
             noisy_words.append(
                 add_typo(word) if len(word) > 3 and random.random() < TYPO_PROBABILITY else word
             )
-    return " ".join(noisy_words)
+    return "".join(f" {word} " for word in noisy_words)
 
 
 class Batcher:

@@ -4,6 +4,7 @@ from pathlib import Path
 
 import gguf
 import torch
+from sentencepiece.sentencepiece_model_pb2 import ModelProto
 from torch import Tensor
 
 from trainer.network import NORM_EPSILON, Network, Shape
@@ -69,10 +70,13 @@ def add_tokenizer(writer: gguf.GGUFWriter, vocabulary: Vocabulary) -> None:
     writer.add_add_eos_token(False)
     writer.add_add_space_prefix(True)
     writer.add_remove_extra_whitespaces(True)
+    model = ModelProto.FromString(vocabulary.processor.serialized_model_proto())
+    writer.add_precompiled_charsmap(model.normalizer_spec.precompiled_charsmap)
 
 
 @torch.no_grad()
 def export_model(path: Path, network: Network, vocabulary: Vocabulary, specification: Specification) -> None:
+    network.eval()
     writer = create_writer(path, specification.name, network.shape, specification.context_length)
     # Tokens of one batch then see each other. Plan tokens come one at a time, so they stay causal.
     writer.add_causal_attention(False)
@@ -82,7 +86,7 @@ def export_model(path: Path, network: Network, vocabulary: Vocabulary, specifica
     output_weights = plan_weights[vocabulary.output_ids.index(PAD_ID)].repeat(len(vocabulary.tokens), 1)
     output_weights[network.output_ids] = plan_weights
     tensors = {
-        "token_embd.weight": network.embed_tokens(torch.arange(len(vocabulary.tokens))),
+        "token_embd.weight": network.embedding(torch.arange(len(vocabulary.tokens))),
         "output.weight": output_weights,
         **{f"blk.{name}": tensor for name, tensor in network.layers.state_dict().items()},
     }

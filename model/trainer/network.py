@@ -8,10 +8,11 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from trainer.batches import Batch
-from trainer.vocabulary import MAX_FEATURE_COUNT, Vocabulary
+from trainer.embedding import TokenEmbedding
+from trainer.vocabulary import Vocabulary
 
 NORM_EPSILON = 1e-5
-LABEL_NUMBER_SCALE = 0.6
+DROPOUT_PROBABILITY = 0.1
 # The relative position that each of a layer's first heads attends to before training.
 INITIAL_HEAD_OFFSETS = (-1, 1)
 
@@ -46,14 +47,6 @@ def rotate_vectors(vectors: Tensor, rotations: Tensor) -> Tensor:
     return torch.view_as_real(pairs * rotations).flatten(-2)
 
 
-def encode_label_numbers(numbers: Tensor, width: int) -> Tensor:
-    """Fixed sinusoids, so that "the next mention" is the same rotation for every number."""
-    frequencies = 3 * torch.linspace(0.1, 1, width // 4) ** 2
-    angles = numbers[:, None] * frequencies
-    encodings = torch.cat([angles.cos(), angles.sin(), torch.zeros(len(numbers), width // 2)], 1)
-    return LABEL_NUMBER_SCALE * encodings * (numbers[:, None] > 0)
-
-
 class Layer(nn.Module):
     """Attribute names are the GGUF tensor names."""
 
@@ -86,6 +79,9 @@ class Layer(nn.Module):
             heads = rotate_vectors(heads, rotations[:, None])
         return heads.transpose(1, 2)
 
+    def add_update(self, hidden: Tensor, update: Tensor) -> Tensor:
+        return hidden + functional.dropout(update, DROPOUT_PROBABILITY, self.training)
+
     def forward(self, hidden: Tensor, rotations: Tensor, mask: Tensor) -> Tensor:
         normalized = normalize_rms(hidden)
         attended = functional.scaled_dot_product_attention(
@@ -94,10 +90,10 @@ class Layer(nn.Module):
             self.split_heads(self.attn_v(normalized)),
             attn_mask=mask,
         )
-        hidden = hidden + self.attn_output(attended.transpose(1, 2).flatten(2))
+        hidden = self.add_update(hidden, self.attn_output(attended.transpose(1, 2).flatten(2)))
         normalized = normalize_rms(hidden)
         update: Tensor = self.ffn_down(functional.silu(self.ffn_gate(normalized)) * self.ffn_up(normalized))
-        return torch.add(hidden, update)
+        return self.add_update(hidden, update)
 
 
 class Network(nn.Module):
@@ -105,36 +101,13 @@ class Network(nn.Module):
         super().__init__()
         self.shape = shape
         self.output_ids = torch.tensor(vocabulary.output_ids)
-        self.number_encodings = encode_label_numbers(torch.tensor(vocabulary.label_numbers), shape.width)
-        index_by_feature: dict[str, int] = {}
-        self.feature_indices = torch.tensor(
-            [
-                [index_by_feature.setdefault(name, len(index_by_feature)) for name in names]
-                + [-1] * (MAX_FEATURE_COUNT - len(names))
-                for names in vocabulary.features
-            ]
-        )
-        # Word pieces start small, so that one that training seldom sees carries little meaning.
-        scales = torch.full((len(index_by_feature), 1), 0.5)
-        scales[: self.feature_indices[: vocabulary.piece_count].max() + 1] = 0.1
-        self.feature_embeddings = nn.Parameter(torch.randn(len(index_by_feature), shape.width) * scales)
+        self.embedding = TokenEmbedding(vocabulary, shape.width)
         self.layers = nn.ModuleList(Layer(shape) for _ in range(shape.layer_count))
         self.output_projection = nn.Linear(shape.width, shape.width, bias=False)
 
-    def embed_tokens(self, token_ids: Tensor) -> Tensor:
-        unique_ids, inverse = torch.unique(token_ids, return_inverse=True)
-        indices = self.feature_indices[unique_ids]
-        counts = (indices >= 0).sum(1)
-        sums = functional.embedding_bag(
-            indices[indices >= 0], self.feature_embeddings, counts.cumsum(0) - counts, mode="sum", sparse=True
-        )
-        return functional.embedding(
-            inverse, sums * counts.rsqrt()[:, None] + self.number_encodings[unique_ids]
-        )
-
     def compute_output_weights(self) -> Tensor:
         """One row for each of `output_ids`. Tying them to the embeddings lets attention copy a label."""
-        weights: Tensor = self.output_projection(self.embed_tokens(self.output_ids))
+        weights: Tensor = self.output_projection(self.embedding(self.output_ids))
         return weights * (2 / math.sqrt(self.shape.width))
 
     def forward(self, batch: Batch) -> tuple[Tensor, Tensor]:
@@ -142,7 +115,7 @@ class Network(nn.Module):
         positions = torch.arange(batch.token_ids.shape[1])
         mask = (positions <= positions[:, None]) | (positions < batch.prompt_lengths[:, None, None, None])
         rotations = compute_rotations(positions, self.shape)
-        hidden = self.embed_tokens(batch.token_ids)
+        hidden = self.embedding(batch.token_ids)
         for layer in self.layers:
             hidden = layer(hidden, rotations, mask)
         plan_states = normalize_rms(hidden.flatten(0, 1).index_select(0, batch.plan_positions))

@@ -16,6 +16,7 @@ from torch.nn import functional
 
 from trainer.batches import Batch, Batcher, read_rows
 from trainer.export import export_model
+from trainer.glossary import Glossary
 from trainer.mention_loss import MentionLoss
 from trainer.muon import Muon
 from trainer.network import Network, Shape
@@ -49,6 +50,7 @@ def accumulate_gradients(network: Network, mention_loss: MentionLoss, batch: Bat
 
 @torch.no_grad()
 def evaluate_network(network: Network, batches: list[Batch]) -> str:
+    network.eval()
     row_count = sum(len(batch.token_ids) for batch in batches)
     wrong_count, loss = 0, 0.0
     for batch in batches:
@@ -76,6 +78,7 @@ def train_network(
 
     start_time = time.monotonic()
     for step in range(1, step_count + 1):
+        network.train()
         list(
             THREAD_POOL.map(
                 partial(accumulate_gradients, network, mention_loss), islice(batches, BATCHES_PER_STEP)
@@ -101,9 +104,11 @@ def train_network(
 def build_model(data_directory: Path, output_path: Path, step_count: int) -> None:
     specification = Specification(**json.loads((data_directory / "specification.json").read_text()))
     written, composed, validation = (
-        read_rows(data_directory / f"{split}.jsonl") for split in ("written", "composed", "validation")
+        read_rows(data_directory, split) for split in ("written", "composed", "validation")
     )
-    vocabulary = Vocabulary(train_sentencepiece((row.prompt for row in written), PIECE_COUNT), specification)
+    glossary = Glossary(**json.loads((data_directory / "glossary.json").read_bytes()))
+    tokenizer = train_sentencepiece([row.prompt for row in written], glossary, PIECE_COUNT)
+    vocabulary = Vocabulary(tokenizer, specification, glossary)
     role_names = sorted(
         {role for row in written + composed + validation for roles in row.roles.values() for role in roles}
     )
@@ -131,6 +136,7 @@ def main() -> None:
     random.seed(SEED)
     torch.manual_seed(SEED)
     sentencepiece.set_random_generator_seed(SEED)
+    sentencepiece.set_min_log_level(2)
     torch.set_flush_denormal(True)
     torch.set_num_threads(1)
     build_model(arguments.data, arguments.output, arguments.steps)

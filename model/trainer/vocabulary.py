@@ -5,10 +5,11 @@ import json
 import re
 import unicodedata
 from collections import Counter
-from collections.abc import Iterable
 from dataclasses import dataclass
 
 import sentencepiece
+
+from trainer.glossary import Glossary
 
 PAD_ID, UNKNOWN_ID, BOS_ID, EOS_ID = range(4)
 PLACEHOLDER = re.compile(r"(\{[^}]+\})")
@@ -29,16 +30,17 @@ class Specification:
     max_mention_count: int
 
 
-def train_sentencepiece(prompts: Iterable[str], piece_count: int) -> bytes:
+def train_sentencepiece(prompts: list[str], glossary: Glossary, piece_count: int) -> bytes:
+    texts = sorted({PLACEHOLDER.sub(" ", prompt) for prompt in prompts})
     model_file = io.BytesIO()
     sentencepiece.SentencePieceTrainer.train(
-        sentence_iterator=iter(sorted({PLACEHOLDER.sub(" ", prompt) for prompt in prompts})),
+        sentence_iterator=iter(texts),
         model_writer=model_file,
         vocab_size=piece_count,
         hard_vocab_limit=False,
-        character_coverage=0.9993,
-        # The app normalises the text, so neither tokenizer may.
-        normalization_rule_name="identity",
+        character_coverage=0.999,
+        required_chars="".join(glossary.concept_by_character),
+        normalizer=glossary.build_normalizer(texts),
         pad_id=PAD_ID,
         unk_id=UNKNOWN_ID,
         bos_id=BOS_ID,
@@ -58,7 +60,7 @@ def list_ngrams(piece: str) -> list[str]:
 
 
 class Vocabulary:
-    def __init__(self, sentencepiece_model: bytes, specification: Specification) -> None:
+    def __init__(self, sentencepiece_model: bytes, specification: Specification, glossary: Glossary) -> None:
         self.processor = sentencepiece.SentencePieceProcessor(model_proto=sentencepiece_model)
         self.piece_count: int = self.processor.get_piece_size()
         pieces = [self.processor.id_to_piece(index) for index in range(self.piece_count)]
@@ -90,7 +92,11 @@ class Vocabulary:
         }
         features = prompt_features | plan_features
         self.tokens = list(features)
-        self.features = [names[:MAX_FEATURE_COUNT] for names in features.values()]
+        self.form_features = [names[:MAX_FEATURE_COUNT] for names in features.values()]
+        self.concept_features = [
+            glossary.list_features(token)[:MAX_FEATURE_COUNT] if index < self.piece_count else []
+            for index, token in enumerate(self.tokens)
+        ]
         # Zero for a token that is not a label.
         self.label_numbers = [0] * self.piece_count + [
             int(match[1]) if (match := re.search(r"[A-Z](\d+)", token)) else 0
