@@ -4,6 +4,8 @@ import type { SqlConnection, SqlValue } from '../ports/sql';
 type ColumnType = 'scalar' | 'boolean' | 'json';
 
 export interface Table<Row> {
+  /** A SELECT whose one value is the matching rows as a JSON array. */
+  buildSelect: (condition?: string) => string;
   /** `condition` is SQL from the source code; values go in `parameters`. */
   selectRows: (sql: SqlConnection, condition?: string, parameters?: SqlValue[]) => Promise<Row[]>;
   upsertRows: (sql: SqlConnection, rows: readonly Row[]) => Promise<void>;
@@ -40,12 +42,12 @@ export function defineTable<Row extends { id: string }>(
     SELECT ${columns.map((column) => `value ->> '${column}'`).join(', ')} FROM json_each(?) WHERE true
     ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`;
 
+  const buildSelect = (condition = 'true'): string => `${selectStatement} WHERE ${condition}`;
+
   return {
-    async selectRows(sql, condition = 'true', parameters = []) {
-      const [result] = await sql.executeQuery<{ json: string }>(
-        `${selectStatement} WHERE ${condition}`,
-        parameters,
-      );
+    buildSelect,
+    async selectRows(sql, condition, parameters = []) {
+      const [result] = await sql.executeQuery<{ json: string }>(buildSelect(condition), parameters);
       return JSON.parse(result?.json ?? '[]') as Row[];
     },
     async upsertRows(sql, rows) {
