@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, freeze } from '@reduxjs/toolkit';
 
 import type { ChangeSet } from '../schedule/changeSet';
 import { changesCommitted, type CommitCause, databaseLoaded } from './events';
@@ -29,6 +29,8 @@ export const historySlice = createSlice({
     builder
       .addCase(databaseLoaded, (state) => ({ ...initialState, revision: state.revision + 1 }))
       .addCase(changesCommitted, (state, { payload: { changes, cause } }) => {
+        // Immer does not descend into a frozen object, and a ChangeSet can hold thousands of rows.
+        freeze(changes);
         state.revision += 1;
         state.announcedCause = cause;
         if (cause === 'undo') {

@@ -14,11 +14,9 @@ export const teamSlice = createSlice({
       .addCase(databaseLoaded, (_state, { payload }) => payload.team)
       .addCase(changesCommitted, (state, { payload: { changes } }) => {
         const team = original(state) ?? state;
-        return {
-          employees: applyRowChanges(team.employees, changes.employees),
-          presets: applyRowChanges(team.presets, changes.presets),
-          roles: applyRowChanges(team.roles, changes.roles),
-          needs: applyRowChanges(team.needs, changes.needs),
-        };
+        state.employees = applyRowChanges(team.employees, changes.employees);
+        state.presets = applyRowChanges(team.presets, changes.presets);
+        state.roles = applyRowChanges(team.roles, changes.roles);
+        state.needs = applyRowChanges(team.needs, changes.needs);
       }),
 });
