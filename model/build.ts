@@ -1,4 +1,4 @@
-// Rebuilds the model from model/examples: `npm run model:build -- [--steps N] [--rows N] [--output FILE]`.
+// Rebuilds the model from model/examples: `npm run model:build -- [--steps N] [--rows N] [--output FILE] [--resume]`.
 import { deepStrictEqual } from 'node:assert';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
@@ -18,10 +18,11 @@ function parseCount(name: string, value: string): number {
   return Number(value);
 }
 
-function trainModel(stepCount: number, outputPath: string): void {
+function trainModel(stepCount: number, outputPath: string, isResuming: boolean): void {
   const python =
     process.env.PYTHON ?? (existsSync(VIRTUAL_ENVIRONMENT_PYTHON) ? VIRTUAL_ENVIRONMENT_PYTHON : 'python3');
   const options = ['--data', DATA_DIRECTORY, '--output', outputPath, '--steps', String(stepCount)];
+  if (isResuming) options.push('--resume');
   execFileSync(python, ['-m', 'trainer.train', ...options], {
     env: { ...process.env, PYTHONPATH: __dirname },
     stdio: 'inherit',
@@ -48,7 +49,12 @@ async function verifyTokenizer(modelPath: string): Promise<void> {
 
 runCommand(async () => {
   const { values } = parseArgs({
-    options: { steps: { type: 'string' }, rows: { type: 'string' }, output: { type: 'string' } },
+    options: {
+      steps: { type: 'string' },
+      rows: { type: 'string' },
+      output: { type: 'string' },
+      resume: { type: 'boolean', default: false },
+    },
   });
   if ((values.steps ?? values.rows) && !values.output) {
     throw new Error(
@@ -58,10 +64,12 @@ runCommand(async () => {
   const stepCount = values.steps ? parseCount('steps', values.steps) : RELEASE_STEP_COUNT;
   const outputPath = resolveArgumentPath(values.output ?? RELEASED_MODEL_PATH);
 
-  // The finder reads the word lists on import, so they are counted first.
-  await import('./vocabulary/generate');
-  const { buildData } = await import('./data/buildData');
-  await buildData(DATA_DIRECTORY, values.rows ? parseCount('rows', values.rows) : Infinity);
-  trainModel(stepCount, outputPath);
+  if (!values.resume) {
+    // The finder reads the word lists on import, so they are counted first.
+    await import('./vocabulary/generate');
+    const { buildData } = await import('./data/buildData');
+    await buildData(DATA_DIRECTORY, values.rows ? parseCount('rows', values.rows) : Infinity);
+  }
+  trainModel(stepCount, outputPath, values.resume);
   await verifyTokenizer(outputPath);
 });

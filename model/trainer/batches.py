@@ -2,7 +2,6 @@
 
 import json
 import random
-from collections.abc import Iterator
 from dataclasses import dataclass
 from pathlib import Path
 from typing import NamedTuple
@@ -12,12 +11,10 @@ from torch import Tensor
 
 from trainer.vocabulary import PAD_ID, Vocabulary
 
-COMPOSED_SHARE = 0.2
 SUBWORD_SAMPLING_PROBABILITY = 0.25
 WORD_DROPOUT_PROBABILITY = 0.07
 TYPO_PROBABILITY = 0.03
 UNPUNCTUATED_PROBABILITY = 0.12
-BUCKET_ROW_COUNT = 2048
 
 
 @dataclass(frozen=True)
@@ -137,18 +134,3 @@ class Batcher:
                 groups.append([])
             groups[-1].append(row)
         return [self.collate_rows(group) for group in groups]
-
-    def stream_batches(self, written_rows: list[Row], composed_rows: list[Row]) -> Iterator[Batch]:
-        written, composed = cycle_shuffled(written_rows), cycle_shuffled(composed_rows)
-        while True:
-            rows = [
-                next(composed if random.random() < COMPOSED_SHARE else written)
-                for _ in range(BUCKET_ROW_COUNT)
-            ]
-            batches = self.build_batches(rows, noisy=True)
-            yield from random.sample(batches, len(batches))
-
-
-def cycle_shuffled(rows: list[Row]) -> Iterator[Row]:
-    while True:
-        yield from random.sample(rows, len(rows))

@@ -4,7 +4,7 @@ from pathlib import Path
 
 import gguf
 import torch
-from sentencepiece.sentencepiece_model_pb2 import ModelProto
+from sentencepiece.sentencepiece_model_pb2 import ModelProto  # type: ignore[attr-defined]
 from torch import Tensor
 
 from trainer.network import NORM_EPSILON, Network, Shape

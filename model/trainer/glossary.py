@@ -56,7 +56,8 @@ class Glossary:
         return SentencePieceNormalizer(norm_map=list(self.replacement_by_key.items()))
 
     def build_normalizer(self, texts: Iterable[str]) -> SentencePieceNormalizer:
-        """Replaces the words that are rare in `texts`. The longest key wins, so a frequent word needs a rule too."""
+        """Replaces the words that are rare in `texts`."""
+        # The longest key wins, so a frequent word needs a rule too.
         kept_keys = {
             key: f" {key.strip()}"
             for key, count in count_keys(texts).items()

@@ -1,6 +1,7 @@
 """A llama-architecture decoder whose prompt tokens attend in both directions."""
 
 import math
+import random
 from dataclasses import dataclass
 
 import torch
@@ -13,6 +14,8 @@ from trainer.vocabulary import Vocabulary
 
 NORM_EPSILON = 1e-5
 DROPOUT_PROBABILITY = 0.1
+# Drawing a new mask each time would take a tenth of the training time, so masks are slices of this one.
+DROPOUT_MASKS = functional.dropout(torch.ones(2**21), DROPOUT_PROBABILITY)
 # The relative position that each of a layer's first heads attends to before training.
 INITIAL_HEAD_OFFSETS = (-1, 1)
 
@@ -29,6 +32,11 @@ class Shape:
     @property
     def head_width(self) -> int:
         return self.width // self.head_count
+
+
+def draw_dropout_mask(values: Tensor) -> Tensor:
+    offset = random.randrange(len(DROPOUT_MASKS) - values.numel())
+    return DROPOUT_MASKS[offset : offset + values.numel()].view_as(values)
 
 
 def normalize_rms(hidden: Tensor) -> Tensor:
@@ -80,7 +88,9 @@ class Layer(nn.Module):
         return heads.transpose(1, 2)
 
     def add_update(self, hidden: Tensor, update: Tensor) -> Tensor:
-        return hidden + functional.dropout(update, DROPOUT_PROBABILITY, self.training)
+        if not self.training:
+            return hidden + update
+        return torch.addcmul(hidden, update, draw_dropout_mask(update))
 
     def forward(self, hidden: Tensor, rotations: Tensor, mask: Tensor) -> Tensor:
         normalized = normalize_rms(hidden)
