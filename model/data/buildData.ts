@@ -12,12 +12,12 @@ import { readGlossary } from './readGlossary';
 
 const WORKER_PATH = join(__dirname, 'writeLanguageRows.ts');
 
-async function writeRows(outputDirectory: string, maxRowsPerFile: number): Promise<void> {
+async function writeRows(outputDirectory: string, maxRowCount: number): Promise<void> {
   // The workers share this iterator, so each language is built once.
   const languages = LANGUAGES.values();
   async function runWorker(): Promise<void> {
     for (const language of languages) {
-      const workerArguments = [WORKER_PATH, language, outputDirectory, String(maxRowsPerFile)];
+      const workerArguments = [WORKER_PATH, language, outputDirectory, String(maxRowCount)];
       const { stdout } = await promisify(execFile)(process.execPath, [
         ...process.execArgv,
         ...workerArguments,
@@ -29,9 +29,9 @@ async function writeRows(outputDirectory: string, maxRowsPerFile: number): Promi
 }
 
 /** Writes the trainer's input: each language's rows, the glossary, and the words that the app and the model share. */
-export async function buildData(outputDirectory: string, maxRowsPerFile: number): Promise<void> {
+export async function buildData(outputDirectory: string, maxRowCount: number): Promise<void> {
   mkdirSync(outputDirectory, { recursive: true });
-  await writeRows(outputDirectory, maxRowsPerFile);
+  await writeRows(outputDirectory, maxRowCount);
   const specification = {
     name: OWN_MODEL_NAME,
     context_length: OWN_CONTEXT_PARAMS.n_ctx,

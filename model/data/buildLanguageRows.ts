@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '../../src/schedule/languages';
 import { composeList } from './composeLists';
+import { composeChat, composeEmail } from './composeMessages';
 import { Composer } from './composer';
 import {
   addAside,
@@ -22,7 +23,7 @@ import { offsetLabels, readExample, toTrainingRow, type RowSource, type Training
 const VALIDATION_INTERVAL = 40;
 const VARIANTS_PER_EXAMPLE = 2;
 const EXPANSIONS_PER_TEMPLATE = 24;
-const COMPOSED_ROWS_PER_EXAMPLE = 1;
+const COMPOSED_ROWS_PER_EXAMPLE = 2;
 const LABEL_OFFSET_PROBABILITY = 0.2;
 
 type Recipe = (composer: Composer) => Example;
@@ -32,7 +33,9 @@ const WEIGHTED_RECIPES: [weight: number, recipe: Recipe][] = [
   [2, (composer) => repeatPerson(composer, composeSeveralRequests(composer))],
   [4, (composer) => composeCarryOver(composer, 'D')],
   [2, (composer) => composeCarryOver(composer, 'P')],
-  [7, composeList],
+  [8, composeList],
+  [2, composeChat],
+  [1, composeEmail],
   [3, composeRamble],
   [4, (composer) => addAside(composer, composer.drawExample('complete'))],
   [1, (composer) => addReason(composer, composer.drawExample('joinable'))],
@@ -59,10 +62,10 @@ type Split = 'written' | 'composed' | 'validation';
 /** Null stands for a row that the finder cannot support. */
 export function buildLanguageRows(
   language: Language,
-  maxRowsPerFile: number,
+  maxRowCount: number,
 ): Record<Split, (TrainingRow | null)[]> {
   const files = (['patterns', 'sentences'] as const).map((kind) =>
-    readExampleRows(language, kind).slice(0, maxRowsPerFile).map(parseExample),
+    readExampleRows(language, kind).map(parseExample),
   );
   const random = new Random(20_270_111 + LANGUAGES.indexOf(language));
   const expansions = readExampleRows(language, 'templates').flatMap((template) =>
@@ -70,13 +73,17 @@ export function buildLanguageRows(
   );
   const training = [
     ...files.flatMap((examples) => examples.filter((_, index) => index % VALIDATION_INTERVAL !== 0)),
-    ...[...new Set(expansions)].slice(0, maxRowsPerFile).map(parseExample),
+    ...[...new Set(expansions)].map(parseExample),
   ];
   const validation = files.flatMap((examples) =>
     examples.filter((_, index) => index % VALIDATION_INTERVAL === 0),
   );
 
-  const source: RowSource = { language, random, pools: collectPhrases(training, language) };
+  const limitRows = (examples: Example[]): Example[] =>
+    examples.filter((_, index) => index % Math.max(1, Math.ceil(examples.length / maxRowCount)) === 0);
+  const written = limitRows(training);
+
+  const source: RowSource = { language, random, pools: collectPhrases(written, language) };
   const composer = new Composer(language, training, random);
   const buildRow = (example: Example): TrainingRow | null => toTrainingRow(readExample(example, source));
   const buildComposedRow = (): TrainingRow | null => {
@@ -86,10 +93,10 @@ export function buildLanguageRows(
     );
   };
   return {
-    written: training.flatMap((example) =>
+    written: written.flatMap((example) =>
       Array.from({ length: VARIANTS_PER_EXAMPLE }, () => buildRow(example)),
     ),
-    composed: Array.from({ length: training.length * COMPOSED_ROWS_PER_EXAMPLE }, buildComposedRow),
-    validation: validation.map(buildRow),
+    composed: Array.from({ length: written.length * COMPOSED_ROWS_PER_EXAMPLE }, buildComposedRow),
+    validation: limitRows(validation).map(buildRow),
   };
 }

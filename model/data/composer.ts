@@ -15,6 +15,16 @@ function isOneLine({ parts }: Example): boolean {
   return parts.every((part) => isSlot(part) || !part.includes('\n'));
 }
 
+/** True when the first line starts with a sender, as in "Ana: can't come tomorrow". */
+function isChat({ parts: [opening, sender, message] }: Example): boolean {
+  return (
+    !/[\p{L}\n]/u.test(String(opening)) &&
+    isSlot(sender) &&
+    getLabelType(sender.label) === 'P' &&
+    /^ ?[:：]/.test(String(message))
+  );
+}
+
 function isShort(example: Example): boolean {
   return example.plan.length > 0 && measureWording(example) <= MAX_SHORT_WORDING;
 }
@@ -87,9 +97,9 @@ export class Composer {
   ) {
     this.asides = examples.flatMap((example) => findAside(example) ?? []);
     // A step without a day would take the day of the request that it is joined to.
-    const complete = examples.filter(
-      (example) => isOneLine(example) && example.plan.every((step) => parseStep(step).days.length > 0),
-    );
+    const dated = examples.filter(({ plan }) => plan.every((step) => parseStep(step).days.length > 0));
+    const complete = dated.filter(isOneLine);
+    this.examplesByKind.set('chat', dated.filter(isChat));
     for (const [kind, test] of Object.entries(EXAMPLE_TESTS))
       this.examplesByKind.set(kind, complete.filter(test));
     for (const row of readExampleRows(language, 'fragments')) {
@@ -103,7 +113,7 @@ export class Composer {
     return { label: `${type}${this.labelCount}` };
   }
 
-  drawExample(kind: ExampleKind | 'any'): Example {
+  drawExample(kind: ExampleKind | 'chat' | 'any'): Example {
     return this.drawWithFreshLabels(this.examplesByKind.get(kind) ?? this.examples);
   }
 

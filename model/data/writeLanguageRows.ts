@@ -1,14 +1,14 @@
-// One worker process of the data builder: `writeLanguageRows.ts LANGUAGE OUTPUT_DIRECTORY MAX_ROWS_PER_FILE`.
+// One worker process of the data builder: `writeLanguageRows.ts LANGUAGE OUTPUT_DIRECTORY MAX_ROW_COUNT`.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Language } from '../../src/schedule/languages';
 import { buildLanguageRows } from './buildLanguageRows';
 
-const [language, outputDirectory = '', maxRowsPerFile] = process.argv.slice(2);
+const [language, outputDirectory = '', maxRowCount] = process.argv.slice(2);
 
 for (const [split, attempts] of Object.entries(
-  buildLanguageRows(language as Language, Number(maxRowsPerFile)),
+  buildLanguageRows(language as Language, Number(maxRowCount)),
 )) {
   const lines = attempts.filter((row) => row !== null).map((row) => `${JSON.stringify(row)}\n`);
   writeFileSync(join(outputDirectory, `${split}-${language}.jsonl`), lines.join(''));
