@@ -44,6 +44,8 @@ export interface SpokenDate {
   weekday?: Weekday;
 }
 
+export type CountableUnit = Weekday | 'day' | 'workday' | 'week' | 'weekend';
+
 /** One day or a set of days as it was said. Nothing in it depends on today's date. */
 export type DayExpression =
   /** "today", "tomorrow", "in three days" */
@@ -67,12 +69,9 @@ export type DayExpression =
   /** "Friday next week", "the 3rd of next month" */
   | { kind: 'within'; days: DayExpression; frame: DayExpression }
   /** "the first Monday of March"; `ordinal` -1 is the last. */
-  | {
-      kind: 'nth';
-      ordinal: number;
-      unit: Weekday | 'day' | 'workday' | 'week' | 'weekend';
-      frame: DayExpression;
-    }
+  | { kind: 'nth'; ordinal: number; unit: CountableUnit; frame: DayExpression }
+  /** "the first and third Saturday of March", "the last two days of the month" */
+  | { kind: 'nthList'; ordinals: number[]; unit: CountableUnit; frame: DayExpression }
   /** "a week from Friday", "two days after tomorrow" */
   | { kind: 'offset'; base: DayExpression; duration: DayDuration }
   /** "the Monday after Christmas": the first `day` on or after `earliest`. */

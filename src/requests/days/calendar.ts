@@ -15,6 +15,7 @@ export type CalendarContext = Pick<RequestContext, 'today' | 'weekStart' | 'lang
 /** The longest run of days that one step of a request may cover. */
 export const MAX_DAY_COUNT = 366;
 export const MONTHS_PER_YEAR = 12;
+export const MAX_MONTH_LENGTH = 31;
 /** Long enough to reach the next 29 February. */
 const MAX_SEARCHED_MONTHS = 4 * MONTHS_PER_YEAR;
 

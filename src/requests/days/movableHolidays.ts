@@ -34,10 +34,12 @@ const RULES = {
   presidentsDay: { weekday: 1, earliest: '02-15' },
   mothersDay: { weekday: 0, earliest: '05-08' },
   memorialDay: { weekday: 1, earliest: '05-25' },
+  fathersDay: { weekday: 0, earliest: '06-15' },
   marineDay: { weekday: 1, earliest: '07-15' },
   laborDay: { weekday: 1, earliest: '09-01' },
   respectForTheAgedDay: { weekday: 1, earliest: '09-15' },
   sportsDay: { weekday: 1, earliest: '10-08' },
+  columbusDay: { weekday: 1, earliest: '10-08' },
   repentanceDay: { weekday: 3, earliest: '11-16' },
   thanksgiving: { weekday: 4, earliest: '11-22' },
   blackFriday: { weekday: 5, earliest: '11-23' },
@@ -51,9 +53,12 @@ const RULES = {
 export type MovableHoliday = keyof typeof RULES;
 
 const RULES_BY_REGION: Partial<Record<string, Partial<Record<MovableHoliday, HolidayRule>>>> = {
+  AU: { fathersDay: { weekday: 0, earliest: '09-01' } },
+  BE: { fathersDay: { weekday: 0, earliest: '06-08' } },
   CA: { thanksgiving: { weekday: 1, earliest: '10-08' } },
   GB: { mothersDay: RULES.motheringSunday },
   IE: { mothersDay: RULES.motheringSunday },
+  NZ: { fathersDay: { weekday: 0, earliest: '09-01' } },
 };
 
 function getDateInYear(rule: HolidayRule, year: number): IsoDate {

@@ -95,7 +95,7 @@ function selectRepeats(
 }
 
 function selectNth(
-  { ordinal, unit }: ExpressionOf<'nth'>,
+  { ordinal, unit }: Pick<ExpressionOf<'nth'>, 'ordinal' | 'unit'>,
   dates: readonly IsoDate[],
   context: CalendarContext,
 ): IsoDate[] {
@@ -233,6 +233,12 @@ export function resolveExpression(
     }
     case 'nth':
       return selectUpcoming(expression.frame, context, (dates) => selectNth(expression, dates, context));
+    case 'nthList':
+      return selectUpcoming(expression.frame, context, (dates) =>
+        expression.ordinals.flatMap((ordinal) =>
+          selectNth({ ordinal, unit: expression.unit }, dates, context),
+        ),
+      );
     case 'offset':
       return resolveExpression(expression.base, context).map((date) =>
         addDuration(date, expression.duration, context),

@@ -1,5 +1,15 @@
-import type { IsoDate, Weekday } from '../../schedule/types';
-import type { DayDuration, DayExpression, DayPart, Span, SpokenDate, SpokenTime } from '../mentions';
+import type { Language } from '../../schedule/languages';
+import type { IsoDate, Weekday, WeekStart } from '../../schedule/types';
+import type { CalendarContext } from '../days/calendar';
+import type {
+  CountableUnit,
+  DayDuration,
+  DayExpression,
+  DayPart,
+  Span,
+  SpokenDate,
+  SpokenTime,
+} from '../mentions';
 import { skipSeparators, type SplitText } from './splitText';
 import { appendToGroup } from '../words/appendToGroup';
 import type { Marker, WordValues } from '../words/wordTable';
@@ -46,9 +56,11 @@ interface PhraseValues {
   frame: DayExpression;
   /** A frame, or a bare unit that stands for the current one: the end of "the month". */
   scope: DayExpression;
-  /** "first Monday", "last day" */
-  nthUnit: Pick<Extract<DayExpression, { kind: 'nth' }>, 'ordinal' | 'unit'>;
-  countableUnit: Extract<DayExpression, { kind: 'nth' }>['unit'];
+  /** "first and third" */
+  positionList: number[];
+  /** "first Monday", "last two days" */
+  nthUnit: { ordinals: number[]; unit: CountableUnit };
+  countableUnit: CountableUnit;
   pastFrame: true;
   weeklyDay: Extract<DayExpression, { kind: 'weekday' | 'weekend' }>;
   /** "in three days" */
@@ -65,6 +77,8 @@ interface PhraseValues {
   day: DayExpression;
   /** A `dependentDayOffset` that has a day to count from. */
   dependentDay: number;
+  /** Any connector of the two days that a night lies between. */
+  overnightLink: true;
   dayWithPart: { expression: DayExpression; dayPart: DayPart };
 }
 
@@ -94,16 +108,20 @@ interface CategoryIndex {
 const NO_ITEMS: readonly Item[] = [];
 
 /** Every reading of every part of a text, overlapping ones included. */
-export class Chart {
+export class Chart implements CalendarContext {
   readonly text: SplitText;
   readonly today: IsoDate;
+  readonly weekStart: WeekStart;
+  readonly language: Language;
   readonly region: string | null;
   private readonly indexes = new Map<Category, CategoryIndex>();
   private readonly boundaries = new Set<number>();
 
-  constructor(text: SplitText, today: IsoDate, region: string | null) {
+  constructor(text: SplitText, { today, weekStart, language, region }: CalendarContext) {
     this.text = text;
     this.today = today;
+    this.weekStart = weekStart;
+    this.language = language;
     this.region = region;
   }
 
@@ -146,6 +164,18 @@ export class Chart {
 
   hasItemBefore(category: Category, offset: number): boolean {
     return this.listItemsBefore(category, offset).length > 0;
+  }
+
+  /** `offset`, and the start of each item of `categories` that directly precedes it. */
+  listOffsetsBefore(categories: readonly Category[], offset: number): number[] {
+    const items = categories.flatMap((category) => this.listItemsBefore(category, offset));
+    return [offset, ...items.map((item) => item.start)];
+  }
+
+  /** `offset`, and the offset after each item of `categories` that starts there. */
+  listOffsetsAfter(categories: readonly Category[], offset: number): number[] {
+    const items = categories.flatMap((category) => this.listItemsAt(category, offset));
+    return [offset, ...items.map((item) => item.next)];
   }
 
   /** True when some item starts or ends at `offset`. */

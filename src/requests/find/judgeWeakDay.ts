@@ -74,6 +74,11 @@ export function judgeWeakDay(
   const isWeekday = item.value.kind === 'weekday';
   if (isWeekday && hasTrailingWeekdayCue(item, chart)) return 'accepted';
   if (!isWholeWord(item, chart)) return 'rejected';
+  // The 日 of 春分の日 is no Sunday.
+  const followsPossessive = chart
+    .listItemsBefore('possessive', item.start)
+    .some(({ end }) => end === item.start);
+  if (followsPossessive && chart.findItem('dayUnit', item)) return 'rejected';
   // The Arabic لحد (until) ends in حد (Sunday).
   if (chart.listItems('through').some(({ start, end }) => start < item.start && end === item.end))
     return 'rejected';

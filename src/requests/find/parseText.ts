@@ -4,16 +4,23 @@ import type { CalendarContext } from '../days/calendar';
 import { isMonthFirst } from '../days/regions';
 import { getLexicon } from '../words/lexicon';
 import { addListedDates, BARE_NUMBER_RULES } from './rules/bareNumberRules';
+import { COUNTED_REPEAT_RULES } from './rules/countedRepeatRules';
 import { CORRECTION_RULES, FILLER_RULES } from './rules/cueRules';
 import { DATE_RULES } from './rules/dateRules';
-import { DAY_PART_RULES, DAY_RULES, PAST_RULES } from './rules/dayRules';
+import { DAY_PART_RULES } from './rules/dayPartRules';
+import { DAY_RULES } from './rules/dayRules';
 import { DEPENDENT_DAY_RULES } from './rules/dependentDayRules';
-import { FRAME_PART_RULES, FRAME_RULES } from './rules/frameRules';
+import { END_TIME_RULES } from './rules/endTimeRules';
+import { FRAME_PART_RULES } from './rules/framePartRules';
+import { FRAME_RULES } from './rules/frameRules';
 import { HOLIDAY_RULES } from './rules/holidayRules';
 import { HOURS_RULES } from './rules/hoursRules';
 import { LENGTH_RULES } from './rules/lengthRules';
 import { MISHEARD_RULES } from './rules/misheardRules';
+import { NEAREST_WEEKDAY_RULES } from './rules/nearestWeekdayRules';
 import { NUMBER_RULES } from './rules/numberRules';
+import { OVERNIGHT_RULES } from './rules/overnightRules';
+import { PAST_RULES } from './rules/pastRules';
 import { DAY_LINK_RULES, RANGE_RULES } from './rules/rangeRules';
 import { REPEAT_RULES } from './rules/repeatRules';
 import { TIME_RULES } from './rules/timeRules';
@@ -37,6 +44,7 @@ const RULES = [
   ...CORRECTION_RULES,
   ...LENGTH_RULES,
   ...HOURS_RULES,
+  ...END_TIME_RULES,
   ...DATE_RULES,
   ...WEEKDAY_RULES,
   addListedDates,
@@ -44,18 +52,21 @@ const RULES = [
   ...FRAME_PART_RULES,
   ...HOLIDAY_RULES,
   ...DAY_RULES,
+  ...NEAREST_WEEKDAY_RULES,
   ...PAST_RULES,
   ...DAY_LINK_RULES,
   ...REPEAT_RULES,
+  ...COUNTED_REPEAT_RULES,
   ...RANGE_RULES,
   ...BARE_NUMBER_RULES,
   ...DEPENDENT_DAY_RULES,
   ...DAY_PART_RULES,
+  ...OVERNIGHT_RULES,
 ];
 
 /** Every reading of the days, times and lengths in `text`. `languages` has the main one first. */
 export function parseText(text: SplitText, languages: readonly Language[], context: CalendarContext): Chart {
-  const chart = new Chart(text, context.today, context.region);
+  const chart = new Chart(text, context);
   const lexicons = languages.map(getLexicon);
   scanPhrases(chart, lexicons);
   scanTypos(chart, lexicons);

@@ -1,4 +1,5 @@
 import type { Language } from '../../schedule/languages';
+import { MINUTES_PER_HOUR } from '../../schedule/times';
 import type { Span, SpokenTime } from '../mentions';
 import type { Chart } from './chart';
 import { readDate } from './scanDates';
@@ -14,8 +15,11 @@ const NUMERAL = new RegExp(
     /(?<=(?<![\d/])\d\d?-)\d\d?(?=\/\d\d?-\d\d?(?![\d/]))/, // the 1 of 9-1/5-9
     /(?<=\dh)\d\d(?=\/)/, // the 30 of 16h30/21h
     /\d\d?\/\d\d?(?=:\d\d?:\d\d)/, // the date of 1/19:13:00
+    /\d{4}(?=\/\d{4}(?!\d))/, // the 0900 of 0900/1700
+    /[13]⁄[24]/, // ½
     /\d\d?(?::\d\d)+/, // 9:30
     /\d\d?[,;](?:00|30|45)(?!\d)/, // 9,30
+    /\d\d?,15(?= ?- ?\d\d?,\d[05])|(?<=,\d[05] ?- ?)\d\d?,15/, // 8,15-13,15
     /\d,[27]?5(?![\d:.,-])/, // 1,5
     /\d+(?:\.\d+)+/, // 9.30, 14.3.2027
     /\d+(?:\/\d+(?!:?\d))*/, // 9, 14/3
@@ -78,10 +82,35 @@ function addDottedNumeral(chart: Chart, span: Span, parts: string[], conventions
   chart.addItem('date', { ...span, next, value: date, score: isLikely ? 0.35 : -0.6 });
 }
 
+/** "½ hour", "7¼ hours", "8 h ½" */
+function addFraction(chart: Chart, span: Span, [numerator, denominator]: string[]): void {
+  const value = Number(numerator) / Number(denominator);
+  chart.addItem('quantity', { ...span, value });
+  chart.addItem('trailingFraction', { ...span, value });
+  chart.addItem('trailingMinutes', { ...span, value: value * MINUTES_PER_HOUR });
+}
+
+function isBesideMonth(chart: Chart, { start, end }: Span): boolean {
+  const followingMonths = chart
+    .listOffsetsAfter(['of'], skipSeparators(chart.text, end))
+    .flatMap((offset) => chart.listItemsAt('month', offset));
+  // In "April 3/4" the month may be a person's name.
+  const leadingMonths = chart.hasItemAt('date', start) ? [] : chart.listItemsBefore('month', start);
+  return [...followingMonths, ...leadingMonths].some(
+    (month) => !chart.findItem('weekday', month) && !chart.findItem('number', month),
+  );
+}
+
 function addSlashedNumeral(chart: Chart, span: Span, parts: string[], { isMonthFirst }: Conventions): void {
+  const [first = 0, second = 0] = parts.map(Number);
   const date = readDate(parts, isMonthFirst);
   if (date) chart.addItem('date', { ...span, value: date });
-  const [first = 0, second = 0] = parts.map(Number);
+  // "30/31 January"
+  if (parts.length === 2 && second === first + 1 && isBesideMonth(chart, span)) {
+    const slashOffset = chart.text.folded.indexOf('/', span.start);
+    chart.addItem('number', { start: span.start, end: slashOffset, value: first });
+    chart.addItem('number', { start: slashOffset + 1, end: span.end, value: second, score: 1 });
+  }
   if (parts.length !== 2) return;
   if (!isMonthFirst && second > 12 && second <= 24 && first < second) {
     const value = { from: { hour: first, minute: 0 }, to: { hour: second, minute: 0 } };
@@ -114,7 +143,9 @@ export function scanNumerals(chart: Chart, conventions: Conventions): void {
     const parts = expandLeadingYear(numeral, conventions).split(/\D/);
     if (parts.length === 1) {
       addInteger(chart, span, numeral);
-    } else if (/:|[,;](00|30|45)/.test(numeral)) {
+    } else if (numeral.includes('⁄')) {
+      addFraction(chart, span, parts);
+    } else if (/:|[,;](00|15|30|45)/.test(numeral)) {
       const clock = readClock(parts[0] ?? '', parts[1] ?? '');
       if (clock) chart.addItem('clock', { ...span, value: clock });
     } else if (numeral.includes(',')) {

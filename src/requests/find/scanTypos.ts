@@ -4,8 +4,9 @@ import { isSpacedScript } from './splitText';
 import type { Entry, Lexicon } from '../words/lexicon';
 import { isInVocabulary } from '../words/vocabulary';
 
-/** Months are left out: too many names are one letter from them. */
 const CORRECTED_CATEGORIES: Category[] = ['weekday', 'dayOffset', 'todayPart', 'weekend'];
+/** Too many names are one letter from a month, so that a month is corrected only after a number. */
+const CORRECTED_AFTER_NUMBER: Category[] = [...CORRECTED_CATEGORIES, 'month'];
 const MIN_PHRASE_LENGTH = 6;
 
 function listSpellings({ phrase, isStem }: Entry, lexicon: Lexicon): string[] {
@@ -19,13 +20,17 @@ export function scanTypos(chart: Chart, lexicons: readonly Lexicon[]): void {
     if (text.length < MIN_PHRASE_LENGTH - 1 || !isSpacedScript(script)) continue;
     if (isInVocabulary('commonWords', text, languages) || isInVocabulary('names', text, languages)) continue;
     if (lexicons.some((lexicon) => lexicon.phrases.has(text)) || chart.hasItemAt('weekday', start)) continue;
+    const followsDayNumber = /(^| )\d\d?(\.|st|nd|rd|th| de| of)? $/.test(
+      chart.text.folded.slice(Math.max(0, start - 8), start),
+    );
+    const categories = followsDayNumber ? CORRECTED_AFTER_NUMBER : CORRECTED_CATEGORIES;
     for (const lexicon of lexicons) {
       const entry = lexicon.entriesByInitial
         .get(text.charAt(0))
         ?.find(
           (candidate) =>
             candidate.phrase.length >= MIN_PHRASE_LENGTH &&
-            CORRECTED_CATEGORIES.includes(candidate.category) &&
+            categories.includes(candidate.category) &&
             listSpellings(candidate, lexicon).some((spelling) => isSlipOf(text, spelling)),
         );
       if (entry) {

@@ -105,7 +105,12 @@ function listEvidence(
   ];
 }
 
-function listEndReadings(to: SpokenTime): number[] {
+function listEndReadings(from: SpokenTime, to: SpokenTime): number[] {
+  // "10 in the morning to 6 at night"
+  const startsInMorning = from.dayPart === 'morning' || from.dayPart === 'am';
+  if (startsInMorning && from.hour < 12 && to.dayPart === 'night' && (to.hour === 5 || to.hour === 6)) {
+    return [getMinutesInDayPart(to, 'pm')];
+  }
   // In "10 to 6 at night" the night is the whole shift. In "8 to 12 in the morning" so is the morning.
   if (to.dayPart === 'night' && to.hour === 6) return [getMinutesInDayPart(to, 'am')];
   if (to.dayPart === 'morning' && to.hour === 12) return listClockReadings({ ...to, dayPart: undefined });
@@ -126,7 +131,7 @@ export function resolveRange(from: SpokenTime, to: SpokenTime, hoursContext: Hou
     return { range: literalRange, alternative: null };
   }
   const ranges = listClockReadings(from).flatMap((start) =>
-    listEndReadings(to).map((end) => createRange(start, end)),
+    listEndReadings(from, to).map((end) => createRange(start, end)),
   );
   const isBreak = hoursContext.breakWithin !== undefined;
   const minMinutes = isBreak || from.hour < 6 ? 0 : MIN_LIKELY_SHIFT_MINUTES;

@@ -6,7 +6,8 @@ const CASES = listWordingCases({
   '01-14': 'morgen | morgen früh | am 14. | am vierzehnten | Donnerstag, den 14. | Do 14.1. | am 14ten',
   '01-15': `übermorgen | nächsten Freitag | kommenden Freitag | in zwei Tagen | am Fr. | Freitagabend |
     Fr., 15.01.2027`,
-  '01-20': 'heute in einer Woche | krank bis 20.',
+  '01-20': `heute in einer Woche | krank bis 20. |
+    in genau einer Woche`,
   '01-22': `Freitag nächster Woche | nächste Woche Freitag | nächste Woche am Freitag |
     Freitag in einer Woche | übernächsten Freitag | am Freitag in der nächsten Woche`,
   '01-29': 'übernächste Woche Freitag | am letzten Freitag im Januar | Freitag in zwei Wochen',
@@ -44,6 +45,7 @@ const CASES = listWordingCases({
   '03-05': 'am fünften dritten | 5. Mär 27',
   '07:10': 'um 7.10',
   '90 minutes': '1 1/2 Stunden',
+  '480 minutes': 'achtstündige',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -10,8 +10,8 @@ export const de: WordTable = {
     number: {
       ...numberGroups(
         0,
-        `null?, null null | eins, ein? | zwei(e), zwo, zwee, zwoa | drei(e) |
-        vier(e), vieri | fünf(e), fuenf, füfi, null fünf |
+        `null?, null null | eins, ein? | zwei(e), zwo, zwee, zwoa, beiden? | drei(e) |
+        vier(e), vieri | fünf(e), fuenf, füfi, null fünf, föifi, fümf |
         sechs(e), sechsi | sieben, sibni | acht, achti, achte | neun(e), nüni | zehn(e), zäni | elf(e), elfi |
         zwölf(e), zwoelf, zwölfi | dreizehn | vierzehn | fünfzehn, fuenfzehn | sechzehn | siebzehn |
         achtzehn | neunzehn | zwanzig | einundzwanzig | zweiundzwanzig | dreiundzwanzig | vierundzwanzig |
@@ -28,7 +28,7 @@ export const de: WordTable = {
     },
     ordinal: numberGroups(
       1,
-      `erste*? | zweite*? | dritte*? | vierte* | fünfte*, fuenfte* |
+      `erste*? | zweite*?, zwote*? | dritte*? | vierte* | fünfte*, fuenfte* |
       sechste* | siebte*, siebente* | achte*? |
       neunte* | zehnte* | elfte* | zwölfte*, zwoelfte* | dreizehnte* |
       vierzehnte* | fünfzehnte*, fuenfzehnte* |
@@ -40,7 +40,7 @@ export const de: WordTable = {
     position: { '-1': 'letzte*', '-2': 'vorletzte*' },
     quantity: {
       0.25: '(eine) viertel, ne viertel',
-      0.5: '(eine) halbe, ne halbe, einer halben, 1/2, ½',
+      0.5: '(eine) halbe, ne halbe, einer halben, 1/2',
       0.75: '(eine) drei-viertel, ne dreiviertel',
       1: 'eine*, ne, nen',
       1.5: 'anderthalb, eineinhalb',
@@ -48,10 +48,11 @@ export const de: WordTable = {
     },
     weekday: numberGroups(
       0,
-      `sonntag, so.?, sontag, sonntach, sunntig | montag, mo.?, montach, mäntig |
-      dienstag, di.?, dinstag, diens tag, diensttag, dienstach, zischtig | mittwoch, mi.?, mitwoch, mittw., mittwuch |
-      donnerstag, do.?, donerstag, donnerstach, dunschtig | freitag, fr.?, freitach, frei tag, fritig, freitg |
-      samstag, sa.?, sonnabend, samstach, samschtig, samschdig`,
+      `sonntag, so.?, sontag, sonntach, sunntig | montag, mo.?, montach, mäntig, maandag, mondog |
+      dienstag, di.?, dinstag, diens tag, diensttag, dienstach, zischtig | mittwoch, mi.?, mitwoch,
+      mittw., mittwuch | donnerstag, do.?, donerstag, donnerstach, dunschtig | freitag, fr.?, freitach,
+      frei tag, fritig, freitg, friitig, freidog | samstag, sa.?, sonnabend, samstach, samschtig,
+      samschdig, samsdog, sünnavend`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -60,15 +61,16 @@ export const de: WordTable = {
     ),
     month: numberGroups(
       1,
-      `januar, jänner, jan.? | februar, feber, feb., febr. | märz, maerz, mär., mrz. | april, apr. | mai |
-      juni, jun. | juli, jul. | august, aug. | september, sep., sept. | oktober, okt. | november, nov. |
-      dezember, dez.`,
+      `januar, jänner, jan.? | februar, feber, feb., febr. | märz, maerz, mär., mrz. | april, apr. |
+      mai | juni, jun. | juli, jul., julei | august, aug. | september, sep., sept. | oktober, okt. |
+      november, nov. | dezember, dez.`,
     ),
     holiday: {
       '01-01': 'neujahr, neujahrstag',
       '01-06': 'dreikönigstag, heilige drei könige, dreikönig',
       '02-14': 'valentinstag',
       '03-08': '(welt)frauentag',
+      '04-30': 'walpurgisnacht',
       '05-01': 'tag der arbeit, maifeiertag',
       '08-15': 'mariä himmelfahrt',
       '10-03': 'tag der (deutschen) einheit',
@@ -76,21 +78,21 @@ export const de: WordTable = {
       '11-01': 'allerheiligen',
       '11-02': 'allerseelen',
       '11-11': 'martinstag',
-      '12-06': 'nikolaustag',
-      '12-24': 'heilig-abend, heiligen abend, heiliger abend, weihnachtsabend',
-      '12-25':
-        'weihnachten, erste(n) weihnachts(feier)tag, erster weihnachts(feier)tag, (1.) weihnachts(feier)tag',
-      '12-26': `zweite(n) weihnachts(feier)tag, zweiter weihnachts(feier)tag, 2. weihnachts(feier)tag,
-      stefanitag, stephanstag`,
-      '12-31': 'silvester, sylvester, altjahrstag',
+      '12-06': 'nikolaustag, an nikolaus',
+      '12-24': 'heilig-abend, heiligen abend, heiliger abend, weihnachtsabend, hl. abend',
+      '12-25': `weihnachten, erste(n) weihnachts(feier)tag, erster weihnachts(feier)tag,
+      (1.) weihnachts(feier)tag, ersten feiertag`,
+      '12-26': `zweite(n) weihnachts(feier)tag, zweiter weihnachts(feier)tag,
+      2. weihnachts(feier)tag, stefanitag, stephanstag, stefanstag, zweiten feiertag`,
+      '12-31': 'silvester, sylvester, altjahrstag, altjahr(e)sabend',
     },
     dayOffset: {
-      0: 'heute, heut, hüt, heit, heutige*',
+      0: 'heute, heut, hüt, heit, heutige*, heid',
       1: 'morgen, morgn, morn, morje(n), morschn, mrgn, morgige*, morga, moing',
       2: 'über-morgen, uebermorgen',
-      3: 'überübermorgen',
+      3: 'überübermorgen, über-übermorgen',
     },
-    leadingDayOffset: { 1: 'tag nach', '-1': 'tag vor' },
+    leadingDayOffset: { 1: 'tag nach', '-1': 'tag vor, vortag von, vorabend von, abend vor' },
     dayPart: {
       morning: '(am) morgen, morgens, (in der) früh, (am) vormittag, vormittags, früh-morgens',
       midday: 'mittags',
@@ -109,7 +111,7 @@ export const de: WordTable = {
     leadingMinutes: {
       15: 'viertel nach, viertel ab, viertel über, 1/4 nach',
       '-15': 'viertel vor, drei-viertel, ¾, 3/4, 1/4 vor',
-      '-30': 'halb, halbi, halber, ½, 1/2',
+      '-30': 'halb, halbi, halber, ½, 1/2, hoibe, halwa',
       '-45': 'viertel',
     },
     weekOffset: { 1: 'folgewoche' },
@@ -124,7 +126,7 @@ export const de: WordTable = {
       holySaturday: 'karsamstag, ostersamstag',
       easter: 'ostern, oster-sonntag',
       easterMonday: 'oster-montag',
-      ascension: '(christi) himmelfahrt',
+      ascension: '(christi) himmelfahrt, vatertag, an auffahrt',
       pentecost: 'pfingsten, pfingst-sonntag',
       whitMonday: 'pfingst-montag',
       corpusChristi: 'fronleichnam',
@@ -141,20 +143,29 @@ export const de: WordTable = {
       '-1': 'tag davor, tag vorher, tag zuvor, tags zuvor, vortag, vorabend, abend davor, nacht davor',
     },
     monthHalf: { 1: 'erste(n) hälfte', 2: 'zweite(n) hälfte' },
-    length: { 15: '(ein) viertelstündchen, viertelstund' },
+    length: {
+      15: '(ein) viertelstündchen, viertelstund, viertelstündige*',
+      30: 'halbstündige*, (ein) halbes stündchen',
+      60: 'e stund',
+    },
+    trailingFraction: {
+      0.5: '(und) einhalb, 1/2, undeinhalb, und eine halbe',
+      0.25: 'einviertel, 1/4',
+      0.75: 'dreiviertel, 3/4',
+    },
+    trailingDayOffset: { 7: 'in acht tagen, in 8 tagen' },
   },
   markers: {
     minuteUnit: 'minute(n), min., minütige*',
     hourUnit: 'stunde(n), std., h, stündchen, stündige*, stund',
-    dayUnit: 'tag(e), tagen, nächte',
+    dayUnit: 'tag(e), tagen, nächte, tägige*',
     workdayUnit: 'werktag(e), werktagen, arbeitstag(e), arbeitstagen, wochentag',
-    weekUnit: 'woche(n), wo.',
+    weekUnit: 'woche(n), wo., wöchige*',
     monthUnit: 'monat(e), monaten, monats',
     yearUnit: 'jahr, jahres',
-    andHalf: '(und) einhalb, 1/2, ½, undeinhalb, und eine halbe',
     noon: 'mittag',
     midnight: 'mitternacht',
-    clockSuffix: 'uhr',
+    clockSuffix: 'uhr, °°',
     clockSuffix24: 'h',
     minutesPast: 'nach',
     minutesTo: 'vor',
@@ -164,7 +175,8 @@ export const de: WordTable = {
     workdays: 'werktags, wochentags, unter der woche, werktage(n), wochentage(n)',
     everyDay: 'jeden tag, täglich, alle tage, jede nacht, jeden morgen, jeden abend',
     every: 'jede*, immer (am), alle(n)',
-    everyOther: 'jeden zweiten, jedes zweite, jeden 2., jedes 2.',
+    everyOther: `jeden zweiten, jedes zweite, jeden 2., jedes 2., alle zwei wochen, alle 2 wochen,
+      alle 14 tage, alle vierzehn tage, 14-tägig, vierzehntägig, jede zweite woche`,
     this: 'diese*, laufende*',
     next: 'nächste*, naechste*, kommende*, folgende*, nä., darauffolgende*',
     afterNext: 'übernächste*, uebernaechste*',
@@ -174,7 +186,7 @@ export const de: WordTable = {
     rest: 'rest, restliche*',
     weekOf: 'woche vom, woche ab, woche des',
     startOf: 'anfang',
-    trailingStartOf: 'anfang',
+    trailingStartOf: 'anfang, ersten?',
     middleOf: 'mitte',
     endOf: 'ende, letzten des',
     trailingEndOf: 'ende?, letzten?',
@@ -188,7 +200,7 @@ export const de: WordTable = {
     moveTo: 'auf (den)',
     through: 'bis',
     dayTo: 'bis zum, bis einschließlich, bis einschl., bis inkl., bis am, bis und mit',
-    timeTo: 'bis um, bis ca., bis gegen',
+    timeTo: 'bis um, bis ca., bis gegen, biss, b..',
     between: 'zwischen (dem), zw.',
     timeCue: 'um, ab, bis, gegen, statt, beginn, ende, feierabend',
     weakTimeCue: 'von, auf, nein, nee, vor, erst, schon',
@@ -198,12 +210,12 @@ export const de: WordTable = {
     dateCue: 'am, vom, zum, ab dem, auf den, für den, ihren, seinen, meinen',
     extra: 'weitere, ganze, volle, gute',
     absence: 'urlaub, krank, frei, krankgeschrieben',
-    weekNumberPrefix: 'kw, kalenderwoche',
+    weekNumberPrefix: 'kw, kalenderwoche, woche?',
     fromNow: 'später?',
     on: 'am',
     label: 'tisch, zimmer, station, raum, bett, kasse, nummer, nr., linie, halle, tor, etage, saal, tour',
     ignored: `guten morgen, guten abend, gute nacht, guten tag, schönes wochenende, am morgen,
-      gestern morgen, gestern abend, den ganzen tag, to do`,
+      gestern morgen, gestern abend, den ganzen tag, to do, beiden tage(n)`,
     precision: 'ca., circa, zirka, etwa, ungefähr, (so) gegen, punkt, genau, exakt, spätestens, schlag',
     trailingPrecision: 'pünktlich, genau, ungefähr, circa',
     centuryPrefix: 'zweitausend',
@@ -216,12 +228,24 @@ export const de: WordTable = {
     except: 'außer, ohne',
     leave: 'urlaub',
     frequentWord: 'so',
+    decimalPoint: 'komma',
+    lastOfMonth: 'ultimo',
+    notThis: 'nicht diesen, nicht dieses',
+    butNext: 'sondern (den) nächsten, sondern nächstes, sondern den danach, sondern den darauf',
+    nightOf: 'der nacht von, der nacht vom, der nacht zwischen',
+    nightBefore: 'nacht zum, nacht zu, in der nacht auf',
+    endingAt: '(mit) ende (um), und endet um, endend um, (mit) feierabend um, (mit) schluss um',
+    consecutive: 'hintereinander, in folge, nacheinander, aufeinanderfolgende*',
+    trailingEveryOther: `alle zwei wochen, alle 2 wochen, alle 14 tage, alle vierzehn tage, 14-tägig,
+      jede zweite woche`,
   },
   lists: {
     endings: 'n, r, s, m',
-    suffixes: `morgen, früh, vormittag, mittag, nachmittag, abend, nacht, einhalb, stunde, ende, anfang,
-      letzten, schicht, sschicht, dienst, sdienst, undeinhalb`,
-    prefixes: 'halb, zweitausend',
+    suffixes: `morgen, früh, vormittag, mittag, nachmittag, abend, nacht, einhalb, stunde, ende,
+      anfang, letzten, schicht, sschicht, dienst, sdienst, undeinhalb, ersten, einviertel, dreiviertel,
+      stündige(n), stündiger, minütige(n), tägige(n), tägiger, wöchige(n), wöchiger`,
+    prefixes: `halb, zweitausend, januar, februar, märz, april, mai, juni, juli, august,
+      september, oktober, november, dezember`,
     nameSuffixes: 's',
     nameParticles: 'von, van, der, zu, de',
     titles: `herr, herrn, frau, hr, dr, doktor, prof, schwester, pfleger, kollege, kollegin, oberarzt,

@@ -14,7 +14,8 @@ const CASES = listWordingCases({
   '01-20': `next Wednesday | in a week | a week from today | a week today | today week | this day next week |
     Wednesday of next week`,
   '01-22': `Friday next week | next week Friday | next week on Friday | a week from Friday |
-    a week on Friday | Friday week | the Friday after next | next week's Friday | the Friday of next week`,
+    a week on Friday | Friday week | the Friday after next | next week's Friday | the Friday of next week |
+    not this Friday but the next`,
   '01-27': 'in a fortnight | in two weeks | two weeks from now | 2 weeks today',
   '01-29': `Friday - 29 January | Friday the week after next | Friday in two weeks |
     the last Friday of the month | the last working day of January | two weeks from Friday |
@@ -49,7 +50,8 @@ const CASES = listWordingCases({
     March 12 to 15, 2027`,
   '04-02..04-10': 'April 2-10',
   '2028-03-14': 'March 14 next year | 14 March 2028',
-  'every other 5': 'every other Friday',
+  'every other 5': `every other Friday |
+    every two weeks on Friday`,
   '01-18, 01-19': 'from Monday to Tuesday',
   '01-18, 01-21': 'Monday and Thursday next week | next week Monday and Thursday | the 18th and 21st',
   '01-18..01-24, 01-15': 'next week except Friday',
@@ -99,6 +101,9 @@ const CASES = listWordingCases({
   '08:30': 'at 8 : 30 | half-eight',
   '75 minutes': 'seventy-five minutes',
   '150 minutes': '2½ hours',
+  '01-30, 01-31': '30/31 January | Jan 30/31',
+  '435 minutes': '7¼ hours | seven and a quarter hours',
+  '450 minutes': 'seven point five hours',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

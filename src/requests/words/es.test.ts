@@ -9,7 +9,8 @@ const CASES = listWordingCases({
     en 2 días | este viernes | el viernes de esta semana | vie. 15`,
   '01-20': 'en una semana | de hoy en ocho | dentro de una semana | el próximo miércoles',
   '01-22': `el viernes de la semana que viene | el viernes de la próxima semana |
-    la próxima semana el viernes | el viernes en ocho`,
+    la próxima semana el viernes | el viernes en ocho |
+    este viernes no, el otro`,
   '01-31': 'el último día del mes | a fin de mes | el treinta y uno',
   '02-03': `el 3 del mes que viene | el tres de febrero | 3 feb. | el día 3 del próximo mes | 3/2 |
     febrero 3`,
@@ -46,6 +47,9 @@ const CASES = listWordingCases({
   '03-21': '21 del mes de marzo | el 21 del 3 | 21 de marzo del 27',
   '15:15-21:00': 'desde 15h15 hasta las 21:00',
   '120 minutes': 'ciento veinte minutos',
+  '12:00-20:00': 'de 12 m. a 8 p. m.',
+  '10:00-18:00': 'de 10 de la mañana a 6 de la noche',
+  '01-30, 02-02': 'del sábado 30 al martes 2',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -44,6 +44,8 @@ const foldedCharacters = new Map<string, string>([
   ['ª', 'ª'],
   // Without the space, "1½" would start with 11.
   ['½', ' 1⁄2'],
+  ['¼', ' 1⁄4'],
+  ['¾', ' 3⁄4'],
 ]);
 for (const [replacement, variants] of Object.entries(VARIANTS_BY_REPLACEMENT)) {
   for (const variant of variants) foldedCharacters.set(variant, replacement);
@@ -76,6 +78,7 @@ export function foldText(text: string): FoldedText {
     const previous = units[lastIndex];
     let folded = foldCharacter(character);
     if (folded === ' ' && previous === ' ') continue;
+    if (previous === ' ' && folded.startsWith(' ')) folded = folded.slice(1);
     if (previous !== undefined && (folded === '' || COMPOSING_CHARACTER.test(folded))) {
       units[lastIndex] = (previous + folded).normalize('NFC').charAt(0);
       ends[lastIndex] = end;

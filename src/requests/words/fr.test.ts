@@ -3,7 +3,8 @@ import { createRequestContext, describeMentions, listWordingCases } from '../../
 // Today is Wednesday 13 January 2027.
 const CASES = listWordingCases({
   '01-13': "aujourd'hui | aujourd’hui | ce soir | cet après-midi | cette nuit",
-  '01-14': 'demain | demain matin | le 14 | jeudi 14 | le quatorze | le 14 de ce mois | 14/01',
+  '01-14': `demain | demain matin | le 14 | jeudi 14 | le quatorze | le 14 de ce mois | 14/01 |
+    le prochain jour ouvré`,
   '01-15': 'après-demain | apres demain | vendredi prochain | ce vendredi | dans deux jours | ven. 15 janv.',
   '01-22': `vendredi de la semaine prochaine | vendredi en huit | la semaine prochaine vendredi |
     vendredi semaine prochaine`,
@@ -43,6 +44,8 @@ const CASES = listWordingCases({
   '13:05': "une heure cinq de l'après-midi | treize heures zéro cinq",
   '15:15': '15h15min',
   '22:00-06:00': 'de 22h au lendemain 6h',
+  '08:30-16:15': 'de 8 h ½ à 16 h ¼',
+  '01-16': 'après-après-demain',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

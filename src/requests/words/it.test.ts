@@ -35,6 +35,10 @@ const CASES = listWordingCases({
   '03-05': 'cinque marzo duemilaventisette',
   '03-21': 'la 3ª domenica di marzo',
   '14:30-22:15': 'dalle 14,30 alle 22,15',
+  '09:15-18:00': 'dalle 9 e un quarto alle 18',
+  '08:00-12:30': 'dalle otto alla mezza',
+  '08:15-13:45': '8,15-13,45',
+  '01-15, 10:00-16:00': 'il 15 ore 10-16',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -18,12 +18,13 @@ export const ko: WordTable = {
         '첫, 첫째 (주), 첫-번째 | 둘째 (주), 두-번째 | 셋째 (주), 세-번째 | 넷째 (주), 네-번째 | 다섯째 (주)',
       ),
       '-1': '마지막 (주)',
+      '-2': '끝에서 두-번째, 마지막에서 두-번째',
     },
     weekday: numberGroups(
       0,
-      `일요일(날), 일욜(날), 일료일, 주일?, 일? | 월요일(날), 월욜(날), 월료일, 월? | 화요일(날), 화욜(날), 화? |
-      수요일(날), 수욜(날), 수? | 목요일(날), 목욜(날), 목? | 금요일(날), 금욜(날), 불금, 금? |
-      토요일(날), 토욜(날), 토?`,
+      `일요일(날), 일욜(날), 일료일, 주일?, 일?, 日? | 월요일(날), 월욜(날), 월료일, 월?, 月? | 화요일(날), 화욜(날), 화?, 火? |
+      수요일(날), 수욜(날), 수?, 水? | 목요일(날), 목욜(날), 목?, 木? | 금요일(날), 금욜(날), 불금, 금?, 金? |
+      토요일(날), 토욜(날), 토?, 土?`,
     ),
     month: numberGroups(
       1,
@@ -50,7 +51,7 @@ export const ko: WordTable = {
       '11-11': '빼빼로-데이',
       '12-24': '크리스마스-이브, 성탄 전야',
       '12-25': '크리스마스, 성탄절',
-      '12-31': '새해 전날, 새해 전야',
+      '12-31': '새해 전날, 새해 전야, 연말',
     },
     dayOffset: {
       0: '오늘, 금일',
@@ -59,11 +60,17 @@ export const ko: WordTable = {
       3: '글피',
       7: '다음-주 오늘',
       8: '다음-주 내일',
+      4: '그글피',
     },
-    weekOffset: numberGroups(0, '금주 | 담-주, 차주, 익주, 내주 | 다담-주, 차차주'),
+    weekOffset: numberGroups(0, '금주 | 담-주, 차주, 익주, 내주, 다음쥬 | 다담-주, 차차주'),
     monthOffset: numberGroups(0, '이-달, 금월 | 담-달, 내달, 익월'),
     yearOffset: numberGroups(0, '올해, 금년 | 내년'),
-    trailingDayOffset: { 1: '다음-날', '-1': '전날, 하루 전', '-2': '이틀 전' },
+    trailingDayOffset: {
+      1: '다음-날, 이튿날, 담날',
+      '-1': '전날, 하루 전',
+      '-2': '이틀 전, 전전날',
+      2: '다다음-날',
+    },
     dayPart: {
       am: 'am, 오전, 익일, 다음-날',
       pm: 'pm, 오후',
@@ -75,7 +82,10 @@ export const ko: WordTable = {
     trailingMinutes: { 30: '반' },
     length: { 30: '반-시간' },
     dayCount: {
-      ...numberGroups(1, '하루 동안 | 이틀(간) | 사흘(간) | 나흘(간) | 닷새(간) | 엿새(간)'),
+      ...numberGroups(
+        1,
+        '하루 동안 | 이틀(간), 1박( )2일 | 사흘(간), 2박( )3일 | 나흘(간), 3박( )4일 | 닷새(간), 4박( )5일 | 엿새(간)',
+      ),
       7: '일주일(간), 이레',
       8: '여드레(간)',
       9: '아흐레(간)',
@@ -85,6 +95,9 @@ export const ko: WordTable = {
     weekendOffset: { 1: '다음-주말, 담-주말', 2: '다다음-주말' },
     movableHoliday: { easter: '부활절' },
     dependentDayOffset: { 1: '(그) 다음-날, (그) 담날, 이튿날, 익일', '-1': '(그) 전날' },
+    pluralPosition: { 1: '처음' },
+    monthThird: { 1: '상순, 초순', 2: '중순', 3: '하순' },
+    dayPairOffset: { 0: '금명' },
   },
   markers: {
     minuteUnit: '분(간)',
@@ -107,7 +120,7 @@ export const ko: WordTable = {
     everyDay: '매일, 날마다, 맨날',
     every: '매주, 매',
     trailingEvery: '마다',
-    everyOther: '격주(로)',
+    everyOther: '격주(로), 2주마다, 2주에 한-번',
     this: '이번, 요번',
     next: '다음, 오는, 돌아오는, 다가오는, 앞으로, 향후',
     afterNext: '다다음',
@@ -122,7 +135,7 @@ export const ko: WordTable = {
     possessive: '의',
     and: '이랑, 랑, 하고, 과, 와, 및, 그리고',
     to: '에서',
-    through: '부터, 서부터, 에서부터',
+    through: '부터, 서부터, 에서부터, 부텀',
     rangeEnd: '까지, 사이',
     trailingTimeCue: '부터, 까지, 에, 은, 는, 도, 만, 로',
     trailingDayCue: '에, 로, 은',
@@ -130,7 +143,7 @@ export const ko: WordTable = {
     ignored: `수 있, 수 없, 수가, 한 분, 두 분, 세 분, 네 분, 이 분, 이분, 구분, 일시, 이 시간, 이 일,
       한 일, 일일이, 시작, 시험, 시켜, 시키, 오시, 사시, 반드시, 반차, 반영, 반대, 말고, 말해, 전화, 전체,
       주세요, 주문, 분들, 내주세, 내주고, 낼게, 낼 수`,
-    precision: '정각, 대략, 정확히',
+    precision: '정각, 대략, 정확히, 딱',
     trailingPrecision: '쯤, 정각, 즈음, 무렵',
     secondUnit: '초',
     positionSuffix: '번째, 째 주, 주-차',
@@ -145,6 +158,13 @@ export const ko: WordTable = {
     trailingWeekdayCue: `은, 는, 을, 를, 에, 엔, 로, 으로, 만, 에서, 처럼, 말고, 빼고, 휴무, 근무,
       출근, 퇴근, 확정, 삭제, 오프, 거`,
     frequentWord: '일',
+    lastOfMonth: '말일',
+    timeTo: '서',
+    trailingAfter: '다음, 지나고, 지난 뒤, 이후, 후, 직후',
+    trailingBefore: '전, 직전, 이전, 바로 전',
+    trailingNightOf: '(으)로 넘어가는',
+    consecutive: '연속(으로), 연달아',
+    trailingEndingAt: '에 끝나는, 퇴근으로, 에 마치는',
   },
   lists: {
     nameSuffixes: `이, 가, 은, 는, 을, 를, 의, 도, 만, 와, 과, 랑, 이랑, 하고, 한테, 에게, 께, 께서, 로,

@@ -37,6 +37,8 @@ const CASES = listWordingCases({
   '12-30': 'yılbaşından iki gün önce',
   '22:00-06:00': "22'den ertesi sabah 6'ya",
   '15:00': 'ÖS 3:00',
+  '09-16': 'dokuzuncu ayın on altısında',
+  '09:00-17:30': '0900/1730',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -24,10 +24,14 @@ export interface WordValues {
   /** An ordinal that is never a day of the month: the "last" (-1) Friday, "첫째" 주. */
   position: number;
   trailingPosition: number;
+  /** 1 or -1, said of several days: les trois "premiers" jours. */
+  pluralPosition: number;
   /** Counts hours or days, but is no clock time: "an", "half an", "anderthalb". */
   quantity: number;
   /** Added to the following number: "साढ़े" (0.5). */
   leadingFraction: number;
+  /** Added to the preceding number or hours: two "and a half" (0.5). */
+  trailingFraction: number;
   weekday: Weekday;
   /** Names a weekday only in a range or before hours: "M-F". */
   weekdayInitial: Weekday;
@@ -46,6 +50,8 @@ export interface WordValues {
   dependentDayOffset: number;
   /** 1 or 2: the "first half" of July. */
   monthHalf: number;
+  /** 1 to 3: 7月"上旬". */
+  monthThird: number;
   /** What dictation writes for an hour: "for to ten". */
   misheardHour: number;
   weekOffset: number;
@@ -98,7 +104,7 @@ export type Marker =
   | 'yearUnit'
   | 'countedUnit' // the form of a unit that can precede its count: "минут" пятнадцать
   | 'hundred'
-  | 'andHalf' // two "and a half" hours
+  | 'decimalPoint' // seven "point" five hours
   | 'numberSuffix' // 9-"ти"
   | 'extra' // two "more" hours
   | 'counter' // 四"个"周五
@@ -110,6 +116,7 @@ export type Marker =
   | 'clockSuffix' // 9 "o'clock"
   | 'clockSuffix24' // 9"h"
   | 'clockMinuteSuffix' // 9時30"分"
+  | 'fiveMinuteUnit' // 九點三"個字"
   | 'minutesPast' // ten "past" nine
   | 'minutesTo' // zehn "vor" neun
   | 'plusMinutes' // nueve "y" diez
@@ -122,6 +129,8 @@ export type Marker =
   | 'filler' // at "like" two
   | 'correction' // at two, "no", one
   | 'nextDay' // 22時から"次の日"の6時
+  | 'endingAt' // six hours "ending at" 9
+  | 'trailingEndingAt' // 21時"終わり"の6時間
   // Dates
   | 'ordinalPrefix' // "第"2
   | 'ordinalSuffix' // 14"th"
@@ -134,6 +143,12 @@ export type Marker =
   | 'monthNumberLink' // dia 5 "do" 3
   | 'yearSuffix' // 2027"年"
   | 'centuryPrefix' // "two thousand" twenty-seven
+  | 'lastOfMonth' // "Ultimo"
+  // Nights
+  | 'nightOf' // "the night of" Friday to Saturday
+  | 'nightLink' // Friday "into" Saturday
+  | 'trailingNightOf' // cumayı cumartesiye "bağlayan" gece
+  | 'nightBefore' // "Nacht zum" Samstag
   // Sets of days
   | 'weekend'
   | 'weekends'
@@ -148,9 +163,12 @@ export type Marker =
   | 'next'
   | 'trailingNext' // lundi "prochain"
   | 'following' // a `next` or `trailingNext` that counts from the day mentioned last
+  | 'consecutive' // three Fridays "in a row"
   | 'times' // 火曜を4"回"
   | 'afterNext' // "übernächsten" Montag
   | 'trailingAfterNext' // the Monday "after next"
+  | 'notThis' // "not this" Friday but the next
+  | 'butNext' // not this Friday "but the next"
   | 'previous'
   | 'trailingPrevious'
   | 'whole'
@@ -171,6 +189,8 @@ export type Marker =
   | 'fromNow' // three days "from now"
   | 'after' // two days "after" Monday
   | 'before' // the day "before" Christmas
+  | 'trailingAfter' // クリスマス"の次の"月曜
+  | 'trailingBefore' // クリスマス"の前の"月曜
   | 'from' // a week "from" Friday
   | 'trailingFrom' // 金曜"から"3日後
   | 'now' // "今"から3日後

@@ -22,7 +22,8 @@ export const FILLER_RULES: readonly Rule[] = [
 ];
 
 function followsTime({ start }: Item, chart: Chart): boolean {
-  return [start, ...chart.listItemsBefore('comma', start).map((comma) => comma.start)]
+  return chart
+    .listOffsetsBefore(['comma'], start)
     .flatMap((offset) => chart.listItemsBefore('time', offset))
     .some((time) => chart.hasItemBefore('timeCue', time.start));
 }

@@ -8,6 +8,10 @@ export function checkDate(date: SpokenDate): SpokenDate | null {
   return isPossibleDate(date) ? date : null;
 }
 
+function addMonth(date: SpokenDate, month: number): SpokenDate | null {
+  return date.month === undefined ? checkDate({ day: date.day, month }) : null;
+}
+
 function addYear(date: SpokenDate, year: number): SpokenDate | null {
   return date.month !== undefined && date.year === undefined ? { ...date, year } : null;
 }
@@ -92,7 +96,7 @@ export const DATE_RULES: readonly Rule[] = [
   ),
   // "'27", "twenty twenty-seven"
   defineRule('year', ['number'], ([{ start, end, value }], { text }) =>
-    /^ '\d\d$/.test(text.folded.slice(start - 2, end)) ? 2000 + value : null,
+    /^\s?'\d\d$/.test(text.folded.slice(Math.max(0, start - 2), end)) ? 2000 + value : null,
   ),
   defineRule('year', ['centuryPrefix', 'number'], ([, { value }]) =>
     value > 20 && value < 100 ? 2000 + value : null,
@@ -163,6 +167,16 @@ export const DATE_RULES: readonly Rule[] = [
     ([day]) => (day.value > 2 || startsWithDigit(day) ? checkDate({ day: day.value }) : null),
     { followedBy: 'trailingDateCue' },
   ),
+  // "अट्ठाईस तक": no hour is that high.
+  defineRule(
+    'date',
+    ['number'],
+    ([day]) => (day.value > 24 && !day.isWeak ? checkDate({ day: day.value }) : null),
+    {
+      followedBy: 'rangeEnd',
+      score: -0.2,
+    },
+  ),
 
   // "les 11 et 12"
   defineRule('date', ['number'], ([day], chart) =>
@@ -192,8 +206,8 @@ export const DATE_RULES: readonly Rule[] = [
     ['dayNumber', 'of', 'article?', 'monthUnit', 'of', 'month'],
     ([day, link, , , , month]) => (link.isWeak ? null : checkDate({ day: day.value, month: month.value })),
   ),
-  defineRule('date', ['month', 'monthUnit', 'possessive', 'date'], ([month, , , { value }]) =>
-    value.month === undefined ? checkDate({ day: value.day, month: month.value }) : null,
+  defineRule('date', ['month', 'monthUnit', 'possessive', 'date'], ([month, , , date]) =>
+    addMonth(date.value, month.value),
   ),
   // "14th, March"
   defineRule('date', ['ordinal', 'comma', 'month'], ([day, , month], chart) =>
@@ -201,9 +215,12 @@ export const DATE_RULES: readonly Rule[] = [
       ? null
       : checkDate({ day: day.value, month: month.value }),
   ),
-  // "dia 5 do 3", "am fünften dritten"
-  defineRule('date', ['date', 'monthNumberLink', 'number'], ([{ value }, , month]) =>
-    value.month === undefined ? checkDate({ day: value.day, month: month.value }) : null,
+  // "dia 5 do 3", "пятого ноль третьего", "am fünften dritten"
+  defineRule('date', ['date', 'monthNumberLink', 'number'], ([date, , month]) =>
+    addMonth(date.value, month.value),
+  ),
+  defineRule('date', ['date', 'number', 'ordinal'], ([date, zero, month]) =>
+    zero.value === 0 ? addMonth(date.value, month.value) : null,
   ),
   defineRule(
     'date',
@@ -212,6 +229,15 @@ export const DATE_RULES: readonly Rule[] = [
     {
       precededBy: 'dateCue',
     },
+  ),
+  // "التاسع من الشهر العاشر", "dokuzuncu ayın 16'sı"
+  defineRule('date', ['date', 'of', 'monthUnit', 'ordinal'], ([date, , , month]) =>
+    addMonth(date.value, month.value),
+  ),
+  ...(['position', 'dottedNumber'] as const).map((category) =>
+    defineRule('date', [category, 'monthUnit', 'possessive', 'date'], ([month, , , date]) =>
+      addMonth(date.value, month.value),
+    ),
   ),
   // "14 Mar 27"
   defineRule('date', ['date', 'slash?', 'of?', 'number'], ([date, , link, number], chart) => {
@@ -227,6 +253,15 @@ export const DATE_RULES: readonly Rule[] = [
   ),
   defineRule('date', ['year', 'dot', 'dottedNumber', 'dayNumber'], ([year, , month, day]) =>
     checkDate({ year: year.value, month: month.value, day: day.value }),
+  ),
+  defineRule(
+    'date',
+    ['dottedNumber', 'dottedNumber', 'dottedNumber'],
+    ([shortYear, month, day], chart) => {
+      const year = readShortYear(shortYear, chart);
+      return year ? checkDate({ year, month: month.value, day: day.value }) : null;
+    },
+    { score: 1 },
   ),
   defineRule('date', ['dottedNumber', 'dottedNumber', 'year?'], ([day, month, year]) =>
     checkDate({ day: day.value, month: month.value, year: year?.value }),

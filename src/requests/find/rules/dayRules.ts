@@ -8,7 +8,7 @@ import { hasPlainDay } from './bareNumberRules';
 import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
 import { createPeriod } from './frameRules';
 
-function createRelativeDay(dayOffset: number): DayExpression {
+export function createRelativeDay(dayOffset: number): DayExpression {
   return { kind: 'relative', dayOffset };
 }
 
@@ -23,16 +23,12 @@ function addDuration(base: DayExpression, duration: DayDuration): DayExpression 
   return { kind: 'offset', base, duration };
 }
 
-function addDayCount(base: DayExpression, count: number): DayExpression {
+export function addDayCount(base: DayExpression, count: number): DayExpression {
   return addDuration(base, { count, unit: 'day' });
 }
 
 function subtractDuration(base: DayExpression, { count, unit }: DayDuration): DayExpression | null {
   return unit === 'day' ? addDayCount(base, -count) : null;
-}
-
-function createFollowingDay(day: DayExpression, base: DayExpression, dayCount: number): DayExpression | null {
-  return base.kind === 'date' ? { kind: 'following', day, earliest: addDayCount(base, dayCount) } : null;
 }
 
 function isWholeWeeks({ count, unit }: DayDuration): boolean {
@@ -42,6 +38,11 @@ function isWholeWeeks({ count, unit }: DayDuration): boolean {
 function convertHoursToDays(hours: number): DayDuration | null {
   const count = (hours * MINUTES_PER_HOUR) / MINUTES_PER_DAY;
   return Number.isInteger(count) && count > 0 ? { count, unit: 'day' } : null;
+}
+
+/** Beside another day it would count from that day and not from today. */
+function readNextWorkday(chart: Chart): DayDuration | null {
+  return hasPlainDay(chart) ? null : { count: 1, unit: 'workday' };
 }
 
 /** "Friday in two weeks" */
@@ -92,6 +93,17 @@ export const DAY_RULES: readonly Rule[] = [
   defineRule('day', ['weeklyDay', 'trailingAfterNext'], ([day]) =>
     addDayCount({ ...day.value, modifier: 'next' }, DAYS_PER_WEEK),
   ),
+  // "not this Friday but the next", "este viernes no, el otro"
+  ...(['notThis', 'this'] as const).map((category) =>
+    defineRule(
+      'day',
+      [category, 'weeklyDay', 'comma?', 'correction?', 'comma?', 'butNext'],
+      ([, day, , negation, , { next }], chart) =>
+        (category === 'notThis' || negation) && !chart.hasItemAt('countableUnit', next)
+          ? addDayCount(day.value, DAYS_PER_WEEK)
+          : null,
+    ),
+  ),
   // "下周五"
   defineRule(
     'day',
@@ -119,7 +131,7 @@ export const DAY_RULES: readonly Rule[] = [
   ),
 
   // "in three days", "3日後"
-  defineRule('delay', ['in', 'duration'], ([, duration]) => duration.value),
+  defineRule('delay', ['in', 'precision?', 'duration'], ([, , duration]) => duration.value),
   defineRule('delay', ['duration', 'fromNow'], ([duration, word], chart) =>
     word.isWeak && hasPlainDay(chart) ? null : duration.value,
   ),
@@ -135,16 +147,25 @@ export const DAY_RULES: readonly Rule[] = [
   defineRule('delay', ['in', 'monthUnit'], () => ({ count: 1, unit: 'month' }), {
     score: ([word]) => cancelCoverage(word),
   }),
+  // "the next working day", "يوم العمل القادم"
+  defineRule('delay', ['next', 'workdayUnit'], (_, chart) => readNextWorkday(chart), { score: 0.1 }),
+  defineRule('delay', ['workdayUnit', 'trailingNext'], (_, chart) => readNextWorkday(chart)),
   // "morgen in einer Woche", "आज से तीन दिन बाद"
   defineRule(
     'day',
-    ['dayOffset', 'possessive?', 'to?', 'delay'],
-    ([offset, , , delay]) => addDuration(createRelativeDay(offset.value), delay.value),
+    ['dayOffset', 'possessive?', 'to?', 'precision?', 'delay'],
+    ([offset, , , , delay]) => addDuration(createRelativeDay(offset.value), delay.value),
     { score: 0.2 },
   ),
   // "بعد أسبوع من اليوم"
   defineRule('day', ['delay', 'of', 'dayOffset'], ([delay, , offset]) =>
     addDuration(createRelativeDay(offset.value), delay.value),
+  ),
+  // "3週間後の今日"
+  defineRule('day', ['delay', 'possessive?', 'dayOffset'], ([delay, , offset], chart) =>
+    chart.hasItemBefore('fromNow', delay.next) && (isWholeWeeks(delay.value) || delay.value.unit === 'month')
+      ? addDuration(createRelativeDay(offset.value), delay.value)
+      : null,
   ),
   defineRule('day', ['weekday', 'of?', 'delay'], ([weekday, , delay]) =>
     readWeekdayInWeeks(weekday.value, delay.value),
@@ -167,7 +188,7 @@ export const DAY_RULES: readonly Rule[] = [
   defineRule('offsetBase', ['day', 'possessive?'], ([day], chart) =>
     chart.findItem('holiday', day) || chart.findItem('movableHoliday', day) ? day.value : null,
   ),
-  defineRule('day', ['offsetBase', 'duration', 'fromNow'], ([base, duration, word], chart) =>
+  defineRule('day', ['offsetBase', 'precision?', 'duration', 'fromNow'], ([base, , duration, word], chart) =>
     word.isWeak || chart.hasItemAt('rangeEnd', word.next) || chart.hasItemAt('suffix', word.end)
       ? null
       : addDuration(base.value, duration.value),
@@ -202,58 +223,5 @@ export const DAY_RULES: readonly Rule[] = [
     // After a day, "다음 날" is an offset and not the morning of the time that follows.
     { score: ([, offset], chart) => (chart.hasItemAt('dayPart', offset.start) ? 0.7 : 0) },
   ),
-  // "the Monday after Christmas", "the weekend of the 23rd"
-  defineRule('day', ['weeklyDay', 'after', 'article?', 'day'], ([day, , , base]) =>
-    createFollowingDay(day.value, base.value, 1),
-  ),
-  defineRule('day', ['weeklyDay', 'before', 'article?', 'day'], ([day, , , base]) =>
-    createFollowingDay(day.value, base.value, -DAYS_PER_WEEK),
-  ),
-  defineRule('day', ['weekend', 'of', 'article?', 'day'], ([, , , base]) =>
-    createFollowingDay({ kind: 'weekend' }, base.value, -1),
-  ),
   defineRule('day', ['delay'], ([delay]) => addDuration(createRelativeDay(0), delay.value)),
-];
-
-/** A request cannot change the past, so past days are no mentions. */
-export const PAST_RULES: readonly Rule[] = [
-  defineRule('pastFrame', ['previous', 'periodUnit'], () => true),
-  defineRule('pastFrame', ['periodUnit', 'trailingPrevious'], () => true),
-  defineRule('ignored', ['previous', 'weeklyDay'], ([, day], chart) =>
-    chart.hasItemAt('frame', day.next) ? null : true,
-  ),
-  defineRule('ignored', ['weeklyDay', 'trailingPrevious'], () => true),
-  defineRule('ignored', ['pastFrame', 'possessive?', 'weekday'], () => true),
-  defineRule('ignored', ['weekday', 'of?', 'article?', 'pastFrame'], () => true),
-  defineRule('ignored', ['ago', 'duration'], () => true),
-  defineRule('ignored', ['duration', 'trailingAgo'], () => true),
-];
-
-export const DAY_PART_RULES: readonly Rule[] = [
-  defineRule(
-    'dayWithPart',
-    ['todayPart'],
-    ([part]) => ({
-      expression: createRelativeDay(0),
-      dayPart: part.value,
-    }),
-    // In the Turkish "bu gece 22" the night belongs to the day and not to the time.
-    { score: 2 },
-  ),
-  defineRule(
-    'dayWithPart',
-    ['day', 'dayPartAfterDay'],
-    ([day, part]) => (/\d$/.test(day.text) ? null : { expression: day.value, dayPart: part.value }),
-    { score: ([, part]) => 0.1 + cancelCoverage(part) },
-  ),
-  defineRule('dayWithPart', ['tomorrowPart'], ([part]) => ({
-    expression: createRelativeDay(1),
-    dayPart: part.value,
-  })),
-  defineRule(
-    'dayWithPart',
-    ['day', 'possessive?', 'dayPart'],
-    ([day, , part]) => (part.isWeak ? null : { expression: day.value, dayPart: part.value }),
-    { score: ([, link]) => cancelCoverage(link) },
-  ),
 ];

@@ -1,15 +1,12 @@
-import type { Chart, Item, Values } from '../chart';
+import type { Chart, Item } from '../chart';
 import { defineRule, type Rule } from './defineRule';
-
-function isOvernight({ from, to }: Values['hours']): boolean {
-  const startsLate = from.hour > 12 || ['pm', 'evening', 'night'].includes(from.dayPart ?? '');
-  return startsLate && to.hour < 12 && [undefined, 'am', 'morning'].includes(to.dayPart);
-}
+import { isOvernight } from './overnightRules';
 
 /** True where "the next day" only says when a night shift ends. */
 function endsNightShift({ start, next }: Item, chart: Chart): boolean {
   // "Friday 10pm to 6am the next day"
-  const followsNight = [start, ...chart.listItemsBefore('article', start).map((article) => article.start)]
+  const followsNight = chart
+    .listOffsetsBefore(['article'], start)
     .flatMap((offset) => chart.listItemsBefore('hours', offset))
     .some((hours) => isOvernight(hours.value) && !chart.hasItemBefore('and', hours.start));
   // "22時から翌日6時"
@@ -23,10 +20,11 @@ function endsNightShift({ start, next }: Item, chart: Chart): boolean {
 
 /** "le lendemain vendredi", "翌日の火曜" */
 function precedesItsName({ next }: Item, chart: Chart): boolean {
-  const links = [...chart.listItemsAt('possessive', next), ...chart.listItemsAt('article', next)];
-  return [next, ...links.map((link) => link.next)].some((offset) =>
-    chart.listItemsAt('day', offset).some((day) => !day.isWeak && !chart.hasItemAt('hours', offset)),
-  );
+  return chart
+    .listOffsetsAfter(['possessive', 'article'], next)
+    .some((offset) =>
+      chart.listItemsAt('day', offset).some((day) => !day.isWeak && !chart.hasItemAt('hours', offset)),
+    );
 }
 
 function dependsOnEarlierDay(offset: Item<number>, chart: Chart): boolean {

@@ -1,43 +1,52 @@
-import { getWeekday } from '../../../schedule/dates';
-import { findDate } from '../../days/calendar';
+import { countDaysBetween } from '../../../schedule/dates';
+import { resolveExpression } from '../../days/resolveExpression';
 import type { DayExpression } from '../../mentions';
-import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
+import { type Category, type Chart, type Item, startsWithDigit, type Values } from '../chart';
 import { defineRule, defineUnion, type Rule } from './defineRule';
+
+const MAX_WEEK_NUMBER = 53;
+/** A bare "week 2", or a week that is far ahead, is more likely a week of a rotation than of the year. */
+const MAX_ROTATION_WEEKS = 4;
+const MAX_DAYS_TO_NUMBERED_WEEK = 84;
+/** These show that "week" belongs to the words before it: "next week 9", "fin de semana 16". */
+const WEEK_MODIFIERS: Category[] = ['this', 'next', 'afterNext', 'previous', 'whole', 'every', 'quantity'];
+const PHRASES_ENDING_IN_WEEK: Category[] = ['weekend', 'weekends', 'workdays', 'weekOffset'];
+const PHRASES_STARTING_WITH_NUMBER: Category[] = ['hours', 'time', 'date', 'length', 'duration'];
 
 export function createPeriod(unit: Values['periodUnit'], offset: number): DayExpression {
   return { kind: 'period', unit, offset };
 }
 
-function createEdgeDay(frame: DayExpression, ordinal: 1 | -1): DayExpression {
-  return { kind: 'nth', ordinal, unit: 'day', frame };
+function createIsoWeek(week: number): DayExpression | null {
+  return week >= 1 && week <= MAX_WEEK_NUMBER ? { kind: 'isoWeek', week } : null;
 }
 
-function isMonth(frame: DayExpression): boolean {
-  return frame.kind === 'month' || (frame.kind === 'period' && frame.unit === 'month');
-}
-
-function createMonthHalf(half: number, frame: DayExpression): DayExpression | null {
-  const [firstDay, length] = half === 1 ? [1, 15] : [16, 16];
-  const items = Array.from({ length }, (_, index): DayExpression => ({
-    kind: 'date',
-    day: firstDay + index,
-  }));
-  return isMonth(frame) ? { kind: 'within', days: { kind: 'list', items }, frame } : null;
-}
-
-function createMiddleDay(frame: DayExpression): DayExpression | null {
-  return isMonth(frame) ? { kind: 'within', days: { kind: 'date', day: 15 }, frame } : null;
-}
-
-/** "الثلاثاء الثاني من فبراير" is 2 February when that is a Tuesday, and otherwise the second Tuesday. */
-function startsDateOnWeekday({ start }: Item, weekday: Values['countableUnit'], chart: Chart): boolean {
+function hasOtherUse(prefix: Item, number: Item, chart: Chart): boolean {
   return (
-    chart.hasItemAt('ordinal', start) &&
-    chart.listItemsAt('date', start).some(({ value }) => {
-      const date = value.month !== undefined && findDate(value, chart.today);
-      return date && getWeekday(date) === weekday;
-    })
+    chart.text.folded[prefix.start - 1] === "'" ||
+    WEEK_MODIFIERS.some((category) => chart.hasItemBefore(category, prefix.start)) ||
+    PHRASES_ENDING_IN_WEEK.some((category) => chart.hasItemBefore(category, prefix.next)) ||
+    // "Tuesday week"
+    (chart.hasItemAt('trailingDayOffset', prefix.start) && chart.hasItemBefore('weekday', prefix.start)) ||
+    PHRASES_STARTING_WITH_NUMBER.some((category) =>
+      chart.listItemsAt(category, number.start).some((item) => item.end > number.end),
+    )
   );
+}
+
+function readWeekNumber(prefix: Item, number: Item<number>, chart: Chart): DayExpression | null {
+  const week = createIsoWeek(number.value);
+  if (!week || !prefix.isWeak) return week;
+  if (hasOtherUse(prefix, number, chart)) return null;
+  // "Wednesday of week 11"
+  const followsWeekday = chart
+    .listOffsetsBefore(['article'], prefix.start)
+    .flatMap((offset) => chart.listItemsBefore('of', offset))
+    .some((link) => chart.hasItemBefore('weekday', link.start));
+  if (followsWeekday) return week;
+  const [firstDate] = resolveExpression(week, chart);
+  const isNear = firstDate && countDaysBetween(chart.today, firstDate) <= MAX_DAYS_TO_NUMBERED_WEEK;
+  return isNear && startsWithDigit(number) && number.value > MAX_ROTATION_WEEKS ? week : null;
 }
 
 /** Weeks, months and years. */
@@ -77,116 +86,42 @@ export const FRAME_RULES: readonly Rule[] = [
     year: year.value,
   })),
   // "the week of 15 March", "3月15日の週"
-  defineRule('frame', ['weekOf', 'article?', 'date'], ([, , date]) => ({
-    kind: 'weekOf',
-    day: { kind: 'date', ...date.value },
-  })),
+  defineRule('frame', ['weekOf', 'article?', 'date'], ([week, , date], chart) =>
+    // "For a week beginning 7 April" is a run of seven days.
+    chart
+      .listItemsBefore('quantity', week.start)
+      .some((count) => chart.hasItemBefore('lengthCue', count.start))
+      ? null
+      : { kind: 'weekOf', day: { kind: 'date', ...date.value } },
+  ),
   defineRule('frame', ['date', 'trailingWeekOf'], ([date]) => ({
     kind: 'weekOf',
     day: { kind: 'date', ...date.value },
   })),
 
-  // "KW 3"
-  defineRule('frame', ['weekNumberPrefix', 'number'], ([, { value }]) =>
-    value >= 1 && value <= 53 ? { kind: 'isoWeek', week: value } : null,
+  // "KW 3", "semaine 11", "3. KW"
+  defineRule('frame', ['weekNumberPrefix', 'number'], ([prefix, number], chart) =>
+    readWeekNumber(prefix, number, chart),
+  ),
+  ...(['ordinal', 'dottedNumber'] as const).map((category) =>
+    defineRule(
+      'frame',
+      [category, 'weekNumberPrefix'],
+      ([week, word]) => (word.isWeak ? null : createIsoWeek(week.value)),
+      { score: -0.1 },
+    ),
   ),
 
   defineUnion('scope', ['frame']),
   defineRule('scope', ['periodUnit'], ([unit]) => createPeriod(unit.value, 0)),
   // "all week", "the whole of next week", "来週いっぱい"
   defineRule('frame', ['whole', 'of?', 'article?', 'scope'], ([, , , scope]) => scope.value),
-  defineRule('frame', ['scope', 'trailingWhole'], ([scope]) => scope.value, { score: 0.1 }),
-];
-
-/** Parts of a week, month or year. */
-export const FRAME_PART_RULES: readonly Rule[] = [
-  // "the rest of the week", "haftanın geri kalanı"
   defineRule(
     'frame',
-    ['rest', 'of?', 'article?', 'scope'],
-    ([, , , scope]) => ({
-      kind: 'rest',
-      frame: scope.value,
-    }),
-    { score: 0.6 },
+    ['scope', 'trailingWhole'],
+    ([scope, { end }], chart) =>
+      // "हफ़्ते भर" is any seven days.
+      chart.findItem('dayCount', { start: scope.start, end }) ? null : scope.value,
+    { score: 0.1 },
   ),
-  defineRule('frame', ['scope', 'possessive?', 'trailingRest'], ([scope]) => ({
-    kind: 'rest',
-    frame: scope.value,
-  })),
-
-  // "the end of March", "来月末"
-  defineRule('day', ['startOf', 'of?', 'article?', 'scope'], ([, , , scope]) =>
-    createEdgeDay(scope.value, 1),
-  ),
-  defineRule('day', ['middleOf', 'dateSeparator?', 'article?', 'scope'], ([, , , scope]) =>
-    createMiddleDay(scope.value),
-  ),
-  defineRule(
-    'day',
-    ['endOf', 'of?', 'article?', 'scope'],
-    ([, , , scope]) => createEdgeDay(scope.value, -1),
-    { score: -0.1 },
-  ),
-  defineRule('day', ['scope', 'possessive?', 'trailingStartOf'], ([scope]) => createEdgeDay(scope.value, 1)),
-  defineRule(
-    'day',
-    ['scope', 'possessive?', 'trailingEndOf'],
-    ([scope, , end]) => (end.isWeak && scope.end < end.start ? null : createEdgeDay(scope.value, -1)),
-    { score: -0.1 },
-  ),
-
-  // "the first half of July", "7月前半"
-  defineRule('day', ['monthHalf', 'of?', 'article?', 'scope'], ([half, , , scope]) =>
-    createMonthHalf(half.value, scope.value),
-  ),
-  defineRule('day', ['scope', 'possessive?', 'monthHalf'], ([scope, , half]) =>
-    createMonthHalf(half.value, scope.value),
-  ),
-
-  // "the first Monday of March", "3月の第1月曜"
-  defineUnion('position', ['ordinal', 'dottedNumber']),
-  defineRule('position', ['ordinalPrefix', 'number'], ([, number]) => number.value),
-  defineRule('position', ['number', 'positionSuffix'], ([number]) => number.value),
-  // The 日 of 最後の日 is no Sunday.
-  defineRule('countableUnit', ['weekday'], ([weekday], chart) =>
-    chart.findItem('dayUnit', weekday) ? null : weekday.value,
-  ),
-  defineRule('countableUnit', ['dayUnit'], () => 'day'),
-  defineRule('countableUnit', ['workdayUnit'], () => 'workday'),
-  defineRule('countableUnit', ['weekUnit'], () => 'week'),
-  defineRule('countableUnit', ['weekend'], () => 'weekend'),
-  defineRule('nthUnit', ['position', 'counter?', 'countableUnit'], ([position, , unit]) =>
-    position.value <= 5 || unit.value === 'day' ? { ordinal: position.value, unit: unit.value } : null,
-  ),
-  // "الاثنين الأول"
-  defineRule(
-    'nthUnit',
-    ['countableUnit', 'trailingPosition'],
-    ([unit, position]) => ({ ordinal: position.value, unit: unit.value }),
-    { score: ([unit, position], chart) => (startsDateOnWeekday(position, unit.value, chart) ? 0.2 : 0.9) },
-  ),
-  defineRule('day', ['nthUnit', 'of?', 'article?', 'scope'], ([nth, , , scope]) => ({
-    kind: 'nth',
-    ...nth.value,
-    frame: scope.value,
-  })),
-  defineRule(
-    'day',
-    ['scope', 'possessive?', 'nthUnit'],
-    ([scope, , nth], chart) =>
-      // "March 1st Monday" is a date with its weekday, but "martın 2. salısı" is not.
-      !chart.hasItemAt('dottedNumber', nth.start) &&
-      chart.listItemsAt('date', scope.start).some((date) => date.end === nth.end && startsWithDigit(nth))
-        ? null
-        : { kind: 'nth', ...nth.value, frame: scope.value },
-    { score: 0.2 },
-  ),
-  // "第2火曜"
-  defineRule('day', ['ordinalPrefix', 'number', 'counter?', 'weekday'], ([, number, , weekday]) => ({
-    kind: 'nth',
-    ordinal: number.value,
-    unit: weekday.value,
-    frame: createPeriod('month', 0),
-  })),
 ];

@@ -187,11 +187,12 @@ export const HOURS_RULES: readonly Rule[] = [
     score: RANGE_SCORE,
     followedBy: 'trailingBetween',
   }),
-  // "9h/17h"
+  // "9h/17h", "0900/1700"
   defineRule(
     'hours',
     ['time', 'slash', 'time'],
-    ([from, , to], chart) => (from.isWeak && to.isWeak ? null : joinTimes(from, to, chart)),
+    ([from, , to], chart) =>
+      from.isWeak && to.isWeak && !chart.findItem('compactClock', from) ? null : joinTimes(from, to, chart),
     { score: -0.5 },
   ),
   // "5 to half past"

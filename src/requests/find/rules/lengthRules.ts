@@ -45,6 +45,15 @@ function countsUnit(count: Item<number>, unit: Item, chart: Chart): boolean {
   return !endsHours && !followsMonth && !startsDay && !chart.hasItemBefore('ordinalPrefix', count.start);
 }
 
+/** The "15 ore" of "il 15 ore 10-16". */
+function isDateBeforeClock(count: Item, unit: Item, chart: Chart): boolean {
+  return (
+    chart.hasItemAt('clockPrefix', unit.start) &&
+    chart.hasItemAt('clock', unit.next) &&
+    (chart.hasItemBefore('dateCue', count.start) || chart.hasItemBefore('weekday', count.start))
+  );
+}
+
 /** Russian puts the unit first to mean "about": "минут пятнадцать", "дней на пять". */
 function isApproximation(unit: Item, count: Item, chart: Chart): boolean {
   return (
@@ -56,11 +65,17 @@ function isApproximation(unit: Item, count: Item, chart: Chart): boolean {
 
 export const LENGTH_RULES: readonly Rule[] = [
   // "six hours", "an 8-hour shift"
-  defineRule('length', ['quantity', 'dash?', 'extra?', 'hourUnit'], ([{ value }]) =>
-    value > 0 && value <= 24 ? Math.round(value * MINUTES_PER_HOUR) : null,
+  defineRule('length', ['quantity', 'dash?', 'extra?', 'hourUnit'], ([count, , , unit], chart) =>
+    count.value > 0 && count.value <= 24 && !isDateBeforeClock(count, unit, chart)
+      ? Math.round(count.value * MINUTES_PER_HOUR)
+      : null,
   ),
   // "an hour and a half", "1時間半"
-  defineRule('length', ['length', 'andHalf'], ([hours]) => hours.value + 30),
+  defineRule(
+    'length',
+    ['length', 'trailingFraction'],
+    ([hours, fraction]) => hours.value + fraction.value * MINUTES_PER_HOUR,
+  ),
   // "1 hour and 15 minutes"
   defineRule('length', ['length', 'and?', 'number', 'minuteUnit'], ([hours, link, minutes]) =>
     link?.text === ',' || minutes.value >= MINUTES_PER_HOUR ? null : hours.value + minutes.value,
@@ -151,6 +166,10 @@ export const LENGTH_RULES: readonly Rule[] = [
   // "the next three days", "الأسبوعين الجايين"
   defineRule('duration', ['next', 'duration'], ([, duration]) => duration.value, { score: -0.2 }),
   defineRule('duration', ['duration', 'trailingNext'], ([duration]) => duration.value, { score: -0.2 }),
+  // "الأيام الخمسة المقبلة"
+  defineRule('duration', ['dayUnit', 'number', 'trailingNext'], ([unit, count], chart) =>
+    chart.findItem('datePrefix', unit) ? null : createDuration(count.value, 'day'),
+  ),
   // "üç hafta boyunca"
   defineRule('duration', ['duration', 'trailingWhole'], ([duration]) => duration.value, { score: -0.2 }),
 ];

@@ -47,6 +47,15 @@ function isDateRatherThanFraction({ text, start }: Item, chart: Chart): boolean 
   return /^\d\/\d$/.test(text) && !cues.some((cue) => chart.hasItemBefore(cue, start));
 }
 
+/** The "un quarto" of "dalle 9 e un quarto alle 18". */
+function continuesEarlierHour({ start }: Item, chart: Chart): boolean {
+  return chart
+    .listItemsBefore('plusMinutes', start)
+    .some(
+      (link) => chart.hasItemAt('trailingMinutes', link.start) && chart.hasItemBefore('hour', link.start),
+    );
+}
+
 /** "ten to six" is a range, but "at ten to six" and "twenty to six" are times. */
 function isTimeRatherThanRange(minutes: Item<number>, chart: Chart): boolean {
   if (startsWithDigit(minutes)) {
@@ -148,6 +157,10 @@ export const MINUTE_RULES: readonly Rule[] = [
     },
     { score: ([hour]) => (hour.value.hour <= 4 ? 0 : 0.05) },
   ),
+  // "九點三個字"
+  defineRule('clock', ['hour', 'number', 'fiveMinuteUnit'], ([hour, count]) =>
+    count.value < 12 ? addMinutes(hour, count.value * 5) : null,
+  ),
   // "323pm", "1523 hrs"
   defineRule('clock', ['exactCompactClock'], ([clock]) => clock.value, { followedBy: 'trailingDayPart' }),
   defineRule('clock', ['exactCompactClock', 'clockSuffix24'], ([clock]) => clock.value),
@@ -155,7 +168,9 @@ export const MINUTE_RULES: readonly Rule[] = [
   defineRule('clock', ['clock', 'number', 'secondUnit'], ([clock]) => (clock.isWeak ? null : clock.value)),
   // "half past nine", "halb neun", "un cuarto para las nueve", "полдевятого", "सवा नौ"
   defineRule('clock', ['leadingMinutes', 'dash?', 'clockPrefix?', 'hour'], ([minutes, , , hour], chart) =>
-    isDateRatherThanFraction(minutes, chart) ? null : addMinutes(hour, minutes.value),
+    isDateRatherThanFraction(minutes, chart) || continuesEarlierHour(minutes, chart)
+      ? null
+      : addMinutes(hour, minutes.value),
   ),
   defineRule('clock', ['leadingMinutes', 'dash?', 'comingHour'], ([minutes, , hour]) => ({
     hour: hour.value,

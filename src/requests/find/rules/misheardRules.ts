@@ -20,6 +20,8 @@ function endsRange(word: Item, chart: Chart): boolean {
   return (
     !TIME_STARTS.some((category) => category !== 'misheardHour' && chart.hasItemAt(category, word.next)) &&
     !isCount(word, chart) &&
+    // The "to" of "through to"
+    chart.listItemsBefore('timeLink', word.next).every((link) => link.start === word.start) &&
     chart
       .listItemsBefore('timeLink', word.start)
       .some(

@@ -87,7 +87,15 @@ export const NUMBER_RULES: readonly Rule[] = [
 
   defineUnion('quantity', ['number']),
   // "two and a half", "zweieinhalb"
-  defineRule('quantity', ['quantity', 'andHalf'], ([whole]) => whole.value + 0.5),
+  defineRule(
+    'quantity',
+    ['quantity', 'trailingFraction'],
+    ([whole, fraction]) => whole.value + fraction.value,
+  ),
+  // "seven point five"
+  defineRule('quantity', ['number', 'decimalPoint', 'number'], ([whole, , decimals]) =>
+    Number(`${whole.value}.${decimals.value}`),
+  ),
   // "साढ़े तीन" is 3.5 as well as 3:30.
   defineRule('quantity', ['leadingFraction', 'number'], ([fraction, whole]) => whole.value + fraction.value),
 

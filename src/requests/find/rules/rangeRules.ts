@@ -34,9 +34,15 @@ function readNumberToDate(
   chart: Chart,
 ): DayExpression | null {
   // "the 12th to the 15th" may be a move, and its ends can stand as two mentions.
-  const mayBeMove =
-    !from.isWeak && chart.hasItemAt('date', from.start) && !chart.hasItemAt('dayRangeLink', link.start);
-  return mayBeMove ? null : createDateRange({ day: from.value }, to.value);
+  const isDate = chart.hasItemAt('date', from.start) || chart.hasItemBefore('date', from.next);
+  const mayBeMove = !from.isWeak && isDate && !chart.hasItemAt('dayRangeLink', link.start);
+  // "7-4 until the 28th"
+  const endsHours =
+    !isDate &&
+    chart.hasItemAt('through', link.start) &&
+    chart.hasItemBefore('timeLink', from.start) &&
+    chart.hasItemBefore('hours', from.next);
+  return mayBeMove || endsHours ? null : createDateRange({ day: from.value }, to.value);
 }
 
 function readDateToNumber(
@@ -59,8 +65,7 @@ function readDateToNumber(
 }
 
 function isFollowedByRangeEnd({ next }: Item, chart: Chart): boolean {
-  const offsets = [next, ...chart.listItemsAt('suffix', next).map((suffix) => suffix.next)];
-  return offsets.some((offset) => chart.hasItemAt('rangeEnd', offset));
+  return chart.listOffsetsAfter(['suffix'], next).some((offset) => chart.hasItemAt('rangeEnd', offset));
 }
 
 /** The "Monday" of "every Monday until March" starts no range. */

@@ -8,7 +8,6 @@ import {
   removeFrame,
 } from '../../days/expressions';
 import type { DayExpression } from '../../mentions';
-import { startsWithDigit } from '../chart';
 import { defineRule, defineUnion, type Rule } from './defineRule';
 
 /** "周一三五" and "下周六日": further weekdays that share the first one's 周 and its week. */
@@ -89,62 +88,16 @@ export const REPEAT_RULES: readonly Rule[] = [
     score: ([every]) => (every.isWeak ? -0.1 : 0.1),
   }),
   defineRule('day', ['every', 'workdayUnit'], () => ({ kind: 'repeat', days: 'workdays' })),
-  defineRule('day', ['everyOther', 'weekdayList'], ([, list]) => ({
+  defineRule('day', ['everyOther', 'on?', 'article?', 'weekdayList'], ([, , , list]) => ({
     kind: 'repeat',
     days: list.value,
     interval: 2,
   })),
-  defineRule('day', ['weekday', 'trailingEveryOther'], ([weekday]) => ({
+  defineRule('day', ['weekdayList', 'trailingEveryOther'], ([list]) => ({
     kind: 'repeat',
-    days: [weekday.value],
+    days: list.value,
     interval: 2,
   })),
   defineRule('day', ['everyOther', 'weekend'], () => ({ kind: 'repeat', days: 'weekends', interval: 2 })),
   defineRule('day', ['everyOther', 'dayUnit'], () => ({ kind: 'repeat', days: 'all', interval: 2 })),
-
-  // "the next four Fridays", "les quatre prochains vendredis"
-  defineRule('repeatCount', ['next', 'quantity', 'counter?'], ([, count]) =>
-    Number.isInteger(count.value) && count.value > 1 ? count.value : null,
-  ),
-  defineRule('repeatCount', ['number', 'next'], ([count], chart) =>
-    chart.hasItemBefore('timeLink', count.start) ||
-    chart.hasItemBefore('timeCue', count.start) ||
-    count.value < 2 ||
-    (startsWithDigit(count) && !chart.hasItemBefore('article', count.start))
-      ? null
-      : count.value,
-  ),
-  defineRule('day', ['repeatCount', 'anyWeekday'], ([count, weekday]) => ({
-    kind: 'repeat',
-    days: [weekday.value],
-    count: count.value,
-  })),
-  // "الجمع الثلاثة الجايين"
-  defineRule('day', ['pluralWeekday', 'number', 'trailingNext'], ([weekday, count]) => ({
-    kind: 'repeat',
-    days: [weekday.value],
-    count: count.value,
-  })),
-  // "毎週火曜を4回", "앞으로 화요일 네 번"
-  ...(['every', 'next'] as const).map((prefix) =>
-    defineRule(
-      'day',
-      [prefix, 'weekday', 'trailingWeekdayCue?', 'number', 'times'],
-      ([, weekday, , count]) => ({
-        kind: 'repeat',
-        days: [weekday.value],
-        count: count.value,
-      }),
-    ),
-  ),
-  defineRule('day', ['repeatCount', 'weekends'], ([count]) => ({
-    kind: 'repeat',
-    days: 'weekends',
-    count: count.value,
-  })),
-  defineRule('day', ['repeatCount', 'weekend'], ([count]) => ({
-    kind: 'repeat',
-    days: 'weekends',
-    count: count.value,
-  })),
 ];

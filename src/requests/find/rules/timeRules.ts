@@ -4,7 +4,7 @@ import { type Chart, type Item, startsWithDigit } from '../chart';
 import { MAX_HOUR } from '../scanNumerals';
 import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
 import { MINUTE_RULES } from './minuteRules';
-import { hasUnit, startsInsideWeekday } from './numberRules';
+import { hasUnit, isCount, startsInsideWeekday } from './numberRules';
 import { PRECISION_RULES } from './precisionRules';
 
 function readHour({ value, text }: Item<number>): SpokenTime | null {
@@ -57,7 +57,11 @@ const HOUR_RULES: readonly Rule[] = [
   defineRule(
     'hour',
     ['namedHour'],
-    ([{ value }]) => ({ hour: Math.floor(value), minute: (value % 1) * MINUTES_PER_HOUR }),
+    ([word], chart) =>
+      // "Alla mezza" is 12:30, but "mezza giornata" is half a day.
+      word.isWeak && (!chart.hasItemBefore('timeLink', word.start) || isCount(word, chart))
+        ? null
+        : { hour: Math.floor(word.value), minute: (word.value % 1) * MINUTES_PER_HOUR },
     { isWeak: true },
   ),
   defineRule('hour', ['number', 'clockSuffix'], ([number]) => readHour(number)),
