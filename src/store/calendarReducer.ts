@@ -15,8 +15,10 @@ interface CalendarState {
   weekStart: WeekStart;
   /** The first date of the week on screen. */
   firstDate: IsoDate;
-  /** The loaded weeks by first date: at most those of `listCachedWeeks`. */
+  /** The loaded weeks by first date: at most those of `listKeptWeeks`. */
   weeks: Record<IsoDate, WeekShifts>;
+  /** The first dates of further weeks that one tap can select. */
+  prefetchedWeeks: readonly IsoDate[];
   /** The cell that the grid scrolls to and outlines. */
   focusedCell: Cell | null;
   /** Uncommitted changes that the grid draws as ghost blocks. */
@@ -28,6 +30,7 @@ const initialState: CalendarState = {
   weekStart: 'mon',
   firstDate: '1970-01-05',
   weeks: {},
+  prefetchedWeeks: [],
   focusedCell: null,
   previewChanges: [],
 };
@@ -35,6 +38,7 @@ const initialState: CalendarState = {
 /** Any date in the week. */
 export const weekSelected = createAction<IsoDate>('calendar/weekSelected');
 export const weekLoaded = createAction<{ firstDate: IsoDate; shifts: Shift[] }>('calendar/weekLoaded');
+export const prefetchRequested = createAction<readonly IsoDate[]>('calendar/prefetchRequested');
 export const todayChanged = createAction<IsoDate>('calendar/todayChanged');
 export const cellFocused = createAction<Cell | null>('calendar/cellFocused');
 export const previewChanged = createAction<RowChange<Shift>[]>('calendar/previewChanged');
@@ -42,9 +46,20 @@ export const previewChanged = createAction<RowChange<Shift>[]>('calendar/preview
 /** Two weeks on each side cover the rules' window, and make the next week change immediate. */
 const CACHED_WEEK_OFFSETS = [0, -1, 1, -2, 2];
 
-/** The first dates of the weeks to keep loaded, nearest first. */
+/** The first dates of the weeks around `firstDate`, nearest first. */
 export function listCachedWeeks(firstDate: IsoDate): IsoDate[] {
   return CACHED_WEEK_OFFSETS.map((offset) => addDays(firstDate, offset * DAYS_PER_WEEK));
+}
+
+/** The first dates of the weeks to keep loaded, in the order to load them. */
+export function listKeptWeeks({ firstDate, today, weekStart, prefetchedWeeks }: CalendarState): IsoDate[] {
+  return [...listCachedWeeks(firstDate), getFirstDateOfWeek(today, weekStart), ...prefetchedWeeks];
+}
+
+function evictWeeks(state: CalendarState): CalendarState {
+  const keptWeeks = listKeptWeeks(state);
+  const weeks = Object.fromEntries(Object.entries(state.weeks).filter(([key]) => keptWeeks.includes(key)));
+  return { ...state, weeks };
 }
 
 /** Untouched people keep their array, and an untouched week its map, so their rows do not render again. */
@@ -69,19 +84,19 @@ function patchWeek(week: WeekShifts, firstDate: IsoDate, changes: readonly RowCh
 }
 
 function showWeekOf(state: CalendarState, date: IsoDate): CalendarState {
-  const firstDate = getFirstDateOfWeek(date, state.weekStart);
-  const cachedWeeks = listCachedWeeks(firstDate);
-  const weeks = Object.fromEntries(Object.entries(state.weeks).filter(([key]) => cachedWeeks.includes(key)));
-  return { ...state, firstDate, weeks, focusedCell: null };
+  return evictWeeks({ ...state, firstDate: getFirstDateOfWeek(date, state.weekStart), focusedCell: null });
 }
 
 function changeWeekStart(state: CalendarState, weekStart: WeekStart): CalendarState {
   const showsToday = isDateInRange(state.today, getWeekRange(state.firstDate));
   const midweekDate = addDays(state.firstDate, 3);
-  return showWeekOf({ ...state, weekStart, weeks: {} }, showsToday ? state.today : midweekDate);
+  return showWeekOf(
+    { ...state, weekStart, weeks: {}, prefetchedWeeks: [] },
+    showsToday ? state.today : midweekDate,
+  );
 }
 
-/** A plain reducer: Immer would proxy and freeze every shift of five weeks. */
+/** A plain reducer: Immer would proxy and freeze every loaded shift. */
 export function calendarReducer(state: CalendarState = initialState, action: UnknownAction): CalendarState {
   if (databaseLoaded.match(action)) {
     const { settings, today } = action.payload;
@@ -105,12 +120,13 @@ export function calendarReducer(state: CalendarState = initialState, action: Unk
   }
   if (weekLoaded.match(action)) {
     const { firstDate, shifts } = action.payload;
-    if (!listCachedWeeks(state.firstDate).includes(firstDate)) return state;
+    if (!listKeptWeeks(state).includes(firstDate)) return state;
     const week = groupBy(shifts, (shift) => shift.employeeId);
     for (const employeeShifts of week.values()) employeeShifts.sort(compareShifts);
     return { ...state, weeks: { ...state.weeks, [firstDate]: week } };
   }
   if (weekSelected.match(action)) return showWeekOf(state, action.payload);
+  if (prefetchRequested.match(action)) return evictWeeks({ ...state, prefetchedWeeks: action.payload });
   if (todayChanged.match(action)) return { ...state, today: action.payload };
   if (cellFocused.match(action)) return { ...state, focusedCell: action.payload };
   if (previewChanged.match(action)) return { ...state, previewChanges: action.payload };

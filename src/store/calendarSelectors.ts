@@ -17,8 +17,8 @@ import { checkShifts } from '../schedule/rules/checkShifts';
 import type { Finding } from '../schedule/rules/finding';
 import { getRuleRange, listRelatedShifts } from '../schedule/rules/relatedShifts';
 import type { RuleSettings } from '../schedule/settings';
-import type { Employee, Shift } from '../schedule/types';
-import type { WeekShifts } from './calendarReducer';
+import type { Employee, IsoDate, Shift } from '../schedule/types';
+import { listCachedWeeks, type WeekShifts } from './calendarReducer';
 import type { RootState } from './store';
 import {
   selectEmployee,
@@ -44,14 +44,17 @@ function selectWeek(state: RootState): WeekShifts {
   return state.calendar.weeks[state.calendar.firstDate] ?? EMPTY_WEEK;
 }
 
-export const selectWeekShifts = createSelector([selectWeek], (week): readonly Shift[] =>
-  [...week.values()].flat(),
-);
+const listWeekShifts = weakMapMemoize((week: WeekShifts): readonly Shift[] => [...week.values()].flat());
+
+export function selectWeekShifts(state: RootState): readonly Shift[] {
+  return listWeekShifts(selectWeek(state));
+}
 
 /** The shifts of the week on screen and of the weeks loaded around it. */
 export const selectLoadedShifts = createSelector(
-  [(state: RootState) => state.calendar.weeks],
-  (weeks): readonly Shift[] => Object.values(weeks).flatMap((week) => [...week.values()].flat()),
+  [(state: RootState) => state.calendar.weeks, selectFirstDate],
+  (weeks, firstDate): readonly Shift[] =>
+    listCachedWeeks(firstDate).flatMap((date) => listWeekShifts(weeks[date] ?? EMPTY_WEEK)),
 );
 
 /** Open shifts (null) if there are any, then active people and archived ones with shifts this week. */
@@ -103,6 +106,13 @@ const selectEarlierFirstDates = createSelector([selectFirstDate], (firstDate) =>
   [-2, -1].map((weekOffset) => addDays(firstDate, weekOffset * DAYS_PER_WEEK)),
 );
 
+/** The week on screen, then the earlier weeks that its findings depend on. An unloaded one is undefined. */
+export function selectCheckedWeeks(state: RootState): (WeekShifts | undefined)[] {
+  return [selectFirstDate(state), ...selectEarlierFirstDates(state)].map(
+    (date) => state.calendar.weeks[date],
+  );
+}
+
 export function selectRowMinutes(state: RootState, employeeId: string | null): number {
   return sumRowMinutes(selectRowShifts(state, employeeId));
 }
@@ -145,6 +155,34 @@ export const selectRowPreviews = createSelector(
     );
   },
 );
+
+/** All that one row of the grid draws. */
+export interface GridRowState {
+  /** Null for the row of open shifts. */
+  employeeId: string | null;
+  employee: Employee | null;
+  dates: readonly IsoDate[];
+  shifts: readonly Shift[];
+  paidMinutes: number;
+  findings: readonly Finding[];
+  preview: RowPreview | undefined;
+  focusedDate: IsoDate | null;
+}
+
+/** Returns a new object each time; compare it with `shallowEqual`. */
+export function selectGridRow(state: RootState, employeeId: string | null): GridRowState {
+  const { focusedCell } = state.calendar;
+  return {
+    employeeId,
+    employee: selectEmployee(state, employeeId),
+    dates: selectWeekDates(state),
+    shifts: selectRowShifts(state, employeeId),
+    paidMinutes: selectRowMinutes(state, employeeId),
+    findings: selectRowFindings(state, employeeId),
+    preview: selectRowPreviews(state).get(employeeId),
+    focusedDate: focusedCell?.employeeId === employeeId ? focusedCell.date : null,
+  };
+}
 
 export const selectWeekCoverage = createSelector(
   [selectWeekShifts, selectWeekDates, selectPresets, selectNeeds, selectEmployeesById],

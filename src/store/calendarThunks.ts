@@ -2,7 +2,15 @@ import { readShifts } from '../db/readSnapshot';
 import { getFirstDateOfWeek, getWeekRange, toIsoDate } from '../schedule/dates';
 import type { Cell } from '../schedule/edits/shiftEdits';
 import type { IsoDate, Shift } from '../schedule/types';
-import { cellFocused, listCachedWeeks, todayChanged, weekLoaded, weekSelected } from './calendarReducer';
+import {
+  cellFocused,
+  listCachedWeeks,
+  listKeptWeeks,
+  prefetchRequested,
+  todayChanged,
+  weekLoaded,
+  weekSelected,
+} from './calendarReducer';
 import type { AppThunk } from './store';
 
 /** Resolves false when no week is missing. It dispatches inside the queue, so no commit falls between read and store. */
@@ -10,7 +18,7 @@ export function loadNextMissingWeek(): AppThunk<boolean> {
   return (dispatch, getState, { database }) =>
     database.runExclusive(async (sql) => {
       const { calendar } = getState();
-      const firstDate = listCachedWeeks(calendar.firstDate).find((date) => !calendar.weeks[date]);
+      const firstDate = listKeptWeeks(calendar).find((date) => !calendar.weeks[date]);
       if (firstDate === undefined) return false;
       dispatch(weekLoaded({ firstDate, shifts: await readShifts(sql, { range: getWeekRange(firstDate) }) }));
       return true;
@@ -22,6 +30,14 @@ export function loadMissingWeeks(): AppThunk {
   return async (dispatch) => {
     let hasLoadedWeek = true;
     while (hasLoadedWeek) hasLoadedWeek = await dispatch(loadNextMissingWeek());
+  };
+}
+
+/** Loads these weeks, and keeps them until the next call. */
+export function prefetchWeeks(firstDates: readonly IsoDate[]): AppThunk {
+  return (dispatch) => {
+    dispatch(prefetchRequested(firstDates));
+    return dispatch(loadMissingWeeks());
   };
 }
 

@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 
+import { selectCheckedWeeks } from './calendarSelectors';
 import { useAppSelector, useAppStore } from './hooks';
 import { type WeekReview, weekReviewed } from './reviewReducer';
 import { reviewWeek } from './weekReview';
@@ -10,13 +12,13 @@ const SLICE_DURATION_MS = 8;
 /** Reviews the week on screen after each change. Mount it once; `useWeekReview` reads the result. */
 export function useReviewUpdates(): void {
   const store = useAppStore();
-  const firstDate = useAppSelector((state) => state.calendar.firstDate);
-  const weeks = useAppSelector((state) => state.calendar.weeks);
+  const weeks = useAppSelector(selectCheckedWeeks, shallowEqual);
   const team = useAppSelector((state) => state.team);
   const settings = useAppSelector((state) => state.settings);
 
   useEffect(() => {
-    if (!weeks[firstDate]) return;
+    const [visibleWeek] = weeks;
+    if (!visibleWeek) return;
     const steps = reviewWeek(store.getState());
     let timer: ReturnType<typeof setTimeout> | undefined;
     const scheduleSlice = (): void => {
@@ -34,7 +36,7 @@ export function useReviewUpdates(): void {
       cancelAnimationFrame(frame);
       clearTimeout(timer);
     };
-  }, [store, firstDate, weeks, team, settings]);
+  }, [store, weeks, team, settings]);
 }
 
 /** The latest finished review of the week on screen, or null until there is one. */

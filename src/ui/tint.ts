@@ -18,5 +18,9 @@ export const getTint = weakMapMemoize((colorHex: string, { isDark, colors }: The
 
 /** Built once for each tint, so that all of its blocks share the style objects. */
 export const getTintStyles = weakMapMemoize(({ fill, text }: Tint) =>
-  StyleSheet.create({ box: { backgroundColor: fill, borderColor: text }, text: { color: text } }),
+  StyleSheet.create({
+    block: { backgroundColor: fill, color: text },
+    outline: { borderColor: text },
+    text: { color: text },
+  }),
 );

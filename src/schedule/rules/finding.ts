@@ -46,3 +46,8 @@ export function createFinding(
   const shifts = [shift, ...related.filter((other) => other.id !== shift.id)];
   return { rule, employeeId: shift.employeeId, date: shift.date, shifts, amount };
 }
+
+/** Such a finding is about the week's total, not about one of its shifts. */
+export function concernsWholeWeek({ rule }: Finding): boolean {
+  return rule === 'weeklyHours' || rule === 'overContract';
+}

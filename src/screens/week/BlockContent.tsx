@@ -1,92 +1,103 @@
 import { memo, type ReactNode } from 'react';
+import { type GestureResponderHandlers, type TextProps, View, type ViewStyle } from 'react-native';
 
-import { useFormatter } from '../../i18n/FormatterContext';
-import { isTimed, isWork } from '../../schedule/shifts';
+import { isWork } from '../../schedule/shifts';
 import { endsNextDay } from '../../schedule/times';
 import type { Shift } from '../../schedule/types';
 import { Stripes } from '../../ui/Stripes';
 import { Text } from '../../ui/Text';
-import { createStylesHook } from '../../ui/theme';
+import { createStylesHook, RADIUS } from '../../ui/theme';
 import { getTintStyles, type Tint } from '../../ui/tint';
+import type { BlockAppearance } from './blockLayout';
+import { BlockMarks } from './BlockMarks';
 
-/** Longer times, such as "10:30pm", need the smaller type to fit a cell. */
-const MAX_FULL_SIZE_LENGTH = 5;
+const REPLACED_OPACITY = 0.45;
 
-interface BlockContentProps extends Pick<Shift, 'kind' | 'start' | 'end'> {
+export type BlockShift = Pick<Shift, 'kind' | 'start' | 'end' | 'status'>;
+
+interface BlockContentProps {
+  /** Null for an empty cell. */
+  shift: BlockShift | null;
+  appearance: BlockAppearance;
+  frame: ViewStyle;
   tint: Tint;
+  /** Marks a change that a request proposes, or the saved shift that it would replace. */
+  preview?: 'proposed' | 'replaced';
   hasWarning?: boolean;
-  isReplaced?: boolean;
+  isPressed?: boolean;
+  /** The block's role, label and touch handlers. */
+  textProps?: TextProps & GestureResponderHandlers;
 }
 
-/** A block's text and marks. It takes no shift object, so equal hours in another week do not render again. */
-export const BlockContent = memo(function BlockContent({
-  kind,
-  start,
-  end,
-  tint,
-  hasWarning,
-  isReplaced,
-}: BlockContentProps): ReactNode {
-  const styles = useStyles();
-  const { t, formatCompactTime } = useFormatter();
-  const shift = { kind, start, end };
-  const tintedText = isWork(shift) && getTintStyles(tint).text;
-  const lines = isTimed(shift)
-    ? (kind === 'work' ? [shift.start, shift.end] : [shift.start]).map(formatCompactTime)
-    : [t('shift.kind.off')];
-
+const BreakBackground = memo(function BreakBackground({ frame }: { frame: ViewStyle }): ReactNode {
   return (
-    <>
-      {kind === 'break' && <Stripes />}
-      <Text
-        variant={
-          kind === 'work' && lines.every((line) => line.length <= MAX_FULL_SIZE_LENGTH) ? 'grid' : 'small'
-        }
-        color={kind === 'off' ? 'secondaryText' : 'text'}
-        isCentered
-        adjustsFontSizeToFit
-        numberOfLines={lines.length * 2}
-        maxFontSizeMultiplier={1.3}
-        style={[styles.text, tintedText, isReplaced && styles.replacedText]}
-      >
-        {lines.join('\n')}
-      </Text>
-      {isWork(shift) && endsNextDay(shift) && (
-        <Text maxFontSizeMultiplier={1.3} style={[styles.nextDay, tintedText]}>
-          +1
-        </Text>
-      )}
-      {hasWarning && (
-        <Text color="warningFill" isCentered allowFontScaling={false} style={styles.warning}>
-          !
-        </Text>
-      )}
-    </>
+    <View style={[useStyles().stripes, frame]}>
+      <Stripes />
+    </View>
   );
 });
 
+/** A screen holds some 70 blocks, so a plain one is a single text view. Stripes and marks are its siblings. */
+export function BlockContent({
+  shift,
+  appearance,
+  frame,
+  tint,
+  preview,
+  hasWarning = false,
+  isPressed,
+  textProps,
+}: BlockContentProps): ReactNode {
+  const styles = useStyles();
+  const work = shift && isWork(shift) ? shift : null;
+  const isOvernight = work !== null && endsNextDay(work);
+  const savedOutline = shift?.status === 'pending' ? 'pending' : null;
+  const outline = preview === 'proposed' ? preview : savedOutline;
+
+  return (
+    <>
+      {shift?.kind === 'break' && <BreakBackground frame={frame} />}
+      <Text
+        variant={appearance.variant}
+        color={shift?.kind === 'off' ? 'secondaryText' : 'text'}
+        isCentered
+        // `appearance` includes the font scale, and its line breaks rest on estimated widths.
+        allowFontScaling={false}
+        adjustsFontSizeToFit={shift !== null}
+        numberOfLines={appearance.lines.length}
+        {...textProps}
+        style={[
+          styles.block,
+          !shift && styles.empty,
+          work && getTintStyles(tint).block,
+          appearance.textStyle,
+          frame,
+          preview && styles[preview],
+          isPressed && styles.pressed,
+        ]}
+      >
+        {appearance.lines.join('\n')}
+      </Text>
+      {(outline !== null || isOvernight || hasWarning) && (
+        <BlockMarks
+          frame={frame}
+          tint={work && tint}
+          outline={outline}
+          endsNextDay={isOvernight}
+          hasWarning={hasWarning}
+          style={preview === 'replaced' ? styles.replacedMarks : undefined}
+        />
+      )}
+    </>
+  );
+}
+
 const useStyles = createStylesHook(({ colors }) => ({
-  text: { maxWidth: '100%' },
-  replacedText: { textDecorationLine: 'line-through' },
-  nextDay: {
-    position: 'absolute',
-    end: 2,
-    bottom: 0,
-    fontSize: 9,
-    lineHeight: 10,
-    fontWeight: '700',
-    writingDirection: 'ltr',
-  },
-  warning: {
-    position: 'absolute',
-    top: -4,
-    end: -1,
-    width: 14,
-    overflow: 'hidden',
-    borderRadius: 7,
-    fontSize: 10,
-    lineHeight: 14,
-    fontWeight: '800',
-    backgroundColor: colors.warning,
-  },
+  block: { borderRadius: RADIUS.block, userSelect: 'none' },
+  empty: { backgroundColor: colors.faintFill },
+  stripes: { overflow: 'hidden', borderRadius: RADIUS.block, backgroundColor: colors.faintFill },
+  proposed: { backgroundColor: colors.accentFill },
+  replaced: { opacity: REPLACED_OPACITY, textDecorationLine: 'line-through' },
+  replacedMarks: { opacity: REPLACED_OPACITY },
+  pressed: { opacity: 0.6 },
 }));

@@ -1,21 +1,21 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { describeShiftForScreenReader } from '../../i18n/describe';
 import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { Cell } from '../../schedule/edits/shiftEdits';
-import type { Shift } from '../../schedule/types';
 import type { Tint } from '../../ui/tint';
-import { Touchable } from '../../ui/Touchable';
 import { BlockContent } from './BlockContent';
-import { type GridActions, LONG_PRESS_MS } from './gridActions';
-import { useBlockStyle } from './ShiftBlock';
+import type { PlacedBlock } from './blockLayout';
+import type { GridActions } from './gridActions';
 
-interface CellButtonProps extends Cell {
+/** Android offers assistive technology no click on a text view without it. iOS would read its English name. */
+const ACCESSIBILITY_ACTIONS = Platform.select({ android: [{ name: 'activate' }] });
+
+interface CellButtonProps extends Cell, Pick<PlacedBlock, 'shift' | 'appearance' | 'frame'> {
   name: string;
   tint: Tint;
-  /** Null in an empty cell. */
-  shift: Shift | null;
   hasWarning: boolean;
   /** A request that is being typed would replace the shift. */
   isReplaced: boolean;
@@ -29,33 +29,39 @@ function describeButton({ name, date, shift, hasWarning }: CellButtonProps, form
   return hasWarning ? formatList([description, t('week.hasWarning')]) : description;
 }
 
-/** With a long-press handler, the release that ends a drag is not also a press. */
-function ignoreLongPress(): void {}
-
 /** A shift's block or an empty cell. One view serves as both, so paging and scrolling only update it. */
 export const CellButton = memo(function CellButton(props: CellButtonProps): ReactNode {
-  const { employeeId, date, tint, shift, hasWarning, isReplaced, actions } = props;
+  const { employeeId, date, shift, appearance, frame, tint, hasWarning, isReplaced, actions } = props;
   const formatter = useFormatter();
-  const style = useBlockStyle(shift, tint, isReplaced ? 'replaced' : undefined);
+  const [isPressed, setIsPressed] = useState(false);
+  const pressCell = (): void => actions.onPress({ employeeId, date }, shift);
+  const startTouch = (): void => {
+    setIsPressed(true);
+    if (shift) actions.onTouch(shift);
+  };
+  const endTouch = (): void => setIsPressed(false);
+
   return (
-    <Touchable
-      aria-label={describeButton(props, formatter)}
-      onPressIn={() => shift && actions.onTouch(shift)}
-      onLongPress={shift ? ignoreLongPress : undefined}
-      delayLongPress={LONG_PRESS_MS}
-      onPress={() => actions.onPress({ employeeId, date }, shift)}
-      style={style}
-    >
-      {shift && (
-        <BlockContent
-          kind={shift.kind}
-          start={shift.start}
-          end={shift.end}
-          tint={tint}
-          hasWarning={hasWarning}
-          isReplaced={isReplaced}
-        />
-      )}
-    </Touchable>
+    <BlockContent
+      shift={shift}
+      appearance={appearance}
+      frame={frame}
+      tint={tint}
+      preview={isReplaced ? 'replaced' : undefined}
+      hasWarning={hasWarning}
+      isPressed={isPressed}
+      textProps={{
+        role: 'button',
+        'aria-label': describeButton(props, formatter),
+        accessibilityActions: ACCESSIBILITY_ACTIONS,
+        onAccessibilityAction: pressCell,
+        suppressHighlighting: true,
+        onPress: pressCell,
+        onStartShouldSetResponder: () => true,
+        onResponderGrant: startTouch,
+        onResponderRelease: endTouch,
+        onResponderTerminate: endTouch,
+      }}
+    />
   );
 });

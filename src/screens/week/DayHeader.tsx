@@ -9,9 +9,7 @@ import { Text } from '../../ui/Text';
 import { createStylesHook, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useAppNavigation } from '../routes';
-import { getColumnOffset, GRID_PADDING, useGridLayout } from './gridLayout';
-
-const MAX_FONT_SCALE = 1.3;
+import { getColumnOffset, GRID_PADDING, MAX_FONT_SCALE, useGridLayout } from './gridLayout';
 
 function DayHeading({
   coverage: { date, headcount, requiredHeadcount, missingHeadcount },

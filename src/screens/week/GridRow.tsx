@@ -1,97 +1,101 @@
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { describeWeekHours } from '../../i18n/describe';
 import { useFormatter } from '../../i18n/FormatterContext';
-import type { Finding } from '../../schedule/rules/finding';
-import {
-  selectRowFindings,
-  selectRowMinutes,
-  selectRowPreviews,
-  selectRowShifts,
-  selectWeekDates,
-} from '../../store/calendarSelectors';
+import { concernsWholeWeek } from '../../schedule/rules/finding';
+import type { Employee } from '../../schedule/types';
+import { type GridRowState, selectGridRow } from '../../store/calendarSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectEmployee } from '../../store/teamSelectors';
 import { ColorDot } from '../../ui/ColorDot';
 import { Text } from '../../ui/Text';
-import { SPACING, useTheme } from '../../ui/theme';
-import { getTint } from '../../ui/tint';
-import { DayCell } from './DayCell';
+import { SPACING } from '../../ui/theme';
 import type { GridActions } from './gridActions';
 import { GRID_PADDING, useGridLayout } from './gridLayout';
+import { RowCells } from './RowCells';
+import { type RowVisibility, useIsRowVisible } from './rowVisibility';
+
+interface RowHeadingProps {
+  name: string;
+  employee: Employee | null;
+  paidMinutes: number;
+  isOverHours: boolean;
+}
+
+const RowHeading = memo(function RowHeading({
+  name,
+  employee,
+  paidMinutes,
+  isOverHours,
+}: RowHeadingProps): ReactNode {
+  const formatter = useFormatter();
+  const { nameWidth } = useGridLayout();
+  const hoursText = describeWeekHours(paidMinutes, employee?.contractMinutes ?? null, formatter);
+  return (
+    <View style={nameWidth > 0 ? [styles.nameColumn, { width: nameWidth }] : styles.nameLine}>
+      <View style={styles.identity}>
+        <ColorDot colorHex={employee?.colorHex} size={10} />
+        <Text variant="label" style={styles.name}>
+          {employee?.archived ? `${name} · ${formatter.t('week.archived')}` : name}
+        </Text>
+      </View>
+      <Text
+        variant={isOverHours ? 'grid' : 'caption'}
+        color={isOverHours ? 'warning' : 'secondaryText'}
+        style={styles.hours}
+      >
+        {isOverHours ? `${hoursText} !` : hoursText}
+      </Text>
+    </View>
+  );
+});
+
+interface RowContentProps {
+  row: GridRowState;
+  actions: GridActions;
+}
+
+const RowContent = memo(function RowContent({ row, actions }: RowContentProps): ReactNode {
+  const { t } = useFormatter();
+  const { nameWidth } = useGridLayout();
+  const name = row.employee?.name ?? t('shift.openShifts');
+  return (
+    <View style={[styles.row, nameWidth > 0 && styles.tabletRow]}>
+      <RowHeading
+        name={name}
+        employee={row.employee}
+        paidMinutes={row.paidMinutes}
+        isOverHours={row.findings.some(concernsWholeWeek)}
+      />
+      <RowCells row={row} name={name} actions={actions} />
+    </View>
+  );
+});
 
 interface GridRowProps {
   /** Null for the row of open shifts. */
   employeeId: string | null;
+  rowIndex: number;
+  rowVisibility: RowVisibility;
   actions: GridActions;
 }
 
-/** Such a finding marks the row's total, not one of its blocks. */
-function concernsWholeWeek({ rule }: Finding): boolean {
-  return rule === 'weeklyHours' || rule === 'overContract';
-}
-
-/** Subscribes to one person's shifts, so an edit renders only the rows that it touches. */
-export const GridRow = memo(function GridRow({ employeeId, actions }: GridRowProps): ReactNode {
-  const theme = useTheme();
-  const formatter = useFormatter();
-  const { t } = formatter;
-  const { nameWidth } = useGridLayout();
-  const dates = useAppSelector(selectWeekDates);
-  const employee = useAppSelector((state) => selectEmployee(state, employeeId));
-  const shifts = useAppSelector((state) => selectRowShifts(state, employeeId));
-  const paidMinutes = useAppSelector((state) => selectRowMinutes(state, employeeId));
-  const findings = useAppSelector((state) => selectRowFindings(state, employeeId));
-  const preview = useAppSelector((state) => selectRowPreviews(state).get(employeeId));
-  const focusedDate = useAppSelector(({ calendar: { focusedCell } }) =>
-    focusedCell?.employeeId === employeeId ? focusedCell.date : null,
-  );
-
-  const colorHex = employee?.colorHex;
-  const tint = useMemo(() => getTint(colorHex ?? theme.colors.outline, theme), [colorHex, theme]);
-  const name = employee?.name ?? t('shift.openShifts');
-  const warnedShiftIds = new Set(
-    findings.filter((finding) => !concernsWholeWeek(finding)).map((finding) => finding.shifts[0]?.id),
-  );
-  const isOverHours = findings.some(concernsWholeWeek);
-  const hoursText = describeWeekHours(paidMinutes, employee?.contractMinutes ?? null, formatter);
-
-  return (
-    <View style={[styles.row, nameWidth > 0 && styles.tabletRow]}>
-      <View style={nameWidth > 0 ? [styles.nameColumn, { width: nameWidth }] : styles.nameLine}>
-        <View style={styles.identity}>
-          <ColorDot colorHex={colorHex} size={10} />
-          <Text variant="label" style={styles.name}>
-            {employee?.archived ? `${name} · ${t('week.archived')}` : name}
-          </Text>
-        </View>
-        <Text
-          variant={isOverHours ? 'grid' : 'caption'}
-          color={isOverHours ? 'warning' : 'secondaryText'}
-          style={styles.hours}
-        >
-          {isOverHours ? `${hoursText} !` : hoursText}
-        </Text>
-      </View>
-      <View style={[styles.cells, nameWidth > 0 && styles.tabletCells]}>
-        {dates.map((date, dayIndex) => (
-          <DayCell
-            key={dayIndex}
-            employeeId={employeeId}
-            date={date}
-            name={name}
-            tint={tint}
-            shifts={shifts.filter((shift) => shift.date === date)}
-            warnedShiftIds={warnedShiftIds}
-            preview={preview}
-            isFocused={date === focusedDate}
-            actions={actions}
-          />
-        ))}
-      </View>
-    </View>
-  );
+/**
+ * Subscribes to one person's shifts, so an edit renders only the rows that it touches. A row outside the viewport
+ * follows a change after the visible ones have been drawn.
+ */
+export const GridRow = memo(function GridRow({
+  employeeId,
+  rowIndex,
+  rowVisibility,
+  actions,
+}: GridRowProps): ReactNode {
+  const isVisible = useIsRowVisible(rowVisibility, rowIndex);
+  const row = useAppSelector((state) => selectGridRow(state, employeeId), shallowEqual);
+  const deferredRow = useDeferredValue(row);
+  const isRecycled = deferredRow.employeeId !== employeeId;
+  return <RowContent row={isVisible || isRecycled ? row : deferredRow} actions={actions} />;
 });
 
 const styles = StyleSheet.create({
@@ -109,6 +113,4 @@ const styles = StyleSheet.create({
   identity: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs + 2 },
   name: { flexShrink: 1 },
   hours: { flexShrink: 0 },
-  cells: { flexDirection: 'row' },
-  tabletCells: { flex: 1 },
 });

@@ -1,29 +1,12 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
-import type { Shift } from '../../schedule/types';
-import { createStylesHook, MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme';
-import { getTintStyles, type Tint } from '../../ui/tint';
-import { BlockContent } from './BlockContent';
-
-type BlockShift = Pick<Shift, 'kind' | 'start' | 'end' | 'status'>;
-
-/** `preview` marks a change that a request proposes, or the saved shift that it would replace. */
-export function useBlockStyle(
-  shift: BlockShift | null,
-  tint: Tint,
-  preview?: 'proposed' | 'replaced',
-): StyleProp<ViewStyle> {
-  const styles = useStyles();
-  if (!shift) return styles.empty;
-  return [
-    styles.block,
-    styles[shift.kind],
-    shift.kind === 'work' && getTintStyles(tint).box,
-    shift.status === 'pending' && styles.pending,
-    preview && styles[preview],
-  ];
-}
+import { useFormatter } from '../../i18n/FormatterContext';
+import { RADIUS } from '../../ui/theme';
+import type { Tint } from '../../ui/tint';
+import { BlockContent, type BlockShift } from './BlockContent';
+import { getBlockAppearance } from './blockLayout';
+import { getGridLayout } from './gridLayout';
 
 interface ShiftBlockProps {
   shift: BlockShift;
@@ -32,29 +15,24 @@ interface ShiftBlockProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The picture of a shift, where it is not a button. */
+/** The picture of a shift outside the grid's rows. It fills its parent's width, which is at least a cell's. */
 export function ShiftBlock({ shift, tint, preview, style }: ShiftBlockProps): ReactNode {
-  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const appearance = getBlockAppearance(shift, useFormatter(), getGridLayout(width, fontScale));
   return (
-    <View style={[useBlockStyle(shift, tint, preview), styles.grow, style]}>
-      <BlockContent kind={shift.kind} start={shift.start} end={shift.end} tint={tint} />
+    <View style={[styles.block, { height: appearance.blockHeight }, style]}>
+      <BlockContent
+        shift={shift}
+        appearance={appearance}
+        frame={styles.frame}
+        tint={tint}
+        preview={preview}
+      />
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  empty: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.block, backgroundColor: colors.faintFill },
-  block: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.block },
-  grow: { flexGrow: 1 },
-  work: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 2 },
-  off: { minHeight: MIN_TOUCH_SIZE, borderColor: colors.secondaryText },
-  break: { minHeight: 24, overflow: 'hidden', borderColor: colors.text, backgroundColor: colors.faintFill },
-  pending: { borderWidth: 1.5, borderStyle: 'dashed' },
-  proposed: {
-    borderWidth: 2,
-    borderStyle: 'dotted',
-    borderColor: colors.accent,
-    backgroundColor: colors.accentFill,
-  },
-  replaced: { opacity: 0.45 },
-}));
+const styles = StyleSheet.create({
+  block: { borderRadius: RADIUS.block },
+  frame: { position: 'absolute', width: '100%', height: '100%' },
+});

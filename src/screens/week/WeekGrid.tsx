@@ -1,5 +1,14 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, type ReactNode, type RefObject, useCallback, useEffect, useMemo, useRef } from 'react';
+import {
+  memo,
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -17,12 +26,14 @@ import { useSubmitEdit } from '../shared/useSubmitEdit';
 import { DragArea } from './DragArea';
 import type { GridActions } from './gridActions';
 import { GridRow } from './GridRow';
+import { createRowVisibility } from './rowVisibility';
 import { WeekTotals } from './WeekTotals';
 
-/** In points beyond each edge. Every mounted row renders again when the week changes. */
+/** In points beyond each edge. */
 const DRAW_DISTANCE = 100;
 /** Otherwise the row of open shifts appears above the viewport, unseen. */
 const SCROLL_ANCHORING = { disabled: true };
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 /** The row with the focused cell, or else the first row that a request would change; -1 without either. */
 function selectRowIndexToReveal(state: RootState): number {
@@ -48,6 +59,7 @@ export const WeekGrid = memo(function WeekGrid({
   const rowIndexToReveal = useAppSelector(selectRowIndexToReveal);
   const listRef = useRef<FlashListRef<string | null>>(null);
   const touchedShiftRef = useRef<Shift | null>(null);
+  const [rowVisibility] = useState(createRowVisibility);
 
   useEffect(() => {
     if (rowIndexToReveal >= 0)
@@ -71,8 +83,10 @@ export const WeekGrid = memo(function WeekGrid({
     [brushRef, openSheet, playSelectionHaptic, submitEdit],
   );
   const renderRow = useCallback(
-    ({ item }: ListRenderItemInfo<string | null>) => <GridRow employeeId={item} actions={actions} />,
-    [actions],
+    ({ item, index }: ListRenderItemInfo<string | null>) => (
+      <GridRow employeeId={item} rowIndex={index} rowVisibility={rowVisibility} actions={actions} />
+    ),
+    [rowVisibility, actions],
   );
 
   return (
@@ -84,6 +98,8 @@ export const WeekGrid = memo(function WeekGrid({
         keyExtractor={getRowKey}
         renderItem={renderRow}
         drawDistance={DRAW_DISTANCE}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={rowVisibility.setViewableRows}
         ListHeaderComponent={WeekTotals}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"

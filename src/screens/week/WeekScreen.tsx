@@ -1,5 +1,5 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,8 +31,8 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
   const { t } = useFormatter();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const gridWidth = useWindowDimensions().width - insets.left - insets.right;
-  const gridLayout = useMemo(() => getGridLayout(gridWidth), [gridWidth]);
+  const { width, fontScale } = useWindowDimensions();
+  const gridLayout = getGridLayout(width - insets.left - insets.right, fontScale);
   const hasRows = useAppSelector((state) => selectRowIds(state).length > 0);
   const [isPainting, setIsPainting] = useState(false);
   const brushRef = useRef<Brush | null>(null);
