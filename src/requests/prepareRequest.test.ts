@@ -28,6 +28,12 @@ test('gives spans into the grid as it was entered', () => {
   expect(words).toEqual(['Ana', 'Mon', '9-5', 'Tue']);
 });
 
+test('gives one span to hours whose end column precedes their start column', () => {
+  const text = 'Name;Out;In\nAna;17:00;9:00';
+  const words = prepareRequest(text, context).mentions.map(({ start, end }) => text.slice(start, end));
+  expect(words).toEqual(['Ana', '17:00;9:00']);
+});
+
 describe('a long list', () => {
   const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
   const listSectionShapes = (text) => listPatterns(text).map((pattern) => pattern.match(/[PDH]/g).join(''));

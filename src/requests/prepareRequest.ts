@@ -1,10 +1,10 @@
 import type { Language } from '../schedule/languages';
 import { findMentions } from './find/findMentions';
-import { flattenTable } from './flattenTable';
 import type { RequestContext, Span } from './mentions';
 import { buildPattern, labelMentions, type LabelledMention } from './pattern';
 import type { Label } from './plan/vocabulary';
 import { splitList } from './splitList';
+import { flattenTable } from './tables/flattenTable';
 
 /** What the model reads in one pass. */
 export interface Section {
@@ -50,11 +50,11 @@ export function prepareRequest(enteredText: string, context: RequestContext): Pr
   const found = findMentions(text, context);
   const mentions = labelMentions(found.mentions);
   return {
-    mentions: mentions.map((mention) => ({
-      ...mention,
-      start: sourceOffsets[mention.start] ?? 0,
-      end: (sourceOffsets[mention.end - 1] ?? 0) + 1,
-    })),
+    mentions: mentions.map((mention) => {
+      // The cells of a start and an end can be in either order.
+      const offsets = sourceOffsets.slice(mention.start, mention.end);
+      return { ...mention, start: Math.min(...offsets), end: Math.max(...offsets) + 1 };
+    }),
     language: found.language,
     sections: splitList(text, mentions).map((spans) => createSection(text, mentions, spans)),
   };

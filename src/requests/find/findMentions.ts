@@ -6,15 +6,18 @@ import { listChartCandidates } from './listChartCandidates';
 import { parseText } from './parseText';
 import { findMembers } from './people/findMembers';
 import { findStrangers } from './people/findStrangers';
-import { createNameScanner } from './people/nameScanner';
+import { createNameScanner, type NameScanner } from './people/nameScanner';
 import { getTeamIndex } from './people/teamIndex';
 import { findPresets } from './presets/findPresets';
 import { rebaseDependentDays } from './rebaseDependentDays';
 import { settleHomonyms } from './settleHomonyms';
 import { splitText, toOriginalSpan } from './splitText';
 
-/** The people, days, hours and lengths that `request` mentions. It errs towards finding too much. */
-export function findMentions(request: string, context: RequestContext): FoundMentions {
+/** Every mention of `request` but the strangers, who are looked for in what is left. */
+export function selectKnownCandidates(
+  request: string,
+  context: RequestContext,
+): { known: Candidate[]; scanner: NameScanner } {
   const text = splitText(request);
   const team = getTeamIndex(context.team);
   const languages = detectLanguages(
@@ -29,7 +32,13 @@ export function findMentions(request: string, context: RequestContext): FoundMen
   const members = findMembers(scanner);
   const presets = findPresets(text, context.presets, languages, [...members, ...chartReading]);
   const names = settleHomonyms([...members, ...presets], chartReading, chart);
-  const known = selectCandidates([...names, ...chartCandidates]);
+  return { known: selectCandidates([...names, ...chartCandidates]), scanner };
+}
+
+/** The people, days, hours and lengths that `request` mentions. It errs towards finding too much. */
+export function findMentions(request: string, context: RequestContext): FoundMentions {
+  const { known, scanner } = selectKnownCandidates(request, context);
+  const { text, chart, languages } = scanner;
   const strangers = findStrangers(scanner, known);
   const selected = removeUnsupported(
     [...known, ...strangers].sort((first, second) => first.start - second.start),

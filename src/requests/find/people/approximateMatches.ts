@@ -1,5 +1,6 @@
 import { isSlipOf } from '../spelling';
 import type { Word } from '../splitText';
+import { areDistinctNames } from './homophones';
 import { createMatches, listMemberSpans, type NameMatch } from './nameMatch';
 import { isKnownName, isOrdinaryWord, type NameScanner, sliceFolded } from './nameScanner';
 import { listRussianNominatives } from './russianForms';
@@ -8,8 +9,9 @@ import { findPartsByHomophone, findPartsByLooseSound, findPartsBySound, type Nam
 const MIN_LOOSE_MATCH_LENGTH = 4;
 const SILENT_H_LANGUAGES = ['es', 'fr', 'it', 'pt'];
 
-/** Where an initial h is silent, Elena is also Helena. */
+/** Where an initial h is silent, Elena is also Helena. The Russian х is written h or kh. */
 function listEqualSpellings({ languages }: NameScanner, spelling: string): string[] {
+  if (/kh|х/.test(spelling)) return [spelling, spelling.replace(/kh/g, 'h').replace(/х/g, 'к')];
   if (!SILENT_H_LANGUAGES.includes(languages[0] ?? '') || !/^h?[aeiou]/.test(spelling)) return [spelling];
   return [spelling, spelling.startsWith('h') ? spelling.slice(1) : `h${spelling}`];
 }
@@ -23,14 +25,18 @@ function findSimilarParts(scanner: NameScanner, spelling: string, word: Word): N
   if (listedHomophones.length > 0) return listedHomophones;
   const homophones = listEqualSpellings(scanner, spelling)
     .flatMap((variant) => findPartsBySound(team, variant, word.script))
-    .filter(({ text }) => text.length > 1);
+    .filter(({ text }) => text.length > 1 && !areDistinctNames(spelling, text));
   // A spelling that is a name of its own is no slip: Martina is not Marina.
   const isOwnName = isKnownName(scanner, spelling) || isKnownName(scanner, word.text);
   if (homophones.length > 0 || isOwnName) return homophones;
 
-  const typoMatches =
-    team.partsByInitial.get(spelling.charAt(0))?.filter(({ text }) => isSlipOf(spelling, text)) ?? [];
-  if (typoMatches.length > 0 || spelling.length < MIN_LOOSE_MATCH_LENGTH || !mainLexicon) return typoMatches;
+  // The first two letters may be transposed.
+  const typoMatches = [...new Set(spelling.slice(0, 2))]
+    .flatMap((initial) => team.partsByInitial.get(initial) ?? [])
+    .filter(({ text }) => isSlipOf(spelling, text));
+  // Arabic leaves its short vowels unwritten.
+  const isShort = spelling.length + Number(word.script === 'arabic') < MIN_LOOSE_MATCH_LENGTH;
+  if (typoMatches.length > 0 || isShort || !mainLexicon) return typoMatches;
   return findPartsByLooseSound(team, spelling, mainLexicon);
 }
 

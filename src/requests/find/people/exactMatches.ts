@@ -2,7 +2,14 @@ import type { Span } from '../../mentions';
 import { isInList } from '../../words/lexicon';
 import { isSpacedScript, type Word } from '../splitText';
 import { createMatches, listMemberSpans, type NameMatch } from './nameMatch';
-import { includeTitles, isNameEnd, isOrdinaryWord, type NameScanner, sliceFolded } from './nameScanner';
+import {
+  includeTitles,
+  isNameEnd,
+  isOrdinaryWord,
+  isSeparateWord,
+  type NameScanner,
+  sliceFolded,
+} from './nameScanner';
 import { listRussianNominatives } from './russianForms';
 import type { NamePart } from './teamIndex';
 
@@ -37,16 +44,28 @@ function isStandalone(scanner: NameScanner, part: NamePart, word: Word, span: Sp
 
   if (word.script === 'han' && scanner.isChinese) {
     if (!part.isFragment) return length > 1 || titled.hasTitle || (isAtStart && isAtEnd);
+    // 天天 is "every day" before it is a pet name of 王天.
+    if (part.text[0] === part.text[1] && isOrdinaryWord(scanner, part.text)) return false;
     // 李小明 is not 王小明.
     if (!part.isFirst && isInList('surnames', text.folded.charAt(titled.start - 1), lexicons)) return false;
     return length === 1 ? titled.hasTitle : !part.isFirst || COMPOUND_SURNAMES.includes(part.text);
   }
   // A Korean given name of one syllable takes 이 before its particle: 산이가.
-  if (length === 1 && word.script === 'hangul' && !part.isFirst && isAtStart && isAtEnd) {
-    return titled.hasTitle || (/^.(이|$)/.test(word.text) && !isOrdinaryWord(scanner, word.text));
+  if (length === 1 && word.script === 'hangul' && !part.isFirst) {
+    const isNameForm = /^.(이|$)/.test(word.text) && !isOrdinaryWord(scanner, word.text);
+    return span.start === word.start && isAtEnd && (titled.hasTitle || isNameForm);
   }
-  if (length === 1) return isAtStart && (part.isFragment ? titled.hasTitle : isAtEnd);
-  if (word.script === 'katakana') return isAtStart && (isAtEnd || length > 3);
+  if (length === 1 && part.isFragment) return isAtStart && titled.hasTitle;
+  if (word.script === 'katakana' || (length === 1 && word.script === 'han')) {
+    // Terse Japanese joins a name to the next word: 林削除, アンナシフト.
+    const followsWord = isSeparateWord(scanner, text.folded.slice(word.start, span.start));
+    const precedesWord = isSeparateWord(scanner, text.folded.slice(span.end, word.end));
+    return (isAtStart || followsWord) && (isAtEnd || precedesWord || length > 3);
+  }
+  if (length === 1) return isAtStart && isAtEnd && (word.script !== 'hiragana' || titled.hasTitle);
+  // No word starts with ん or a small kana: さくらんぼ is not さくら.
+  if (word.script === 'hiragana' && /^(ん[^とち]|[ゃゅょ])/.test(text.folded.slice(span.end, span.end + 2)))
+    return false;
   if (length > 2 || word.script === 'han') return true;
   if (word.script === 'hangul') return isAtStart && (isAtEnd || !isOrdinaryWord(scanner, word.text));
 

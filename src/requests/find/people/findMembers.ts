@@ -3,12 +3,14 @@ import { narrowByPreferences } from '../../narrowByPreferences';
 import { appendToGroup } from '../../words/appendToGroup';
 import { isInList } from '../../words/lexicon';
 import { type Candidate, scoreCoverage } from '../candidates';
-import { isLowerCase, isSentenceStart, isSpacedScript, sliceOriginal, type Word } from '../splitText';
+import { isSpacedScript, sliceOriginal, type Word } from '../splitText';
 import { listApproximateMatches } from './approximateMatches';
+import { listChineseHomophones } from './chineseHomophones';
 import { listExactMatches } from './exactMatches';
+import { isUsedAsWord } from './isUsedAsWord';
 import { addJoinedMatches } from './joinMatches';
 import type { NameMatch } from './nameMatch';
-import { includeTitles, isOrdinaryWord, isTitleWord, type NameScanner, sliceFolded } from './nameScanner';
+import { includeTitles, isTitleWord, type NameScanner, sliceFolded } from './nameScanner';
 import { listNicknameMatches } from './nicknames';
 import { isRussianSurname } from './russianForms';
 import { listUnspacedHomophones } from './unspacedHomophones';
@@ -27,37 +29,6 @@ function isOnlyParticle(scanner: NameScanner, match: NameMatch): boolean {
   const spelling = sliceFolded(scanner, match);
   return (
     spelling.length === 1 || isInList('nameParticles', spelling, lexicons) || isTitleWord(scanner, spelling)
-  );
-}
-
-/** True for the verbs of "Will will work" and "Mark Ana off", and for "a long day" beside Kim Long. */
-function isUsedAsWord(scanner: NameScanner, match: NameMatch, matches: readonly NameMatch[]): boolean {
-  const { text, chart } = scanner;
-  const word = text.wordAt[match.start];
-  if (!word || !isSpacedScript(word.script) || match.end > word.end) return false;
-  const capitalizesNames =
-    scanner.hasCapitals && matches.some((other) => text.wordAt[other.start]?.isCapitalized);
-  const lacksCapital = capitalizesNames && isLowerCase(word);
-  if (!isOrdinaryWord(scanner, word.text)) return match.isApproximate && lacksCapital;
-  if (lacksCapital) return true;
-
-  const isOtherName = (other: NameMatch): boolean => !isOrdinaryWord(scanner, sliceFolded(scanner, other));
-  const followsName = matches.some((other) => other.end === word.start - 1 && text.folded[other.end] === ' ');
-  const precedesName = matches.some(
-    (other) => other.start === word.end + 1 && text.folded[word.end] === ' ' && isOtherName(other),
-  );
-  const isDay = chart.hasItemAt('day', word.start);
-  if (
-    word.script === 'latin' &&
-    !isDay &&
-    ((followsName && !word.isCapitalized) || (precedesName && isSentenceStart(text, word.start)))
-  ) {
-    return true;
-  }
-  return (
-    !word.isCapitalized &&
-    !match.parts.some((part) => part.isFirst) &&
-    !includeTitles(scanner, match).hasTitle
   );
 }
 
@@ -109,6 +80,7 @@ export function findMembers(scanner: NameScanner): Candidate[] {
   const wordMatches = text.words.flatMap((word) => [
     ...listWordMatches(scanner, word),
     ...listUnspacedHomophones(scanner, word),
+    ...listChineseHomophones(scanner, word),
   ]);
   const matches = addJoinedMatches(scanner, wordMatches);
   return matches

@@ -19,6 +19,8 @@ test.each<[Language, string, string, string]>([
   ['ar', 'أحمد', 'أحمد وزرفان إجازة بكرة', 'زرفان'],
   ['hi', 'राहुल', 'कल ज़ोरवन जी की छुट्टी है', 'ज़ोरवन'],
   ['ja', '林', '小林さんは明日休み', '小林'],
+  ['ja', '林', '明日は浜田休み', '浜田'],
+  ['hi', 'राहुल', 'कल अमित सैनी की छुट्टी है', 'अमित सैनी'],
   ['ko', '민수', '내일 철수는 휴무', '철수'],
   ['zh', '张伟', '让刘洋替张伟周五的班', '刘洋'],
   ['zh', '王小明', '李小明明天休息', '李小明'],
@@ -41,6 +43,17 @@ test.each([
 
 test('finds no stranger among ordinary words', () => {
   expect(findStrangers('en', ['Ana'], 'please give ana a break tomorrow, she has the dentist')).toEqual([]);
+});
+
+test.each<[Language, string, string]>([
+  ['de', 'Anna', 'Anna macht morgen die Kühlraumreinigung'],
+  ['es', 'Ana', 'Ana libra mañana por la desratización'],
+  ['fr', 'Léa', 'Léa est absente demain pour le dépoussiérage'],
+  ['ru', 'Анна', 'анна завтра выходная из-за переосвидетельствования'],
+  ['tr', 'Ali', 'ali yarın havalandırmacılar yüzünden izinli'],
+  ['ar', 'أحمد', 'أحمد إجازة بكرة بسبب الترميمات'],
+])('%s: with %s on the team, takes no rare word of "%s" for a stranger', (language, member, text) => {
+  expect(findStrangers(language, [member], text)).toEqual([]);
 });
 
 test('finds no stranger in a word that is a name only in another language', () => {

@@ -32,7 +32,7 @@ function joinMatches(first: NameMatch, second: NameMatch): NameMatch | null {
   };
 }
 
-/** "Sam L": an initial that tells two members apart. */
+/** "Sam L", "Lee S.": an initial that tells two members apart. */
 function matchInitial(scanner: NameScanner, match: NameMatch): NameMatch[] {
   const { text, team } = scanner;
   const word = text.folded[match.end] === ' ' ? text.wordAt[match.end + 1] : undefined;
@@ -41,7 +41,8 @@ function matchInitial(scanner: NameScanner, match: NameMatch): NameMatch[] {
   if (!word.isCapitalized && (match.parts.length < 2 || scanner.lexicons[0]?.phrases.has(word.text))) {
     return [];
   }
-  const parts = (team.partsByInitial.get(word.text) ?? []).filter((part) => !part.isFirst);
+  const hasPeriod = text.folded[word.end] === '.';
+  const parts = (team.partsByInitial.get(word.text) ?? []).filter((part) => hasPeriod || !part.isFirst);
   return [{ start: word.start, end: word.end, parts, isInflected: false, isApproximate: false }];
 }
 
@@ -84,13 +85,25 @@ function isApposition({ text, chart }: NameScanner, first: NameMatch, second: Na
   );
 }
 
+/** "Nair, Priya", as lists write it. */
+function isInvertedName({ text }: NameScanner, first: NameMatch, second: NameMatch): boolean {
+  return (
+    second.start === first.end + 2 &&
+    text.folded.startsWith(', ', first.end) &&
+    first.parts.every(({ isFirst, script }) => !isFirst && script === 'latin')
+  );
+}
+
 /** `wordMatches`, and the longer names that they form with each other, an initial or a patronymic. */
 export function addJoinedMatches(scanner: NameScanner, wordMatches: readonly NameMatch[]): NameMatch[] {
   const matches = [...wordMatches, ...wordMatches.flatMap((match) => matchLeadingInitial(scanner, match))];
   // The loop also visits the matches that it adds, and so joins three parts or more.
   for (const first of matches) {
     const followers = wordMatches.filter(
-      (second) => areAdjacent(scanner, first.end, second.start) || isApposition(scanner, first, second),
+      (second) =>
+        areAdjacent(scanner, first.end, second.start) ||
+        isApposition(scanner, first, second) ||
+        isInvertedName(scanner, first, second),
     );
     if (followers.length === 0) matches.push(...includePatronymic(scanner, first));
     for (const second of followers.length > 0 ? followers : matchInitial(scanner, first)) {

@@ -22,11 +22,17 @@ export function createMatches(
 
 /** The spans of `word` that may be a member's name. "Andreas Schicht" may be Andrea's, but "Andreas hat frei" is not about her. */
 export function listMemberSpans(scanner: NameScanner, word: Word): Span[] {
-  const next = scanner.text.words[word.index + 1];
-  const precedesNoun =
-    next !== undefined && (next.isCapitalized || isInList('shiftWords', next.text, scanner.lexicons));
+  const { text, chart, team, lexicons } = scanner;
+  const next = text.folded[word.end] === ' ' ? text.wordAt[word.end + 1] : undefined;
+  const precedesShift =
+    next !== undefined && next.text.length > 3 && isInList('shiftWords', next.text, lexicons);
+  const precedesNoun = next !== undefined && (next.isCapitalized || chart.hasItemAt('weekday', next.start));
   const isWholeName =
     isKnownName(scanner, word.text) || (word.isCapitalized && /[ao]s$/.test(word.text) && !precedesNoun);
-  const isWholeWord = !word.isCapitalized && isOrdinaryWord(scanner, word.text);
-  return isWholeName || isWholeWord ? [word] : listNameSpans(scanner, word);
+  // وزيد is "and add" by itself, but "and Zaid" after another name.
+  const continuesNames =
+    word.text.startsWith('و') && team.partsByText.has(text.words[word.index - 1]?.text ?? '');
+  const isWholeWord = !word.isCapitalized && !continuesNames && isOrdinaryWord(scanner, word.text);
+  const isPossessive = precedesShift && word.text.endsWith('s');
+  return (isWholeName && !isPossessive) || isWholeWord ? [word] : listNameSpans(scanner, word);
 }

@@ -64,6 +64,11 @@ export function isOrdinaryWord(scanner: NameScanner, word: string): boolean {
   );
 }
 
+/** True for a part of a Japanese run that is a word by itself. Most single characters are only a stem. */
+export function isSeparateWord(scanner: NameScanner, letters: string): boolean {
+  return letters === '休' || (letters.length > 1 && isOrdinaryWord(scanner, letters));
+}
+
 export function isKnownName({ languages }: NameScanner, word: string): boolean {
   return isInVocabulary('names', word, languages);
 }

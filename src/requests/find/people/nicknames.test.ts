@@ -12,6 +12,8 @@ test.each<[Language, string, string]>([
   ['en', 'Rebecca', 'Becky'],
   ['es', 'Carlos', 'Carlitos'],
   ['es', 'Ignacio', 'Nacho'],
+  ['es', 'Juan Carlos', 'Juanca'],
+  ['hi', 'मुन्ना', 'मुनवा'],
   ['fr', 'Clémentine', 'Clém'],
   ['it', 'Giuseppe', 'Beppe'],
   ['pt', 'Pedro', 'Pedrinho'],
@@ -38,6 +40,8 @@ test.each<[Language, string, string]>([
   ['ru', 'Валентина', 'Валентин'],
   ['ru', 'Екатерина Шубова', 'Кате Лавровой'],
   ['ko', '수현', '수연'],
+  ['ar', 'Hussein', 'حسن'],
+  ['zh', '王小明', '李晓明'],
 ])('%s: %s is not called %s', (language, member, text) => {
   expect(findPeople(language, member, text)).toEqual([]);
 });

@@ -27,7 +27,7 @@ const DIMINUTIVES: Partial<Record<Script, { suffixes: string[]; endings: string[
       он ос`.split(/\s+/),
     endings: ['', 'а', 'я', 'ь'],
   },
-  devanagari: { suffixes: ['ुआ', 'ुवा', 'वा'], endings: ['', 'ू', 'ा'] },
+  devanagari: { suffixes: ['ुआ', 'ुवा', 'वा', 'े'], endings: ['', 'ू', 'ा', '्ना', '्नू', '्लू', '्पू'] },
 };
 
 const relatedNamesByScript = new Map<Script, Map<string, string[]>>();
@@ -95,11 +95,13 @@ function findParts(scanner: NameScanner, spelling: string, word: Word): NamePart
   const { team } = scanner;
   const { script } = word;
   const isOwnName = isKnownName(scanner, spelling) || isOrdinaryWord(scanner, word.text);
+  const mayBeVocative =
+    !isOwnName && spelling === word.text && listRelatedNames(spelling, script).length === 0;
   const baseNames = [
     ...(isOwnName && script === 'latin' && spelling.length <= MAX_INDEPENDENT_DIMINUTIVE_LENGTH
       ? []
       : listBaseNames(spelling, script)),
-    ...(script === 'cyrillic' && (spelling.endsWith('ч') || (!isOwnName && spelling === word.text))
+    ...(script === 'cyrillic' && (spelling.endsWith('ч') || mayBeVocative)
       ? listUncontractedNames(spelling)
       : []),
   ];

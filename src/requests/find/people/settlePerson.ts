@@ -1,5 +1,6 @@
 import type { Span } from '../../mentions';
 import { type Candidate, spansOverlap } from '../candidates';
+import type { Chart } from '../chart';
 import { addScore, HOMONYM_SCORE, listOtherDays, type Readings, shareClause } from '../homonymReadings';
 
 /** True for the "Mo 11-7" below "Keira 7-3": its line lacks a person, where the lines around it have one. */
@@ -20,6 +21,55 @@ function isListedPerson(
   );
 }
 
+/** True for the "Mo" of "Friday: Ana 9-5, Mo 1-9", which stands where the item before it has its person. */
+function startsParallelItem(
+  name: Span,
+  otherPeople: readonly Candidate[],
+  otherDays: readonly Span[],
+  chart: Chart,
+): boolean {
+  const { folded } = chart.text;
+  const previousPerson = otherPeople.filter(({ end }) => end <= name.start).at(-1);
+  if (!previousPerson || !/[,;/] ?$/.test(folded.slice(0, name.start))) return false;
+  const itemEnd = name.end + folded.slice(name.end).search(/[,;\n]|\. |$/);
+  return (
+    otherDays.some(({ end }) => end <= previousPerson.start) &&
+    !otherDays.some((day) => spansOverlap(day, { start: previousPerson.end, end: name.start })) &&
+    !otherPeople.some((person) => spansOverlap(person, { start: name.end, end: itemEnd }))
+  );
+}
+
+/** True for a month that a day of its own follows, or hours that its clause would otherwise lack: "Jan morgen", "Jan 9-17". */
+function isMonthBeforeEntry(
+  name: Span,
+  overlappingCandidate: Span,
+  otherDays: readonly Span[],
+  { chart, others }: Readings,
+): boolean {
+  const month = chart.findItem('month', name);
+  // "May the 3rd" is a date.
+  if (!month || chart.text.folded.startsWith('the ', month.next)) return false;
+  if (chart.text.wordAt[month.next]) {
+    const startsDay = (['dayOffset', 'weekday', 'dateCue'] as const).some((category) =>
+      chart.hasItemAt(category, month.next),
+    );
+    return startsDay && overlappingCandidate.end > name.end;
+  }
+  const hasLaterHours = others.some(
+    (other) =>
+      other.mention?.type === 'hours' &&
+      other.start > month.next &&
+      !/[,;\n]/.test(chart.text.folded.slice(month.next, other.start)),
+  );
+  const followsHours = others.some(
+    (other) => other.mention?.type === 'hours' && other.end <= name.start && name.start - other.end <= 2,
+  );
+  const startsHours = chart
+    .listItemsAt('hours', month.next)
+    .some(({ next }) => !chart.hasItemAt('absence', next));
+  return followsHours && startsHours && !hasLaterHours && otherDays.length > 0;
+}
+
 /** A clause needs a person and a day, so the word is taken for the one that the clause lacks. */
 function isPersonMeant(name: Candidate, overlappingCandidate: Candidate, readings: Readings): boolean {
   const { chart, names, others } = readings;
@@ -30,7 +80,13 @@ function isPersonMeant(name: Candidate, overlappingCandidate: Candidate, reading
       !spansOverlap(other, overlappingCandidate) &&
       (other.start < name.start || !others.some((day) => spansOverlap(day, other))),
   );
-  const hasOtherDay = listOtherDays(overlappingCandidate, readings).some(
+  const otherDays = listOtherDays(overlappingCandidate, readings);
+  if (
+    isMonthBeforeEntry(name, overlappingCandidate, otherDays, readings) ||
+    startsParallelItem(name, otherPeople, otherDays, chart)
+  )
+    return true;
+  const hasOtherDay = otherDays.some(
     (day) =>
       !otherPeople.some((person) => spansOverlap(person, day)) &&
       (overlappingCandidate.needsNeighbor || shareClause(day, name, chart)),

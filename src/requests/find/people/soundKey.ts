@@ -40,7 +40,7 @@ const SOUND_REPLACEMENTS: [RegExp, string][] = [
 /** Distinctions that are lost between a script and its Latin spellings. */
 const LOSSES_BY_SCRIPT: Partial<Record<Script, [RegExp, string][]>> = {
   cyrillic: [
-    [/^i(?=e)|^k(?=a[lm])/g, ''],
+    [/^i(?=e)/, ''],
     [/^j(?=u)/g, 'i'],
     [/dj/g, 'j'],
     [/j/g, 'sh'],
@@ -105,7 +105,9 @@ function applyReplacements(text: string, replacements: readonly [RegExp, string]
 
 export function romanize(word: string, script: Script): string {
   if (script === 'latin') return word;
-  const latin = Array.from(word, (letter) => romanizeLetter(letter, script)).join('');
+  // The unwritten vowel of संजय makes a diphthong with its य.
+  const letters = script === 'devanagari' ? word.replace(/([क-ह])य$/, '$1ै') : word;
+  const latin = Array.from(letters, (letter) => romanizeLetter(letter, script)).join('');
   // A small kana replaces the vowel before it.
   const isKana = script === 'hiragana' || script === 'katakana';
   return isKana ? latin.replace(/.</g, '').replace(/(sh|ch|j)y/g, '$1') : latin;

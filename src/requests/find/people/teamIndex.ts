@@ -32,11 +32,21 @@ function listFragments({ text, script }: Word): string[] {
   if (script !== 'han' && script !== 'hangul') return [];
   const cutsByLength: Record<number, number[]> =
     script === 'hangul' ? { 2: [1], 3: [1], 4: [2] } : { 2: [1], 3: [1, 2], 4: [2, 3], 5: [2, 3], 6: [3] };
-  return (cutsByLength[text.length] ?? []).flatMap((cut) => [text.slice(0, cut), text.slice(cut)]);
+  const fragments = (cutsByLength[text.length] ?? []).flatMap((cut) => [text.slice(0, cut), text.slice(cut)]);
+  // 乔楠 is also called 楠楠.
+  const petName = text.slice(-1).repeat(2);
+  return script === 'han' && !text.endsWith(petName) ? [...fragments, petName] : fragments;
 }
 
 function joinWords(words: readonly Word[]): string {
   return words.map((word) => word.text).join('');
+}
+
+/** "Lia D'Amico" is also "Damico", and العتيبي is also عتيبي. */
+function listSurnameVariants(words: readonly Word[]): string[] {
+  const [, withoutArticle] = /^ال(.{3,}ي)$/.exec(words.at(-1)?.text ?? '') ?? [];
+  if (withoutArticle) return [withoutArticle];
+  return words.length > 2 ? [joinWords(words.slice(-2))] : [];
 }
 
 function listNameParts(member: TeamMember, words: readonly Word[]): NamePart[] {
@@ -52,7 +62,13 @@ function listNameParts(member: TeamMember, words: readonly Word[]): NamePart[] {
   if (!first || !firstWord) return [];
   // "Mary Ann Lee" is also "Maryann", and "田中 太郎" is also "田中太郎".
   const joinedTexts = new Set([joinWords(words.slice(0, 2)), joinWords(words)]);
-  if (words.length > 1) return [...parts, ...[...joinedTexts].map((text) => ({ ...first, text }))];
+  if (words.length > 1) {
+    return [
+      ...parts,
+      ...[...joinedTexts].map((text) => ({ ...first, text })),
+      ...listSurnameVariants(words).map((text) => ({ ...first, text, isFirst: false })),
+    ];
+  }
   return [
     first,
     ...listFragments(firstWord).map((text) => ({

@@ -1,6 +1,6 @@
 import type { Span } from '../../mentions';
 import { JAPANESE_READINGS } from '../../words/names/japaneseReadings';
-import type { Word } from '../splitText';
+import type { Script, Word } from '../splitText';
 import { getHomophoneKey } from './homophones';
 import { createMatches, type NameMatch } from './nameMatch';
 import {
@@ -17,6 +17,7 @@ import { findPartsByHomophone, getPartsBySound, type NamePart } from './teamInde
 const MIN_NAME_LENGTH = 2;
 const MAX_NAME_LENGTH = 4;
 const MAX_KANA_NAME_LENGTH = 5;
+const PARTICLE = /[はがをにとのも]/;
 
 const READING_BY_NAME = new Map(
   [...JAPANESE_READINGS.matchAll(/([^\sa-z]+)([a-z]+)/g)].map(([, name = '', reading = '']) => [
@@ -29,14 +30,16 @@ function shortenVowels(romanized: string): string {
   return romanized.replace(/ou|oh(?![aeiou])/g, 'o').replace(/(.)\1/g, '$1');
 }
 
-function findPartsByReading({ team }: NameScanner, reading: string | undefined): NamePart[] {
-  if (!reading || !team.scripts.has('han')) return [];
-  const parts = getPartsBySound(
-    team,
-    'reading',
-    ({ text }) => READING_BY_NAME.get(getHomophoneKey(text)) ?? '',
-  );
-  return parts.get(reading) ?? [];
+function getReading(name: string, script: Script): string {
+  if (script === 'han') return READING_BY_NAME.get(getHomophoneKey(name)) ?? '';
+  return shortenVowels(romanize(name, script));
+}
+
+function findPartsByReading({ team }: NameScanner, spelling: string, script: Script): NamePart[] {
+  const reading = getReading(spelling, script);
+  if (reading === '') return [];
+  const parts = getPartsBySound(team, 'reading', (part) => getReading(part.text, part.script)).get(reading);
+  return parts?.filter((part) => script === 'han' || part.script !== script) ?? [];
 }
 
 /** Merges the vowels that are pronounced alike: 혜진 and 해진. */
@@ -64,12 +67,12 @@ function findKoreanParts(scanner: NameScanner, spelling: string): NamePart[] {
 function findParts(scanner: NameScanner, word: Word, span: Span): NamePart[] {
   const spelling = sliceFolded(scanner, span);
   if (word.script === 'hangul') return findKoreanParts(scanner, spelling);
-  if (word.script !== 'han')
-    return findPartsByReading(scanner, shortenVowels(romanize(spelling, word.script)));
-  const parts = findPartsByHomophone(scanner.team, spelling);
-  return parts.length > 0 || scanner.isChinese
-    ? parts
-    : findPartsByReading(scanner, READING_BY_NAME.get(getHomophoneKey(spelling)));
+  if (word.script !== 'han') return findPartsByReading(scanner, spelling, word.script);
+  const variants = findPartsByHomophone(scanner.team, spelling);
+  const parts = variants.length > 0 ? variants : findPartsByReading(scanner, spelling, word.script);
+  // 山田花子 is also called 山ちゃん or 花ちゃん.
+  const isPetName = parts.length === 0 && scanner.text.folded.startsWith('ちゃん', span.end);
+  return isPetName ? (scanner.team.partsByInitial.get(spelling) ?? []) : parts;
 }
 
 function listSpansFrom(start: number, word: Word, maxLength: number): Span[] {
@@ -85,6 +88,8 @@ function listPossibleNames(scanner: NameScanner, word: Word): Span[] {
   const hasTitle = ({ end }: Span): boolean => findTitleEnd(scanner, end) > end;
   switch (word.script) {
     case 'han':
+      if (scanner.isChinese) return [];
+      if (word.text.length === 1) return hasTitle(word) ? [word] : [];
       return listOffsets().flatMap((start) => listSpansFrom(start, word, MAX_NAME_LENGTH));
     case 'hangul':
       if (isOrdinaryWord(scanner, word.text)) return [];
@@ -92,13 +97,14 @@ function listPossibleNames(scanner: NameScanner, word: Word): Span[] {
         (span) => isNameEnd(scanner, span.end) || hasTitle(span),
       );
     case 'hiragana': {
-      // Inside a run of hiragana, only an honorific shows where a name is.
-      const starts = /さん|くん|ちゃん/.test(word.text.slice(MIN_NAME_LENGTH)) ? listOffsets() : [word.start];
-      return starts
+      // Inside a run of hiragana, only an honorific or a particle shows where a name ends.
+      const isDelimited = ({ start, end }: Span): boolean =>
+        end - start > MIN_NAME_LENGTH &&
+        (start === word.start || PARTICLE.test(scanner.text.folded.charAt(end)));
+      const mayHaveTitle = /さん|くん|ちゃん/.test(word.text);
+      return listOffsets()
         .flatMap((start) => listSpansFrom(start, word, MAX_KANA_NAME_LENGTH))
-        .filter(
-          (span) => hasTitle(span) || (span.start === word.start && span.end - span.start > MIN_NAME_LENGTH),
-        );
+        .filter((span) => isDelimited(span) || ((mayHaveTitle || span.end === word.end) && hasTitle(span)));
     }
     case 'katakana':
     case 'latin':
@@ -108,11 +114,12 @@ function listPossibleNames(scanner: NameScanner, word: Word): Span[] {
   }
 }
 
-/** Dictation often writes a Chinese, Japanese or Korean name with other characters of the same sound. */
+/** Dictation often writes a Japanese or Korean name with other characters of the same sound. */
 export function listUnspacedHomophones(scanner: NameScanner, word: Word): NameMatch[] {
   return listPossibleNames(scanner, word).flatMap((span) => {
     const spelling = sliceFolded(scanner, span);
-    if (scanner.team.partsByText.has(spelling) || isOrdinaryWord(scanner, spelling)) return [];
+    const isWord = spelling.length > 1 && isOrdinaryWord(scanner, spelling);
+    if (isWord || scanner.team.partsByText.has(spelling)) return [];
     return createMatches(span, findParts(scanner, word, span), { isApproximate: true });
   });
 }

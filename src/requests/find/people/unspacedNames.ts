@@ -7,6 +7,7 @@ import {
   isKnownName,
   isNameEnd,
   isOrdinaryWord,
+  isSeparateWord,
   type NameScanner,
   sliceFolded,
   type UnknownName,
@@ -57,6 +58,9 @@ export function listJapaneseOrKoreanNames(scanner: NameScanner, word: Word): Unk
     ({ end, letters }) =>
       (letters.length > 1 || word.script === 'han') &&
       (isNameEnd(scanner, end) ||
+        (word.script === 'han' &&
+          letters.length > 1 &&
+          isSeparateWord(scanner, text.folded.slice(end, word.end))) ||
         (word.script === 'hiragana' && /[はがとのを]/.test(text.folded.charAt(end)))),
   );
   const knownName = stems.filter(({ letters }) => isKnownName(scanner, letters)).at(-1);

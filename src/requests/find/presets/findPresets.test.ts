@@ -123,6 +123,8 @@ test.each<Case>([
   ['es', ['Turno de mañana'], 'quita el turno de mañana', '01-14'],
   ['es', ['Turno de mañana'], 'turno de mañana el lunes', 'preset Turno de mañana, 01-18'],
   ['ar', ['الليلية'], 'في الفترة الليلية', 'preset الليلية'],
+  ['en', ['Day'], 'Friday, that day only', '01-15'],
+  ['de', ['Früh', 'Nacht'], 'Nächste Frage: Freitag früher', '01-15'],
   ['ja', ['夜勤'], '18日の夜勤', '01-18, preset 夜勤'],
 ])('%s: tells %j from a day in "%s"', (language, names, text, expected) => {
   expect(describeWithPresets(language, names, text)).toBe(expected);

@@ -2,12 +2,19 @@ import type { Language } from '../../../schedule/languages';
 import type { Preset } from '../../../schedule/types';
 import type { Span } from '../../mentions';
 import { appendToGroup } from '../../words/appendToGroup';
+import { listNonShiftPhrases } from '../../words/shiftNames/nonShiftPhrases';
 import { type Candidate, scoreCoverage, spansOverlap } from '../candidates';
 import type { SplitText } from '../splitText';
 import { isPlausibleMatch } from './isPlausibleMatch';
 import { matchPresetName, type PresetMatch, RANKS } from './matchPresetName';
 import { parsePresetName } from './presetName';
-import { createPresetScanner, isShiftNoun, type PresetScanner } from './presetScanner';
+import {
+  createPresetScanner,
+  findPhrase,
+  includeShiftNoun,
+  isShiftNoun,
+  type PresetScanner,
+} from './presetScanner';
 import { scanShiftNames } from './scanShiftNames';
 
 /** Up to two short words: "early on the bar", "送迎は朝". */
@@ -38,6 +45,14 @@ function joinParts(
         );
       })
       .map((second) => ({ ...first, end: second.end, rank: RANKS.inflected, isWeak: false })),
+  );
+}
+
+/** True for the "day" of "that day", but not of "that day shift". */
+function isInOtherPhrase(scanner: PresetScanner, match: Span, phrases: readonly Span[]): boolean {
+  return (
+    phrases.some(({ start, end }) => start <= match.start && match.end <= end) &&
+    !includeShiftNoun(scanner, match)
   );
 }
 
@@ -78,10 +93,11 @@ export function findPresets(
   if (presets.length === 0) return [];
   const scanner = createPresetScanner(text, languages);
   const spokenNames = scanShiftNames(scanner);
+  const otherPhrases = languages.flatMap(listNonShiftPhrases).flatMap((phrase) => findPhrase(text, phrase));
   const matchesBySpan = new Map<string, PresetMatch[]>();
   for (const preset of presets) {
     const matches = matchPresetName(scanner, parsePresetName(preset, languages), spokenNames).filter(
-      (match) => isPlausibleMatch(scanner, match, others),
+      (match) => isPlausibleMatch(scanner, match, others) && !isInOtherPhrase(scanner, match, otherPhrases),
     );
     for (const match of [...matches, ...joinParts(scanner, matches, others)]) {
       appendToGroup(matchesBySpan, `${match.start}-${match.end}`, match);

@@ -39,7 +39,7 @@ function measureSharedPrefix(first: string, second: string): number {
   return length;
 }
 
-function isDerivedForm({ languages }: PresetScanner, word: string, keyword: string): boolean {
+function isDerivedForm({ languages, lexicons }: PresetScanner, word: string, keyword: string): boolean {
   const rootLength = measureSharedPrefix(word, keyword);
   const suffixLength = Math.min(word.length, keyword.length) - rootLength;
   if (rootLength >= MIN_COMMON_WORD_ROOT_LENGTH && suffixLength <= MAX_DERIVATION_SUFFIX_LENGTH) return true;
@@ -47,7 +47,11 @@ function isDerivedForm({ languages }: PresetScanner, word: string, keyword: stri
     (rootLength >= MIN_ROOT_LENGTH && suffixLength <= rootLength - MIN_ABBREVIATION_LENGTH) ||
     (keyword.length > MIN_ROOT_LENGTH && word.endsWith(keyword)) ||
     (rootLength > 0 && isSlipOf(word, keyword));
-  return isSimilar && !isInVocabulary('commonWords', word, languages);
+  return (
+    isSimilar &&
+    !isInVocabulary('commonWords', word, languages) &&
+    !lexicons.some(({ words }) => words.has(word))
+  );
 }
 
 function isTransliteration(word: Word, keyword: Word): boolean {

@@ -97,7 +97,7 @@ export function settlePreset(
     .some(
       (day) => (day.start === start && day.end <= name.start) || (day.end === end && day.start >= name.end),
     );
-  if (mention.dayPart !== undefined && leavesDay && !(name.start === start && chart.findItem('day', name)))
-    return [winner];
+  if (mention.dayPart !== undefined && name.start === start && chart.findItem('day', name)) return [];
+  if (mention.dayPart !== undefined && leavesDay) return [winner];
   return [addScore(name, name.end > end ? HOMONYM_SCORE : 0)];
 }

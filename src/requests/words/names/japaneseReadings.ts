@@ -29,4 +29,14 @@ export const JAPANESE_READINGS = `
   太郎taro 健太kenta 翔太shota 大輔daisuke 大介daisuke 拓也takuya 卓也takuya 直樹naoki 誠makoto 蓮ren 翼tsubasa
   大樹daiki 大輝daiki 達也tatsuya 和也kazuya 健一kenichi 浩二koji 雄太yuta 悠太yuta 優太yuta 拓海takumi 亮ryo
   花子hanako 美咲misaki 陽子yoko 洋子yoko 恵子keiko 裕子yuko 優子yuko 京子kyoko 由美yumi 真由美mayumi 直美naomi
-  恵megumi 彩aya 舞mai 麻衣mai 結衣yui 葵aoi 七海nanami 美穂miho 香織kaori 沙織saori 千尋chihiro 遥haruka 桜sakura`;
+  恵megumi 彩aya 舞mai 麻衣mai 結衣yui 葵aoi 七海nanami 美穂miho 香織kaori 沙織saori 千尋chihiro 遥haruka 桜sakura
+  颯太sota 蒼太sota 壮太sota 陽翔haruto 悠人yuto 悠斗yuto 優斗yuto 湊minato 陸riku 大和yamato 翔sho 樹itsuki 悠真yuma
+  大地daichi 大河taiga 大雅taiga 海斗kaito 隼人hayato 健人kento 健斗kento 亮太ryota 涼太ryota 康太kota 航太kota
+  翔平shohei 航平kohei 康平kohei 雄介yusuke 祐介yusuke 圭介keisuke 俊介shunsuke 拓真takuma 智也tomoya 直人naoto
+  和樹kazuki 一輝kazuki 祐樹yuki 勇気yuki 優希yuki 由紀yuki 健二kenji 健司kenji 健太郎kentaro 一郎ichiro 次郎jiro
+  博hiroshi 浩hiroshi 隆takashi 剛tsuyoshi 聡satoshi 学manabu 修osamu 茂shigeru 豊yutaka 徹toru 航wataru 哲也tetsuya
+  陽菜hina 結菜yuna 優奈yuna 美羽miu 凛rin 芽衣mei 莉子riko 美月mizuki 瑞希mizuki 美優miyu 彩花ayaka 彩香ayaka
+  彩乃ayano 綾乃ayano 愛ai 愛美manami 萌moe 楓kaede 茜akane 杏奈anna 明日香asuka 菜々子nanako 奈々nana 里奈rina
+  麻美asami 美香mika 美紀miki 真紀maki 理恵rie 絵里eri 恵美emi 智子tomoko 久美子kumiko 由美子yumiko 幸子sachiko
+  和子kazuko 順子junko 純子junko 明美akemi 裕美hiromi 瞳hitomi 早紀saki 咲saki 詩織shiori 千夏chinatsu 夏美natsumi
+  春香haruka 桃子momoko 優花yuka 由香yuka 友美tomomi 真央mao 美緒mio 玲奈rena 琴音kotone 花音kanon 小春koharu`;
