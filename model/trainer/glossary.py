@@ -55,16 +55,18 @@ class Glossary:
     def full_normalizer(self) -> SentencePieceNormalizer:
         return SentencePieceNormalizer(norm_map=list(self.replacement_by_key.items()))
 
-    def build_normalizer(self, texts: Iterable[str]) -> SentencePieceNormalizer:
-        """Replaces the words that are rare in `texts`."""
-        # The longest key wins, so a frequent word needs a rule too.
-        kept_keys = {
-            key: f" {key.strip()}"
+    def count_kept_keys(self, texts: Iterable[str]) -> dict[str, int]:
+        return {
+            key: count
             for key, count in count_keys(texts).items()
             if count >= MIN_KEPT_WORD_COUNT and key in self.concepts_by_key
         }
+
+    def build_normalizer(self, kept_keys: Iterable[str]) -> SentencePieceNormalizer:
+        """Replaces all other keys. The longest key wins, so a kept key needs a rule too."""
+        identity_rules = {key: f" {key.strip()}" for key in kept_keys}
         return SentencePieceNormalizer(
-            norm_map=list((self.replacement_by_key | kept_keys).items()),
+            norm_map=list((self.replacement_by_key | identity_rules).items()),
             add_dummy_prefix=True,
             escape_whitespaces=True,
             remove_extra_whitespaces=True,

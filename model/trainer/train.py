@@ -19,12 +19,12 @@ from trainer.glossary import Glossary
 from trainer.mention_loss import MentionLoss
 from trainer.network import Network, Shape
 from trainer.optimization import BATCHES_PER_STEP, TOKENS_PER_BATCH, Trainer
-from trainer.vocabulary import Specification, Vocabulary, train_sentencepiece
+from trainer.tokenizer_training import train_sentencepiece
+from trainer.vocabulary import Specification, Vocabulary
 
 SHAPE = Shape(
     layer_count=7, width=128, head_count=4, key_value_head_count=4, feed_forward_width=256, rope_base=100_000
 )
-PIECE_COUNT = 12_000
 CHECKPOINT_INTERVAL = 500
 SEED = 1
 
@@ -65,7 +65,7 @@ def build_model(data_directory: Path, output_path: Path, step_count: int, *, res
         read_rows(data_directory, split) for split in ("written", "composed", "validation")
     )
     glossary = Glossary(**json.loads((data_directory / "glossary.json").read_bytes()))
-    tokenizer = train_sentencepiece([row.prompt for row in written], glossary, PIECE_COUNT)
+    tokenizer = train_sentencepiece([row.prompt for row in written], glossary)
     vocabulary = Vocabulary(tokenizer, specification, glossary)
     role_names = sorted(
         {role for row in written + composed + validation for roles in row.roles.values() for role in roles}

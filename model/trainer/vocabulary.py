@@ -1,6 +1,5 @@
 """The tokenizer: SentencePiece pieces, then one token for each label, marker and piece of a plan."""
 
-import io
 import json
 import re
 import unicodedata
@@ -28,27 +27,6 @@ class Specification:
     markers: list[str]
     label_types: list[str]
     max_mention_count: int
-
-
-def train_sentencepiece(prompts: list[str], glossary: Glossary, piece_count: int) -> bytes:
-    texts = sorted({PLACEHOLDER.sub(" ", prompt) for prompt in prompts})
-    model_file = io.BytesIO()
-    sentencepiece.SentencePieceTrainer.train(
-        sentence_iterator=iter(texts),
-        model_writer=model_file,
-        vocab_size=piece_count,
-        hard_vocab_limit=False,
-        character_coverage=0.999,
-        required_chars="".join(glossary.concept_by_character),
-        normalizer=glossary.build_normalizer(texts),
-        pad_id=PAD_ID,
-        unk_id=UNKNOWN_ID,
-        bos_id=BOS_ID,
-        eos_id=EOS_ID,
-        num_threads=1,
-        minloglevel=2,
-    )
-    return model_file.getvalue()
 
 
 def list_ngrams(piece: str) -> list[str]:
