@@ -5,10 +5,11 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 
 import { useFormatter } from '../i18n/FormatterContext';
-import { useAppSelector } from '../store/hooks';
+import { sheetOpened } from '../store/events';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { SheetHost } from '../ui/sheet/SheetHost';
 import { type Theme, useTheme } from '../ui/theme';
 import { DayScreen } from './day/DayScreen';
@@ -47,9 +48,11 @@ export function RootNavigator(): ReactNode {
   const { t, direction } = useFormatter();
   const isOnboarded = useAppSelector((state) => state.settings.onboarded);
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const dispatch = useAppDispatch();
+  const notifySubscribers = useCallback(() => dispatch(sheetOpened()), [dispatch]);
   return (
     <NavigationContainer theme={navigationTheme} direction={direction}>
-      <SheetHost>
+      <SheetHost onSheetOpen={notifySubscribers}>
         <Stack.Navigator
           screenOptions={{
             headerShadowVisible: false,

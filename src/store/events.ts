@@ -19,4 +19,7 @@ export const databaseLoaded = createAction<StartupState>('databaseLoaded');
 
 export const changesCommitted = createAction<{ changes: ChangeSet; cause: CommitCause }>('changesCommitted');
 
+/** Changes nothing. It makes the selectors of a preloaded sheet, which had no subscription while hidden, run again. */
+export const sheetOpened = createAction('sheetOpened');
+
 export const settingsChanged = createAction<Partial<Settings>>('settingsChanged');

@@ -33,3 +33,9 @@ jest.mock('../../node_modules/@exodus/bytes/fallback/platform.native.js', () => 
   globalThis.Buffer = Buffer;
   return platform;
 });
+
+// React Native's runtime supplies idle callbacks, and Node has none.
+Object.assign(globalThis, {
+  requestIdleCallback: (callback) => setTimeout(callback),
+  cancelIdleCallback: (handle) => clearTimeout(handle),
+});

@@ -12,7 +12,7 @@ import { useAppSelector } from '../../store/hooks';
 import { applyCommand, type ParsedCommand } from '../../store/requests/commandThunks';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
+import { useCurrentSheet, useSheetPhase } from '../../ui/sheet/sheetContexts';
 import { Text } from '../../ui/Text';
 import { useSingleFlight } from '../../ui/useSingleFlight';
 import { useRunThunk } from '../shared/useRunThunk';
@@ -42,7 +42,8 @@ export function ApplyFooter({ parsed, isRevising, discardButton, onRefused }: Ap
   const formatter = useFormatter();
   const { t } = formatter;
   const runThunk = useRunThunk();
-  const { close, isClosing } = useCurrentSheet();
+  const { close } = useCurrentSheet();
+  const isClosing = useSheetPhase() === 'closing';
   const firstDate = useAppSelector(selectFirstDate);
   const [isApplying, setIsApplying] = useState(false);
   const blocker = parsed && describeBlocker(parsed, formatter);

@@ -14,6 +14,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
 import { useCurrentSheet, useSheets } from '../../ui/sheet/sheetContexts';
+import { useIsSheetActive } from '../../ui/sheet/useIsSheetActive';
 import { StepperRow } from '../../ui/StepperRow';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
@@ -33,10 +34,10 @@ export function CopySheet(): ReactNode {
   const commitEdit = useCommitEdit();
   const showWeek = useShowWeek();
   const { openSheet } = useSheets();
-  const { isClosing, close } = useCurrentSheet();
+  const { close } = useCurrentSheet();
   const { options, updateOptions, templates, edit, hasFailed } = useCopyForm();
   const { sourceDate, templateId, weekCount, targetDate, repeatCount } = options;
-  const { data: plan, isLoading, hasFailed: hasPlanFailed } = usePlan(isClosing ? null : edit);
+  const { data: plan, isLoading, hasFailed: hasPlanFailed } = usePlan(useIsSheetActive() ? edit : null);
   const targetRange = getWeekRange(targetDate, weekCount * repeatCount);
 
   const applyCopy = useSingleFlight(async () => {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { addDays, DAYS_PER_WEEK, getWeekRange, isDateInRange } from '../../schedule/dates';
 import { type CopySummary, copyWeeks, toRotation } from '../../schedule/edits/copyWeeks';
@@ -8,6 +8,7 @@ import type { IsoDate, Template } from '../../schedule/types';
 import { selectWeekShifts } from '../../store/calendarSelectors';
 import { useAppStore, useSnapshot } from '../../store/hooks';
 import type { RootState } from '../../store/store';
+import { useSheetState } from '../../ui/sheet/preloading';
 
 export interface CopyOptions {
   sourceDate: IsoDate;
@@ -53,7 +54,7 @@ function moveTargetPastSource(options: CopyOptions): CopyOptions {
 
 export function useCopyForm(): CopyForm {
   const store = useAppStore();
-  const [options, setOptions] = useState(() => createInitialOptions(store.getState()));
+  const [options, setOptions] = useSheetState(() => createInitialOptions(store.getState()));
   const { sourceDate, weekCount } = options;
   const {
     data: source,

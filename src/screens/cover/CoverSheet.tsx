@@ -7,8 +7,7 @@ import { handOverBefore } from '../../schedule/edits/handOver';
 import { moveShift } from '../../schedule/edits/shiftEdits';
 import type { Edit } from '../../schedule/plan';
 import type { TimedShift } from '../../schedule/types';
-import { loadShiftsAround } from '../../store/calendarThunks';
-import { useAppSelector, useQuery } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectEmployees } from '../../store/teamSelectors';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
@@ -19,6 +18,7 @@ import { useSingleFlight } from '../../ui/useSingleFlight';
 import { useCommitEdit } from '../shared/useCommitEdit';
 import { useEmployeeName } from '../shared/useEmployeeName';
 import { CandidateRow } from './CandidateRow';
+import { useShiftsAround } from './useShiftsAround';
 
 export interface CoverPickerSheetProps {
   work: TimedShift;
@@ -32,7 +32,7 @@ export function CoverPickerSheet({ work, onChoose }: CoverPickerSheetProps): Rea
   const getEmployeeName = useEmployeeName();
   const settings = useAppSelector((state) => state.settings);
   const employees = useAppSelector(selectEmployees);
-  const { data: shifts, hasFailed } = useQuery(useMemo(() => loadShiftsAround(work.date), [work.date]));
+  const { shifts, hasFailed } = useShiftsAround(work.date);
   const candidates = useMemo(
     () => shifts && rankCoverCandidates(work, { employees, shifts }, settings),
     [work, employees, shifts, settings],

@@ -10,7 +10,7 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { DateField } from '../../ui/DateField';
 import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
-import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
+import { useIsSheetActive } from '../../ui/sheet/useIsSheetActive';
 import { EmployeeField } from '../shared/EmployeeField';
 import { FindingsCallout } from '../shared/FindingsCallout';
 import { PlanHours } from '../shared/PlanHours';
@@ -25,7 +25,7 @@ export function MoveSheet({ shift }: { shift: Shift }): ReactNode {
   const weekStart = useAppSelector((state) => state.settings.weekStart);
   const [target, setTarget] = useState<Cell>({ employeeId: shift.employeeId, date: addDays(shift.date, 1) });
   const moveEdit = useMemo(() => moveShift(shift, target), [shift, target]);
-  const { data: plan } = usePlan(useCurrentSheet().isClosing ? null : moveEdit);
+  const { data: plan } = usePlan(useIsSheetActive() ? moveEdit : null);
 
   const hasErrors = Boolean(plan?.errors.length);
   const footer = (

@@ -14,12 +14,12 @@ import { isWork, listBreaks } from '../../schedule/shifts';
 import type { Shift } from '../../schedule/types';
 import { guessBreakHours } from '../../schedule/usualHours';
 import { selectShiftsAroundCell } from '../../store/calendarSelectors';
-import { useAppSelector } from '../../store/hooks';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { useSheets } from '../../ui/sheet/sheetContexts';
 import { CoverSheet } from '../cover/CoverSheet';
 import { EntrySheet } from '../entry/EntrySheet';
+import { useValueAtOpening } from '../shared/useValueAtOpening';
 import { ActionTile, ActionTileRow } from './ActionTile';
 import { MoveSheet } from './MoveSheet';
 import { SwapSheet } from './SwapSheet';
@@ -33,7 +33,7 @@ export function ShiftActions({ shift, onSubmit }: ShiftActionsProps): ReactNode 
   const formatter = useFormatter();
   const { t } = formatter;
   const { openSheet } = useSheets();
-  const rowShifts = useAppSelector((state) => selectShiftsAroundCell(state, shift));
+  const rowShifts = useValueAtOpening((state) => selectShiftsAroundCell(state, shift));
   const cell = { employeeId: shift.employeeId, date: shift.date };
   const isAssigned = shift.employeeId !== null;
 

@@ -14,8 +14,9 @@ import { TimeRangeField } from '../../ui/TimeRangeField';
 import { EmployeeField } from '../shared/EmployeeField';
 import { RoleField } from '../shared/RoleField';
 import { StatusField } from '../shared/StatusField';
+import { useValueAtOpening } from '../shared/useValueAtOpening';
 import { QuickHoursChip } from './QuickHoursChip';
-import { useQuickHours } from './useQuickHours';
+import { listQuickHours } from './useQuickHours';
 
 /** The times are kept while the kind is Off, so that switching back restores them. */
 export type EntryValues = ShiftFormValues & TimeRange & { breakRange: TimeRange | null };
@@ -41,7 +42,7 @@ export function EntryFields({
 }: EntryFieldsProps): ReactNode {
   const { t, formatDuration, formatTimeRange } = useFormatter();
   const weekStart = useAppSelector((state) => state.settings.weekStart);
-  const quickHours = useQuickHours();
+  const quickHours = useValueAtOpening(listQuickHours);
   const allowsOpenShift = newEmployeeName === undefined;
   const kinds: ShiftKind[] =
     allowsOpenShift && values.employeeId === null ? ['work', 'break'] : ['work', 'break', 'off'];

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { useFormatter } from '../../i18n/FormatterContext';
 import { addDays } from '../../schedule/dates';
@@ -17,8 +17,10 @@ import { previewEdit } from '../../store/editThunks';
 import { useAppStore, usePlan } from '../../store/hooks';
 import type { RootState } from '../../store/store';
 import { useDevice } from '../../ui/DeviceContext';
+import { useSheetState } from '../../ui/sheet/preloading';
 import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
-import { useCurrentSheet, useSheets } from '../../ui/sheet/sheetContexts';
+import { useSheets } from '../../ui/sheet/sheetContexts';
+import { useIsSheetActive } from '../../ui/sheet/useIsSheetActive';
 import { useSingleFlight } from '../../ui/useSingleFlight';
 import { FindingsCallout } from '../shared/FindingsCallout';
 import { PlanHours } from '../shared/PlanHours';
@@ -73,10 +75,10 @@ export function EntrySheet({ initialValues, shift }: EntrySheetProps): ReactNode
   const submitEdit = useSubmitEdit();
   const { showDialog } = useDevice();
   const { closeAllSheets } = useSheets();
-  const [values, setValues] = useState(() => createInitialValues(store.getState(), initialValues));
+  const [values, setValues] = useSheetState(() => createInitialValues(store.getState(), initialValues));
   const edit = useMemo(() => createEntryEdit(values, shift), [values, shift]);
   // Once saved, the edit would overlap its own result while the sheet slides away.
-  const { data: plan, isLoading: isPlanStale } = usePlan(useCurrentSheet().isClosing ? null : edit);
+  const { data: plan, isLoading: isPlanStale } = usePlan(useIsSheetActive() ? edit : null);
   const isNoteTooLong = countCharacters(values.note.trim()) > MAX_NOTE_LENGTH;
 
   const updateValues = (patch: Partial<EntryValues>): void =>

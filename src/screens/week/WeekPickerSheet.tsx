@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter } from '../../i18n/FormatterContext';
@@ -18,13 +18,36 @@ import {
 import type { IsoDate } from '../../schedule/types';
 import { useAppSelector } from '../../store/hooks';
 import { IconButton } from '../../ui/IconButton';
+import { useSheetState } from '../../ui/sheet/preloading';
 import { Sheet, SheetScrollView } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { Text } from '../../ui/Text';
 import { createStylesHook, MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { usePrefetchedWeeks } from './usePrefetchedWeeks';
 
 const WEEKS_PER_PAGE = 6;
+
+const DayNumbers = memo(function DayNumbers({
+  firstDate,
+  month,
+}: {
+  firstDate: IsoDate;
+  month: string;
+}): ReactNode {
+  const styles = useStyles();
+  const today = useAppSelector((state) => state.calendar.today);
+  return listDates(getWeekRange(firstDate)).map((date) => (
+    <Text
+      key={date}
+      color={date.startsWith(month) ? 'text' : 'secondaryText'}
+      isCentered
+      style={[styles.column, date === today && styles.today]}
+    >
+      {Number(date.slice(8))}
+    </Text>
+  ));
+});
 
 interface WeekPickerSheetProps {
   title: string;
@@ -39,12 +62,12 @@ export function WeekPickerSheet({ title, firstDate, onSelect }: WeekPickerSheetP
   const { t, formatDate, formatDateRange, formatWeekday } = useFormatter();
   const { close } = useCurrentSheet();
   const weekStart = useAppSelector((state) => state.settings.weekStart);
-  const today = useAppSelector((state) => state.calendar.today);
-  const [month, setMonth] = useState(addDays(firstDate, 3).slice(0, 7));
+  const [month, setMonth] = useSheetState(() => addDays(firstDate, 3).slice(0, 7));
   const pageStart = getFirstDateOfWeek(`${month}-01`, weekStart);
   const weeks = Array.from({ length: WEEKS_PER_PAGE }, (_, index) =>
     getWeekRange(addDays(pageStart, index * DAYS_PER_WEEK)),
   );
+  usePrefetchedWeeks(pageStart, WEEKS_PER_PAGE);
   const changeMonth = (offset: number): void =>
     setMonth(toIsoDate(addMonths(toLocalNoon(`${month}-01`), offset)).slice(0, 7));
 
@@ -86,16 +109,7 @@ export function WeekPickerSheet({ title, firstDate, onSelect }: WeekPickerSheetP
               }}
               style={[styles.row, styles.week, week.from === firstDate && styles.selectedWeek]}
             >
-              {listDates(week).map((date) => (
-                <Text
-                  key={date}
-                  color={date.startsWith(month) ? 'text' : 'secondaryText'}
-                  isCentered
-                  style={[styles.column, date === today && styles.today]}
-                >
-                  {Number(date.slice(8))}
-                </Text>
-              ))}
+              <DayNumbers firstDate={week.from} month={month} />
             </Touchable>
           ))}
         </View>

@@ -19,6 +19,7 @@ import { UndoBar } from '../shared/UndoBar';
 import { DayHeader } from './DayHeader';
 import { getGridLayout, GridLayoutContext } from './gridLayout';
 import { PaintBar } from './PaintBar';
+import { SheetPreloader } from './SheetPreloader';
 import { useAdjacentWeeks } from './useAdjacentWeeks';
 import { useTodayRefresh } from './useTodayRefresh';
 import { WeekGrid } from './WeekGrid';
@@ -49,6 +50,7 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
   return (
     <SafeAreaView style={styles.screen}>
       <WeekReviewer />
+      <SheetPreloader />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <GridLayoutContext value={gridLayout}>
           <WeekHeader />

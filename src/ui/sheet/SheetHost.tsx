@@ -1,103 +1,134 @@
 import {
+  Activity,
   type Dispatch,
+  memo,
   type PropsWithChildren,
-  type ReactElement,
   type ReactNode,
-  type SetStateAction,
   useEffect,
   useMemo,
-  useState,
+  useReducer,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
-import { CurrentSheetContext, SHEET_ANIMATION_MS, type SheetStack, SheetStackContext } from './sheetContexts';
+import {
+  CurrentSheetContext,
+  SHEET_ANIMATION_MS,
+  SheetPhaseContext,
+  type SheetStack,
+  SheetStackContext,
+} from './sheetContexts';
+import { SheetFrame } from './SheetFrame';
+import {
+  EMPTY_STACK,
+  getTopmostIndex,
+  hasPendingPreload,
+  reduceStack,
+  type SheetInstance,
+  type StackAction,
+} from './sheetStack';
 
-interface SheetEntry {
-  key: number;
-  element: ReactElement;
-  isClosing: boolean;
+interface SheetHostProps extends PropsWithChildren {
+  /** Called after the effects of a sheet that has opened. */
+  onSheetOpen: () => void;
 }
 
-interface SheetLayerProps {
-  entry: SheetEntry;
-  isTopmost: boolean;
-  setEntries: Dispatch<SetStateAction<SheetEntry[]>>;
+interface HostCallbacks {
+  dispatch: Dispatch<StackAction>;
+  onSheetOpen: () => void;
 }
 
-function SheetLayer({
-  entry: { key, element, isClosing },
-  isTopmost,
-  setEntries,
-}: SheetLayerProps): ReactNode {
+const HostedSheet = memo(function HostedSheet({
+  sheet: { id, frameIndex, element, phase },
+  callbacks: { dispatch, onSheetOpen },
+}: {
+  sheet: SheetInstance;
+  callbacks: HostCallbacks;
+}): ReactNode {
   const currentSheet = useMemo(
-    () => ({
-      isClosing,
-      isTopmost,
-      close: () =>
-        setEntries((entries) =>
-          entries.map((entry) => (entry.key === key ? { ...entry, isClosing: true } : entry)),
-        ),
-    }),
-    [key, isClosing, isTopmost, setEntries],
+    () => ({ frameIndex, close: () => dispatch({ type: 'close', id }) }),
+    [frameIndex, dispatch, id],
   );
 
   useEffect(() => {
-    if (!isClosing) return;
+    if (phase === 'open') onSheetOpen();
+  }, [phase, onSheetOpen]);
+
+  useEffect(() => {
+    if (phase !== 'closing') return;
     Keyboard.dismiss();
-    const timer = setTimeout(
-      () => setEntries((entries) => entries.filter((entry) => entry.key !== key)),
-      SHEET_ANIMATION_MS,
-    );
+    const timer = setTimeout(() => dispatch({ type: 'remove', id }), SHEET_ANIMATION_MS);
     return () => clearTimeout(timer);
-  }, [key, isClosing, setEntries]);
+  }, [phase, dispatch, id]);
 
   return (
-    // Fabric flattens a view that has only layout, and would reparent its native children when `aria-hidden` changes.
-    <View
-      aria-hidden={!isTopmost}
-      collapsable={false}
-      style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
-    >
-      <CurrentSheetContext value={currentSheet}>{element}</CurrentSheetContext>
-    </View>
+    <Activity mode={phase === 'preloaded' ? 'hidden' : 'visible'}>
+      <CurrentSheetContext value={currentSheet}>
+        <SheetPhaseContext value={phase}>{element}</SheetPhaseContext>
+      </CurrentSheetContext>
+    </Activity>
   );
+});
+
+interface SheetLayerProps {
+  sheets: readonly SheetInstance[];
+  isTopmost: boolean;
+  callbacks: HostCallbacks;
 }
 
+const SheetLayer = memo(
+  function SheetLayer({ sheets, isTopmost, callbacks }: SheetLayerProps): ReactNode {
+    const framePhase = sheets.map(({ phase }) => phase).find((phase) => phase !== 'preloaded') ?? 'empty';
+    return (
+      <SheetFrame phase={framePhase} isTopmost={isTopmost}>
+        {sheets.map((sheet) => (
+          <HostedSheet key={sheet.id} sheet={sheet} callbacks={callbacks} />
+        ))}
+      </SheetFrame>
+    );
+  },
+  ({ sheets: previousSheets, ...previous }, { sheets, ...next }) =>
+    shallowEqual(previousSheets, sheets) && shallowEqual(previous, next),
+);
+
 /** Draws a stack of sheets over `children`, and hides what lies under the topmost one from screen readers. */
-export function SheetHost({ children }: PropsWithChildren): ReactNode {
-  const [entries, setEntries] = useState<SheetEntry[]>([]);
+export function SheetHost({ onSheetOpen, children }: SheetHostProps): ReactNode {
+  const [stack, dispatch] = useReducer(reduceStack, EMPTY_STACK);
+  const callbacks = useMemo(() => ({ dispatch, onSheetOpen }), [onSheetOpen]);
   const sheetStack = useMemo<SheetStack>(
     () => ({
       openSheet(element) {
         Keyboard.dismiss();
-        setEntries((current) => {
-          const isDoubleTap = current.findLast((entry) => !entry.isClosing)?.element.type === element.type;
-          return isDoubleTap
-            ? current
-            : [...current, { key: (current.at(-1)?.key ?? 0) + 1, element, isClosing: false }];
-        });
+        dispatch({ type: 'open', element });
       },
-      closeAllSheets: () => setEntries((current) => current.map((entry) => ({ ...entry, isClosing: true }))),
+      closeAllSheets: () => dispatch({ type: 'closeAll' }),
+      requestPreloads: (frameIndex, elements) => dispatch({ type: 'requestPreloads', frameIndex, elements }),
     }),
     [],
   );
-  const topmostEntry = entries.findLast((entry) => !entry.isClosing);
+  const topmostIndex = getTopmostIndex(stack);
+
+  useEffect(() => {
+    if (!hasPendingPreload(stack)) return;
+    const handle = requestIdleCallback(() => dispatch({ type: 'preloadNext' }));
+    return () => cancelIdleCallback(handle);
+  }, [stack]);
 
   return (
     <SheetStackContext value={sheetStack}>
-      <View aria-hidden={topmostEntry !== undefined} collapsable={false} style={styles.content}>
+      <View aria-hidden={topmostIndex !== -1} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {entries.map((entry) => (
+      {Array.from({ length: stack.frameCount }, (_, index) => (
         <SheetLayer
-          key={entry.key}
-          entry={entry}
-          isTopmost={entry === topmostEntry}
-          setEntries={setEntries}
+          key={index}
+          sheets={stack.sheets.filter(({ frameIndex }) => frameIndex === index)}
+          isTopmost={index === topmostIndex}
+          callbacks={callbacks}
         />
       ))}
     </SheetStackContext>
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 }, closing: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ content: { flex: 1 } });

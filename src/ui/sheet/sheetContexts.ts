@@ -4,18 +4,24 @@ export interface SheetStack {
   /** Shows a component that renders a `Sheet`, above any that are open. It holds its own state. */
   openSheet: (sheet: ReactElement) => void;
   closeAllSheets: () => void;
+  /** For `usePreloadedSheets`. */
+  requestPreloads: (frameIndex: number, sheets: readonly ReactElement[]) => void;
 }
 
 export interface CurrentSheet {
-  isClosing: boolean;
-  isTopmost: boolean;
+  frameIndex: number;
   close: () => void;
 }
+
+/** A preloaded sheet has been rendered ahead of time, and is still hidden. */
+export type SheetPhase = 'preloaded' | 'open' | 'closing';
 
 export const SHEET_ANIMATION_MS = 220;
 
 export const SheetStackContext = createContext<SheetStack | null>(null);
 export const CurrentSheetContext = createContext<CurrentSheet | null>(null);
+/** Separate, so that the rows and inputs that use `CurrentSheetContext` do not render again with each phase. */
+export const SheetPhaseContext = createContext<SheetPhase>('open');
 
 export function useSheets(): SheetStack {
   const sheetStack = use(SheetStackContext);
@@ -27,4 +33,8 @@ export function useCurrentSheet(): CurrentSheet {
   const currentSheet = use(CurrentSheetContext);
   if (!currentSheet) throw new Error('useCurrentSheet requires a component opened with openSheet');
   return currentSheet;
+}
+
+export function useSheetPhase(): SheetPhase {
+  return use(SheetPhaseContext);
 }
