@@ -32,10 +32,13 @@ const RULES = {
   comingOfAgeDay: { weekday: 1, earliest: '01-08' },
   martinLutherKingDay: { weekday: 1, earliest: '01-15' },
   presidentsDay: { weekday: 1, earliest: '02-15' },
+  earlyMayBankHoliday: { weekday: 1, earliest: '05-01' },
   mothersDay: { weekday: 0, earliest: '05-08' },
   memorialDay: { weekday: 1, earliest: '05-25' },
+  springBankHoliday: { weekday: 1, earliest: '05-25' },
   fathersDay: { weekday: 0, earliest: '06-15' },
   marineDay: { weekday: 1, earliest: '07-15' },
+  summerBankHoliday: { weekday: 1, earliest: '08-25' },
   laborDay: { weekday: 1, earliest: '09-01' },
   respectForTheAgedDay: { weekday: 1, earliest: '09-15' },
   sportsDay: { weekday: 1, earliest: '10-08' },
@@ -57,7 +60,7 @@ const RULES_BY_REGION: Partial<Record<string, Partial<Record<MovableHoliday, Hol
   BE: { fathersDay: { weekday: 0, earliest: '06-08' } },
   CA: { thanksgiving: { weekday: 1, earliest: '10-08' } },
   GB: { mothersDay: RULES.motheringSunday },
-  IE: { mothersDay: RULES.motheringSunday },
+  IE: { mothersDay: RULES.motheringSunday, summerBankHoliday: { weekday: 1, earliest: '08-01' } },
   NZ: { fathersDay: { weekday: 0, earliest: '09-01' } },
 };
 

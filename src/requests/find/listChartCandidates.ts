@@ -71,20 +71,24 @@ function listTimeCandidates(item: Item<SpokenTime>, chart: Chart): Candidate[] {
     : [candidate];
 }
 
+/** The "après" of "après-demain" and "après-midi" is no cue. */
+function hasTrailingLengthCue({ next }: Item, chart: Chart): boolean {
+  const words = [...chart.listItemsAt('dayOffset', next), ...chart.listItemsAt('dayPart', next)];
+  return chart
+    .listItemsAt('trailingLengthCue', next)
+    .some((cue) => words.every((word) => word.end <= cue.end));
+}
+
 /** "8h" and "une heure" are times as well as lengths. */
 function listLengthCandidates(item: Item<number>, chart: Chart): Candidate[] {
   const isShort = item.value <= MAX_UNCUED_LENGTH;
   const hasTimeCue = chart.hasItemBefore('timeCue', item.start);
   const hasCue =
     chart.hasItemBefore('lengthCue', item.start) ||
-    (chart.hasItemAt('trailingLengthCue', item.next) && (isShort || !hasTimeCue));
+    (hasTrailingLengthCue(item, chart) && (isShort || !hasTimeCue));
   if (hasTimeCue && !hasCue && chart.findItem('time', item)) return [];
   // "fait 18h 2h"
-  if (
-    item.value > MAX_LIKELY_LENGTH &&
-    chart.findItem('time', item) &&
-    !chart.hasItemAt('trailingLengthCue', item.next)
-  )
+  if (item.value > MAX_LIKELY_LENGTH && chart.findItem('time', item) && !hasTrailingLengthCue(item, chart))
     return [];
   const isLikely =
     isShort ||

@@ -61,9 +61,9 @@ export const de: WordTable = {
     ),
     month: numberGroups(
       1,
-      `januar, jänner, jan.? | februar, feber, feb., febr. | märz, maerz, mär., mrz. | april, apr. |
-      mai | juni, jun. | juli, jul., julei | august, aug. | september, sep., sept. | oktober, okt. |
-      november, nov. | dezember, dez.`,
+      `januar, jänner, jan.?, januars | februar, feber, feb., febr., februars | märz, maerz, mär., mrz. |
+      april, apr., aprils | mai | juni, jun. | juli, jul., julei | august, aug. | september, sep.,
+      sept., septembers | oktober, okt., oktobers | november, nov., novembers | dezember, dez., dezembers`,
     ),
     holiday: {
       '01-01': 'neujahr, neujahrstag',
@@ -91,6 +91,7 @@ export const de: WordTable = {
       1: 'morgen, morgn, morn, morje(n), morschn, mrgn, morgige*, morga, moing',
       2: 'über-morgen, uebermorgen',
       3: 'überübermorgen, über-übermorgen',
+      7: 'heute über eine woche',
     },
     leadingDayOffset: { 1: 'tag nach', '-1': 'tag vor, vortag von, vorabend von, abend vor' },
     dayPart: {
@@ -101,7 +102,7 @@ export const de: WordTable = {
       night: '(in der) nacht, nachts',
     },
     trailingDayPart: {
-      morning: 'morgens, (in der) früh, vormittags, am morgen, am vormittag, vorm.',
+      morning: 'morgens, (in der) früh, vormittags, am morgen, am vormittag, vorm., in der frühe',
       midday: 'mittags',
       afternoon: 'nachmittags, am nachmittag, nachm.',
       evening: 'abends, am abend, abds.',
@@ -142,11 +143,12 @@ export const de: WordTable = {
       nacht danach, nacht darauf`,
       '-1': 'tag davor, tag vorher, tag zuvor, tags zuvor, vortag, vorabend, abend davor, nacht davor',
     },
-    monthHalf: { 1: 'erste(n) hälfte', 2: 'zweite(n) hälfte' },
+    monthHalf: { 1: 'erste(n) hälfte, erste(n) monatshälfte', 2: 'zweite(n) hälfte, zweite(n) monatshälfte' },
     length: {
       15: '(ein) viertelstündchen, viertelstund, viertelstündige*',
       30: 'halbstündige*, (ein) halbes stündchen',
       60: 'e stund',
+      75: 'fünf viertelstunden, fünfviertel stunden',
     },
     trailingFraction: {
       0.5: '(und) einhalb, 1/2, undeinhalb, und eine halbe',
@@ -200,7 +202,7 @@ export const de: WordTable = {
     moveTo: 'auf (den)',
     through: 'bis',
     dayTo: 'bis zum, bis einschließlich, bis einschl., bis inkl., bis am, bis und mit',
-    timeTo: 'bis um, bis ca., bis gegen, biss, b..',
+    timeTo: 'bis um, bis ca., bis gegen, biss, b.., bis einschließlich?',
     between: 'zwischen (dem), zw.',
     timeCue: 'um, ab, bis, gegen, statt, beginn, ende, feierabend',
     weakTimeCue: 'von, auf, nein, nee, vor, erst, schon',

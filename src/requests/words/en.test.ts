@@ -104,6 +104,8 @@ const CASES = listWordingCases({
   '01-30, 01-31': '30/31 January | Jan 30/31',
   '435 minutes': '7¼ hours | seven and a quarter hours',
   '450 minutes': 'seven point five hours',
+  '03-27 03-28': 'Easter weekend',
+  '08-30': 'the August bank holiday',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -50,6 +50,8 @@ const CASES = listWordingCases({
   '12:00-20:00': 'de 12 m. a 8 p. m.',
   '10:00-18:00': 'de 10 de la mañana a 6 de la noche',
   '01-30, 02-02': 'del sábado 30 al martes 2',
+  '01-14, 01-15': 'mañana y pasado mañana',
+  '09:00-17:00, 03-01..03-31': 'de 9 a 5 últimos días de marzo',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

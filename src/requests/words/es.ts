@@ -104,7 +104,7 @@ export const es: WordTable = {
     trailingDayPart: {
       am: 'a. m., del día siguiente',
       pm: 'p. m.',
-      morning: 'de la mañana, de la madrugada, de la mñn, por la mañana, en la mañana',
+      morning: 'de la mañana, de la madrugada, de la mñn, por la mañana, en la mañana, de la matina',
       midday: 'del medio-día, del día',
       afternoon: 'de la tarde',
       night: 'de la noche',
@@ -117,7 +117,7 @@ export const es: WordTable = {
       '-15': 'menos cuarto, menos un cuarto, menos 1/4, menos ¼',
     },
     length: { 75: 'hora y cuarto', 90: 'hora y media' },
-    dayCount: { 15: 'una quincena', 10: 'una decena de días' },
+    dayCount: { 15: 'una quincena', 10: 'una decena de días', 12: 'una docena de días' },
     weekdayInitial: numberGroups(0, 'd | l | m | x | j | v | s'),
     weekOffset: { 1: 'la otra semana' },
     movableHoliday: {
@@ -157,7 +157,7 @@ export const es: WordTable = {
     minutesTo: 'para las, para la, pa las',
     plusMinutes: 'y, con',
     minusMinutes: 'menos',
-    ordinalSuffix: 'º?, °, .º, ro, ero, er, do?',
+    ordinalSuffix: 'º?, °, .º, ro, ero, er, do?, .er, to?',
     datePrefix: 'día(s)',
     weekend: 'fin de semana, finde, fin de sem., fds',
     weekends: 'fines de semana, findes',

@@ -46,6 +46,7 @@ const CASES = listWordingCases({
   '22:00-06:00': 'de 22h au lendemain 6h',
   '08:30-16:15': 'de 8 h ½ à 16 h ¼',
   '01-16': 'après-après-demain',
+  '04:00, 01-15': 'à 4h après-demain',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -45,6 +45,7 @@ export const fr: WordTable = {
       '02-14': 'saint-valentin, st-valentin',
       '03-17': 'saint-patrick, st-patrick',
       '05-01': 'fête du travail',
+      '05-08': 'jour de la victoire, fête de la victoire',
       '06-21': 'fête de la musique',
       '06-24': 'la saint-jean',
       '07-14': 'fête nationale',
@@ -102,6 +103,7 @@ export const fr: WordTable = {
       8: 'une huitaine (de jours)',
       10: 'une dizaine de jours',
       15: 'une quinzaine (de jours), la quinzaine',
+      12: 'une douzaine de jours',
     },
     weekdayInitial: numberGroups(0, 'di | l, lu | ma | me | j, je | v, ve | sa'),
     movableHoliday: {
@@ -129,6 +131,12 @@ export const fr: WordTable = {
     misheardHour: { 7: 'cette, set' },
     trailingFraction: { 0.5: 'et demi(e)' },
     pluralPosition: { 1: 'premiers, premières', '-1': 'derniers, dernières' },
+    length: {
+      10: 'une dizaine de minutes',
+      15: 'une quinzaine de minutes',
+      20: 'une vingtaine de minutes',
+      30: 'une trentaine de minutes',
+    },
   },
   markers: {
     minuteUnit: 'minute(s), min(s), mn',
@@ -179,7 +187,7 @@ export const fr: WordTable = {
     rangeEnd: 'inclus, compris',
     between: 'entre (le)',
     timeCue: "à, jusqu'à, jusque, vers, dès, à partir de, avant, après, au lieu de, sur le(s) coup(s) de",
-    lengthCue: 'pendant, durant, pause de, pause d, fait, fera, durée de, journée de, travaille',
+    lengthCue: 'pendant, durant, pause de, pause d, fait, fera, durée de, journée de',
     trailingLengthCue:
       "plus tôt, plus tard, de plus, de moins, en plus, de pause, avant, après, à partir de, d'affilée",
     dayCue: 'le, en, du, au, ce',

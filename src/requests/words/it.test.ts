@@ -39,6 +39,7 @@ const CASES = listWordingCases({
   '08:00-12:30': 'dalle otto alla mezza',
   '08:15-13:45': '8,15-13,45',
   '01-15, 10:00-16:00': 'il 15 ore 10-16',
+  '01-14, 09:00-17:00': 'il 14 del 9-17',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

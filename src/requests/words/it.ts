@@ -79,7 +79,7 @@ export const it: WordTable = {
     dayOffset: {
       0: "oggi, quest'oggi, ogg, data odierna",
       1: 'domani, dmn, doma, domni, doman',
-      2: "dopo-domani, domani l'altro, doman l'altro",
+      2: "dopo-domani, domani l'altro, doman l'altro, posdomani",
       3: 'dopo-dopo-domani, dopo dopodomani',
     },
     leadingDayOffset: {
@@ -102,7 +102,7 @@ export const it: WordTable = {
       night: '(di) notte, la notte',
     },
     trailingDayPart: {
-      morning: 'di mattina, del mattino, della mattina',
+      morning: 'di mattina, del mattino, della mattina, di mattino',
       afternoon: 'di pomeriggio, del pomeriggio',
       evening: 'di sera, della sera',
       night: 'di notte, della notte',
@@ -141,7 +141,12 @@ export const it: WordTable = {
       '-1': 'giorno prima, giorno precedente, sera prima, notte prima',
     },
     monthHalf: { 1: 'prima metà, prima quindicina', 2: 'seconda metà, seconda quindicina' },
-    dayCount: { 10: 'una decina di giorni', 15: 'una quindicina di giorni', 20: 'una ventina di giorni' },
+    dayCount: {
+      10: 'una decina di giorni',
+      15: 'una quindicina di giorni',
+      20: 'una ventina di giorni',
+      12: 'una dozzina di giorni',
+    },
     misheardHour: { 1: 'tocco' },
     trailingFraction: { 0.5: 'e mezza, e mezzo' },
     pluralPosition: { 1: 'primi, prime', '-1': 'ultimi, ultime' },

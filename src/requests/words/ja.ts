@@ -4,7 +4,7 @@ export const ja: WordTable = {
   values: {
     number: numberGroups(
       0,
-      `零, 〇 | 一, いち? | 二, に? | 三, さん? | 四, よ? | 五, ご? | 六, ろく? | 七, しち? | 八, はち? |
+      `零, 〇 | 一, いち? | 二, に? | 三, さん? | 四, よ? | 五, ご? | 六, ろく? | 七, しち?, なな? | 八, はち? |
       九, く?`,
     ),
     tens: numberGroups(
@@ -63,6 +63,7 @@ export const ja: WordTable = {
       7: '来週の今日',
       8: '来週の明日',
       14: '再来週の今日',
+      4: 'やのあさって, 弥の明後日, よっか後',
     },
     weekOffset: numberGroups(
       0,
@@ -82,8 +83,8 @@ export const ja: WordTable = {
       evening: '夕方, 夕, ゆうがた, 晩',
       night: '夜, よる, 深夜, 夜中, 夜間',
     },
-    trailingMinutes: { 30: '半, はん' },
-    length: { 30: '半時間' },
+    trailingMinutes: { 30: '半, はん, さんじゅっぷん' },
+    length: { 30: '半時間, さんじゅっぷん', 10: 'じゅっぷん', 20: 'にじゅっぷん' },
     era: { 2018: '令和' },
     movableHoliday: {
       comingOfAgeDay: '成人の日',
@@ -112,7 +113,7 @@ export const ja: WordTable = {
     monthUnit: 'か月(間), ヶ月(間), カ月(間), ヵ月(間), 月?',
     counter: 'の, 回(の), 回分の',
     noon: '正午, お昼?, 昼?',
-    midnight: '真夜中, てっぺん',
+    midnight: '真夜中, てっぺん, 日付が変わる',
     clockSuffix: '時, じ',
     clockMinuteSuffix: '分?, ふん?, ぷん?',
     trailingMinus: '前',
@@ -136,7 +137,7 @@ export const ja: WordTable = {
     trailingWeekOf: 'の週',
     trailingStartOf: '初め, 頭, 初日, 初',
     trailingEndOf: '末(日), 終わり',
-    fromNow: '後, あと, 先',
+    fromNow: '後, あと, 先の',
     trailingAgo: '前',
     possessive: 'の',
     and: 'と, や, 及び',

@@ -35,6 +35,7 @@ const CASES = listWordingCases({
   '12-26, 10:00': '크리스마스 다음 날 10시',
   '08-19': "'27. 8. 19.(목)",
   '01-19..01-21': '내주 火~木',
+  '05-07': '5월 7일 전부',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

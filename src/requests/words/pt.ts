@@ -65,7 +65,7 @@ export const pt: WordTable = {
     dayOffset: {
       0: 'hoje, hj, oje, hoge',
       1: 'amanhã, amnh, amn, amanhan',
-      2: 'depois de amanhã, dps de amanhã',
+      2: "depois de amanhã, dps de amanhã, depois d'amanhã",
       3: 'depois de depois de amanhã',
     },
     weekOffset: {
@@ -163,7 +163,7 @@ export const pt: WordTable = {
     startOf: 'início, começo, princípio',
     middleOf: 'meados, meio',
     endOf: 'fim, final',
-    in: 'em, daqui (a), dentro de',
+    in: 'em, daqui (a), dentro de, de hoje a',
     ago: 'há',
     trailingAgo: 'atrás',
     after: 'depois de, depois do, após, depois da, seguinte a(o), a seguir a(o), posterior a(o)',
@@ -217,7 +217,7 @@ export const pt: WordTable = {
       na virada de, noite entre`,
     nightLink: 'para?, pra?, pro?',
     endingAt: `terminando (às), terminando à, terminando ao, a terminar às, saindo às, saindo à,
-      encerrando às, acabando às, e termina às, e sai às, com término às, com saída às`,
+      encerrando às, acabando às, e termina às, com término às, com saída às`,
     consecutive: 'seguidos, seguidas, consecutivos, consecutivas, seguintes',
     everyOther: `a cada duas, a cada dois, a cada duas semanas, a cada quinze dias,
       a cada 15 dias, de quinze em quinze dias, de 15 em 15 dias, quinzenalmente`,

@@ -90,7 +90,7 @@ export const ru: WordTable = {
       night: 'ночью, (в) ночь',
     },
     trailingDayPart: {
-      morning: 'утра',
+      morning: 'утра, поутру',
       midday: 'дня, пополудни, после обеда, после полудня',
       evening: 'вечера, веч.',
       night: 'ночи',

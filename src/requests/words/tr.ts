@@ -136,7 +136,7 @@ export const tr: WordTable = {
     to: 'dan, den, tan, ten, ndan, nden',
     through: 'ila',
     timeTo: 'ile, la, le, yla, yle, dan itibaren, den itibaren, tan itibaren, ten itibaren',
-    rangeEnd: 'kadar, dek, dahil',
+    rangeEnd: 'kadar, dek, dahil, değin',
     trailingBetween: 'arası, arasında, tarihleri arası, günleri arası, saatleri arası, saatleri arasında',
     trailingTimeCue: 'da, de, ta, te, dan, den, tan, ten, a, e, ya, ye, gibi, yerine',
     absence: 'izinli, izinde, raporlu',

@@ -117,6 +117,7 @@ export type Marker =
   | 'clockSuffix24' // 9"h"
   | 'clockMinuteSuffix' // 9時30"分"
   | 'fiveMinuteUnit' // 九點三"個字"
+  | 'fiveMinuteLink' // 九點"搭"三
   | 'minutesPast' // ten "past" nine
   | 'minutesTo' // zehn "vor" neun
   | 'plusMinutes' // nueve "y" diez

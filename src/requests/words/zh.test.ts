@@ -35,7 +35,7 @@ const CASES = listWordingCases({
   '30 minutes': '半小时 | 半个小时 | 三十分钟',
   '90 minutes': '一个半小时 | 1.5小时',
   '12-28': '圣诞节三天后',
-  '09:15-17:45': '九點三個字到五點九個字',
+  '09:15-17:45': '九點三個字到五點九個字 | 九點搭三到五點搭九',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -57,7 +57,7 @@ export const zh: WordTable = {
       am: '次日, 第二天',
       morning: '早上, 上午, 早晨, 清晨, 凌晨, 一早, 早?, 朝?, 淩晨, 朝早, 上昼, 上晝, 清早',
       midday: '中午, 晌午',
-      afternoon: '下午, 午后, 傍晚, 午後, 下昼, 下晝, 晏昼, 晏晝',
+      afternoon: '下午, 午后, 傍晚, 午後, 下昼, 下晝, 晏昼, 晏晝, 后晌',
       evening: '晚上, 晚间, 晚?, 晚間, 黄昏, 黃昏',
       night: '夜里, 夜间, 半夜, 深夜, 夜晚, 午夜, 夜裡, 夜裏, 夜間, 后半夜, 後半夜, 下半夜, 前半夜, 上半夜',
     },
@@ -151,6 +151,7 @@ export const zh: WordTable = {
     trailingBefore: '(之)前(的), 以前的',
     consecutive: '连续, 連續, 连着',
     trailingEndingAt: '结束, 結束',
+    fiveMinuteLink: '搭, 踏',
   },
   lists: {
     titles: '小, 老, 阿',

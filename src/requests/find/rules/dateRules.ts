@@ -98,8 +98,8 @@ export const DATE_RULES: readonly Rule[] = [
   defineRule('year', ['number'], ([{ start, end, value }], { text }) =>
     /^\s?'\d\d$/.test(text.folded.slice(Math.max(0, start - 2), end)) ? 2000 + value : null,
   ),
-  defineRule('year', ['centuryPrefix', 'number'], ([, { value }]) =>
-    value > 20 && value < 100 ? 2000 + value : null,
+  defineRule('year', ['centuryPrefix', 'and?', 'number'], ([, link, { value }]) =>
+    link?.text !== ',' && value > 20 && value < 100 ? 2000 + value : null,
   ),
   defineRule(
     'year',
@@ -209,6 +209,10 @@ export const DATE_RULES: readonly Rule[] = [
   defineRule('date', ['month', 'monthUnit', 'possessive', 'date'], ([month, , , date]) =>
     addMonth(date.value, month.value),
   ),
+  // "14 числа марта месяца"
+  defineRule('date', ['dayNumber', 'month', 'monthUnit'], ([day, month, unit]) =>
+    unit.isWeak ? null : checkDate({ day: day.value, month: month.value }),
+  ),
   // "14th, March"
   defineRule('date', ['ordinal', 'comma', 'month'], ([day, , month], chart) =>
     day.isWeak || month.isWeak || chart.hasItemAt('date', month.start)
@@ -216,8 +220,8 @@ export const DATE_RULES: readonly Rule[] = [
       : checkDate({ day: day.value, month: month.value }),
   ),
   // "dia 5 do 3", "пятого ноль третьего", "am fünften dritten"
-  defineRule('date', ['date', 'monthNumberLink', 'number'], ([date, , month]) =>
-    addMonth(date.value, month.value),
+  defineRule('date', ['date', 'monthNumberLink', 'number'], ([date, , month], chart) =>
+    chart.hasItemAt('dash', month.end) ? null : addMonth(date.value, month.value),
   ),
   defineRule('date', ['date', 'number', 'ordinal'], ([date, zero, month]) =>
     zero.value === 0 ? addMonth(date.value, month.value) : null,
@@ -231,8 +235,8 @@ export const DATE_RULES: readonly Rule[] = [
     },
   ),
   // "التاسع من الشهر العاشر", "dokuzuncu ayın 16'sı"
-  defineRule('date', ['date', 'of', 'monthUnit', 'ordinal'], ([date, , , month]) =>
-    addMonth(date.value, month.value),
+  defineRule('date', ['dayNumber', 'of', 'monthUnit', 'ordinal'], ([day, link, , month]) =>
+    link.isWeak ? null : checkDate({ day: day.value, month: month.value }),
   ),
   ...(['position', 'dottedNumber'] as const).map((category) =>
     defineRule('date', [category, 'monthUnit', 'possessive', 'date'], ([month, , , date]) =>

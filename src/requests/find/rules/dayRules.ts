@@ -71,11 +71,12 @@ function readDurationFromDay(
 /** Single days and weekends. */
 export const DAY_RULES: readonly Rule[] = [
   defineRule('day', ['dayOffset'], ([offset]) => createRelativeDay(offset.value)),
-  defineRule('day', ['dayPairOffset'], ([{ value }]) => ({
-    kind: 'range',
-    from: createRelativeDay(value),
-    to: createRelativeDay(value + 1),
-  })),
+  defineRule('day', ['dayPairOffset'], ([{ value, end }], chart) =>
+    // "mañana y pasado mañana" names both days in full.
+    chart.listItems('dayOffset').some((day) => day.start < end && day.end > end)
+      ? null
+      : { kind: 'range', from: createRelativeDay(value), to: createRelativeDay(value + 1) },
+  ),
   defineRule('day', ['date'], ([date]) => ({ kind: 'date', ...date.value })),
 
   defineRule('weeklyDay', ['weekday'], ([weekday]) => ({ kind: 'weekday', weekday: weekday.value })),

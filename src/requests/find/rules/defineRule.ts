@@ -58,14 +58,16 @@ export function defineRule<Output extends Category, const Inputs extends readonl
 
   return (chart) => {
     const firstItems = chart.listItems(inputs[0]);
-    if (firstItems.length === 0) return;
+    if (firstItems.length === 0 || (followedBy && chart.listItems(followedBy).length === 0)) return;
     if (steps.some((step) => !step.isOptional && chart.listItems(step.category).length === 0)) return;
 
-    let matches = firstItems.map((first): Match => ({ first, last: first, items: [first] }));
+    const startItems = precededBy
+      ? firstItems.filter(({ start }) => chart.hasItemBefore(precededBy, start))
+      : firstItems;
+    let matches = startItems.map((first): Match => ({ first, last: first, items: [first] }));
     for (const step of steps) matches = extendMatches(chart, matches, step);
 
     for (const { first, last, items } of matches) {
-      if (precededBy && !chart.hasItemBefore(precededBy, first.start)) continue;
       if (followedBy && !chart.hasItemAt(followedBy, last.next)) continue;
       const matchedItems = items as MatchedItems<Inputs>;
       const value = build(matchedItems, chart);

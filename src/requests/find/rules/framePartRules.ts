@@ -16,6 +16,7 @@ function precedesItsDay({ start, next }: Item, chart: Chart): boolean {
     chart.hasItemAt('date', start) &&
     !chart.hasItemAt('hours', next) &&
     chart.listItemsAt('time', next).every((time) => time.isWeak) &&
+    !chart.hasItemAt('length', next) &&
     !chart.hasItemAt('duration', next)
   );
 }

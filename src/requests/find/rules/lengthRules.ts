@@ -27,6 +27,8 @@ function areBareMinutes(number: Item<number>, chart: Chart): boolean {
 
 /** False for the numbers of "6am-2 weekdays", "Nov 3 Days", "第2週", "at 10 day after tomorrow" and "9 يوم الأحد". */
 function countsUnit(count: Item<number>, unit: Item, chart: Chart): boolean {
+  // "5월 7일"
+  if (chart.hasItemBefore('monthSuffix', count.start) && chart.findItem('dateSuffix', unit)) return false;
   // "le 9 j'ai dit oui"
   if (unit.text.length === 1 && chart.text.folded[unit.end] === "'") return false;
   const endsHours = chart

@@ -11,6 +11,11 @@ function addMinutes({ value }: Item<SpokenTime>, minutes: number): SpokenTime {
   return { ...value, minute: value.minute + minutes };
 }
 
+/** Cantonese gives the minutes as the numeral that the minute hand points to. */
+function addDialMinutes(hour: Item<SpokenTime>, numeral: number): SpokenTime | null {
+  return !hour.isWeak && numeral < 12 ? addMinutes(hour, numeral * 5) : null;
+}
+
 /** Minutes that follow their hour without a connector or a unit: "9h30", "9 Uhr 30", "nine thirty". */
 function readBareMinutes(hour: Item<SpokenTime>, minutes: Item<number>): SpokenTime | null {
   if (minutes.value >= MINUTES_PER_HOUR || /^\d$/.test(minutes.text)) return null;
@@ -157,9 +162,13 @@ export const MINUTE_RULES: readonly Rule[] = [
     },
     { score: ([hour]) => (hour.value.hour <= 4 ? 0 : 0.05) },
   ),
-  // "九點三個字"
-  defineRule('clock', ['hour', 'number', 'fiveMinuteUnit'], ([hour, count]) =>
-    count.value < 12 ? addMinutes(hour, count.value * 5) : null,
+  // "九點三個字", "九點搭三"
+  defineRule('clock', ['hour', 'number', 'fiveMinuteUnit'], ([hour, numeral]) =>
+    addDialMinutes(hour, numeral.value),
+  ),
+  defineRule('clock', ['hour', 'fiveMinuteLink', 'number'], ([hour, , numeral]) =>
+    // "九点搭3号线" takes a train.
+    startsWithDigit(numeral) ? null : addDialMinutes(hour, numeral.value),
   ),
   // "323pm", "1523 hrs"
   defineRule('clock', ['exactCompactClock'], ([clock]) => clock.value, { followedBy: 'trailingDayPart' }),

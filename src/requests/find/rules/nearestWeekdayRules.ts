@@ -19,6 +19,10 @@ export const NEAREST_WEEKDAY_RULES: readonly Rule[] = [
   defineRule('day', ['weekend', 'of', 'article?', 'day'], ([, , , base]) =>
     createFollowingDay({ kind: 'weekend' }, base.value, -1),
   ),
+  // "Easter weekend"
+  defineRule('day', ['day', 'weekend'], ([base], chart) =>
+    chart.findItem('movableHoliday', base) ? createFollowingDay({ kind: 'weekend' }, base.value, -2) : null,
+  ),
   // "the first Monday after Christmas", "the last Friday before the 20th"
   defineRule('day', ['position', 'day'], ([position, day]) =>
     Math.abs(position.value) === 1 && day.value.kind === 'following' ? day.value : null,

@@ -102,8 +102,8 @@ export const NTH_UNIT_RULES: readonly Rule[] = [
     unit: unit.value,
   })),
   // "trois premiers jours"
-  defineRule('nthUnit', ['number', 'pluralPosition', 'countableUnit'], ([count, edge, unit]) =>
-    createEdgeRun(edge.value, count.value, unit.value),
+  defineRule('nthUnit', ['number', 'pluralPosition', 'countableUnit'], ([count, edge, unit], chart) =>
+    chart.hasItemBefore('hours', count.next) ? null : createEdgeRun(edge.value, count.value, unit.value),
   ),
   // "first three days", "last two Fridays", "마지막 이틀"
   ...(['position', 'pluralPosition'] as const).flatMap((category) => [

@@ -34,6 +34,7 @@ test.each<[Language, string, string]>([
 
 test.each<[Language, string, string]>([
   ['en', 'Fri 14-22 - Sat 6-14', '01-15, 14:00-22:00, 01-16, 06:00-14:00'],
+  ['en', 'move Friday into Saturday', '01-15, 01-16'],
   ['en', 'Fri 22-6 Sat off', '01-15, 22:00-06:00, 01-16'],
   ['fr', 'la nuit de vendredi à dimanche', '01-15, 01-17'],
 ])('%s: keeps two days in %j', (language, text, expected) => {

@@ -113,9 +113,11 @@ export const OVERNIGHT_RULES: readonly Rule[] = [
       followsNightOf(first, chart) ? readNightBetween(first, second, chart) : null,
     { score: 0.5, precededBy: 'between' },
   ),
-  // "Friday into Saturday"
+  // "Friday night into Saturday". Without the night or hours it may be a move.
   defineRule('dayWithPart', ['day', 'nightLink', 'article?', 'day'], ([first, link, , second], chart) =>
-    link.isWeak ? null : readNightBetween(first, second, chart),
+    !link.isWeak && (chart.hasItemAt('dayPart', link.start) || findFollowingHours(second, chart))
+      ? readNightBetween(first, second, chart)
+      : null,
   ),
   // "cumayı cumartesiye bağlayan gece"
   defineRule(

@@ -14,6 +14,8 @@ function readHour({ value, text }: Item<number>): SpokenTime | null {
 
 function addTrailingDayPart(time: Item<SpokenTime>, part: Item<DayPart>, chart: Chart): SpokenTime | null {
   if (part.isWeak && time.end < part.start) return null;
+  // The م of 2027م marks a year.
+  if (chart.findItem('year', time) && chart.findItem('yearSuffix', part)) return null;
   const namesTwelve =
     chart.hasItemAt('midnight', part.start) ||
     (chart.hasItemAt('noon', part.start) && !chart.hasItemAt('dayPart', part.start));
