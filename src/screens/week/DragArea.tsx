@@ -17,10 +17,11 @@ import { useShiftDrag } from './useShiftDrag';
 interface DragAreaProps extends PropsWithChildren {
   listRef: RefObject<FlashListRef<string | null> | null>;
   touchedShiftRef: RefObject<Shift | null>;
+  isDraggingRef: RefObject<boolean>;
 }
 
 /** Draws a dragged block over the cell under the finger, and asks on release whether to move or copy it. */
-export function DragArea({ listRef, touchedShiftRef, children }: DragAreaProps): ReactNode {
+export function DragArea({ listRef, touchedShiftRef, isDraggingRef, children }: DragAreaProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const formatter = useFormatter();
@@ -46,7 +47,7 @@ export function DragArea({ listRef, touchedShiftRef, children }: DragAreaProps):
     if (createEdit) await submitEdit(createEdit(shift, target));
   };
 
-  const { gesture, drag } = useShiftDrag({ listRef, touchedShiftRef, onDrop: dropShift });
+  const { gesture, drag } = useShiftDrag({ listRef, touchedShiftRef, isDraggingRef, onDrop: dropShift });
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.area}>

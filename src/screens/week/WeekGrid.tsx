@@ -59,6 +59,7 @@ export const WeekGrid = memo(function WeekGrid({
   const rowIndexToReveal = useAppSelector(selectRowIndexToReveal);
   const listRef = useRef<FlashListRef<string | null>>(null);
   const touchedShiftRef = useRef<Shift | null>(null);
+  const isDraggingRef = useRef(false);
   const [rowVisibility] = useState(createRowVisibility);
 
   useEffect(() => {
@@ -72,6 +73,7 @@ export const WeekGrid = memo(function WeekGrid({
         touchedShiftRef.current = shift;
       },
       onPress(cell, shift) {
+        if (isDraggingRef.current) return;
         if (brushRef.current) {
           playSelectionHaptic();
           void submitEdit(paintCell(cell, brushRef.current));
@@ -90,7 +92,7 @@ export const WeekGrid = memo(function WeekGrid({
   );
 
   return (
-    <DragArea listRef={listRef} touchedShiftRef={touchedShiftRef}>
+    <DragArea listRef={listRef} touchedShiftRef={touchedShiftRef} isDraggingRef={isDraggingRef}>
       <FlashList
         ref={listRef}
         testID="week-grid"

@@ -32,11 +32,13 @@ interface ShiftDragOptions {
   listRef: RefObject<FlashListRef<string | null> | null>;
   /** The block under the finger. One gesture serves the whole grid, which keeps rows cheap to mount. */
   touchedShiftRef: RefObject<Shift | null>;
+  /** True during a drag, and while the release that ends it is delivered. */
+  isDraggingRef: RefObject<boolean>;
   onDrop: (shift: Shift, target: Cell) => void;
 }
 
 /** Long press and drag over the grid. The list scrolls while the finger rests near its top or bottom. */
-export function useShiftDrag({ listRef, touchedShiftRef, onDrop }: ShiftDragOptions): {
+export function useShiftDrag({ listRef, touchedShiftRef, isDraggingRef, onDrop }: ShiftDragOptions): {
   gesture: PanGesture;
   drag: Drag | null;
 } {
@@ -91,6 +93,7 @@ export function useShiftDrag({ listRef, touchedShiftRef, onDrop }: ShiftDragOpti
 
   const startDrag = (point: Point): void => {
     if (!touchedShiftRef.current) return;
+    isDraggingRef.current = true;
     playSelectionHaptic();
     updateDrag(point);
     autoScrollTimer.current = setInterval(scrollNearEdge, AUTO_SCROLL.intervalMs);
@@ -101,6 +104,9 @@ export function useShiftDrag({ listRef, touchedShiftRef, onDrop }: ShiftDragOpti
     const target = wasCompleted ? findDropTarget() : null;
     clearInterval(autoScrollTimer.current);
     touchedShiftRef.current = null;
+    requestAnimationFrame(() => {
+      isDraggingRef.current = false;
+    });
     setDrag(null);
     if (shift && target && (target.date !== shift.date || target.employeeId !== shift.employeeId))
       onDrop(shift, target);
