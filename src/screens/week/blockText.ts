@@ -47,10 +47,9 @@ function wrapTime(time: string, { cellWidth, fontScale }: GridLayout): string[] 
     .filter(Boolean);
 }
 
-function listLines(shift: BlockTiming, { t, formatCompactTime }: Formatter, layout: GridLayout): string[] {
-  if (!isTimed(shift)) return [t('shift.kind.off')];
-  const times = shift.kind === 'work' ? [shift.start, shift.end] : [shift.start];
-  return times.flatMap((time) => wrapTime(formatCompactTime(time), layout));
+function listTimes(shift: BlockTiming | null, { formatCompactTime }: Formatter): string[] {
+  if (!shift || !isTimed(shift)) return [];
+  return (shift.kind === 'work' ? [shift.start, shift.end] : [shift.start]).map(formatCompactTime);
 }
 
 /**
@@ -62,8 +61,10 @@ export function layOutBlockText(
   formatter: Formatter,
   layout: GridLayout,
 ): BlockText {
-  const lines = shift ? listLines(shift, formatter, layout) : [];
-  const isFullSize = shift?.kind === 'work' && lines.every((line) => line.length <= MAX_FULL_SIZE_LENGTH);
+  const times = listTimes(shift, formatter);
+  const lines =
+    shift?.kind === 'off' ? [formatter.t('shift.kind.off')] : times.flatMap((time) => wrapTime(time, layout));
+  const isFullSize = shift?.kind === 'work' && times.every((time) => time.length <= MAX_FULL_SIZE_LENGTH);
   const variant = isFullSize ? 'grid' : 'small';
   const lineHeight = Math.ceil(LINE_HEIGHT * layout.fontScale);
   return {
