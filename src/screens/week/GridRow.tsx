@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -14,7 +14,7 @@ import { SPACING } from '../../ui/theme';
 import type { GridActions } from './gridActions';
 import { GRID_PADDING, useGridLayout } from './gridLayout';
 import { RowCells } from './RowCells';
-import { type RowVisibility, useIsRowVisible } from './rowVisibility';
+import { type RowVisibility, useDrawnRow } from './rowVisibility';
 
 interface RowHeadingProps {
   name: string;
@@ -81,21 +81,16 @@ interface GridRowProps {
   actions: GridActions;
 }
 
-/**
- * Subscribes to one person's shifts, so an edit renders only the rows that it touches. A row outside the viewport
- * follows a change after the visible ones have been drawn.
- */
+/** Subscribes to one person's shifts, so an edit renders only the rows that it touches. */
 export const GridRow = memo(function GridRow({
   employeeId,
   rowIndex,
   rowVisibility,
   actions,
 }: GridRowProps): ReactNode {
-  const isVisible = useIsRowVisible(rowVisibility, rowIndex);
   const row = useAppSelector((state) => selectGridRow(state, employeeId), shallowEqual);
-  const deferredRow = useDeferredValue(row);
-  const isRecycled = deferredRow.employeeId !== employeeId;
-  return <RowContent row={isVisible || isRecycled ? row : deferredRow} actions={actions} />;
+  const drawnRow = useDrawnRow(row, rowIndex, rowVisibility);
+  return <RowContent row={drawnRow} actions={actions} />;
 });
 
 const styles = StyleSheet.create({

@@ -1,5 +1,7 @@
 import type { ViewToken } from '@shopify/flash-list';
-import { useSyncExternalStore } from 'react';
+import { useDeferredValue, useSyncExternalStore } from 'react';
+
+import type { GridRowState } from '../../store/calendarSelectors';
 
 /** Which rows are in the viewport. It lives outside React's state, so that scrolling does not render the list. */
 export interface RowVisibility {
@@ -25,6 +27,13 @@ export function createRowVisibility(): RowVisibility {
   };
 }
 
-export function useIsRowVisible({ subscribe, isRowVisible }: RowVisibility, rowIndex: number): boolean {
-  return useSyncExternalStore(subscribe, () => isRowVisible(rowIndex));
+/** `row`, except outside the viewport, where a change waits until the visible rows have been drawn. */
+export function useDrawnRow(
+  row: GridRowState,
+  rowIndex: number,
+  { subscribe, isRowVisible }: RowVisibility,
+): GridRowState {
+  const deferredRow = useDeferredValue(row);
+  const isRecycled = deferredRow.employeeId !== row.employeeId;
+  return useSyncExternalStore(subscribe, () => (isRecycled || isRowVisible(rowIndex) ? row : deferredRow));
 }
