@@ -119,7 +119,7 @@ export const ar: Catalogue = {
     emptyMessage: 'أضف الأشخاص واحدًا واحدًا أو الصق قائمة أسماء. ثم اضغط على يوم لإسناد مناوبة.',
     addFirstEmployee: 'إضافة أول موظف',
     emptyWeek: 'لا مناوبات بعد. اضغط على يوم، أو استخدم الفرشاة، أو انسخ أسبوعًا آخر.',
-    emptyCell: '{{name}}، {{date}}، إضافة مناوبة',
+    emptyCell: 'إضافة مناوبة',
     headcount: '{{date}}، العاملون: {{headcount}}',
     headcountOfNeed: '{{date}}، العاملون: {{headcount}}، المطلوب: {{required}}',
     understaffed: 'نقص في الموظفين',

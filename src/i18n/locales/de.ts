@@ -114,7 +114,7 @@ export const de: Catalogue = {
       'Trage Personen einzeln ein oder füge eine Namensliste ein. Tippe dann auf einen Tag, um eine Schicht zu vergeben.',
     addFirstEmployee: 'Erste Person hinzufügen',
     emptyWeek: 'Noch keine Schichten. Tippe auf einen Tag, nimm den Pinsel oder kopiere eine Woche.',
-    emptyCell: '{{name}}, {{date}}, Schicht hinzufügen',
+    emptyCell: 'Schicht hinzufügen',
     headcount: '{{date}}, im Dienst: {{headcount}}',
     headcountOfNeed: '{{date}}, im Dienst: {{headcount}}, Bedarf: {{required}}',
     understaffed: 'unterbesetzt',

@@ -116,7 +116,7 @@ export const es: Catalogue = {
       'Añade personas una a una o pega una lista de nombres. Luego toca un día para darles un turno.',
     addFirstEmployee: 'Añadir a la primera persona',
     emptyWeek: 'Aún no hay turnos. Toca un día, pinta o copia otra semana.',
-    emptyCell: '{{name}}, {{date}}, añadir un turno',
+    emptyCell: 'añadir un turno',
     headcount: '{{date}}, trabajan: {{headcount}}',
     headcountOfNeed: '{{date}}, trabajan: {{headcount}}, se necesitan: {{required}}',
     understaffed: 'falta personal',

@@ -116,7 +116,7 @@ export const fr: Catalogue = {
       'Ajoutez les personnes une à une ou collez une liste de noms. Touchez ensuite un jour pour attribuer un service.',
     addFirstEmployee: 'Ajouter un premier employé',
     emptyWeek: 'Aucun service. Touchez un jour, utilisez le pinceau ou copiez une semaine.',
-    emptyCell: '{{name}}, {{date}}, ajouter un service',
+    emptyCell: 'ajouter un service',
     headcount: '{{date}}, effectif : {{headcount}}',
     headcountOfNeed: '{{date}}, effectif : {{headcount}}, besoin : {{required}}',
     understaffed: 'en sous-effectif',

@@ -122,7 +122,7 @@ export const hi: Catalogue = {
     emptyMessage: 'लोगों को एक-एक करके जोड़ें या नामों की सूची पेस्ट करें। फिर शिफ़्ट देने के लिए किसी दिन पर टैप करें।',
     addFirstEmployee: 'पहला कर्मचारी जोड़ें',
     emptyWeek: 'अभी कोई शिफ़्ट नहीं। किसी दिन पर टैप करें, पेंट करें या दूसरा हफ़्ता कॉपी करें।',
-    emptyCell: '{{name}}, {{date}}, शिफ़्ट जोड़ें',
+    emptyCell: 'शिफ़्ट जोड़ें',
     headcount: '{{date}}, काम पर: {{headcount}}',
     headcountOfNeed: '{{date}}, काम पर: {{headcount}}, ज़रूरत: {{required}}',
     understaffed: 'स्टाफ़ कम है',

@@ -127,7 +127,7 @@ export const it: Catalogue = {
       'Aggiungi le persone una alla volta o incolla un elenco di nomi. Poi tocca un giorno per assegnare un turno.',
     addFirstEmployee: 'Aggiungi la prima persona',
     emptyWeek: 'Ancora nessun turno. Tocca un giorno, usa il pennello o copia un’altra settimana.',
-    emptyCell: '{{name}}, {{date}}, aggiungi un turno',
+    emptyCell: 'aggiungi un turno',
     headcount: '{{date}}, in turno: {{headcount}}',
     headcountOfNeed: '{{date}}, in turno: {{headcount}}, fabbisogno: {{required}}',
     understaffed: 'personale insufficiente',

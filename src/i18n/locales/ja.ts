@@ -111,7 +111,7 @@ export const ja: Catalogue = {
       '1人ずつ追加するか、名前のリストを貼り付けます。そのあと日付をタップしてシフトを入れましょう。',
     addFirstEmployee: '最初のスタッフを追加',
     emptyWeek: 'シフトはまだありません。日付のタップ、スタンプ、別の週のコピーで追加できます。',
-    emptyCell: '{{name}}、{{date}}、シフトを追加',
+    emptyCell: 'シフトを追加',
     headcount: '{{date}}、出勤：{{headcount}}人',
     headcountOfNeed: '{{date}}、出勤：{{headcount}}人、必要：{{required}}人',
     understaffed: '人員不足',

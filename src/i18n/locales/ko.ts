@@ -121,7 +121,7 @@ export const ko: Catalogue = {
     emptyMessage: '한 명씩 추가하거나 이름 목록을 붙여 넣으세요. 그런 다음 날짜를 눌러 근무를 배정하세요.',
     addFirstEmployee: '첫 직원 추가',
     emptyWeek: '아직 근무가 없어요. 날짜를 누르거나, 칠하거나, 다른 주를 복사하세요.',
-    emptyCell: '{{name}}, {{date}}, 근무 추가',
+    emptyCell: '근무 추가',
     headcount: '{{date}}, 근무 인원: {{headcount}}',
     headcountOfNeed: '{{date}}, 근무 인원: {{headcount}}, 필요 인원: {{required}}',
     understaffed: '인원 부족',

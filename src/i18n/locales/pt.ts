@@ -126,7 +126,7 @@ export const pt: Catalogue = {
       'Adicione uma pessoa por vez ou cole uma lista de nomes. Depois, toque em um dia para criar um turno.',
     addFirstEmployee: 'Adicionar a primeira pessoa',
     emptyWeek: 'Ainda sem turnos. Toque em um dia, pinte ou copie outra semana.',
-    emptyCell: '{{name}}, {{date}}, adicionar turno',
+    emptyCell: 'adicionar turno',
     headcount: '{{date}}, trabalhando: {{headcount}}',
     headcountOfNeed: '{{date}}, trabalhando: {{headcount}}, necessário: {{required}}',
     understaffed: 'falta pessoal',

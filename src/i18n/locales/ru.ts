@@ -118,7 +118,7 @@ export const ru: Catalogue = {
       'Добавьте людей по одному или вставьте список имён. Затем нажмите на день, чтобы поставить смену.',
     addFirstEmployee: 'Добавить сотрудника',
     emptyWeek: 'Смен пока нет. Нажмите на день, возьмите кисть или скопируйте неделю.',
-    emptyCell: '{{name}}, {{date}}, добавить смену',
+    emptyCell: 'добавить смену',
     headcount: '{{date}}, работают: {{headcount}}',
     headcountOfNeed: '{{date}}, работают: {{headcount}}, нужно: {{required}}',
     understaffed: 'не хватает людей',

@@ -125,7 +125,7 @@ export const tr: Catalogue = {
       'Kişileri tek tek ekleyin veya bir ad listesi yapıştırın. Sonra vardiya vermek için bir güne dokunun.',
     addFirstEmployee: 'İlk çalışanı ekle',
     emptyWeek: 'Henüz vardiya yok. Bir güne dokunun, boyayın veya başka bir haftayı kopyalayın.',
-    emptyCell: '{{name}}, {{date}}, vardiya ekle',
+    emptyCell: 'vardiya ekle',
     headcount: '{{date}}, çalışan: {{headcount}}',
     headcountOfNeed: '{{date}}, çalışan: {{headcount}}, gereken: {{required}}',
     understaffed: 'personel eksik',

@@ -120,7 +120,7 @@ export const zh: Catalogue = {
     emptyMessage: '逐个添加员工，或粘贴一份名单。然后点按某一天即可排班。',
     addFirstEmployee: '添加第一位员工',
     emptyWeek: '还没有班次。可以点按某一天、刷班或复制其他周。',
-    emptyCell: '{{name}}，{{date}}，添加班次',
+    emptyCell: '添加班次',
     headcount: '{{date}}，上班人数：{{headcount}}',
     headcountOfNeed: '{{date}}，上班人数：{{headcount}}，所需人数：{{required}}',
     understaffed: '人手不足',

@@ -24,7 +24,7 @@ interface CellButtonProps extends Cell, Pick<PlacedBlock, 'shift' | 'appearance'
 
 function describeButton({ name, date, shift, hasWarning }: CellButtonProps, formatter: Formatter): string {
   const { t, formatDate, formatList } = formatter;
-  if (!shift) return t('week.emptyCell', { name, date: formatDate(date, 'long') });
+  if (!shift) return formatList([name, formatDate(date, 'long'), t('week.emptyCell')]);
   const description = describeShiftForScreenReader(name, shift, formatter);
   return hasWarning ? formatList([description, t('week.hasWarning')]) : description;
 }

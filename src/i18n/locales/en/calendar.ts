@@ -61,7 +61,7 @@ export const week = {
   emptyMessage: 'Add people one by one or paste a list of names. Then tap a day to give them a shift.',
   addFirstEmployee: 'Add your first employee',
   emptyWeek: 'No shifts yet. Tap a day, paint, or copy another week.',
-  emptyCell: '{{name}}, {{date}}, add a shift',
+  emptyCell: 'add a shift',
   headcount: '{{date}}, working: {{headcount}}',
   headcountOfNeed: '{{date}}, working: {{headcount}}, needed: {{required}}',
   understaffed: 'short of staff',
