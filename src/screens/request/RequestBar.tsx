@@ -72,7 +72,7 @@ export function RequestBar({ toolbar, isHidden }: RequestBarProps): ReactNode {
   const { openSheet } = useSheets();
   const availability = useAppSelector(selectAiAvailability);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { hasFocus, focusHandlers } = useFocusWithin();
+  const { hasFocus, focusHandlers, clearFocus } = useFocusWithin();
   const [text, setText] = useState('');
   const isReady = availability === 'ready';
 
@@ -80,7 +80,7 @@ export function RequestBar({ toolbar, isHidden }: RequestBarProps): ReactNode {
     // A transcript that is too long goes into the field, where it can be shortened.
     if (!canSubmitText(submittedText)) return setText(submittedText);
     setText('');
-    focusHandlers.onBlur();
+    clearFocus();
     openSheet(<CommandSheet initialInput={{ text: submittedText.trim(), inputMode }} onDismiss={setText} />);
   };
 

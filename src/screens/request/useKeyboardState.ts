@@ -19,6 +19,8 @@ export function useIsKeyboardVisible(): boolean {
 interface FocusWithin {
   hasFocus: boolean;
   focusHandlers: { onFocus: () => void; onBlur: () => void };
+  /** Sets `hasFocus` to false without the delay. */
+  clearFocus: () => void;
 }
 
 /** `hasFocus` stays true while the focus moves between the controls that share `focusHandlers`. */
@@ -31,6 +33,10 @@ export function useFocusWithin(): FocusWithin {
   }, [state]);
   return {
     hasFocus: state !== 'blurred',
-    focusHandlers: { onFocus: () => setState('focused'), onBlur: () => setState('blurring') },
+    focusHandlers: {
+      onFocus: () => setState('focused'),
+      onBlur: () => setState((current) => (current === 'focused' ? 'blurring' : current)),
+    },
+    clearFocus: () => setState('blurred'),
   };
 }
