@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import type { Edit, Plan } from '../schedule/plan';
@@ -20,7 +20,8 @@ export interface QueryState<Result> {
 /** Runs a read-only thunk, and again after each commit. Memoise `query`; null runs nothing. */
 export function useQuery<Result>(query: AppThunk<Result> | null): QueryState<Result> {
   const dispatch = useAppDispatch();
-  const revision = useAppSelector((state) => state.history.revision);
+  // The commit itself is drawn first.
+  const revision = useDeferredValue(useAppSelector((state) => state.history.revision));
   const [outcome, setOutcome] = useState<{
     query: AppThunk<Result>;
     revision: number;
