@@ -1,3 +1,5 @@
+import { findMentions } from '../../src/requests/find/findMentions';
+import type { RequestContext } from '../../src/requests/mentions';
 import { buildPattern, buildPrompt, labelMentions } from '../../src/requests/pattern';
 import { listRunLabels, parseStep } from '../../src/requests/plan/step';
 import {
@@ -10,6 +12,7 @@ import {
 import { findInheritedFrame } from '../../src/requests/resolve/inheritedFrames';
 import type { Language } from '../../src/schedule/languages';
 import { countCharacters, MAX_REQUEST_LENGTH } from '../../src/schedule/limits';
+import type { IsoDate } from '../../src/schedule/types';
 import { alignExample, createExampleContext, type AlignedExample } from './alignExample';
 import { listSlots } from './editExample';
 import { isSlot, type Example } from './examples';
@@ -19,6 +22,9 @@ import type { Random } from './random';
 const STRANGER_PROBABILITY = 0.06;
 const OTHER_PRESETS_PROBABILITY = 0.25;
 const LOWER_CASE_PROBABILITY = 0.1;
+const FIRSTS_OF_MONTH_BY_WEEKDAY = ['03', '06', '09', '07', '01', '05', '08'].map(
+  (month) => `2027-${month}-01`,
+);
 
 export interface TrainingRow {
   prompt: string;
@@ -42,6 +48,14 @@ function toLowerCase({ parts, plan }: Example): Example {
   };
 }
 
+/** "Saturday 18" is one day only in a month whose 18th is a Saturday. */
+function chooseToday(example: Example, context: RequestContext): IsoDate {
+  const phrase = listSlots(example, 'D').find(({ text = '' }) => /^\D+ \d\d?$/.test(text))?.text;
+  const isOneDay = (today: IsoDate): boolean =>
+    phrase !== undefined && findMentions(phrase, { ...context, today }).mentions.length === 1;
+  return FIRSTS_OF_MONTH_BY_WEEKDAY.find(isOneDay) ?? context.today;
+}
+
 /** Runs the finder on an example, with a team of its names that sometimes lacks one of them. */
 export function readExample(example: Example, { language, pools, random }: RowSource): AlignedExample {
   const filled = fillSlots(example, pools, random);
@@ -63,7 +77,10 @@ export function readExample(example: Example, { language, pools, random }: RowSo
     .filter((slot) => slot.isPreset)
     .map((slot) => slot.text ?? '');
   const context = createExampleContext(language, team, [...new Set(presetNames)]);
-  return alignExample(random.drawBoolean(LOWER_CASE_PROBABILITY) ? toLowerCase(filled) : filled, context);
+  return alignExample(random.drawBoolean(LOWER_CASE_PROBABILITY) ? toLowerCase(filled) : filled, {
+    ...context,
+    today: chooseToday(filled, context),
+  });
 }
 
 /** Starts the count above 1, so that short rows also train the labels that only long texts reach. */
