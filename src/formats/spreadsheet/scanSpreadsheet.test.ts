@@ -197,3 +197,11 @@ describe('a mutated file gives a refusal, a question or a valid schedule', () =>
     checkFiles(fc.oneof(mutatePart(SHEET_PART), mutatePart('xl/workbook.xml')), 200);
   });
 });
+
+test('reads every name of a long sheet whose name column has no header', () => {
+  const letters = [...'bcdfgklmnp'];
+  const names = letters.flatMap((first) => letters.map((second) => `Jo${first}a Ri${second}o`));
+  const lines = names.map((name, index) => `${index % 2 === 0 ? 'Cook' : 'Waiter'}|${name}|9-5|off`);
+  const { schedule } = readSheet(buildCsv(['||@2027-03-01|@2027-03-02', ...lines].join('\n')));
+  expect(schedule.employees.map(({ name }) => name)).toEqual(names);
+});

@@ -114,6 +114,7 @@ function moveToEvening({ from, to }: WrittenRange): WrittenRange {
 
 /** The hours that `text` spells out, whatever label is beside them. Null when it has none, or says more. */
 export function readHours(text: string, context: ParseContext): Entry | null {
+  if (!/\p{N}/u.test(text)) return null;
   const converted = readConvertedRange(text, context);
   if (converted) return converted;
   const chart = parseCell(normalizeHours(removeNumberedLabel(text, context)), context);

@@ -115,24 +115,22 @@ function findRepeatedNamePositions(
   namePosition: number,
   reader: CellReader,
 ): number[] {
-  const names = new Set(
-    listPossibleNames(
-      body.map((line) => line[namePosition]),
-      reader,
-    ),
-  );
+  const nameCells = body.map((line) => line[namePosition]);
+  const nameTexts = new Set(nameCells.map((cell) => cell?.text));
+  const repeatsNames = (position: number): boolean => {
+    const repeatedCells = body.map((line) => line[position]).filter((cell) => nameTexts.has(cell?.text));
+    const repeatedCount = listPossibleNames(repeatedCells, reader).length;
+    return repeatedCount > 0 && repeatedCount * 2 >= listPossibleNames(nameCells, reader).length;
+  };
   return [...(band[0] ?? []).keys()].filter((position) => {
     if (position <= namePosition || dayLines.some((line) => line[position])) return false;
-    const repeatedNames = new Set(
-      body.map((line) => line[position]?.text ?? '').filter((text) => names.has(text)),
-    );
     const repeatsHeader = band.some(
       (line) =>
         line[position] &&
         line[position] !== line[namePosition] &&
         line[position].text === line[namePosition]?.text,
     );
-    return repeatsHeader || repeatedNames.size * 2 >= Math.max(names.size, 1);
+    return repeatsHeader || repeatsNames(position);
   });
 }
 

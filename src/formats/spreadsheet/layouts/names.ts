@@ -15,6 +15,8 @@ export interface NameCandidate {
 }
 
 const NAME_ROLES: readonly (HeaderRole | undefined)[] = ['name', 'firstName', 'surname'];
+/** Judging a text as a name runs every cell parser, and the first lines already show where the names are. */
+const SAMPLE_LINE_COUNT = 60;
 
 export function isNameRole(role: HeaderRole | undefined): boolean {
   return NAME_ROLES.includes(role);
@@ -44,7 +46,7 @@ export function findNamePositions(candidates: readonly NameCandidate[], reader: 
     splitWords(text).some((word) => isInVocabulary('names', word, reader.context.languages));
   const ranked = candidates
     .map((candidate) => {
-      const names = listPossibleNames(candidate.cells, reader);
+      const names = listPossibleNames(candidate.cells.slice(0, SAMPLE_LINE_COUNT), reader);
       // Ids and number plates differ only in their numbers.
       const distinctCount = new Set(names.map((name) => name.replace(/\d{3,}/g, ''))).size;
       return { ...candidate, score: distinctCount + names.filter(isKnownName).length };

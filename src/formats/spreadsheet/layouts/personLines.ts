@@ -1,5 +1,4 @@
-import { getLexicon } from '../../../requests/words/lexicon';
-import type { Language } from '../../../schedule/languages';
+import { isShiftName } from '../../../requests/find/presets/scanShiftNames';
 import { toNameKey } from '../../../schedule/names';
 import { type CellReader, hasCodeShape, isAmount, isKnownCode, isKnownEntry } from '../cells/cellReader';
 import { findCodeKey } from '../cells/findCodeKey';
@@ -25,9 +24,9 @@ function isSummary({ labelCells, person, dayCells, hasOnlyAmounts }: BodyLine, r
   if (!person) return labelCells.some(hasTotalWord);
   if (hasTotalWord(person.cell)) return dayCells.length === 0 || areAmounts(dayCells, reader);
   const { text } = person.cell;
-  const isShiftName = (language: Language): boolean =>
-    getLexicon(language).shiftNameByPhrase.has(toWordKey(text));
-  return hasOnlyAmounts && (isKnownCode(text, reader) || reader.context.languages.some(isShiftName));
+  return (
+    hasOnlyAmounts && (isKnownCode(text, reader) || isShiftName(toWordKey(text), reader.context.languages))
+  );
 }
 
 function isLegendHeading({ line }: BodyLine, reader: CellReader): boolean {
@@ -51,9 +50,9 @@ function removeOtherLines(body: readonly BodyLine[], reader: CellReader): (BodyL
       : findCodeKey(text, usedCodes, reader) !== undefined;
     return isKnownCode(text, reader) || isUsedCode;
   };
-  const lastPersonIndex = body
-    .map(({ person, dayCells }) => person !== null && dayCells.length > 0 && !isCode(person))
-    .lastIndexOf(true);
+  const lastPersonIndex = body.findLastIndex(
+    ({ person, dayCells }) => person !== null && dayCells.length > 0 && !isCode(person),
+  );
   let hasPeople = false;
   let isInLegend = false;
   return body.map((bodyLine, index) => {
