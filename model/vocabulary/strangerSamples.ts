@@ -47,8 +47,9 @@ export function listStrangerSamples(example: Example, language: Language, random
     const mark = marks.find((other) => spansOverlap(other, name));
     if (!mark) return [{ features: name.features, isPositive: false }];
     if (mark.label !== strangerLabel) return [];
-    // A part of a name counts only where the whole is not on offer.
-    const isPositive = isSameSpan(name, mark) || !names.some((other) => isSameSpan(other, mark));
-    return [{ features: name.features, isPositive }];
+    const isBestFit = isSameSpan(name, mark) || !names.some((other) => isSameSpan(other, mark));
+    // The given name inside a full name is neither right nor wrong, as the finder prefers the longer span.
+    const isPartOfName = name.start >= mark.start && name.end <= mark.end;
+    return isBestFit || !isPartOfName ? [{ features: name.features, isPositive: isBestFit }] : [];
   });
 }

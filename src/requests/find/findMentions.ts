@@ -1,6 +1,6 @@
 import type { FoundMentions, Mention, RequestContext } from '../mentions';
 import { attachNearbyDayParts, includeArticles, removeUnsupported, shareFrames } from './applyContext';
-import { selectCandidates } from './candidates';
+import { type Candidate, selectCandidates } from './candidates';
 import { detectLanguages } from './detectLanguages';
 import { listChartCandidates } from './listChartCandidates';
 import { parseText } from './parseText';

@@ -16,6 +16,10 @@ export function addScore(candidate: Candidate, score: number): Candidate {
   return { ...candidate, score: candidate.score + score };
 }
 
+export function outscoreCandidate(name: Candidate, rival: Candidate): Candidate {
+  return { ...name, score: Math.max(name.score, rival.score) + HOMONYM_SCORE };
+}
+
 export function shareClause(first: Span, second: Span, chart: Chart): boolean {
   const gap = { start: Math.min(first.end, second.end), end: Math.max(first.start, second.start) };
   return (

@@ -4,7 +4,7 @@ import { isPeriod } from '../pattern';
 import { type Fragment, keepWords } from './fragment';
 
 export function hasMention(
-  cell: Fragment,
+  cell: Pick<Fragment, 'text'>,
   types: readonly Mention['type'][],
   context: RequestContext,
 ): boolean {

@@ -12,7 +12,7 @@ const presets = ['Early', 'Late'].map((name): Preset => ({
 }));
 
 function flattenText(text: string, language: Language = 'en'): string {
-  const context = createRequestContext(language, { team: createTeam(['Ana', 'Ben']), presets });
+  const context = createRequestContext(language, { team: createTeam(['Ana', 'Ben', 'Kim']), presets });
   return flattenTable(text, context).text.replace(/\n+/g, '\n').trim();
 }
 
@@ -46,6 +46,12 @@ describe('a grid', () => {
   test('may have a second header', () => {
     expect(flattenText('\t1/18\t1/19\nAna\t9-5\n\t1/25\t1/26\nAna\toff')).toBe(
       'Ana: 1/18: 9-5\nAna: 1/25: off',
+    );
+  });
+
+  test('has its codes replaced by their meanings in the legend', () => {
+    expect(flattenText('\t1/18\t1/19\nAna\tF\t×\nF = 6.30-14, × = off')).toBe(
+      'Ana: 1/18: 6.30-14, 1/19: off',
     );
   });
 
@@ -83,6 +89,9 @@ test.each([
   'Off: Ana Ben\nMon 9-5 Ana\nTue 9-5 Ben',
   'Zoe Mon Tue\nAna Wed 9-5\nBen Thu 9-5',
   'Mon, Tue, Wed\nAna, Ben, Zoe, 9-5\nAna, Ben, Zoe, break',
+  'Zoe|Mon|Tue\nMax|Wed|Thu',
+  'Kim|Early|Late\nAna|Late|Early',
+  'Sat: Ana 4-12; Ben 7-15\nSun: Ana 5-11; Ben off; Kim 7-14',
   'Zoe|Early|Late\nAna|Late|Early',
 ])('leaves %j as it is', (text) => {
   expect(flattenText(text)).toBe(text);

@@ -11,6 +11,7 @@ import {
   trimFragment,
 } from './fragment';
 import { isDayHeader, readGridHeader } from './gridHeader';
+import { blankLegend, expandCode, type Legend, readLegend } from './legend';
 import { readRecordHeader } from './recordHeader';
 
 const MIN_COLUMN_COUNT = 3;
@@ -61,7 +62,8 @@ function hasBareCells(rows: readonly Fragment[][], context: RequestContext): boo
 }
 
 /** True when the corner is empty or a listed heading, and no cell of the body is a day or a second person. */
-function isPlainGrid([[corner] = [], ...body]: readonly Fragment[][], context: RequestContext): boolean {
+function isPlainGrid([header = [], ...body]: readonly Fragment[][], context: RequestContext): boolean {
+  const [corner] = header;
   if (hasWords(corner) && !getColumnRole(foldCell(corner))) return false;
   return body.every((row) =>
     row.slice(1).every((cell) => !['day', 'person'].includes(getCellType(cell, context) ?? '')),
@@ -81,11 +83,9 @@ function flattenGrid(
   // Of a row of dates and a row of weekdays, the dates count.
   const isSubheader = nextHeaderIndex === 0 && header.slice(1).some(hasDigits);
   const nextGrid = isSubheader ? [header, ...body.slice(1)] : body.slice(nextHeaderIndex);
-  return [
-    isSubheader ? [] : title,
-    ...body.slice(0, nextHeaderIndex).map(writeRow),
-    ...(flattenGrid(nextGrid, context) ?? []),
-  ];
+  const nextLines = flattenGrid(nextGrid, context) ?? [];
+  const bodyLines = [...body.slice(0, nextHeaderIndex).map(writeRow), ...nextLines];
+  return bodyLines.length > 0 ? [isSubheader ? [] : title, ...bodyLines] : undefined;
 }
 
 function flattenRecords(
@@ -101,6 +101,7 @@ function flattenRecords(
 function flattenBlock(
   lines: readonly Fragment[],
   delimiter: Delimiter,
+  legend: Legend,
   context: RequestContext,
 ): Fragment[][] | undefined {
   const [firstRow = [], ...otherRows] = splitRows(lines, delimiter);
@@ -118,16 +119,20 @@ function flattenBlock(
   if (header.length < MIN_COLUMN_COUNT || body.length < (delimiter.isLoose ? MIN_LOOSE_ROW_COUNT : 1))
     return undefined;
 
-  const rows = [header, ...body];
+  const rows = [header, ...body.map((row) => row.map((cell) => expandCode(cell, legend)))];
   const mayBeGrid = !delimiter.isLoose || (isDayHeader(header, context) && isPlainGrid(rows, context));
   const flattened =
     (mayBeGrid ? flattenGrid(rows, context) : undefined) ?? flattenRecords(rows, delimiter, context);
   return flattened && (!delimiter.isLoose || hasBareCells(body, context)) ? flattened : undefined;
 }
 
-function flattenFirstTable(lines: readonly Fragment[], context: RequestContext): Fragment[][] | undefined {
+function flattenFirstTable(
+  lines: readonly Fragment[],
+  legend: Legend,
+  context: RequestContext,
+): Fragment[][] | undefined {
   for (const delimiter of DELIMITERS) {
-    const flattened = flattenBlock(lines, delimiter, context);
+    const flattened = flattenBlock(lines, delimiter, legend, context);
     if (flattened) return flattened;
   }
   return undefined;
@@ -139,14 +144,16 @@ function flattenFirstTable(lines: readonly Fragment[], context: RequestContext):
  */
 export function flattenTable(text: string, context: RequestContext): FlattenedText {
   const lines = splitFragment({ text, start: 0, end: text.length }, /\n/g);
-  const newLines: Fragment[][] = [];
-  while (newLines.length < lines.length) {
-    const remainingLines = lines.slice(newLines.length);
-    newLines.push(...(flattenFirstTable(remainingLines, context) ?? [remainingLines.slice(0, 1)]));
+  const legend = readLegend(text, context);
+  // By line index, and undefined for a line outside a table.
+  const tableLines: (Fragment[] | undefined)[] = [];
+  while (tableLines.length < lines.length) {
+    tableLines.push(...(flattenFirstTable(lines.slice(tableLines.length), legend, context) ?? [undefined]));
   }
-  const fragments = lines.flatMap(({ end }, index) => [
-    ...(newLines[index] ?? []),
-    { text: text.charAt(end), start: end, end: end + 1 },
+  const hasTable = tableLines.some(Boolean);
+  const fragments = lines.flatMap((line, index) => [
+    ...(tableLines[index] ?? [hasTable ? blankLegend(line, legend) : line]),
+    { text: text.charAt(line.end), start: line.end, end: line.end + 1 },
   ]);
   return {
     text: fragments.map((fragment) => fragment.text).join(''),

@@ -26,9 +26,10 @@ function listHeadingCells(header: readonly Fragment[]): Fragment[] {
 
 /** False for the first cell of a row: "Ana | Mon | Tue", "Mon | Ana | Ben". */
 function isCorner(cell: Fragment, context: RequestContext): boolean {
+  if (hasMention(cell, ['person'], context)) return false;
   return (
     getColumnRole(foldCell(cell)) !== undefined ||
-    (!hasMention(cell, ['person', 'preset', 'hours'], context) && getCellType(cell, context) !== 'day')
+    (!hasMention(cell, ['preset', 'hours'], context) && getCellType(cell, context) !== 'day')
   );
 }
 
@@ -43,7 +44,8 @@ function readHeadings(header: readonly Fragment[], context: RequestContext): Hea
 
   const isShift = (cell: Fragment): boolean =>
     context.presets.some(({ name }) => foldText(name).folded === foldCell(cell)) ||
-    hasMention(cell, ['preset', 'hours'], context);
+    (hasMention(cell, ['preset', 'hours'], context) &&
+      !hasMention(cell, ['person', 'stranger', 'day'], context));
   // "Zoe | Early | Late" is a stranger's row.
   const isDayColumn = !hasWords(corner) || getColumnRole(foldCell(corner)) === 'day';
   return isDayColumn && cells.every(isShift) ? { type: 'shift', cells } : undefined;

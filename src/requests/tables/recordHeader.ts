@@ -77,7 +77,11 @@ export function readRecordHeader(
 ): RowWriter | undefined {
   const listedRoles = header.map((cell) => getColumnRole(foldCell(cell)));
   if (listedRoles.filter(Boolean).length < minListedHeadingCount || header.some(hasDigits)) return undefined;
-  if (header.some((cell, index) => !listedRoles[index] && hasMention(cell, ['person', 'day'], context)))
+  if (
+    header.some((cell, index) =>
+      hasMention(cell, listedRoles[index] ? ['person'] : ['person', 'day'], context),
+    )
+  )
     return undefined;
   // "Lunch" heads the people on that shift when a preset has that name.
   const columns = header.map((heading, index) => {

@@ -142,6 +142,7 @@ test.each<Case>([
   ['en', ['Ana', 'Jan'], 'Monday Ana 9-17, Jan 10-18', '01-18, Ana, 09:00-17:00, Jan, 10:00-18:00'],
   ['de', ['Uta', 'Jan'], 'Uta Mo 8-16, Jan 9-17', 'Uta, 01-18, 08:00-16:00, Jan, 09:00-17:00'],
   ['de', ['Uta', 'Jan'], 'Uta und Jan morgen', 'Uta, Jan, 01-14'],
+  ['fr', ['Avril'], 'Donne sa journée à Avril le 3', 'Avril, 02-03'],
   ['ko', ['카이'], '내일이랑', '01-14'],
   ['zh', ['佳琪'], '假期结束', ''],
   ['ja', ['さくら'], 'さくらんぼ', ''],

@@ -23,6 +23,7 @@ test.each<[Language, string, string, string]>([
   ['hi', 'राहुल', 'कल अमित सैनी की छुट्टी है', 'अमित सैनी'],
   ['ko', '민수', '내일 철수는 휴무', '철수'],
   ['zh', '张伟', '让刘洋替张伟周五的班', '刘洋'],
+  ['zh', '张伟', '我从商场借了个保安叫雷刚，张伟也来', '雷刚'],
   ['zh', '王小明', '李小明明天休息', '李小明'],
 ])('%s: with %s on the team, "%s" names the stranger %s', (language, member, text, expected) => {
   expect(findStrangers(language, [member], text).map(({ name }) => name)).toContain(expected);
@@ -54,6 +55,10 @@ test.each<[Language, string, string]>([
   ['ar', 'أحمد', 'أحمد إجازة بكرة بسبب الترميمات'],
 ])('%s: with %s on the team, takes no rare word of "%s" for a stranger', (language, member, text) => {
   expect(findStrangers(language, [member], text)).toEqual([]);
+});
+
+test('finds no stranger in a role that sends a chat message', () => {
+  expect(findStrangers('en', ['Ana'], '18:02 Ana: Friday off?\n18:40 Manager: yes')).toEqual([]);
 });
 
 test('finds no stranger in a word that is a name only in another language', () => {

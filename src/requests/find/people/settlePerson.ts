@@ -1,7 +1,14 @@
 import type { Span } from '../../mentions';
 import { type Candidate, spansOverlap } from '../candidates';
 import type { Chart } from '../chart';
-import { addScore, HOMONYM_SCORE, listOtherDays, type Readings, shareClause } from '../homonymReadings';
+import {
+  addScore,
+  HOMONYM_SCORE,
+  listOtherDays,
+  outscoreCandidate,
+  type Readings,
+  shareClause,
+} from '../homonymReadings';
 
 /** True for the "Mo 11-7" below "Keira 7-3": its line lacks a person, where the lines around it have one. */
 function isListedPerson(
@@ -126,5 +133,7 @@ export function settlePerson(
   if (!mention && name.start === start && name.end === end) return [addScore(name, HOMONYM_SCORE)];
   if (mention?.type !== 'day') return [addScore(name, 0.1)];
   if (name.start > start) return [name];
-  return isPersonMeant(name, overlappingCandidate, readings) ? [addScore(name, HOMONYM_SCORE)] : [];
+  return isPersonMeant(name, overlappingCandidate, readings)
+    ? [outscoreCandidate(name, overlappingCandidate)]
+    : [];
 }

@@ -56,7 +56,9 @@ export function listSpacedNames(scanner: NameScanner, word: Word): UnknownName[]
   if (isOrdinaryWord(scanner, word.text)) {
     // The Spanish "Dale" is a name only in English.
     const isAlsoName = isInVocabulary('names', word.text, languages.slice(0, 1)) && !isLowerCase(word);
-    return isProperNoun || isAlsoName
+    // "Manager:" and "Me:" are the senders of a chat.
+    const isSender = text.folded[word.end] === ':';
+    return (isProperNoun || isAlsoName) && !isSender
       ? [{ start: word.start, end: word.end, score: isProperNoun ? -0.5 : -3 }]
       : [];
   }

@@ -92,6 +92,15 @@ function scoreChineseLetters(scanner: NameScanner, letters: string): number {
   return firstScore + scoreLetters(scanner, rest) - (hasOrdinaryLetter ? 1.5 : 0);
 }
 
+function canStartChineseName(scanner: NameScanner, offset: number): boolean {
+  const letter = scanner.text.folded.charAt(offset);
+  return (
+    scoreLetter(scanner, letter) > 0 ||
+    isInList('surnames', letter, scanner.lexicons) ||
+    isInList('titles', letter, scanner.lexicons)
+  );
+}
+
 /** A Chinese name has up to three characters, often starts with a surname or 小, 老 or 阿, and cuts no frequent word. */
 export function listChineseNames(scanner: NameScanner, word: Word): UnknownName[] {
   const offsets = Array.from(word.text, (_, index) => word.start + index);
@@ -102,20 +111,22 @@ export function listChineseNames(scanner: NameScanner, word: Word): UnknownName[
         isOrdinaryWord(scanner, sliceFolded(scanner, { start: offset - 1, end: offset + 1 })),
       ),
   );
-  const titleStarts = new Set(offsets.filter((offset) => findTitleEnd(scanner, offset) > offset));
+  const isTitleStart = (offset: number): boolean =>
+    offset < word.end && findTitleEnd(scanner, offset) > offset;
 
   const names: UnknownName[] = [];
-  for (const start of offsets) {
+  for (const start of offsets.filter((offset) => canStartChineseName(scanner, offset))) {
     for (const span of listSpansFrom(start, Math.min(word.end, start + MAX_CHINESE_NAME_LENGTH))) {
-      if (span.end > start + 1 || titleStarts.has(span.end)) {
+      const hasTitle = isTitleStart(span.end);
+      if (span.end > start + 1 || hasTitle) {
         const cutPairCount = Number(pairMiddles.has(start)) + Number(pairMiddles.has(span.end));
         names.push({
           ...span,
           score: scoreChineseLetters(scanner, sliceFolded(scanner, span)) - 2 * cutPairCount - 0.5,
         });
       }
-      if (pairMiddles.has(span.end) || titleStarts.has(span.end)) break;
+      if (pairMiddles.has(span.end) || hasTitle) break;
     }
   }
-  return names.filter(({ score }) => score > -2.5);
+  return names.filter(({ score }) => score > -1.5);
 }

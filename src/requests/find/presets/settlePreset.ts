@@ -1,7 +1,14 @@
 import type { Span } from '../../mentions';
 import { type Candidate, spansOverlap } from '../candidates';
 import type { Chart } from '../chart';
-import { addScore, HOMONYM_SCORE, listOtherDays, type Readings, shareClause } from '../homonymReadings';
+import {
+  addScore,
+  HOMONYM_SCORE,
+  listOtherDays,
+  outscoreCandidate,
+  type Readings,
+  shareClause,
+} from '../homonymReadings';
 import { skipSeparators } from '../splitText';
 
 /** True for the items of "lunes mañana, martes tarde". */
@@ -80,8 +87,8 @@ export function settlePreset(
   readings: Readings,
 ): Candidate[] {
   const { chart } = readings;
-  const { mention, start, end, score } = overlappingCandidate;
-  const winner = { ...name, score: Math.max(name.score, score) + HOMONYM_SCORE };
+  const { mention, start, end } = overlappingCandidate;
+  const winner = outscoreCandidate(name, overlappingCandidate);
   const wordStart = chart.listItemsAt('article', start)[0]?.next ?? start;
   const coversCandidate = name.start <= wordStart && name.end >= end;
   // A preset may be named "2nd shift", which is otherwise ignored or a date.

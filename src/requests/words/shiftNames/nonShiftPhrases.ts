@@ -21,10 +21,10 @@ const NON_SHIFT_PHRASES: Record<Language, Phrases> = {
   ru: `тот день, этот день, тот же день, другой день, какой день, эти дни, день рождения, дня рождения, днём рождения,
     доброй ночи, спокойной ночи`,
   tr: `o gün, aynı gün, geç kaldı, geç kalacak, geç geldi, erken çıkacak, erken çıksın, iyi geceler,
-    iyi akşamlar, saat geç, saat erken, dakika geç, dakika erken, dk geç, dk erken, daha geç, daha erken`,
+    iyi akşamlar, saat geç, saat erken, dakika geç, dakika erken, dk geç, dk erken, daha geç, daha erken, erkenden`,
   ar: 'صباح النور, مساء النور, صباح الفل, صباح الورد, ليلة سعيدة',
   hi: 'उस दिन, उसी दिन, इस दिन, किस दिन, किसी दिन, जन्म दिन, वाले दिन, us din, usi din, kis din',
-  ja: '早退, 早め, 早く, 遅刻, 遅れ, 遅く, その日, あの日, この日, 同じ日',
+  ja: '早退, 早め, 早く, 遅刻, 遅れ, 遅く, その日, あの日, この日, 同じ日, 月末締め, 締め切り',
   ko: '마감일, 마감 기한, 오픈일, 오픈 기념',
   zh: '早退, 早点, 晚点, 早安, 晚安',
 };
