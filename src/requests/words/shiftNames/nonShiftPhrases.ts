@@ -7,7 +7,7 @@ const NON_SHIFT_PHRASES: Record<Language, Phrases> = {
     running late, too late, too early, how late, how early, leave(s) early, leaving early, left early, home early,
     finish(es) early, finishing early, stayed late, good night, we close, we open, we're open, we are open,
     doors open, day(s) off, both days, same days, hour(s) early, hour(s) late, hr(s) early, hr(s) late, min(s) early,
-    min(s) late, minutes early, minutes late`,
+    min(s) late, minutes early, minutes late, i am, how long, too long, call me, call her, call him`,
   es: `ese día, aquel día, mismo día, otro día, qué día, esos días, estos días, por día, llega(r) tarde, llegó tarde,
     llegará tarde, muy tarde, tan tarde, demasiado tarde, más temprano, antes de abrir, antes de cerrar`,
   fr: `ce jour(-là), même jour, autre jour, quel jour, par jour, ces jours, à jour, bonne nuit, bonne journée,
