@@ -51,8 +51,10 @@ function toLowerCase({ parts, plan }: Example): Example {
 /** "Saturday 18" is one day only in a month whose 18th is a Saturday. */
 function chooseToday(example: Example, context: RequestContext): IsoDate {
   const phrase = listSlots(example, 'D').find(({ text = '' }) => /^\D+ \d\d?$/.test(text))?.text;
+  if (!phrase) return context.today;
+  // Alone on its line the phrase would be a heading, which is always a date.
   const isOneDay = (today: IsoDate): boolean =>
-    phrase !== undefined && findMentions(phrase, { ...context, today }).mentions.length === 1;
+    findMentions(`${phrase} ok`, { ...context, today }).mentions[0]?.end === phrase.length;
   return FIRSTS_OF_MONTH_BY_WEEKDAY.find(isOneDay) ?? context.today;
 }
 
