@@ -52,6 +52,8 @@ export function listSpacedNames(scanner: NameScanner, word: Word): UnknownName[]
   const isProperNoun =
     word.isCapitalized && !isSentenceStart(text, word.start) && languages[0] !== 'de' && scanner.hasCapitals;
   if (word.text.length < 2 || /\d/.test(text.folded.charAt(word.start - 1))) return [];
+  // Three letters from one character are a ligature such as ﷺ.
+  if (text.starts[word.start] === text.starts[word.start + 2]) return [];
   if (isTitleWord(scanner, word.text) || scanner.team.partsByText.has(word.text)) return [];
   if (isOrdinaryWord(scanner, word.text)) {
     // The Spanish "Dale" is a name only in English.
