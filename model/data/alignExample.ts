@@ -37,7 +37,7 @@ export function createExampleContext(
   };
 }
 
-function renderText({ parts }: Example): { text: string; marks: Mark[] } {
+export function renderText({ parts }: Example): { text: string; marks: Mark[] } {
   let text = '';
   const marks: Mark[] = [];
   for (const part of parts) {

@@ -6,29 +6,16 @@ import { toOriginalSpan } from '../../src/requests/find/splitText';
 import type { Span } from '../../src/requests/mentions';
 import { getLabelType } from '../../src/requests/plan/vocabulary';
 import type { Language } from '../../src/schedule/languages';
-import { createExampleContext } from '../data/alignExample';
-import type { Mark } from '../data/assignMarks';
-import { type Example, isSlot, type Part } from '../data/examples';
+import { createExampleContext, renderText } from '../data/alignExample';
+import type { Example } from '../data/examples';
 import type { Random } from '../data/random';
 import type { Sample } from './logisticRegression';
 
 const LOWER_CASE_PROBABILITY = 0.2;
 
-function joinParts(parts: readonly Part[]): string {
-  return parts.map((part) => (isSlot(part) ? part.text : part)).join('');
-}
-
-function listMarks(parts: readonly Part[]): Mark[] {
-  const getOffset = (index: number): number => joinParts(parts.slice(0, index)).length;
-  return parts.flatMap((part, index) =>
-    isSlot(part) ? [{ ...part, start: getOffset(index), end: getOffset(index + 1) }] : [],
-  );
-}
-
 /** One sample for each possible name in `example`, when one of its people is left off the team. */
 export function listStrangerSamples(example: Example, language: Language, random: Random): Sample[] {
-  const text = joinParts(example.parts);
-  const marks = listMarks(example.parts);
+  const { text, marks } = renderText(example);
   const people = marks.filter(({ label }) => getLabelType(label) === 'P');
   const strangerLabel = people.length > 0 ? random.drawItem(people).label : undefined;
   const team = people
