@@ -10,7 +10,7 @@ from sentencepiece import SentencePieceNormalizer
 # Each concept is written as one private-use character, which the app removes from users' text.
 FIRST_CONCEPT_CODE_POINT = 0xE000
 # A rarer word is replaced by its concepts, because the network would only memorise its few rows.
-MIN_KEPT_WORD_COUNT = 24
+MIN_KEPT_WORD_COUNT = 48
 MAX_UNSPACED_KEY_LENGTH = 8
 
 

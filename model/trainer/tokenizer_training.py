@@ -11,8 +11,8 @@ from sentencepiece.sentencepiece_model_pb2 import ModelProto  # type: ignore[att
 from trainer.glossary import MIN_KEPT_WORD_COUNT, Glossary
 from trainer.vocabulary import BOS_ID, EOS_ID, PAD_ID, PLACEHOLDER, UNKNOWN_ID
 
-SUBWORD_COUNT = 5000
-MIN_CONCEPT_SEQUENCE_COUNT = 4
+SUBWORD_COUNT = 4500
+MIN_CONCEPT_SEQUENCE_COUNT = 8
 CONCEPT_SEQUENCE = re.compile("▁[\ue000-\uf8ff]+")
 
 
