@@ -6,8 +6,9 @@ import type { Finding, RuleName } from './rules/finding';
 import { getRuleRange, listRelatedShifts } from './rules/relatedShifts';
 import { getSeverity } from './rules/severity';
 import type { RuleSettings } from './settings';
-import { listBreaks } from './shifts';
+import { isConfirmedOff, isWork, listBreaks } from './shifts';
 import type { Snapshot } from './snapshot';
+import { intervalsOverlap, toInterval } from './times';
 import type { Employee, Shift, TimedShift } from './types';
 
 export interface CoverCandidate {
@@ -56,6 +57,12 @@ export function rankCoverCandidates(
   const preferredRoleIds = work.roleId === null ? (holder?.roleIds ?? []) : [work.roleId];
   const coveredShifts = [work, ...listBreaks(work, shiftsByEmployee.get(work.employeeId) ?? [])];
 
+  // The rules would reject these people too, at many times the cost.
+  const workInterval = toInterval(work);
+  const isConflict = (shift: Shift): boolean =>
+    shift.date === work.date &&
+    (isWork(shift) ? intervalsOverlap(toInterval(shift), workInterval) : isConfirmedOff(shift));
+
   const evaluateEmployee = (employee: Employee): CoverCandidate => {
     const shifts = listRelatedShifts(shiftsByEmployee.get(employee.id) ?? [], ruleRange);
     const shiftsAfterCover = [
@@ -80,6 +87,7 @@ export function rankCoverCandidates(
 
   return snapshot.employees
     .filter((employee) => !employee.archived && employee !== holder)
+    .filter((employee) => !shiftsByEmployee.get(employee.id)?.some(isConflict))
     .map(evaluateEmployee)
     .filter(({ warnings }) => warnings.every(({ rule }) => getSeverity(rule, 'manual') === 'warning'))
     .sort(
