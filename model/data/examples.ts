@@ -50,6 +50,7 @@ export function parseExample(row: string): Example {
   const [request = '', steps = ''] = row.split(' => ');
   const parts = request
     .replaceAll('\\n', '\n')
+    .replaceAll('\\t', '\t')
     .split(SLOT_NOTATION)
     .map((part, index) => (index % 2 === 1 ? parseSlot(part) : part));
   const plan = steps === 'none' ? [] : steps.split(' ; ').map((step) => step.split(' '));
