@@ -41,6 +41,14 @@ test('a sheet that is no longer requested is dropped', () => {
   expect(sheets).toEqual([]);
 });
 
+test('nothing is preloaded into a frame that shows a sheet', () => {
+  const state = runActions([
+    { type: 'open', element: PICKER },
+    { type: 'requestPreloads', frameIndex: 0, elements: [FORM] },
+  ]);
+  expect(finishPreloading(state).sheets).toEqual(state.sheets);
+});
+
 test('closeAll keeps preloaded sheets', () => {
   const { sheets } = runActions([{ type: 'open', element: PICKER }, { type: 'closeAll' }], preloadForm());
   expect(sheets.map(({ phase }) => phase)).toEqual(['preloaded', 'closing']);

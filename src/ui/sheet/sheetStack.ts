@@ -100,10 +100,13 @@ function requestPreloads(
   return { ...state, preloadRequests, sheets };
 }
 
-/** Mounts one frame or one sheet, so that a tap waits for one at most. */
+/** Mounts one frame, or one sheet that the next tap can open, so that a tap waits for one at most. */
 function preloadNext(state: StackState): StackState {
+  const nextFrameIndex = getTopmostIndex(state) + 1;
   const request = state.preloadRequests.find(
-    (candidate) => !state.sheets.some((sheet) => isSamePlacement(sheet, candidate)),
+    (candidate) =>
+      candidate.frameIndex === nextFrameIndex &&
+      !state.sheets.some((sheet) => isSamePlacement(sheet, candidate)),
   );
   if (request && request.frameIndex < state.frameCount)
     return addSheet(state, { ...request, phase: 'preloaded' });
