@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { ShiftFormValues } from '../../schedule/edits/shiftEdits';
@@ -16,7 +16,7 @@ import { RoleField } from '../shared/RoleField';
 import { StatusField } from '../shared/StatusField';
 import { useValueAtOpening } from '../shared/useValueAtOpening';
 import { QuickHoursChip } from './QuickHoursChip';
-import { listQuickHours } from './useQuickHours';
+import { listQuickHours, type QuickHours } from './useQuickHours';
 
 /** The times are kept while the kind is Off, so that switching back restores them. */
 export type EntryValues = ShiftFormValues & TimeRange & { breakRange: TimeRange | null };
@@ -31,6 +31,22 @@ interface EntryFieldsProps {
   /** For a request's line, where a null `employeeId` is this person to create and not an open shift. */
   newEmployeeName?: string;
 }
+
+interface HoursOptionProps extends Pick<EntryFieldsProps, 'onChange'> {
+  hours: QuickHours;
+  isSelected: boolean;
+}
+
+const HoursOption = memo(function HoursOption({ hours, isSelected, onChange }: HoursOptionProps): ReactNode {
+  const { start, end, breakRange } = hours;
+  return (
+    <QuickHoursChip
+      hours={hours}
+      isSelected={isSelected}
+      onPress={() => onChange({ start, end, breakRange })}
+    />
+  );
+});
 
 export function EntryFields({
   values,
@@ -79,11 +95,11 @@ export function EntryFields({
       {values.kind === 'work' && quickHours.length > 0 && (
         <ChipGroup>
           {quickHours.map((hours) => (
-            <QuickHoursChip
+            <HoursOption
               key={hours.key}
               hours={hours}
               isSelected={hasSameTimes(hours, values)}
-              onPress={() => onChange({ start: hours.start, end: hours.end, breakRange: hours.breakRange })}
+              onChange={onChange}
             />
           ))}
         </ChipGroup>

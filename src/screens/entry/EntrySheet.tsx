@@ -85,8 +85,11 @@ export function EntrySheet({ initialValues, shift }: EntrySheetProps): ReactNode
     setValues((current) => ({ ...current, ...patch }));
 
   const changeKind = (kind: ShiftKind): void => {
-    const needsOtherHours = (kind === 'break') !== (values.kind === 'break');
-    updateValues({ kind, ...(needsOtherHours && !shift && guessEntryHours(store.getState(), values, kind)) });
+    const state = store.getState();
+    setValues((current) => {
+      const needsOtherHours = !shift && (kind === 'break') !== (current.kind === 'break');
+      return { ...current, kind, ...(needsOtherHours && guessEntryHours(state, current, kind)) };
+    });
   };
 
   const confirmNextDayEnd = async (): Promise<boolean> => {
