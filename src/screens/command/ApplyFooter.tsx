@@ -17,6 +17,9 @@ import { Text } from '../../ui/Text';
 import { useSingleFlight } from '../../ui/useSingleFlight';
 import { useRunThunk } from '../shared/useRunThunk';
 
+/** Most requests are applied sooner, and drawing the spinner would delay them. */
+const SPINNER_DELAY_MS = 150;
+
 interface ApplyFooterProps {
   /** Null while the request is being read. */
   parsed: ParsedCommand | null;
@@ -55,8 +58,9 @@ export function ApplyFooter({ parsed, isRevising, discardButton, onRefused }: Ap
 
   const applyAll = useSingleFlight(async () => {
     if (!parsed || isClosing) return;
-    setIsApplying(true);
+    const spinnerTimer = setTimeout(() => setIsApplying(true), SPINNER_DELAY_MS);
     const plan = await runThunk(applyCommand(parsed.command));
+    clearTimeout(spinnerTimer);
     setIsApplying(false);
     if (!plan) return;
     if (plan.errors.length > 0) return onRefused();
