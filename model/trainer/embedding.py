@@ -8,7 +8,7 @@ from trainer.vocabulary import MAX_FEATURE_COUNT, Vocabulary
 
 LABEL_NUMBER_SCALE = 0.6
 # How often a word is shown as its concepts alone, which makes the languages share what they learn.
-FORM_DROPOUT_PROBABILITY = 0.3
+FORM_DROPOUT_PROBABILITY = 0.5
 
 
 def encode_label_numbers(numbers: Tensor, width: int) -> Tensor:
