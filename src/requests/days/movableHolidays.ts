@@ -7,7 +7,11 @@ import { type CalendarContext, findWeekday, splitDate } from './calendar';
 type HolidayRule =
   | { daysAfterEaster: number; isOrthodox?: true }
   /** The first `weekday` on or after `earliest` (`MM-DD`). */
-  | { weekday: Weekday; earliest: string };
+  | { weekday: Weekday; earliest: string }
+  /** The equinox of the year 2000, on the clock of the country that keeps the holiday. */
+  | { equinoxIn2000: string };
+
+const MILLISECONDS_PER_TROPICAL_YEAR = 365.242194 * 86_400_000;
 
 const RULES = {
   fatThursday: { daysAfterEaster: -52 },
@@ -51,6 +55,8 @@ const RULES = {
   secondAdvent: { weekday: 0, earliest: '12-04' },
   thirdAdvent: { weekday: 0, earliest: '12-11' },
   fourthAdvent: { weekday: 0, earliest: '12-18' },
+  vernalEquinoxDay: { equinoxIn2000: '03-20T16:29' },
+  autumnalEquinoxDay: { equinoxIn2000: '09-23T02:13' },
 } satisfies Record<string, HolidayRule>;
 
 export type MovableHoliday = keyof typeof RULES;
@@ -66,6 +72,11 @@ const RULES_BY_REGION: Partial<Record<string, Partial<Record<MovableHoliday, Hol
 
 function getDateInYear(rule: HolidayRule, year: number): IsoDate {
   if ('weekday' in rule) return findWeekday(rule.weekday, `${year}-${rule.earliest}`);
+  if ('equinoxIn2000' in rule) {
+    const time =
+      Date.parse(`2000-${rule.equinoxIn2000}:00Z`) + (year - 2000) * MILLISECONDS_PER_TROPICAL_YEAR;
+    return new Date(time).toISOString().slice(0, 10);
+  }
   const easter = rule.isOrthodox ? orthodoxEaster(year) : gregorianEaster(year);
   return addDays(easter.toString(), rule.daysAfterEaster);
 }

@@ -127,12 +127,22 @@ function isInsideCommonWord(
   return isInVocabulary('commonWords', word.text, languages);
 }
 
+/** The 十分に of 六時十分に does not mean "enough". */
+function startsWithMinutes({ start }: Item, chart: Chart): boolean {
+  return chart.hasItemBefore('clockSuffix', start) && chart.hasItemAt('length', start);
+}
+
 /** The days, times and lengths of a parsed chart that could stand as mentions. */
 export function listChartCandidates(chart: Chart, languages: readonly Language[]): Candidate[] {
   return [
     ...chart
       .listItems('ignored')
-      .filter((item) => !chart.hasItemAt('rangeEnd', item.next) && !startsInsideWeekday(item, chart))
+      .filter(
+        (item) =>
+          !chart.hasItemAt('rangeEnd', item.next) &&
+          !startsInsideWeekday(item, chart) &&
+          !startsWithMinutes(item, chart),
+      )
       .map((item) => createCandidate(item, null, 0.7)),
     ...chart.listItems('day').flatMap((item) => listDayCandidates(item, chart)),
     ...chart.listItems('dayWithPart').map((item) => createCandidate(item, { type: 'day', ...item.value })),

@@ -3,6 +3,7 @@ import type { Language } from '../../schedule/languages';
 import type { CalendarContext } from '../days/calendar';
 import { isMonthFirst } from '../days/regions';
 import { getLexicon } from '../words/lexicon';
+import { APPOSITION_RULES } from './rules/appositionRules';
 import { addListedDates, BARE_NUMBER_RULES } from './rules/bareNumberRules';
 import { COUNTED_REPEAT_RULES } from './rules/countedRepeatRules';
 import { CORRECTION_RULES, FILLER_RULES } from './rules/cueRules';
@@ -58,6 +59,7 @@ const RULES = [
   ...REPEAT_RULES,
   ...COUNTED_REPEAT_RULES,
   ...RANGE_RULES,
+  ...APPOSITION_RULES,
   ...BARE_NUMBER_RULES,
   ...DEPENDENT_DAY_RULES,
   ...DAY_PART_RULES,

@@ -15,9 +15,14 @@ const SPACED_DATE = new RegExp(
 );
 const ROMAN_MONTHS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x', 'xi', 'xii'];
 const ROMAN_DATE = /(?<![\d:.-])(\d\d?)(\. ?|[/ -])([ivx]{1,4})\b(?:(?:\. ?|[/ -])(20\d\d)\b|\2(2[5-9])\b)?/g;
-/** "R9.3.14": the Japanese era Reiwa, whose first year is 2019. */
-const REIWA_DATE = /\br(\d\d?)([./])(\d\d?)\2(\d\d?)(?!\d)/g;
-const REIWA_YEAR_OFFSET = 2018;
+/** "1º/3", "1er/03/2027" */
+const ORDINAL_DATE = /\b1(?:\.?[o°]|er|ro)\/\d\d?(?:\/(?:20)?\d\d)?(?![\do°])/g;
+const ERA_DATES = [
+  // "R9.3.14": the Japanese era Reiwa
+  { pattern: /(?:\br|令和?)(\d\d?)([./-])(\d\d?)\2(\d\d?)(?!\d)/g, yearOffset: 2018 },
+  // "116/3/14": the Minguo calendar of Taiwan
+  { pattern: /(?:民[国國]|(?<![\d./]))(1[12]\d)([./])(\d\d?)\2(\d\d?)(?!\.?\d)/g, yearOffset: 1911 },
+];
 
 /** Takes the region's order of day and month, or the other order when only that gives a date. */
 export function readDate(parts: readonly string[], isMonthFirst: boolean): SpokenDate | undefined {
@@ -46,12 +51,14 @@ function addRomanDates(chart: Chart): void {
   }
 }
 
-function addReiwaDates(chart: Chart): void {
-  for (const { 0: text, 1: year, 3: month = '', 4: day = '', index } of chart.text.folded.matchAll(
-    REIWA_DATE,
-  )) {
-    const date = readDate([String(REIWA_YEAR_OFFSET + Number(year)), month, day], true);
-    if (date) chart.addItem('date', { start: index, end: index + text.length, value: date });
+function addEraDates(chart: Chart): void {
+  for (const { pattern, yearOffset } of ERA_DATES) {
+    for (const { 0: text, 1: year, 3: month = '', 4: day = '', index } of chart.text.folded.matchAll(
+      pattern,
+    )) {
+      const date = readDate([String(yearOffset + Number(year)), month, day], true);
+      if (date) chart.addItem('date', { start: index, end: index + text.length, value: date });
+    }
   }
 }
 
@@ -67,6 +74,10 @@ export function scanDates(chart: Chart, isMonthFirst: boolean): void {
     const next = chart.listItemsAt('dot', end)[0]?.next;
     if (date) chart.addItem('date', { start: index, end, next, value: date, score: -0.9 });
   }
+  for (const { 0: text, index } of chart.text.folded.matchAll(ORDINAL_DATE)) {
+    const date = readDate(text.split(/\D+/), false);
+    if (date) chart.addItem('date', { start: index, end: index + text.length, value: date });
+  }
   addRomanDates(chart);
-  addReiwaDates(chart);
+  addEraDates(chart);
 }

@@ -10,6 +10,8 @@ const MIN_CHAT_LINE_COUNT = 3;
 const KAKAO_TIMESTAMP = /^(\d{4}[년.] \d+[월.] \d+[일.] )?오[전후] \d\d?:\d\d(?=, [^\n:]{1,20} : )/gm;
 /** "22:00-06:00 (+1)" */
 const NEXT_DAY_MARK = /(?<=\d\d ?|[ap]m ?)(\(\+1\)|\+1(?=[,;\n]|$))/g;
+/** "17:00 UTC+1" */
+const TIME_ZONE_OFFSET = /(?<=utc|gmt)(\+\d\d?(:[034][05])?|-\d(?![\d:.]| ?[ap]m))/g;
 const PHONE_NUMBER = new RegExp(
   [
     /\b0\d(?:[ .]\d\d){4}\b/, // 06 12 14 18 20
@@ -39,6 +41,7 @@ export function scanNoise(chart: Chart): void {
     ...folded.matchAll(KAKAO_TIMESTAMP),
     ...listMessageTimes(folded),
     ...folded.matchAll(NEXT_DAY_MARK),
+    ...folded.matchAll(TIME_ZONE_OFFSET),
     ...folded.matchAll(PHONE_NUMBER),
   ];
   for (const { 0: digits, index } of matches) {

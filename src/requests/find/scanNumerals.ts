@@ -12,6 +12,7 @@ const NUMERAL = new RegExp(
   [
     /\d{4}-\d\d?-\d\d?(?!\d)/, // 2027-03-14
     /\d\d?-\d\d?-(?:20\d\d|2[5-9])(?![:-]?\d)/, // 14-03-27
+    /2[5-9]-[01]\d-[0-3]\d(?![:-]?\d)/, // 27-03-14
     /(?<=(?<![\d/])\d\d?-)\d\d?(?=\/\d\d?-\d\d?(?![\d/]))/, // the 1 of 9-1/5-9
     /(?<=\dh)\d\d(?=\/)/, // the 30 of 16h30/21h
     /\d\d?\/\d\d?(?=:\d\d?:\d\d)/, // the date of 1/19:13:00
@@ -65,7 +66,9 @@ function addDottedNumeral(chart: Chart, span: Span, parts: string[], conventions
   const clock = parts.length === 2 ? readClock(first, second) : null;
   if (clock) chart.addItem('clock', { ...span, value: clock, score: clock.minute % 5 === 0 ? 0 : -1 });
   if (parts.length === 2) {
-    chart.addItem('quantity', { ...span, value: Number(`${first}.${second}`), score: -0.1 });
+    // "6.25 hrs" is a length, but "6.30 hrs" is a time.
+    const score = second === '25' ? 0 : -0.1;
+    chart.addItem('quantity', { ...span, value: Number(`${first}.${second}`), score });
   }
 
   const date = readDate(parts, conventions.isMonthFirst);
@@ -124,7 +127,7 @@ function addSlashedNumeral(chart: Chart, span: Span, parts: string[], { isMonthF
 
 /** Where the year comes first, "27.03.14" is 14 March 2027. */
 function expandLeadingYear(numeral: string, { language }: Conventions): string {
-  return YEAR_FIRST_LANGUAGES.includes(language) && /^[23]\d([./])\d\d?\1\d\d?$/.test(numeral)
+  return YEAR_FIRST_LANGUAGES.includes(language) && /^[23]\d([./-])\d\d?\1\d\d?$/.test(numeral)
     ? `20${numeral}`
     : numeral;
 }

@@ -103,7 +103,7 @@ function isShadowed(
   // "9am" in a German text
   if (category === 'trailingDayPart' && followsDigit && phrase.length > 1) return false;
   // "PM5:00" in a text that is too short to be recognised as Japanese
-  if (category === 'dayPart' && /^[ap]m$/.test(phrase)) return false;
+  if (category === 'dayPart' && /^[ap]\.?m$/.test(phrase)) return false;
   // "Tu" and "Do" are weekdays only in a text that is mainly English or German.
   if (category === 'weekday' && /^[a-z]{2}$/.test(phrase)) return true;
   const yieldsToCommonWord =

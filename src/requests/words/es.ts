@@ -7,24 +7,29 @@ export const es: WordTable = {
         0,
         `cero, cero cero | uno, una | dos | tres | cuatro |
         cinco, sinco, cero cinco | seis | siete | ocho | nueve, nuebe |
-        diez, dies | once | doce, dose | trece | catorce | quince | dieciséis | diecisiete | dieciocho |
-        diecinueve`,
+        diez, dies | once | doce, dose | trece | catorce | quince | dieciséis, diesiséis |
+        diecisiete, diesisiete | dieciocho, diesiocho | diecinueve, diesinueve`,
       ),
       ...numberGroups(
         21,
         `veintiuno, veintiuna, veintiún | veintidós | veintitrés | veinticuatro | veinticinco |
         veintiséis | veintisiete | veintiocho | veintinueve`,
       ),
+      31: 'treintaiuno, treintaiún, treintayuno',
     },
     tens: numberGroups(
       20,
-      'veinte | treinta | cuarenta | cincuenta | sesenta | setenta | ochenta | noventa',
+      'veinte, veinti, venti | treinta | cuarenta | cincuenta | sesenta | setenta | ochenta | noventa',
       10,
     ),
     ordinal: { 1: 'primero?' },
     position: {
-      ...numberGroups(1, 'primer(a) | segundo, segunda | tercer(o), tercera | cuarto, cuarta | quinto'),
-      '-1': 'último, última',
+      ...numberGroups(
+        1,
+        `primer(a) | segundo, segunda | tercer(o), tercera | cuarto, cuarta | quinto |
+        sexto | séptimo | octavo | noveno | décimo`,
+      ),
+      '-1': 'último, última, últ.',
       '-2': 'penúltimo, penúltima, anteúltimo, anteúltima',
     },
     quantity: {
@@ -47,7 +52,7 @@ export const es: WordTable = {
     ),
     month: numberGroups(
       1,
-      `enero, ene. | febrero, feb. | marzo, mar.?, mzo. | abril, abr. | mayo, may.? | junio, jun. |
+      `enero, ene. | febrero, feb. | marzo, mar.?, mzo., mrz. | abril, abr. | mayo, may.? | junio, jun. |
       julio, jul. | agosto, ago. | septiembre, setiembre, sep., sept., set.? | octubre, oct. |
       noviembre, nov. | diciembre, dic.`,
     ),
@@ -65,18 +70,20 @@ export const es: WordTable = {
       '06-23': 'noche de san juan',
       '06-24': 'día de san juan, sant joan',
       '07-25': 'día de santiago apóstol',
-      '10-12': 'día del pilar, día de la hispanidad, día de la raza',
+      '10-12': `día del pilar, día de la hispanidad, día de la raza,
+      (día de la) fiesta nacional de españa, fiesta del pilar`,
       '10-31': 'noche de brujas',
       '11-01': '(día de) todos los santos',
-      '11-02': 'día de (los) muertos',
+      '11-02': 'día de (los) muertos, día de (los) (fieles) difuntos',
       '12-06': 'día de la constitución',
-      '12-08': 'día de la inmaculada (concepción)',
+      '12-08': 'día de la inmaculada (concepción), la inmaculada (concepción), (día de) la purísima',
       '12-12': 'día de la virgen de guadalupe',
       '12-24': 'noche-buena, víspera de navidad',
       '12-25': '(día de) navidad',
       '12-26': 'día de san esteban, sant esteve',
       '12-28': 'día de los (santos) inocentes',
-      '12-31': 'noche-vieja, fin de año, víspera de año nuevo, año viejo',
+      '12-31': 'noche-vieja, fin de año, víspera de año nuevo, año viejo, día de san silvestre',
+      '08-15': 'día de la asunción, (día de la) virgen de agosto',
     },
     dayOffset: {
       0: '(día de) hoy, oy, hoy mismo, hoy día',
@@ -107,7 +114,7 @@ export const es: WordTable = {
       morning: 'de la mañana, de la madrugada, de la mñn, por la mañana, en la mañana, de la matina',
       midday: 'del medio-día, del día',
       afternoon: 'de la tarde',
-      night: 'de la noche',
+      night: 'de la noche, de la media-noche',
     },
     leadingMinutes: { '-15': '(un) cuarto para, (un) cuarto pa' },
     trailingMinutes: {
@@ -145,7 +152,7 @@ export const es: WordTable = {
     minuteUnit: 'minuto(s), minutito(s), minutico(s), min(s)',
     hourUnit: 'hora(s), horita(s), h, hs, hr(s), ora(s)',
     dayUnit: 'día(s), noches?',
-    workdayUnit: 'día(s) hábil(es), día(s) laborable(s)',
+    workdayUnit: 'día(s) hábil(es), día(s) laborable(s), día laboral, días laborales',
     weekUnit: 'semana(s), sem.',
     monthUnit: 'mes(es)',
     yearUnit: 'año',
@@ -157,7 +164,7 @@ export const es: WordTable = {
     minutesTo: 'para las, para la, pa las',
     plusMinutes: 'y, con',
     minusMinutes: 'menos',
-    ordinalSuffix: 'º?, °, .º, ro, ero, er, do?, .er, to?',
+    ordinalSuffix: 'º?, °, .º, ro, ero, er, do?, .er, to?, mo?, vo?, no?',
     datePrefix: 'día(s)',
     weekend: 'fin de semana, finde, fin de sem., fds',
     weekends: 'fines de semana, findes',
@@ -171,8 +178,8 @@ export const es: WordTable = {
       cada dos semanas, cada 2 semanas`,
     this: 'este, esta, presente',
     trailingThis: 'en curso, actual',
-    next: '(este) próximo(s), (esta) próxima(s), próx., siguiente(s)',
-    trailingNext: 'que viene(n), q viene, que entra, próximo, próxima, entrante, siguiente',
+    next: '(este) próximo(s), (esta) próxima(s), próx., siguiente(s), sig.',
+    trailingNext: 'que viene(n), q viene, que entra, próximo, próxima, entrante, siguiente, q entra',
     previous: 'pasado, pasada',
     trailingPrevious: 'pasado, pasada, anterior',
     whole: 'todo, toda',
@@ -180,9 +187,9 @@ export const es: WordTable = {
     rest: 'resto, lo que queda, lo que resta',
     weekOf: 'semana del',
     startOf: 'principio(s), inicio(s), comienzo(s), primeros',
-    middleOf: 'mediados',
-    endOf: 'fin, final(es), último de(l)',
-    in: 'en, dentro de, de aquí a',
+    middleOf: 'mediados, mitad',
+    endOf: 'fin, final(es), último de(l), fines de, a últimos de',
+    in: 'en, dentro de, de aquí a, de acá a',
     ago: 'hace',
     after: 'después de(l), siguiente a(l), posterior a(l), de después de(l), que sigue a(l)',
     before: 'antes de(l), anterior a(l), previo a(l), de antes de(l)',
@@ -210,7 +217,8 @@ export const es: WordTable = {
       ayer por la mañana, semana santa, más tarde, ese día, mismo día, ambos días, mismos días, esos días`,
     precision: `sobre, a eso de, eso de, hacia, tipo, como, aprox., aproximadamente,
       alrededor de, cerca de, más o menos, exactamente, justo`,
-    trailingPrecision: 'en punto, aprox., aproximadamente, más o menos, exactamente',
+    trailingPrecision: `en punto, aprox., aproximadamente, más o menos, exactamente, y pico, hora local,
+      hora peninsular, hora del centro`,
     monthNumberLink: 'del, del mes',
     clockMinuteSuffix: 'min?, m?',
     hundred: 'cien(to)',
@@ -235,6 +243,8 @@ export const es: WordTable = {
       para acabar a, para salir a, y termina a, y acaba a, y sale a, que terminan a, que termina a`,
     consecutive: 'seguidos, seguidas, consecutivos, consecutivas, siguientes, que vienen, al hilo',
     everyOther: 'cada dos, cada 2, cada quince días, cada 15 días, cada dos semanas, cada 2 semanas',
+    trailingAfterNext: 'subsiguiente, después del próximo, después de la próxima',
+    countedFrom: 'a partir de, desde, contando desde, contados desde',
   },
   lists: {
     nameParticles: 'de, del, la, los, las, y, el, san',
@@ -242,6 +252,7 @@ export const es: WordTable = {
       licenciada, lic, enfermero, enfermera, profe, ing, enf`,
     shiftWords: 'turno(s), jornada, horario, guardia, de, del, la, el',
     presetEndings: 's, es, o, a, os, as',
+    prefixes: 'venti',
   },
   phoneticRules: { ce: 'se', ci: 'si', j: '', h: '', v: 'b', ll: 'y', qu: 'k' },
 };

@@ -1,5 +1,10 @@
 import { numberGroups, type WordTable } from './wordTable';
 
+/** In Latin letters the ending -ईस of a number is "is" or "ees". */
+function spellRomanized(stem: string): string {
+  return `${stem}is, ${stem}ees`;
+}
+
 export const hi: WordTable = {
   values: {
     number: {
@@ -8,11 +13,15 @@ export const hi: WordTable = {
         `एक, ek, वन | दो, do | तीन, teen, थ्री | चार, char, फ़ोर, chaar | पाँच, पाच, फ़ाइव, paanch, panch |
         छह, छः, सिक्स, छे, छ, छै, chhe, che, chhah, cheh | सात, saat, सेवन | आठ, aath, एट, ath |
         नौ, नौं, नाइन, nau | दस, das, टेन, dus | ग्यारह, gyarah, इलेवन, gyara |
-        बारह, barah, ट्वेल्व, baarah, bara | तेरह, terah | चौदह, chaudah | पंद्रह, पन्द्रह, pandrah | सोलह, solah |
-        सत्रह, सतरह, satrah | अठारह, अट्ठारह, atharah | उन्नीस, unnis, unnees | बीस, bees | इक्कीस, ikkis |
-        बाईस, बाइस, bais | तेईस, तेइस, teis | चौबीस, chaubis | पच्चीस, पचीस, pachchis, pachis |
-        छब्बीस, chhabbis | सत्ताईस, सत्ताइस, sattais | अट्ठाईस, अट्ठाइस, अठाईस, atthais | उनतीस, उन्तीस, untis |
-        तीस, tees, थर्टी | इकतीस, इकत्तीस, iktis`,
+        बारह, barah, ट्वेल्व, baarah, bara | तेरह, terah | चौदह, chauda(h), chodah |
+        पंद्रह, पन्द्रह, पंदरह, pandra(h), pandarah | सोलह, sola(h) | सत्रह, सतरह, satra(h), satarah |
+        अठारह, अट्ठारह, अठ्ठारह, at(t)hara(h) | उन्नीस, ${spellRomanized('unn')} | बीस, bees |
+        इक्कीस, ${spellRomanized('ik(k)')} | बाईस, बाइस, ${spellRomanized('ba(a)')} | तेईस, तेइस, teis, teyis |
+        चौबीस, ${spellRomanized('chaub')} | पच्चीस, पचीस, ${spellRomanized('pa(c)ch')}, ${spellRomanized('pachch')} |
+        छब्बीस, ${spellRomanized('ch(h)abb')} | सत्ताईस, सत्ताइस, ${spellRomanized('sat(t)a')} |
+        अट्ठाईस, अट्ठाइस, अठाईस, अठाइस, अठ्ठाईस, ${spellRomanized('at(t)ha')} |
+        उनतीस, उन्तीस, उनत्तीस, ${spellRomanized('un(at)t')} | तीस, tees, थर्टी |
+        इकतीस, इकत्तीस, ${spellRomanized('ik(at)t')}`,
       ),
       ...numberGroups(
         32,
@@ -59,7 +68,7 @@ export const hi: WordTable = {
     ),
     month: numberGroups(
       1,
-      `जन.?, जनवरी, janvari | फ़र.?, फ़रवरी, farvari | मार्च | अप्रैल, अप्रेल | मई | जून | जुल.?, जुलाई |
+      `जन.?, जनवरी, janvari | फ़र.?, फ़रवरी, फ़ेब्रुअरी, farvari | मार्च | अप्रैल, अप्रेल | मई | जून | जुल.?, जुलाई |
       अग.?, अगस्त, agast | सित.?, सितंबर, सितम्बर | अक्टू., अक्तू., अक्टूबर, अक्तूबर | नव.?, नवंबर, नवम्बर |
       दिस.?, दिसंबर, दिसम्बर`,
     ),
@@ -97,17 +106,20 @@ export const hi: WordTable = {
       night: 'रात (को), रात में, रात्रि, raat (ko), rat',
     },
     trailingDayPart: {
-      morning: 'सुबह, subah',
+      morning: 'सुबह, subah, प्रातः',
       midday: 'दोपहर',
-      evening: 'शाम, shaam',
-      night: 'रात, raat',
-      am: 'एएम, ए एम, पूर्वाह्न',
-      pm: 'पीएम, पी एम, अपराह्न',
+      evening: 'शाम, shaam, सायं',
+      night: 'रात, raat, रात्रि',
+      am: 'एएम, ए एम, पूर्वाह्न, ए.एम.',
+      pm: 'पीएम, पी एम, अपराह्न, पी.एम.',
     },
     namedHour: { 1.25: 'सवा, sawa', 1.5: 'डेढ़, dedh, derh', 2.5: 'ढाई, अढ़ाई, dhai, dhaai', 12.75: 'पौन' },
     length: { 60: 'घंटा भर, घंटे भर, ghanta bhar' },
     dayCount: { 7: 'हफ़्ते भर, हफ़्ता भर, hafte bhar, hafta bhar', 14: '(एक) पखवाड़ा, (एक) पखवाड़े' },
-    trailingDayOffset: { 1: 'के अगले दिन, ke agle din', '-1': 'के पिछले दिन, की पूर्व संध्या, ke pichle din' },
+    trailingDayOffset: {
+      1: 'के अगले दिन, ke agle din, के बाद वाले दिन',
+      '-1': 'के पिछले दिन, की पूर्व संध्या, ke pichle din',
+    },
     movableHoliday: { goodFriday: 'गुड फ्राइडे', easter: 'ईस्टर' },
     dependentDayOffset: {
       1: '(उसके) अगले दिन, (uske) agle din, अगली रात, अगली सुबह',
@@ -123,7 +135,7 @@ export const hi: WordTable = {
     weekUnit: 'हफ़्ता, हफ़्ते, हफ़्तों, सप्ताह, वीक, hafta, hafte, hafton, saptah',
     monthUnit: 'महीना, महीने, माह, mahina, mahine',
     yearUnit: 'साल, वर्ष, saal, सन्, सन',
-    noon: 'दोपहर?, dopahar?',
+    noon: 'दोपहर?, dopahar?, मध्याह्न',
     midnight: 'आधी रात, मध्यरात्रि, aadhi raat, adhi raat, मध्य रात्रि',
     clockSuffix: 'बजे, बजा, baje, bje, bajey',
     plusMinutes: 'बजकर, बज कर, बजके, बज के, bajkar, bajke',
@@ -150,7 +162,7 @@ export const hi: WordTable = {
     possessive: 'के, की, का, में, को, ke, ki, ka, me, mein, ko, वाले, wale',
     and: 'और, व, तथा, एवं, aur',
     to: 'से, टू, se, sey',
-    through: 'से लेकर, से ले कर, se lekar, se leke',
+    through: 'से लेकर, से ले कर, se lekar, se leke, से ले-के',
     rangeEnd: 'तक, tak, tk',
     trailingBetween: 'के बीच, ke beech',
     trailingTimeCue: 'से, तक, पर, पे, se, tak, pe, par',
@@ -176,6 +188,8 @@ export const hi: WordTable = {
     trailingNightOf: 'की दरमियानी, की दरम्यानी, ki darmiyani',
     consecutive: 'लगातार, lagatar, lagataar',
     trailingEndingAt: 'ख़त्म होने वाली, khatam hone wali',
+    positionSuffix: 'ले, रे, थे, वें',
+    lastOfMonth: 'मासांत',
   },
   lists: {
     nameSuffixes: 'को, ने, जी',
@@ -183,5 +197,6 @@ export const hi: WordTable = {
     trailingTitles: `जी, भाई, भैया, दीदी, साहब, सर, मैडम, मैम, अंकल, आंटी, काका, बहन, ji, bhai, bhaiya, didi, sahab, saab,
       सिस्टर, चाचा, चचा, चाची, भाभी, मौसी, दादा, दी, भइया, बाबू, बाई, साब, साहिब, बहनजी, भाईसाहब, bhaiyya, bhaisahab, sahib, chacha, kaka, bhabhi, aunty, uncle, mam, sister`,
     shiftWords: 'शिफ़्ट, पाली, ड्यूटी, की, वाली, पारी, pali, wali',
+    suffixes: 'वीं',
   },
 };

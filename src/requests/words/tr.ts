@@ -34,7 +34,7 @@ export const tr: WordTable = {
     ),
     month: numberGroups(
       1,
-      `ocak, oca., ocağ | şubat, şub. | mart, mar.? | nisan, nis. | mayıs, may.? | haziran, haz.? |
+      `ocak, oca., ocağ | şubat, şub. | mart, mrt., mar.? | nisan, nis. | mayıs, may.? | haziran, haz.? |
       temmuz, tem. | ağustos, ağu. | eylül, eyl. | ekim, eki.? | kasım, kas.? | aralık, aralığ, ara.?`,
     ),
     holiday: {
@@ -69,8 +69,8 @@ export const tr: WordTable = {
       night: 'bu gece',
     },
     dayPart: {
-      morning: 'sabah, sabahı, sabahları, sabahın, sabahleyin, öğleden önce, sabaha karşı',
-      midday: 'öğlen, öğle, gündüz',
+      morning: 'sabah, sabahı, sabahları, sabahın, sabahleyin, öğleden önce, sabaha karşı, öğleden evvel',
+      midday: 'öğlen, öğle, gündüz, öğlenin',
       afternoon: 'öğleden sonra, akşam-üstü, akşam-üzeri, ikindi',
       evening: 'akşam, akşamı, akşamları, akşamın, akşamleyin',
       night: 'gece, gecesi, geceleri, gecenin',
@@ -164,6 +164,9 @@ export const tr: WordTable = {
     consecutive: 'üst üste, art arda, arka arkaya, peş peşe',
     trailingEveryOther: 'iki haftada bir, 2 haftada bir',
     trailingEndingAt: 'bitecek şekilde, çıkacak şekilde, biten',
+    clockCue: 'sabahın, öğlenin, akşamın, gecenin',
+    trailingMiddleOf: 'ortası',
+    lastOfMonth: 'aysonu',
   },
   lists: {
     prefixes: 'on, yirmi, otuz, kırk, elli',

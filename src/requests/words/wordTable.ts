@@ -89,6 +89,8 @@ export interface WordValues {
   length: number;
   /** Days: "fortnight" */
   dayCount: number;
+  /** Months: "شهرين" */
+  monthCount: number;
 }
 
 /** The categories whose phrases have only a grammatical role. */
@@ -139,6 +141,7 @@ export type Marker =
   | 'datePrefix' // "dia" 14
   | 'dateSuffix' // 14"日"
   | 'dayPrefix' // "يوم" الخميس
+  | 'holidayMark' // 3月21日(日"・祝")
   | 'monthPrefix' // "شهر" 3
   | 'monthSuffix' // 3"月"
   | 'monthNumberLink' // dia 5 "do" 3
@@ -177,11 +180,13 @@ export type Marker =
   | 'rest'
   | 'trailingRest'
   | 'weekOf' // "w/c" 15 March
+  | 'weekendOf' // "Wochenende vom" 16.1.
   | 'weekNumberPrefix' // "KW" 3
   | 'trailingWeekOf'
   | 'startOf'
   | 'trailingStartOf'
   | 'middleOf'
+  | 'trailingMiddleOf'
   | 'endOf'
   | 'trailingEndOf'
   | 'in' // "in" three days
@@ -193,6 +198,7 @@ export type Marker =
   | 'trailingAfter' // クリスマス"の次の"月曜
   | 'trailingBefore' // クリスマス"の前の"月曜
   | 'from' // a week "from" Friday
+  | 'countedFrom' // en una semana "a partir de" hoy
   | 'trailingFrom' // 金曜"から"3日後
   | 'now' // "今"から3日後
   // Connectors

@@ -158,6 +158,10 @@ export function addListedDates(chart: Chart): void {
       return;
     }
     chart.addItem('date', { ...number, value: { day: number.value }, score: -0.3 });
+    // "samedi 18 et dimanche 19"
+    for (const { start, value: weekday } of chart.listItemsBefore('weekday', number.start)) {
+      chart.addItem('date', { ...number, start, value: { day: number.value, weekday }, score: -0.3 });
+    }
   }
   function listNumbersBefore(link: Category, date: Item): Item<number>[] {
     return chart
@@ -168,11 +172,13 @@ export function addListedDates(chart: Chart): void {
     if (chart.hasItemAt('and', number.next)) return true;
     const startsHours =
       chart.hasItemAt('timeLink', number.next) && !chart.text.folded.startsWith(' - ', number.end);
-    return (
-      chart.hasItemBefore('comma', previous.start) &&
-      Boolean(chart.findItem('number', previous)) &&
-      !startsHours
-    );
+    const isThirdItem =
+      chart.hasItemBefore('comma', previous.start) && Boolean(chart.findItem('number', previous));
+    // "3/12,13"
+    const sharesMonth =
+      /^\d\d?\/\d\d?,\d\d?$/.test(chart.text.folded.slice(previous.start, number.end)) &&
+      chart.listItemsAt('time', number.start).every((time) => time.isWeak);
+    return (isThirdItem || sharesMonth) && !startsHours;
   }
 
   // The loop also visits the dates that it adds.

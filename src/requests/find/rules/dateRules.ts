@@ -63,12 +63,14 @@ function readDayAndMonth(
 function readMonthAndDay(month: Item<number>, day: Item<number>, chart: Chart): SpokenDate | null {
   // The Portuguese "dez" (ten) and the Spanish "mar" (Tuesday)
   const isOtherWord = chart.hasItemAt('number', month.start) || chart.hasItemAt('weekday', month.start);
+  const hasSuffix = chart.hasItemBefore('monthSuffix', month.next) && chart.findItem('date', day);
   // In "3 Şubat'ta 11'de" and "29 Oct 9-11" the month has its day already, and a time follows.
   const hasLeadingDay =
     chart.hasItemBefore('date', month.next) &&
     (chart.hasItemAt('trailingTimeCue', day.next) ||
       (chart.hasItemAt('hours', day.start) && !chart.hasItemBefore('hours', month.start)));
-  if ((month.isWeak && isOtherWord) || hasLeadingDay || chart.hasItemBefore('year', day.next)) return null;
+  if ((month.isWeak && isOtherWord && !hasSuffix) || hasLeadingDay || chart.hasItemBefore('year', day.next))
+    return null;
   return checkDate({ day: day.value, month: month.value });
 }
 
@@ -78,6 +80,16 @@ function isOrdinalDot(dot: Item, { text }: Chart): boolean {
   return nextWord
     ? !nextWord.isCapitalized && nextWord.script === 'latin'
     : /[,:\d-]/.test(text.folded.charAt(dot.next));
+}
+
+/** The Turkish "sabahın beşi" is five in the morning, although "beşi" alone is the 5th. */
+function isHourOfDayPart({ start }: Item, chart: Chart): boolean {
+  return chart.listItemsBefore('clockCue', start).some((cue) => chart.findItem('dayPart', cue));
+}
+
+/** True for a month that has no day beside it, and that is no other word. */
+function isLoneMonth({ start, next, isWeak }: Item, chart: Chart): boolean {
+  return !isWeak && !chart.hasItemAt('date', start) && !chart.hasItemBefore('date', next);
 }
 
 export const DATE_RULES: readonly Rule[] = [
@@ -113,6 +125,7 @@ export const DATE_RULES: readonly Rule[] = [
   defineRule('year', ['year', 'yearSuffix'], ([year]) => year.value),
   // "27년", "令和9年", "عام 2027"
   defineRule('year', ['number', 'yearSuffix'], ([year], chart) => readShortYear(year, chart)),
+  defineRule('year', ['ordinal', 'yearSuffix'], ([year], chart) => readShortYear(year, chart)),
   defineRule('year', ['era', 'number', 'yearSuffix'], ([era, year]) => era.value + year.value),
   defineRule('year', ['yearUnit', 'year'], ([, year]) => year.value),
 
@@ -131,7 +144,9 @@ export const DATE_RULES: readonly Rule[] = [
   ),
 
   // "14th", "14日", "14-го числа", "dia 14"
-  defineRule('date', ['ordinal'], ([day]) => checkDate({ day: day.value })),
+  defineRule('date', ['ordinal'], ([day], chart) =>
+    isHourOfDayPart(day, chart) ? null : checkDate({ day: day.value }),
+  ),
   defineRule(
     'date',
     ['number', 'dateSuffix'],
@@ -203,7 +218,7 @@ export const DATE_RULES: readonly Rule[] = [
   // "21 del mes de marzo", "mart ayının 21'i"
   defineRule(
     'date',
-    ['dayNumber', 'of', 'article?', 'monthUnit', 'of', 'month'],
+    ['dayNumber', 'of', 'article?', 'monthUnit', 'of?', 'month'],
     ([day, link, , , , month]) => (link.isWeak ? null : checkDate({ day: day.value, month: month.value })),
   ),
   defineRule('date', ['month', 'monthUnit', 'possessive', 'date'], ([month, , , date]) =>
@@ -218,6 +233,19 @@ export const DATE_RULES: readonly Rule[] = [
     day.isWeak || month.isWeak || chart.hasItemAt('date', month.start)
       ? null
       : checkDate({ day: day.value, month: month.value }),
+  ),
+  // "the 14th in March", "in March, on the 14th"
+  defineRule('date', ['date', 'of', 'month'], ([date, link, month], chart) =>
+    link.isWeak && !date.isWeak && isLoneMonth(month, chart) ? addMonth(date.value, month.value) : null,
+  ),
+  defineRule(
+    'date',
+    ['month', 'comma?', 'on?', 'article?', 'date'],
+    ([month, , , , date], chart) =>
+      date.isWeak || month.isWeak || chart.hasItemBefore('date', month.next)
+        ? null
+        : addMonth(date.value, month.value),
+    { precededBy: 'dayCue', score: -0.1 },
   ),
   // "dia 5 do 3", "пятого ноль третьего", "am fünften dritten"
   defineRule('date', ['date', 'monthNumberLink', 'number'], ([date, , month], chart) =>
@@ -246,7 +274,9 @@ export const DATE_RULES: readonly Rule[] = [
   // "14 Mar 27"
   defineRule('date', ['date', 'slash?', 'of?', 'number'], ([date, , link, number], chart) => {
     const year = link?.isWeak ? null : readShortYear(number, chart);
-    return year && chart.hasItemBefore('month', date.next) ? addYear(date.value, year) : null;
+    const hasCue =
+      chart.hasItemBefore('month', date.next) || chart.hasItemBefore('monthNumberLink', number.start);
+    return year && hasCue ? addYear(date.value, year) : null;
   }),
   // "14 March 2027", "March 14, 2027", "2027年3月14日", "2027. 3. 14.", "14-Mar-27"
   defineRule('date', ['date', 'comma?', 'dateSeparator?', 'year'], ([date, , , year]) =>
@@ -285,7 +315,10 @@ export const DATE_RULES: readonly Rule[] = [
     'date',
     ['dayPrefix', 'date'],
     ([, date], chart) =>
-      date.value.month !== undefined && chart.hasItemAt('ordinal', date.start) ? date.value : null,
+      (date.value.month !== undefined || chart.hasItemAt('dateSuffix', date.next)) &&
+      chart.hasItemAt('ordinal', date.start)
+        ? date.value
+        : null,
     { score: 0.1 },
   ),
   // "dia 14/03"

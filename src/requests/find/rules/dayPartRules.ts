@@ -35,6 +35,16 @@ export const DAY_PART_RULES: readonly Rule[] = [
     ([day, part]) => (/\d$/.test(day.text) ? null : { expression: day.value, dayPart: part.value }),
     { score: ([, part]) => 0.1 + cancelCoverage(part) },
   ),
+  // In "yılbaşı gecesi 20.00" the night belongs to the holiday and not to the time.
+  defineRule(
+    'dayWithPart',
+    ['day'],
+    ([day], chart) => {
+      const [part] = chart.listItemsBefore('dayPart', day.next);
+      return part && chart.findItem('holiday', day) ? { expression: day.value, dayPart: part.value } : null;
+    },
+    { score: 1 },
+  ),
   defineRule('dayWithPart', ['tomorrowPart'], ([part]) => ({
     expression: createRelativeDay(1),
     dayPart: part.value,

@@ -2,11 +2,15 @@ import { addDays, DAYS_PER_WEEK } from '../../../schedule/dates';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../schedule/times';
 import type { Weekday } from '../../../schedule/types';
 import { describesDate } from '../../days/calendar';
+import { isBareDate } from '../../days/expressions';
 import type { DayDuration, DayExpression } from '../../mentions';
 import type { Chart, Item } from '../chart';
 import { hasPlainDay } from './bareNumberRules';
 import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
 import { createPeriod } from './frameRules';
+
+/** Many languages count both ends of one week and of two: "vendredi dans quinze jours". */
+const INCLUSIVE_WEEK_LENGTHS = [8, 15];
 
 export function createRelativeDay(dayOffset: number): DayExpression {
   return { kind: 'relative', dayOffset };
@@ -46,12 +50,13 @@ function readNextWorkday(chart: Chart): DayDuration | null {
 }
 
 /** "Friday in two weeks" */
-function readWeekdayInWeeks(weekday: Weekday, delay: DayDuration): DayExpression | null {
-  if (!isWholeWeeks(delay)) return null;
+export function readWeekdayInWeeks(weekday: Weekday, delay: DayDuration): DayExpression | null {
+  if (!isWholeWeeks(delay) && !(delay.unit === 'day' && INCLUSIVE_WEEK_LENGTHS.includes(delay.count)))
+    return null;
   return {
     kind: 'within',
     days: { kind: 'weekday', weekday },
-    frame: createPeriod('week', delay.count / DAYS_PER_WEEK),
+    frame: createPeriod('week', Math.floor(delay.count / DAYS_PER_WEEK)),
   };
 }
 
@@ -159,8 +164,25 @@ export const DAY_RULES: readonly Rule[] = [
     { score: 0.2 },
   ),
   // "بعد أسبوع من اليوم"
-  defineRule('day', ['delay', 'of', 'dayOffset'], ([delay, , offset]) =>
-    addDuration(createRelativeDay(offset.value), delay.value),
+  ...(['of', 'countedFrom'] as const).map((link) =>
+    defineRule('day', ['delay', 'trailingPrecision?', link, 'dayOffset'], ([delay, , , offset]) =>
+      addDuration(createRelativeDay(offset.value), delay.value),
+    ),
+  ),
+  // "2か月後の14日"
+  defineRule('day', ['delay', 'possessive?', 'on?', 'article?', 'day'], ([{ value: delay }, , , , day]) =>
+    delay.unit === 'month' && isBareDate(day.value)
+      ? { kind: 'within', days: day.value, frame: createPeriod('month', delay.count) }
+      : null,
+  ),
+  // "two Fridays from now"
+  defineRule('day', ['number', 'pluralWeekday', 'fromNow'], ([count, weekday, word]) =>
+    word.isWeak
+      ? null
+      : addDayCount(
+          { kind: 'weekday', weekday: weekday.value, modifier: 'next' },
+          (count.value - 1) * DAYS_PER_WEEK,
+        ),
   ),
   // "3週間後の今日"
   defineRule('day', ['delay', 'possessive?', 'dayOffset'], ([delay, , offset], chart) =>
@@ -222,7 +244,11 @@ export const DAY_RULES: readonly Rule[] = [
         ? null
         : addDayCount(day.value, offset.value),
     // After a day, "다음 날" is an offset and not the morning of the time that follows.
-    { score: ([, offset], chart) => (chart.hasItemAt('dayPart', offset.start) ? 0.7 : 0) },
+    // "Heute in acht Tagen" is a week, and must outscore the count of eight days.
+    {
+      score: ([, offset], chart) =>
+        chart.hasItemAt('dayPart', offset.start) ? 0.7 : chart.findItem('delay', offset) ? 0.3 : 0,
+    },
   ),
   defineRule('day', ['delay'], ([delay]) => addDuration(createRelativeDay(0), delay.value)),
 ];

@@ -6,7 +6,7 @@ import { isOvernight } from './overnightRules';
 function endsNightShift({ start, next }: Item, chart: Chart): boolean {
   // "Friday 10pm to 6am the next day"
   const followsNight = chart
-    .listOffsetsBefore(['article'], start)
+    .listOffsetsBefore(['article', 'of', 'on'], start)
     .flatMap((offset) => chart.listItemsBefore('hours', offset))
     .some((hours) => isOvernight(hours.value) && !chart.hasItemBefore('and', hours.start));
   // "22時から翌日6時"

@@ -2,6 +2,7 @@ import { MAX_MONTH_LENGTH } from '../../days/calendar';
 import { isWeekFrame } from '../../days/expressions';
 import type { DayExpression } from '../../mentions';
 import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
+import { isSpacedScript } from '../splitText';
 import { defineRule, type Rule } from './defineRule';
 import { createPeriod } from './frameRules';
 import { createEdgeRun, NTH_UNIT_RULES } from './nthUnitRules';
@@ -80,6 +81,7 @@ export const FRAME_PART_RULES: readonly Rule[] = [
     ([, , , scope]) => createEdgeDay(scope.value, -1),
     { score: -0.1 },
   ),
+  defineRule('day', ['scope', 'possessive?', 'trailingMiddleOf'], ([scope]) => createMiddleDay(scope.value)),
   defineRule('day', ['scope', 'possessive?', 'trailingStartOf'], ([scope]) => createEdgeDay(scope.value, 1)),
   defineRule(
     'day',
@@ -136,14 +138,22 @@ export const FRAME_PART_RULES: readonly Rule[] = [
   ),
   defineRule(
     'day',
-    ['scope', 'possessive?', 'nthUnit'],
-    ([scope, , nth], chart) =>
+    ['scope', 'trailingEndOf?', 'possessive?', 'nthUnit'],
+    ([scope, , , nth], chart) =>
       // "March 1st Monday" is a date with its weekday, but "martın 2. salısı" is not.
       !chart.hasItemAt('dottedNumber', nth.start) &&
       chart.listItemsAt('date', scope.start).some((date) => date.end === nth.end && startsWithDigit(nth))
         ? null
         : createNth(nth.value, scope.value),
     { score: 0.2 },
+  ),
+  // "最終金曜". In the languages with spaces, "the last Friday" without a month is in the past.
+  defineRule('day', ['position', 'counter?', 'weekday'], ([position, , weekday], { text }) =>
+    position.value === -1 &&
+    !weekday.isWeak &&
+    !isSpacedScript(text.wordAt[position.start]?.script ?? 'other')
+      ? createNth({ ordinals: [-1], unit: weekday.value }, createPeriod('month', 0))
+      : null,
   ),
   // "第2火曜"
   defineRule('day', ['ordinalPrefix', 'number', 'counter?', 'weekday'], ([, number, , weekday]) => ({

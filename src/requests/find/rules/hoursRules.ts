@@ -1,3 +1,4 @@
+import { isTwelveHourTime } from '../../hours/clockReadings';
 import type { SpokenTime } from '../../mentions';
 import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
 import { cancelCoverage, defineRule, type Rule } from './defineRule';
@@ -175,6 +176,15 @@ export const HOURS_RULES: readonly Rule[] = [
     chart.hasItemAt('dayOffset', part.start) || chart.hasItemAt('timeLink', cue.start)
       ? null
       : { from: from.value, to: { dayPart: part.value, ...to.value } },
+  ),
+  // "de 9 heures le matin à 5 heures l'après-midi"
+  defineRule(
+    'hours',
+    ['time', 'dayPart', 'timeLink', 'time', 'article?', 'dayPart'],
+    ([from, fromPart, , to, , toPart], chart) =>
+      [from, to].every((time) => isTwelveHourTime(time.value) && !chart.hasItemBefore('dateCue', time.start))
+        ? { from: { dayPart: fromPart.value, ...from.value }, to: { dayPart: toPart.value, ...to.value } }
+        : null,
   ),
   // "between 9 and 5"
   defineRule(

@@ -143,9 +143,13 @@ export const LENGTH_RULES: readonly Rule[] = [
   defineRule('duration', ['quantity', 'extra?', 'weekUnit'], ([count, , unit], chart) =>
     countsUnit(count, unit, chart) ? createDuration(count.value * DAYS_PER_WEEK, 'day') : null,
   ),
-  defineRule('duration', ['quantity', 'monthUnit'], ([count, unit]) =>
-    unit.isWeak ? null : createDuration(count.value, 'month'),
+  defineRule('duration', ['quantity', 'monthUnit'], ([count, unit], chart) =>
+    // "3 الشهر" is the 3rd of the month.
+    unit.isWeak || chart.findItem('dateSuffix', unit) ? null : createDuration(count.value, 'month'),
   ),
+  defineRule('duration', ['monthCount'], ([months]) => createDuration(months.value, 'month'), {
+    score: -0.7,
+  }),
   // "a week and two days"
   defineRule('duration', ['duration', 'and', 'duration'], ([{ value: weeks }, , { value: days }]) =>
     weeks.unit === 'day' &&

@@ -69,6 +69,14 @@ function isTimeRatherThanRange(minutes: Item<number>, chart: Chart): boolean {
   return minutes.value > 12 || chart.hasItemBefore('timeCue', minutes.start);
 }
 
+/** The 20 of "14 y 20 de octubre". */
+function precedesMonth({ next }: Item, chart: Chart): boolean {
+  return chart
+    .listOffsetsAfter(['of'], next)
+    .flatMap((offset) => chart.listItemsAt('month', offset))
+    .some((month) => !month.isWeak);
+}
+
 /** Clock times with their minutes. */
 export const MINUTE_RULES: readonly Rule[] = [
   defineRule(
@@ -199,11 +207,24 @@ export const MINUTE_RULES: readonly Rule[] = [
   defineRule(
     'clock',
     ['hour', 'plusMinutes', 'minuteCount'],
-    ([hour, , minutes]) => addMinutes(hour, minutes.value),
+    ([hour, , minutes], chart) => (precedesMonth(minutes, chart) ? null : addMinutes(hour, minutes.value)),
     { score: -0.4 },
   ),
   defineRule('clock', ['hour', 'minusMinutes', 'minuteCount'], ([hour, , minutes]) =>
     addMinutes(hour, -minutes.value),
+  ),
+  // "التاسعة والنصف إلا خمس دقائق"
+  ...(
+    [
+      ['plusMinutes', 1],
+      ['minusMinutes', -1],
+    ] as const
+  ).map(([link, sign]) =>
+    defineRule('clock', ['hour', 'trailingMinutes', link, 'minuteCount'], ([hour, half, , minutes]) =>
+      half.value === 30 && minutes.value === 5 && !minutes.isWeak
+        ? addMinutes(hour, half.value + sign * minutes.value)
+        : null,
+    ),
   ),
   // "dokuzu on geçe", "9時10分前"
   defineRule('clock', ['hour', 'suffix?', 'minuteCount', 'trailingPlus'], ([hour, , minutes]) =>

@@ -19,6 +19,9 @@ export const NEAREST_WEEKDAY_RULES: readonly Rule[] = [
   defineRule('day', ['weekend', 'of', 'article?', 'day'], ([, , , base]) =>
     createFollowingDay({ kind: 'weekend' }, base.value, -1),
   ),
+  defineRule('day', ['weekendOf', 'day'], ([, base]) =>
+    createFollowingDay({ kind: 'weekend' }, base.value, -1),
+  ),
   // "Easter weekend"
   defineRule('day', ['day', 'weekend'], ([base], chart) =>
     chart.findItem('movableHoliday', base) ? createFollowingDay({ kind: 'weekend' }, base.value, -2) : null,

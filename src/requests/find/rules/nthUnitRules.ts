@@ -70,6 +70,7 @@ export const NTH_UNIT_RULES: readonly Rule[] = [
   defineRule('countableUnit', ['dayUnit'], () => 'day'),
   defineRule('countableUnit', ['dayPrefix'], () => 'day', { followedBy: 'trailingPosition' }),
   defineRule('countableUnit', ['workdayUnit'], () => 'workday'),
+  defineRule('countableUnit', ['workdays'], () => 'workday', { precededBy: 'position', score: -0.1 }),
   defineRule('countableUnit', ['weekUnit'], () => 'week'),
   defineRule('countableUnit', ['weekend'], () => 'weekend'),
   // "first Monday", "第1月曜"

@@ -55,8 +55,14 @@ function penalizePartialNumbers(chart: Chart): void {
       ...chart.listItemsAt(category, number.start),
       ...chart.listItemsBefore(category, number.next),
     ]);
+    // The Korean 십일 is "the 10th" as well as 11.
     const isPartial = others.some(
-      (other) => other.text.length > number.text.length && !startsInsideWeekday(other, chart),
+      (other) =>
+        other.text.length > number.text.length &&
+        !startsInsideWeekday(other, chart) &&
+        !(
+          other.start === number.start && chart.findItem('dateSuffix', { start: number.next, end: other.end })
+        ),
     );
     if (isPartial || startsInsideWeekday(number, chart)) number.score -= 0.9;
   }

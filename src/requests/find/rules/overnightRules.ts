@@ -89,9 +89,22 @@ function areLoneTimes(from: Item, to: Item, chart: Chart): boolean {
 }
 
 /** False for the Saturday of "Fri 22-6 Sat off" and of "Fri 22-6 Sat, Sun off". */
-function endsClause({ next }: Item, chart: Chart): boolean {
+export function endsClause({ next }: Item, chart: Chart): boolean {
   const [comma] = chart.listItemsAt('comma', next);
   return comma ? !chart.hasItemAt('day', comma.next) : /^[.;!]?$/.test(chart.text.folded.charAt(next));
+}
+
+/** True when `time` on `endDay` ends what a time on the day before began: "9pm Saturday to 5am Sunday". */
+function endsNightFromTime(time: Item, endDay: DayExpression, chart: Chart): boolean {
+  return chart
+    .listItemsBefore('timeLink', time.start)
+    .flatMap((link) => chart.listItemsBefore('day', link.start))
+    .filter((day) =>
+      chart
+        .listOffsetsBefore(['on', 'of', 'article', 'dayPart'], day.start)
+        .some((offset) => chart.hasItemBefore('time', offset) && !chart.hasItemBefore('hours', offset)),
+    )
+    .some((day) => areConsecutive(day.value, endDay, chart));
 }
 
 /** A night is one day, also when both of its dates are said. */
@@ -148,6 +161,17 @@ export const OVERNIGHT_RULES: readonly Rule[] = [
         : null,
     // It must outscore the cues of the two times.
     { score: 1 },
+  ),
+  // "from 10pm Friday to 6am Saturday": the second day belongs to the end time.
+  defineRule(
+    'time',
+    ['time', 'dayPart?', 'of?', 'on?', 'article?', 'day'],
+    ([time, part, , , , day], chart) =>
+      time.value.hour < 12 && endsNightFromTime(time, day.value, chart)
+        ? { dayPart: part?.value, ...time.value }
+        : null,
+    // It must outscore the hours in "20:00 23.04 до 08:00 24.04".
+    { score: 2.5, precededBy: 'timeLink' },
   ),
   // "Friday 10pm to 6am Saturday"
   defineRule('hours', ['hours', 'of?', 'on?', 'article?', 'day'], ([hours, , , , day], chart) =>

@@ -131,6 +131,12 @@ export const RANGE_RULES: readonly Rule[] = [
         : createWithin({ kind: 'date', day: day.value }, frame.value),
     { score: ([, link]) => cancelCoverage(link) },
   ),
+  // "3 الشهر الجاي"
+  defineRule('day', ['number', 'frame'], ([day, frame], chart) =>
+    chart.hasItemAt('dateSuffix', frame.start) && chart.hasItemAt('date', day.start)
+      ? createWithin({ kind: 'date', day: day.value }, frame.value)
+      : null,
+  ),
   // "Mon-Thu". "Monday to Thursday" may be a move, so it stays two days unless a closing word follows.
   defineRule('day', ['day', 'dayRangeLink', 'article?', 'day'], ([from, , , to], chart) =>
     endsRepeat(from, chart) ? null : createRange(from.value, to.value),

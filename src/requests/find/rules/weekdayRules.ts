@@ -54,6 +54,16 @@ function addWeekday(date: Item<SpokenDate>, weekday: Weekday, chart: Chart): Spo
   return isDoubtful && !isComingDate(day, weekday, chart) ? null : { ...date.value, weekday };
 }
 
+/** Null unless the calendar has `date` on `weekday`. */
+function addMatchingWeekday(
+  { value }: Item<SpokenDate>,
+  weekday: Weekday,
+  { today }: Chart,
+): SpokenDate | null {
+  const date = value.weekday === undefined && findDate(value, today);
+  return date && getWeekday(date) === weekday ? { ...value, weekday } : null;
+}
+
 /** The 월 of 월차 (a day of leave) is no Monday. */
 function startsOtherWord({ isWeak, start, end }: Item, chart: Chart): boolean {
   return (
@@ -120,14 +130,31 @@ export const WEEKDAY_RULES: readonly Rule[] = [
     addWeekday(date, weekday.value, chart),
   ),
   // "Friday - 15 January" is one day when the calendar agrees, and otherwise a range.
-  defineRule(
-    'date',
-    ['weekday', 'dash', 'date'],
-    ([weekday, , { value }], { today }) => {
-      const date = findDate(value, today);
-      return date && getWeekday(date) === weekday.value ? { ...value, weekday: weekday.value } : null;
-    },
-    { score: 0.1 },
+  ...(['dash', 'possessive', 'on'] as const).map((link) =>
+    defineRule(
+      'date',
+      ['weekday', link, 'date'],
+      ([weekday, , date], chart) => addMatchingWeekday(date, weekday.value, chart),
+      { score: 0.1 },
+    ),
+  ),
+  // "15 January, Friday", "15 января, в пятницу"
+  ...(['comma', 'dash'] as const).map((link) =>
+    defineRule(
+      'date',
+      ['date', link, 'on?', 'weekday'],
+      ([date, , , weekday], chart) =>
+        date.value.month === undefined ||
+        chart.hasItemAt('date', weekday.start) ||
+        startsOtherWord(weekday, chart)
+          ? null
+          : addMatchingWeekday(date, weekday.value, chart),
+      { score: 0.1 },
+    ),
+  ),
+  // "sexta (15)"
+  defineRule('date', ['weekday', 'openBracket', 'number', 'closeBracket'], ([weekday, , day], chart) =>
+    isComingDate(day.value, weekday.value, chart) ? { day: day.value, weekday: weekday.value } : null,
   ),
   defineRule('date', ['weekday', 'openBracket', 'date', 'closeBracket'], ([weekday, , date]) => ({
     ...date.value,
@@ -139,10 +166,14 @@ export const WEEKDAY_RULES: readonly Rule[] = [
     ([day, , weekday]) => checkDate({ day: day.value, weekday: weekday.value }),
     { score: -2 },
   ),
-  defineRule('date', ['date', 'openBracket', 'weekday', 'closeBracket'], ([date, , weekday]) => ({
-    ...date.value,
-    weekday: weekday.value,
-  })),
+  defineRule(
+    'date',
+    ['date', 'openBracket', 'weekday', 'holidayMark?', 'closeBracket'],
+    ([date, , weekday]) => ({
+      ...date.value,
+      weekday: weekday.value,
+    }),
+  ),
   defineRule(
     'date',
     ['date', 'possessive?', 'weekday'],
