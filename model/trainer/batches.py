@@ -15,6 +15,7 @@ SUBWORD_SAMPLING_PROBABILITY = 0.25
 WORD_DROPOUT_PROBABILITY = 0.07
 TYPO_PROBABILITY = 0.03
 UNPUNCTUATED_PROBABILITY = 0.12
+DOUBLE_COST_ROW_LENGTH = 600
 
 
 @dataclass(frozen=True)
@@ -55,6 +56,12 @@ class Batch:
 def read_rows(data_directory: Path, split: str) -> list[Row]:
     paths = sorted(data_directory.glob(f"{split}-*.jsonl"))
     return [Row(**json.loads(line)) for path in paths for line in path.read_bytes().splitlines()]
+
+
+def estimate_cost(row: EncodedRow) -> float:
+    """In tokens. Attention makes a long row cost more, and the threads of a step should finish together."""
+    length = len(row.token_ids)
+    return length + length**2 / DOUBLE_COST_ROW_LENGTH
 
 
 def add_typo(word: str) -> str:
@@ -130,7 +137,7 @@ class Batcher:
         for row in sorted(
             (self.encode_row(row, noisy=noisy) for row in rows), key=lambda row: len(row.token_ids)
         ):
-            if groups[-1] and (len(groups[-1]) + 1) * len(row.token_ids) > self.tokens_per_batch:
+            if groups[-1] and (len(groups[-1]) + 1) * estimate_cost(row) > self.tokens_per_batch:
                 groups.append([])
             groups[-1].append(row)
         return [self.collate_rows(group) for group in groups]

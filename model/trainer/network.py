@@ -13,7 +13,7 @@ from trainer.embedding import TokenEmbedding
 from trainer.vocabulary import Vocabulary
 
 NORM_EPSILON = 1e-5
-DROPOUT_PROBABILITY = 0.1
+DROPOUT_PROBABILITY = 0.05
 # Drawing a new mask each time would take a tenth of the training time, so masks are slices of this one.
 DROPOUT_MASKS = functional.dropout(torch.ones(2**21), DROPOUT_PROBABILITY)
 # The relative position that each of a layer's first heads attends to before training.
