@@ -28,7 +28,7 @@ export function estimateTokenCount(firstPlan: Plan, branch: Branch): number {
 }
 
 /** Finishes cut-off output with the rest of `firstPlan`, from the first later step that the two share. */
-export function rejoinPlan(steps: Plan, firstPlan: Plan, stepIndex: number): Plan | null {
+function rejoinPlan(steps: Plan, firstPlan: Plan, stepIndex: number): Plan | null {
   const remainingSteps = firstPlan.slice(stepIndex);
   for (const [index, step] of steps.entries()) {
     const sharedIndex = remainingSteps.findIndex((other) => other.join() === step.join());

@@ -61,7 +61,7 @@ function matchNumbers(scanner: PresetScanner): ShiftNameMatch[] {
 }
 
 /** True for the kinds that only number or letter a shift. */
-export function isSerialName(shiftName: ShiftName): boolean {
+function isSerialName(shiftName: ShiftName): boolean {
   return ['first', 'second', 'third', 'letterA', 'letterB', 'letterC'].includes(shiftName);
 }
 
