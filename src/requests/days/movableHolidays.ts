@@ -8,8 +8,8 @@ type HolidayRule =
   | { daysAfterEaster: number; isOrthodox?: true }
   /** The first `weekday` on or after `earliest` (`MM-DD`). */
   | { weekday: Weekday; earliest: string }
-  /** The equinox of the year 2000, on the clock of the country that keeps the holiday. */
-  | { equinoxIn2000: string };
+  /** An equinox or other solar term of 2000, on the clock of the country that keeps the holiday. */
+  | { solarTermIn2000: string };
 
 const MILLISECONDS_PER_TROPICAL_YEAR = 365.242194 * 86_400_000;
 
@@ -48,6 +48,7 @@ const RULES = {
   sportsDay: { weekday: 1, earliest: '10-08' },
   columbusDay: { weekday: 1, earliest: '10-08' },
   repentanceDay: { weekday: 3, earliest: '11-16' },
+  sundayOfTheDead: { weekday: 0, earliest: '11-20' },
   thanksgiving: { weekday: 4, earliest: '11-22' },
   blackFriday: { weekday: 5, earliest: '11-23' },
   cyberMonday: { weekday: 1, earliest: '11-26' },
@@ -55,8 +56,9 @@ const RULES = {
   secondAdvent: { weekday: 0, earliest: '12-04' },
   thirdAdvent: { weekday: 0, earliest: '12-11' },
   fourthAdvent: { weekday: 0, earliest: '12-18' },
-  vernalEquinoxDay: { equinoxIn2000: '03-20T16:29' },
-  autumnalEquinoxDay: { equinoxIn2000: '09-23T02:13' },
+  vernalEquinoxDay: { solarTermIn2000: '03-20T16:29' },
+  qingming: { solarTermIn2000: '04-04T19:32' },
+  autumnalEquinoxDay: { solarTermIn2000: '09-23T02:13' },
 } satisfies Record<string, HolidayRule>;
 
 export type MovableHoliday = keyof typeof RULES;
@@ -72,9 +74,9 @@ const RULES_BY_REGION: Partial<Record<string, Partial<Record<MovableHoliday, Hol
 
 function getDateInYear(rule: HolidayRule, year: number): IsoDate {
   if ('weekday' in rule) return findWeekday(rule.weekday, `${year}-${rule.earliest}`);
-  if ('equinoxIn2000' in rule) {
+  if ('solarTermIn2000' in rule) {
     const time =
-      Date.parse(`2000-${rule.equinoxIn2000}:00Z`) + (year - 2000) * MILLISECONDS_PER_TROPICAL_YEAR;
+      Date.parse(`2000-${rule.solarTermIn2000}:00Z`) + (year - 2000) * MILLISECONDS_PER_TROPICAL_YEAR;
     return new Date(time).toISOString().slice(0, 10);
   }
   const easter = rule.isOrthodox ? orthodoxEaster(year) : gregorianEaster(year);

@@ -3,6 +3,7 @@ import type { Language } from '../../schedule/languages';
 import type { CalendarContext } from '../days/calendar';
 import { isMonthFirst } from '../days/regions';
 import { getLexicon } from '../words/lexicon';
+import { AMBIGUOUS_DATE_RULES } from './rules/ambiguousDateRules';
 import { APPOSITION_RULES } from './rules/appositionRules';
 import { addListedDates, BARE_NUMBER_RULES } from './rules/bareNumberRules';
 import { COUNTED_REPEAT_RULES } from './rules/countedRepeatRules';
@@ -25,6 +26,7 @@ import { PAST_RULES } from './rules/pastRules';
 import { DAY_LINK_RULES, RANGE_RULES } from './rules/rangeRules';
 import { REPEAT_RULES } from './rules/repeatRules';
 import { TIME_RULES } from './rules/timeRules';
+import { TRAILING_OFFSET_RULES } from './rules/trailingOffsetRules';
 import { WEEKDAY_RULES } from './rules/weekdayRules';
 import { scanDates } from './scanDates';
 import { scanNoise } from './scanNoise';
@@ -53,6 +55,7 @@ const RULES = [
   ...FRAME_PART_RULES,
   ...HOLIDAY_RULES,
   ...DAY_RULES,
+  ...TRAILING_OFFSET_RULES,
   ...NEAREST_WEEKDAY_RULES,
   ...PAST_RULES,
   ...DAY_LINK_RULES,
@@ -61,6 +64,7 @@ const RULES = [
   ...RANGE_RULES,
   ...APPOSITION_RULES,
   ...BARE_NUMBER_RULES,
+  ...AMBIGUOUS_DATE_RULES,
   ...DEPENDENT_DAY_RULES,
   ...DAY_PART_RULES,
   ...OVERNIGHT_RULES,

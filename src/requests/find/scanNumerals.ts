@@ -19,7 +19,7 @@ const NUMERAL = new RegExp(
     /\d{4}(?=\/\d{4}(?!\d))/, // the 0900 of 0900/1700
     /[13]⁄[24]/, // ½
     /\d\d?(?::\d\d)+/, // 9:30
-    /\d\d?[,;](?:00|30|45)(?!\d)/, // 9,30
+    /\d\d?[,;](?:00|[345][05])(?!\d)/, // 9,30
     /\d\d?,15(?= ?- ?\d\d?,\d[05])|(?<=,\d[05] ?- ?)\d\d?,15/, // 8,15-13,15
     /\d,[27]?5(?![\d:.,-])/, // 1,5
     /\d+(?:\.\d+)+/, // 9.30, 14.3.2027
@@ -29,6 +29,8 @@ const NUMERAL = new RegExp(
     .join('|'),
   'g',
 );
+/** The comma of "9月3、5日" and "15,30일" is no decimal point. */
+const DATE_LIST_COMMA = /(?<=[月월] ?\d\d?),(?=\d\d?[,和と])|,(?=(?:\d\d?,)*\d\d?[日号號일])/g;
 /** The languages in which "14.10" is more often a date than a time. */
 const DOTTED_DATE_LANGUAGES: Language[] = ['de', 'ru', 'ja', 'ko', 'zh'];
 const YEAR_FIRST_LANGUAGES: Language[] = ['ja', 'ko', 'zh'];
@@ -47,6 +49,10 @@ function readClock(hourDigits: string, minuteDigits: string): SpokenTime | null 
 function addInteger(chart: Chart, span: Span, digits: string): void {
   const value = Number(digits);
   if (digits.length <= 3) chart.addItem('number', { ...span, value });
+  // «14» марта
+  if (/^[«"]\d\d?[»"]$/.test(chart.text.folded.slice(span.start - 1, span.end + 1))) {
+    chart.addItem('dayNumber', { start: span.start - 1, end: span.end + 1, value });
+  }
   if (/^20\d\d$/.test(digits)) chart.addItem('year', { ...span, value });
   const compactDateParts = /^(20\d\d)(\d\d)(\d\d)$/.exec(digits)?.slice(1);
   const date = compactDateParts && readDate(compactDateParts, true);
@@ -141,18 +147,23 @@ function blankListNumbers({ folded, original, starts }: SplitText): string {
 
 /** Adds every reading of each group of digits: "9", "0900", "9:30", "9.30", "14/3", "2027-03-14". */
 export function scanNumerals(chart: Chart, conventions: Conventions): void {
-  for (const { 0: numeral, index } of blankListNumbers(chart.text).matchAll(NUMERAL)) {
+  for (const { 0: numeral, index } of blankListNumbers(chart.text)
+    .replace(DATE_LIST_COMMA, ' ')
+    .matchAll(NUMERAL)) {
     const span = { start: index, end: index + numeral.length };
     const parts = expandLeadingYear(numeral, conventions).split(/\D/);
+    const clock = readClock(parts[0] ?? '', parts[1] ?? '');
     if (parts.length === 1) {
       addInteger(chart, span, numeral);
     } else if (numeral.includes('⁄')) {
       addFraction(chart, span, parts);
-    } else if (/:|[,;](00|15|30|45)/.test(numeral)) {
-      const clock = readClock(parts[0] ?? '', parts[1] ?? '');
+    } else if (/:|[,;](00|15|[345][05])/.test(numeral)) {
       if (clock) chart.addItem('clock', { ...span, value: clock });
     } else if (numeral.includes(',')) {
       chart.addItem('quantity', { ...span, value: Number(parts.join('.')) });
+      // "alle 6,25"
+      if (clock && chart.hasItemBefore('timeCue', span.start))
+        chart.addItem('clock', { ...span, value: clock });
     } else if (numeral.includes('.')) {
       addDottedNumeral(chart, span, parts, conventions);
     } else {

@@ -104,6 +104,8 @@ function isShadowed(
   if (category === 'trailingDayPart' && followsDigit && phrase.length > 1) return false;
   // "PM5:00" in a text that is too short to be recognised as Japanese
   if (category === 'dayPart' && /^[ap]\.?m$/.test(phrase)) return false;
+  // "24/7" is a date where the day comes first.
+  if (phrase === '24/7') return true;
   // "Tu" and "Do" are weekdays only in a text that is mainly English or German.
   if (category === 'weekday' && /^[a-z]{2}$/.test(phrase)) return true;
   const yieldsToCommonWord =

@@ -18,6 +18,11 @@ export function wrapMinutes(minutes: number): number {
   return ((minutes % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
+/** 1.5 is 1:30. */
+export function convertDecimalHour(hours: number): SpokenTime {
+  return { hour: Math.floor(hours), minute: (hours % 1) * MINUTES_PER_HOUR };
+}
+
 /** Minutes since midnight, with the hour taken as said. */
 export function getLiteralMinutes({ hour, minute }: SpokenTime): number {
   // "Halb eins" is 12:30, not 00:30.
@@ -38,8 +43,8 @@ export function getMinutesInDayPart({ hour, minute }: SpokenTime, dayPart: DayPa
 /** The minutes since midnight that `time` can mean: one, or the literal one and the one 12 hours from it. */
 export function listClockReadings(time: SpokenTime): number[] {
   const literal = getLiteralMinutes(time);
-  // 午後0時 is noon.
-  if (time.hour === 0 && time.dayPart === 'pm') return [literal + HALF_DAY];
+  // 午後0時 and 昼の0時 are noon.
+  if (time.hour === 0 && (time.dayPart === 'pm' || time.dayPart === 'midday')) return [literal + HALF_DAY];
   if (!isTwelveHourTime(time)) return [literal];
   return time.dayPart
     ? [getMinutesInDayPart(time, time.dayPart)]

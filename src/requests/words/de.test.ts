@@ -5,9 +5,11 @@ const CASES = listWordingCases({
   '01-13': 'heute | heute Morgen | heute Abend | heute Nacht',
   '01-14': 'morgen | morgen früh | am 14. | am vierzehnten | Donnerstag, den 14. | Do 14.1. | am 14ten',
   '01-15': `übermorgen | nächsten Freitag | kommenden Freitag | in zwei Tagen | am Fr. | Freitagabend |
-    Fr., 15.01.2027`,
+    Fr., 15.01.2027 |
+    zur Monatsmitte`,
   '01-20': `heute in einer Woche | krank bis 20. |
-    in genau einer Woche`,
+    in genau einer Woche |
+    heute in acht Tagen`,
   '01-22': `Freitag nächster Woche | nächste Woche Freitag | nächste Woche am Freitag |
     Freitag in einer Woche | übernächsten Freitag | am Freitag in der nächsten Woche`,
   '01-29': 'übernächste Woche Freitag | am letzten Freitag im Januar | Freitag in zwei Wochen',
@@ -40,12 +42,15 @@ const CASES = listWordingCases({
   '01-15, 22:00-06:00': 'am Fr. 22 bis 6 Uhr',
   '09:00, 10:00': 'von 9 auf 10 Uhr',
   '150 minutes': 'zweieinhalb Stunden | 2,5 Std.',
-  '45 minutes': 'eine Dreiviertelstunde',
+  '45 minutes': `eine Dreiviertelstunde |
+    eine ¾ Stunde`,
   '13:00, 30 minutes': 'um 13 Uhr 30 Minuten Pause | um 13 Uhr eine halbe Stunde',
   '03-05': 'am fünften dritten | 5. Mär 27',
   '07:10': 'um 7.10',
   '90 minutes': '1 1/2 Stunden',
   '480 minutes': 'achtstündige',
+  '01-23 01-24': 'am Wochenende vom 23.1.',
+  '09:05': 'um 9 Uhr 5',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

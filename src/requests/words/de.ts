@@ -39,9 +39,9 @@ export const de: WordTable = {
     ),
     position: { '-1': 'letzte*', '-2': 'vorletzte*, zweitletzte*' },
     quantity: {
-      0.25: '(eine) viertel, ne viertel',
+      0.25: '(eine) viertel, ne viertel, 1/4',
       0.5: '(eine) halbe, ne halbe, einer halben, 1/2',
-      0.75: '(eine) drei-viertel, ne dreiviertel',
+      0.75: '(eine) drei-viertel, ne dreiviertel, 3/4',
       1: 'eine*, ne, nen',
       1.5: 'anderthalb, eineinhalb',
       1.25: 'eineinviertel',
@@ -113,8 +113,8 @@ export const de: WordTable = {
     },
     leadingMinutes: {
       15: 'viertel nach, viertel ab, viertel über, 1/4 nach',
-      '-15': 'viertel vor, drei-viertel, ¾, 3/4, 1/4 vor',
-      '-30': 'halb, halbi, halber, ½, 1/2, hoibe, halwa',
+      '-15': 'viertel vor, drei-viertel, 3/4, 1/4 vor',
+      '-30': 'halb, halbi, halber, 1/2, hoibe, halwa',
       '-45': 'viertel',
     },
     weekOffset: { 1: 'folgewoche, nächste(n) kw, kommende(n) kw', 2: 'übernächste(n) kw' },
@@ -129,7 +129,7 @@ export const de: WordTable = {
       holySaturday: 'karsamstag, ostersamstag',
       easter: 'ostern, oster-sonntag',
       easterMonday: 'oster-montag',
-      ascension: '(christi) himmelfahrt, vatertag, an auffahrt',
+      ascension: '(christi) himmelfahrt, vatertag, an auffahrt, himmelfahrtstag, herrentag',
       pentecost: 'pfingsten, pfingst-sonntag',
       whitMonday: 'pfingst-montag',
       corpusChristi: 'fronleichnam',
@@ -139,6 +139,7 @@ export const de: WordTable = {
       secondAdvent: '2. advent, zweiten advent, zweiter advent',
       thirdAdvent: '3. advent, dritten advent, dritter advent',
       fourthAdvent: '4. advent, vierten advent, vierter advent',
+      sundayOfTheDead: 'totensonntag',
     },
     dependentDayOffset: {
       1: `tag danach, tag darauf, tag drauf, tags darauf, nächsten tag, folgetag, folgenden tag,
@@ -153,7 +154,7 @@ export const de: WordTable = {
       75: 'fünf viertelstunden, fünfviertel stunden',
     },
     trailingFraction: {
-      0.5: '(und) einhalb, 1/2, undeinhalb, und eine halbe',
+      0.5: '(und) einhalb, 1/2, undeinhalb, und eine halbe, ein halb',
       0.25: 'einviertel, 1/4',
       0.75: 'dreiviertel, 3/4',
     },

@@ -15,7 +15,8 @@ const CASES = listWordingCases({
     Wednesday of next week`,
   '01-22': `Friday next week | next week Friday | next week on Friday | a week from Friday |
     a week on Friday | Friday week | the Friday after next | next week's Friday | the Friday of next week |
-    not this Friday but the next`,
+    not this Friday but the next |
+    two Fridays from now | next next Friday`,
   '01-27': 'in a fortnight | in two weeks | two weeks from now | 2 weeks today',
   '01-29': `Friday - 29 January | Friday the week after next | Friday in two weeks |
     the last Friday of the month | the last working day of January | two weeks from Friday |
@@ -27,7 +28,8 @@ const CASES = listWordingCases({
   '03-01': 'the first Monday of March | the 1st Monday in March | March first | the first of March',
   '03-14': `14 March | March 14 | Mar 14 | 14th of March | 3/14 | 14/3 | 03/14/2027 | 3/14/27 | 2027-03-14 |
     2027/3/14 | 14.03.2027 | 03-14-2027 | 14-Mar-27 | March 14, 2027 | Sunday 14th March 2027 | Sun, Mar 14 |
-    14 Mar 2027 | 3-14-27 | March fourteenth twenty twenty-seven | 14 March '27`,
+    14 Mar 2027 | 3-14-27 | March fourteenth twenty twenty-seven | 14 March '27 |
+    the 14th in March | March 14 - Sunday`,
   '05-21': 'May 21 | the twenty-first of May | May twenty first | 21 may',
   '12-26': 'Boxing Day | the day after Christmas',
   '12-27': 'the Monday after Christmas',
@@ -106,6 +108,13 @@ const CASES = listWordingCases({
   '450 minutes': 'seven point five hours',
   '03-27 03-28': 'Easter weekend',
   '08-30': 'the August bank holiday',
+  '01-16..01-21': 'Sat 16 - Thu 21',
+  '375 minutes': '6.25 hrs',
+  '30 minutes': 'a ½ hour',
+  '07:50': 'at ten of eight',
+  '17:00': 'at 17:00 UTC+1',
+  '21:00, 01-16, 05:30': 'from 9pm Saturday to 5:30am Sunday',
+  '09:00, 01-15, 10:00, 01-16': 'from 9am Friday to 10am Saturday',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

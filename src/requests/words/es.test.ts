@@ -7,7 +7,8 @@ const CASES = listWordingCases({
     el 14 de este mes`,
   '01-15': `pasado mañana | el viernes | el próximo viernes | el viernes que viene | dentro de dos días |
     en 2 días | este viernes | el viernes de esta semana | vie. 15`,
-  '01-20': 'en una semana | de hoy en ocho | dentro de una semana | el próximo miércoles',
+  '01-20': `en una semana | de hoy en ocho | dentro de una semana | el próximo miércoles |
+    de hoy en ocho días | en una semana a partir de hoy | de acá a una semana`,
   '01-22': `el viernes de la semana que viene | el viernes de la próxima semana |
     la próxima semana el viernes | el viernes en ocho |
     este viernes no, el otro`,
@@ -15,9 +16,11 @@ const CASES = listWordingCases({
   '02-03': `el 3 del mes que viene | el tres de febrero | 3 feb. | el día 3 del próximo mes | 3/2 |
     febrero 3`,
   '03-01': `el primer lunes de marzo | el primero de marzo | el 1º de marzo | 1ro de marzo |
-    el uno de marzo`,
+    el uno de marzo |
+    1°/3`,
   '03-14': `14/03/2027 | 14-03-2027 | domingo, 14 de marzo de 2027 | el 14 de marzo del 2027 |
-    el catorce de marzo de dos mil veintisiete`,
+    el catorce de marzo de dos mil veintisiete |
+    el 14 de marzo, domingo | en marzo, el día 14 | el 14 del 3 del 27`,
   '12-31': 'en Nochevieja',
   '01-13..01-17': 'el resto de la semana | lo que queda de semana',
   '01-15 01-22 01-29 02-05': 'los próximos cuatro viernes | los cuatro próximos viernes',
@@ -52,6 +55,7 @@ const CASES = listWordingCases({
   '01-30, 02-02': 'del sábado 30 al martes 2',
   '01-14, 01-15': 'mañana y pasado mañana',
   '09:00-17:00, 03-01..03-31': 'de 9 a 5 últimos días de marzo',
+  '10-14, 10-20': 'el 14 y 20 de octubre',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

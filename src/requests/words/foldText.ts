@@ -77,6 +77,8 @@ export function foldText(text: string): FoldedText {
     const lastIndex = units.length - 1;
     const previous = units[lastIndex];
     let folded = foldCharacter(character);
+    // Outside a word the tatweel is a dash: "9 ـ 5".
+    if (character === 'ـ' && /[\d ]/.test(previous ?? '')) folded = '-';
     if (folded === ' ' && previous === ' ') continue;
     if (previous === ' ' && folded.startsWith(' ')) folded = folded.slice(1);
     if (previous !== undefined && (folded === '' || COMPOSING_CHARACTER.test(folded))) {

@@ -29,13 +29,15 @@ const CASES = listWordingCases({
     de huit heures quarante-cinq à dix-sept heures trente`,
   '09:00-17:00': `de 9h à 17h | 9h-17h | de 9 h à 17 h | de neuf heures à dix-sept heures | entre 9h et 17h |
     9h 17h | 9h/17h | de 9 à 17h | de 9h du matin à 5h du soir | de 9h00 jusqu'à 17h00 | de 9h à 5h |
-    de 9h pile à 17h environ`,
+    de 9h pile à 17h environ |
+    de 9h au matin à 5h au soir`,
   '12:30-00:00': 'de midi et demi à minuit | de midi trente à minuit',
   '18:00-23:00': 'le soir de 6 à 11',
   '01-14, 13:00': 'le 14 à 13h | jeudi 14 à 13h',
   '14 days': 'les deux prochaines semaines',
   '30 minutes': 'une demi-heure | 30 mn',
-  '45 minutes': "trois quarts d'heure",
+  '45 minutes': `trois quarts d'heure |
+    ¾ d'heure`,
   '60 minutes': 'une heure plus tôt | pendant 1h',
   '08:00, 360 minutes': 'à partir de 8h pendant 6h | à 8 heures pour six heures',
   '60 minutes, 12:00': "pause d'une heure à midi | pause de 1h à 12h",
@@ -47,6 +49,11 @@ const CASES = listWordingCases({
   '08:30-16:15': 'de 8 h ½ à 16 h ¼',
   '01-16': 'après-après-demain',
   '04:00, 01-15': 'à 4h après-demain',
+  '01-16, 01-17': 'samedi 16 et dimanche 17',
+  '03-12, 03-13': 'vendredi 12 et samedi 13 mars',
+  '11-04, 11-25': 'du quatre au vingt-cinq novembre',
+  '05-09, 05-17, 05-21': 'les neuf, dix-sept et vingt et un mai',
+  '01-14, 07:00-14:00': 'le quatorze de sept heures à quatorze heures',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

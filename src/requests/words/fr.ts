@@ -48,7 +48,7 @@ export const fr: WordTable = {
       '05-01': 'fête du travail',
       '05-08': 'jour de la victoire, fête de la victoire',
       '06-21': 'fête de la musique',
-      '06-24': 'la saint-jean',
+      '06-24': 'la saint-jean, la st-jean',
       '07-14': 'fête nationale',
       '08-15': 'assomption',
       '11-01': 'toussaint',
@@ -95,10 +95,10 @@ export const fr: WordTable = {
       night: 'de la nuit',
     },
     trailingMinutes: {
-      15: 'et quart, (et) un quart, quart, 1/4, et 1/4, et ¼',
-      30: 'et demi(e), 1/2, et 1/2, et ½',
+      15: 'et quart, (et) un quart, quart, 1/4, et 1/4',
+      30: 'et demi(e), 1/2, et 1/2',
       45: 'trois quarts, et trois quarts, 3/4',
-      '-15': 'moins (le) quart, moins un quart, moins (le) 1/4, moins (le) ¼',
+      '-15': 'moins (le) quart, moins un quart, moins (le) 1/4',
     },
     dayCount: {
       8: 'une huitaine (de jours)',
@@ -225,6 +225,7 @@ export const fr: WordTable = {
     everyOther: `tous les quinze jours, tous les 15 jours, toutes les deux semaines,
       une semaine sur deux`,
     countedFrom: 'à compter d(e), à partir d(e)',
+    absence: 'congé(s), vacances, absent(e), malade',
   },
   lists: {
     nameParticles: 'de, du, le, la, d, des, el',

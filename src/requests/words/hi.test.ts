@@ -30,6 +30,8 @@ const CASES = listWordingCases({
   '12-28': 'क्रिसमस के तीन दिन बाद',
   '15:00': 'दोपहर ठीक 3 बजे | दिन के तीन बजे',
   '15:15': 'दोपहर सवा तीन बजे',
+  '01-25': 'pachees tareekh ko | pacchis tarikh ko',
+  '03-14': 'चौदहवीं मार्च | मार्च के 2रे रविवार',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -17,7 +17,8 @@ export const hi: WordTable = {
         पंद्रह, पन्द्रह, पंदरह, pandra(h), pandarah | सोलह, sola(h) | सत्रह, सतरह, satra(h), satarah |
         अठारह, अट्ठारह, अठ्ठारह, at(t)hara(h) | उन्नीस, ${spellRomanized('unn')} | बीस, bees |
         इक्कीस, ${spellRomanized('ik(k)')} | बाईस, बाइस, ${spellRomanized('ba(a)')} | तेईस, तेइस, teis, teyis |
-        चौबीस, ${spellRomanized('chaub')} | पच्चीस, पचीस, ${spellRomanized('pa(c)ch')}, ${spellRomanized('pachch')} |
+        चौबीस, ${spellRomanized('chaub')} |
+        पच्चीस, पचीस, ${spellRomanized('pa(c)ch')}, ${spellRomanized('pachch')} |
         छब्बीस, ${spellRomanized('ch(h)abb')} | सत्ताईस, सत्ताइस, ${spellRomanized('sat(t)a')} |
         अट्ठाईस, अट्ठाइस, अठाईस, अठाइस, अठ्ठाईस, ${spellRomanized('at(t)ha')} |
         उनतीस, उन्तीस, उनत्तीस, ${spellRomanized('un(at)t')} | तीस, tees, थर्टी |
@@ -43,7 +44,7 @@ export const hi: WordTable = {
       5: 'पाँचवाँ, पाँचवें',
     },
     quantity: {
-      0.5: 'आधा, आधे, aadha, adha, aadhe, adhe, हाफ (एन)',
+      0.5: 'आधा, आधे, aadha, adha, aadhe, adhe, हाफ (एन), आध',
       0.75: 'पौन, पौना, पौने, pauna, paun',
       1.25: 'सवा, sawa',
       1.5: 'डेढ़, dedh, derh',
@@ -66,11 +67,17 @@ export const hi: WordTable = {
       jumma, jumme, shukr?, शुक्र वार | शनिवार, सनिवार, शनि, शनिचर, सनीचर, सनीवार, सैटरडे, shanivar,
       sanivar, saniwar, shaniwar, shanivaar, shaniwaar, shani`,
     ),
+    pluralWeekday: numberGroups(
+      0,
+      'रविवारों, इतवारों | सोमवारों | मंगलवारों | बुधवारों | गुरुवारों | शुक्रवारों | शनिवारों',
+    ),
     month: numberGroups(
       1,
-      `जन.?, जनवरी, janvari | फ़र.?, फ़रवरी, फ़ेब्रुअरी, farvari | मार्च | अप्रैल, अप्रेल | मई | जून | जुल.?, जुलाई |
-      अग.?, अगस्त, agast | सित.?, सितंबर, सितम्बर | अक्टू., अक्तू., अक्टूबर, अक्तूबर | नव.?, नवंबर, नवम्बर |
-      दिस.?, दिसंबर, दिसम्बर`,
+      `जन.?, जनवरी, janvari | फ़र.?, फ़रवरी, फ़ेब्रुअरी, farvari | मार्च | अप्रैल, अप्रेल | मई |
+      जून | जुल.?, जुलाई |
+      अग.?, अगस्त, ऑगस्ट, agast | सित.?, सितं., सितंबर, सितम्बर, सेप्टेंबर, sitambar |
+      अक्टू., अक्तू., अक्टूबर, अक्तूबर, ऑक्टोबर, aktubar, aktoobar | नव.?, नवं., नवंबर, नवम्बर, navambar |
+      दिस.?, दिसं., दिसंबर, दिसम्बर, डिसेंबर, disambar`,
     ),
     holiday: {
       '01-01': 'नए साल (के दिन), नये साल, नया साल, न्यू ईयर, naye saal, नव-वर्ष',
@@ -79,7 +86,7 @@ export const hi: WordTable = {
       '01-26': 'गणतंत्र दिवस, republic day',
       '04-14': 'अंबेडकर जयंती, आंबेडकर जयंती',
       '05-01': 'मज़दूर दिवस',
-      '08-15': 'स्वतंत्रता दिवस',
+      '08-15': 'स्वतंत्रता दिवस, स्वाधीनता दिवस',
       '09-05': 'शिक्षक दिवस',
       '10-02': 'गांधी जयंती, gandhi jayanti, गांधी जयन्ती',
       '11-14': 'बाल दिवस',
@@ -92,7 +99,7 @@ export const hi: WordTable = {
       0: 'आज, टुडे, aaj, aj',
       1: 'कल, टुमॉरो, kal, kl, आने वाले कल, आने वाला कल, काल्ह, काल?',
       2: 'परसों, परसो, parso, parson, prso',
-      3: 'नरसों, तरसों, narso, tarso, अतरसों',
+      3: 'नरसों, तरसों, narso, tarso, अतरसों, narson, tarson',
       7: 'अगले हफ़्ते आज (ही) के दिन, agle hafte aaj (hi) ke din',
     },
     dayPart: {
@@ -113,7 +120,12 @@ export const hi: WordTable = {
       am: 'एएम, ए एम, पूर्वाह्न, ए.एम.',
       pm: 'पीएम, पी एम, अपराह्न, पी.एम.',
     },
-    namedHour: { 1.25: 'सवा, sawa', 1.5: 'डेढ़, dedh, derh', 2.5: 'ढाई, अढ़ाई, dhai, dhaai', 12.75: 'पौन' },
+    namedHour: {
+      1.25: 'सवा, sawa',
+      1.5: 'डेढ़, dedh, derh',
+      2.5: 'ढाई, अढ़ाई, dhai, dhaai',
+      12.75: 'पौन, पौने बजे',
+    },
     length: { 60: 'घंटा भर, घंटे भर, ghanta bhar' },
     dayCount: { 7: 'हफ़्ते भर, हफ़्ता भर, hafte bhar, hafta bhar', 14: '(एक) पखवाड़ा, (एक) पखवाड़े' },
     trailingDayOffset: {
@@ -169,7 +181,7 @@ export const hi: WordTable = {
     absence: 'छुट्टी, chutti, chhutti',
     centuryPrefix: 'दो हज़ार',
     trailingDateCue: 'को, ko, की शिफ़्ट, की ड्यूटी, वाली, वाला',
-    minusMinutes: 'बजने में, bajne mein, bajne me',
+    minusMinutes: 'बजने में, bajne mein, bajne me, बजने से',
     datePrefix: 'दिनांक, दि., ता.',
     label: 'टेबल, कमरा, रूम, वार्ड, बेड, नंबर, गेट, काउंटर, लाइन',
     ignored: 'शुभ रात्रि, पूरे दिन, शुक्र है, आज कल, कर दो, दे दो, लगा दो, kar do, de do, laga do, daal do, rakh do',

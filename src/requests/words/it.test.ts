@@ -40,6 +40,9 @@ const CASES = listWordingCases({
   '08:15-13:45': '8,15-13,45',
   '01-15, 10:00-16:00': 'il 15 ore 10-16',
   '01-14, 09:00-17:00': 'il 14 del 9-17',
+  '12-08': "il giorno dell'Immacolata",
+  '01-15, 01-19, 01-24': 'nei giorni 15, 19 e 24',
+  '06:25-14:40': 'dalle 6,25 alle 14,40',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

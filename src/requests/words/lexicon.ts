@@ -25,6 +25,9 @@ import type { Language } from '../../schedule/languages';
 
 const TABLES: Record<Language, WordTable> = { en, es, fr, de, it, pt, ru, tr, ar, hi, ja, ko, zh };
 
+/** "¾" folds to digits around this character. */
+const FRACTION_SLASH = '⁄';
+
 export interface Entry {
   /** Folded. */
   phrase: string;
@@ -55,7 +58,11 @@ function expandSpellings(phrase: string): string[] {
   const spellings = /.[-']/.test(phrase)
     ? [phrase, phrase.replace(/[-']/g, ' '), phrase.replace(/[-']/g, '')]
     : [phrase];
-  return spellings.map((spelling) => spelling.replace(/\s+/g, ' ').trim());
+  return spellings
+    .map((spelling) => spelling.replace(/\s+/g, ' ').trim())
+    .flatMap((spelling) =>
+      spelling.includes('/') ? [spelling, spelling.replace('/', FRACTION_SLASH)] : spelling,
+    );
 }
 
 /** Every folded spelling of `phrases`, each with its trailing `.`, `*` or `?`. */

@@ -34,6 +34,10 @@ const CASES = listWordingCases({
   '05-01': '1.º de maio',
   '19:00': '19h00 em ponto',
   '15:15-21:00': 'das 15h15 até às 21:00',
+  '01-16, 01-17': 'sábado (16) e domingo (17)',
+  '07-24': 'folga dia 24/7',
+  '10-05': 'dia cinco do dez',
+  '01-20': 'de hoje a oito dias',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

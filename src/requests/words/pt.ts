@@ -34,8 +34,9 @@ export const pt: WordTable = {
     ),
     pluralWeekday: numberGroups(
       0,
-      `domingos | segundas, segundas-feiras | terças, terças-feiras | quartas, quartas-feiras |
-      quintas, quintas-feiras | sextas, sextas-feiras | sábados`,
+      `domingos | segundas(-feiras), 2(.)ªs(-feiras) | terças(-feiras), 3(.)ªs(-feiras) |
+      quartas(-feiras), 4(.)ªs(-feiras) | quintas(-feiras), 5(.)ªs(-feiras) |
+      sextas(-feiras), 6(.)ªs(-feiras) | sábados`,
     ),
     month: numberGroups(
       1,
@@ -66,6 +67,8 @@ export const pt: WordTable = {
       '12-25': '(dia de) natal',
       '12-31': `véspera de ano-novo, noite de ano-novo, réveillon, passagem de ano, virada do ano,
       dia de são silvestre, noite da virada, virada de ano`,
+      '10-05': '(dia da) implantação da república',
+      '12-01': '(dia da) restauração da independência',
     },
     dayOffset: {
       0: 'hoje, hj, oje, hoge',
@@ -105,7 +108,7 @@ export const pt: WordTable = {
     leadingMinutes: { '-15': 'um quarto para a(s), um quarto para o, um quarto pra(s)' },
     trailingMinutes: {
       15: 'e um quarto',
-      30: 'e meia, e meio, e 1/2, e ½',
+      30: 'e meia, e meio, e 1/2',
       45: 'e três quartos',
       '-15': 'menos um quarto',
     },
@@ -122,6 +125,7 @@ export const pt: WordTable = {
       maundyThursday: 'quinta(-feira) santa',
       shroveMonday: 'segunda(-feira) de carnaval',
       easterMonday: 'segunda(-feira) de páscoa',
+      mothersDay: 'dia das mães',
     },
     dependentDayOffset: {
       1: 'dia seguinte, dia a seguir, no outro dia, noite seguinte, manhã seguinte',

@@ -39,6 +39,10 @@ const CASES = listWordingCases({
   '15:00': 'ÖS 3:00',
   '09-16': 'dokuzuncu ayın on altısında',
   '09:00-17:30': '0900/1730',
+  '01-22, 09:00-17:00': '22 Cuma 9-17',
+  '05:00, 12:00': 'sabahın beşinden öğlen on ikiye dek',
+  '12-31, 20:00-02:00': "yılbaşı gecesi 20.00'den 02.00'ye kadar",
+  '01-18, 445 minutes': 'pazartesi yedi saat yirmi beş dakika',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

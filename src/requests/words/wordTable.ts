@@ -118,10 +118,12 @@ export type Marker =
   | 'clockSuffix' // 9 "o'clock"
   | 'clockSuffix24' // 9"h"
   | 'clockMinuteSuffix' // 9時30"分"
+  | 'dialClockSuffix' // 九"點"三
   | 'fiveMinuteUnit' // 九點三"個字"
   | 'fiveMinuteLink' // 九點"搭"三
   | 'minutesPast' // ten "past" nine
   | 'minutesTo' // zehn "vor" neun
+  | 'minutesOf' // at ten "of" nine: needs a preposition of time
   | 'plusMinutes' // nueve "y" diez
   | 'minusMinutes' // nueve "menos" diez
   | 'leadingMinus' // "без" десяти девять
@@ -195,6 +197,7 @@ export type Marker =
   | 'fromNow' // three days "from now"
   | 'after' // two days "after" Monday
   | 'before' // the day "before" Christmas
+  | 'by' // بعد الجمعة "ب"يومين
   | 'trailingAfter' // クリスマス"の次の"月曜
   | 'trailingBefore' // クリスマス"の前の"月曜
   | 'from' // a week "from" Friday
@@ -220,6 +223,7 @@ export type Marker =
   // Context that stays outside a mention
   | 'timeCue' // "at" 9
   | 'clockCue' // "um" 7.10: never precedes a date
+  | 'dashedClockCue' // "в" 9-15: one time, and not hours
   | 'trailingTimeCue' // 9'"da"
   | 'weakTimeCue' // "from" 9: admits a bare number, but does not tell a time from a length
   | 'lengthCue' // "for" 8h

@@ -44,7 +44,7 @@ export const zh: WordTable = {
       '03-14': '白色情人节, 白色情人節',
       '10-10': '双十节, 雙十節, 雙十國慶',
     },
-    dayPairOffset: { 0: '今明(两)天', 1: '明后(两)天' },
+    dayPairOffset: { 0: '今明(两)天, 今明兩天', 1: '明后(两)天, 明後(兩)天' },
     dayOffset: {
       0: '今天, 今日, 今儿(个), 今个, 本日, 今兒(個), 即日',
       1: '明天, 明日, 明儿(个), 听日, 聽日, 明兒(個), 名天',
@@ -55,7 +55,7 @@ export const zh: WordTable = {
     },
     yearOffset: numberGroups(0, '今年 | 明年'),
     weekPrefix: numberGroups(0, '这(个), 這(個), 本, 今(个) | 下(个), 下個 | 下下(个), 下下個, 大下(个)'),
-    trailingDayOffset: { 1: '(的)后一天, 的第二天', '-1': '(的)前一天' },
+    trailingDayOffset: { 1: '(的)后一天, 的第二天, (的)後一天', '-1': '(的)前一天, 前夕, 前夜' },
     todayPart: { morning: '今早, 今晨, 今朝(早)', evening: '今晚(上)', night: '今夜' },
     tomorrowPart: { morning: '明早, 明晨, 听朝, 聽朝(早)', evening: '明晚(上), 听晚, 聽晚', night: '明夜' },
     dayPart: {
@@ -73,15 +73,16 @@ export const zh: WordTable = {
       15: '一刻钟, 一刻鐘',
       45: '三刻钟, 三刻鐘',
       30: '半个点',
-      90: '一个半钟, (一)個半鐘(頭), 个半钟(头), 个半小时, 個半小時',
+      90: '个半钟(头), 個半鐘(頭), 个半小时, 個半小時',
     },
-    dayCount: { 15: '半个月', 2: '两日, 兩日' },
+    dayCount: { 15: '半个月, 半個月', 2: '两日, 兩日' },
     era: { 1911: '民国, 民國' },
     movableHoliday: {
       easter: '复活节, 復活節',
       mothersDay: '母亲节, 母親節',
       thanksgiving: '感恩节, 感恩節',
       fathersDay: '父亲节',
+      qingming: '清明节, 清明節',
     },
     dependentDayOffset: {
       1: '第二天, 次日, 翌日, 隔天, 转天, 后一天, 後一天',
@@ -95,7 +96,7 @@ export const zh: WordTable = {
   },
   markers: {
     minuteUnit: '分钟, 分鐘, 分',
-    hourUnit: '(个)小时, (個)小時, (个)钟头, 个钟, (個)鐘頭, 個鐘',
+    hourUnit: '(个)小时, (個)小時, (个)钟头, 个钟, (個)鐘頭, 個鐘, 粒鐘, 钟?, 鐘?',
     dayUnit: '天',
     workdayUnit: '(个)工作日',
     weekUnit: '周, 週, (个)星期, (个)礼拜, (個)禮拜, 個星期',
@@ -117,7 +118,7 @@ export const zh: WordTable = {
     weekend: '周末, 週末, 双休日',
     workdays: '工作日, 平日, 周中',
     everyDay: '每天, 每日, 天天, 每晚',
-    every: '每(个), 每逢, 逢, 所有(的)',
+    every: '每(个), 每逢, 逢, 所有(的), 每一个, 每(一)個',
     everyOther: '隔周(的), 每隔一个, 每隔一周的, 每两周(的), 每兩週(的), 每隔一周',
     this: '这(个), 這(個), 这一, 本',
     next: '下(个), 下個, 下一(个), 接下来(的), 未来, 往后, 今后, 后面, 连续, 接下來(的), 未來',
@@ -158,6 +159,8 @@ export const zh: WordTable = {
     consecutive: '连续, 連續, 连着',
     trailingEndingAt: '结束, 結束',
     fiveMinuteLink: '搭, 踏',
+    dialClockSuffix: '點',
+    trailingTimeCue: '返工, 收工, 放工, 開工',
   },
   lists: {
     titles: '小, 老, 阿',

@@ -5,6 +5,7 @@ import { getWeekendDays } from '../../days/regions';
 import { resolveExpression } from '../../days/resolveExpression';
 import type { DayExpression } from '../../mentions';
 import type { Chart, Item } from '../chart';
+import { precedesHours } from './bareNumberRules';
 import { readWeekdayInWeeks } from './dayRules';
 import { defineRule, type Rule } from './defineRule';
 import { endsClause } from './overnightRules';
@@ -14,6 +15,14 @@ const MAX_WEEKEND_LENGTH = 3;
 
 function createWeekdayInWeek(weekday: Weekday, frame: DayExpression): DayExpression | null {
   return isWeekFrame(frame) ? { kind: 'within', days: createWeekday(weekday), frame } : null;
+}
+
+/** True when hours follow `last`, and nothing before `first` has hours or an absence of its own. */
+function precedesFirstHours(first: Item, last: Item, chart: Chart): boolean {
+  return (
+    precedesHours(last, chart) &&
+    [...chart.listItems('hours'), ...chart.listItems('absence')].every(({ end }) => end > first.start)
+  );
 }
 
 /** Empty unless `days` is a range of calendar dates. */
@@ -66,7 +75,9 @@ export const APPOSITION_RULES: readonly Rule[] = [
     endsClause(frame, chart) ? createWeekdayInWeek(weekday.value, frame.value) : null,
   ),
   defineRule('day', ['delay', 'comma', 'on?', 'article?', 'weekday'], ([delay, , , , weekday], chart) =>
-    endsClause(weekday, chart) ? readWeekdayInWeeks(weekday.value, delay.value) : null,
+    endsClause(weekday, chart) || precedesFirstHours(delay, weekday, chart)
+      ? readWeekdayInWeeks(weekday.value, delay.value)
+      : null,
   ),
   defineRule('day', ['weekday', 'comma', 'delay'], ([weekday, , delay], chart) =>
     endsClause(delay, chart) ? readWeekdayInWeeks(weekday.value, delay.value) : null,

@@ -34,15 +34,21 @@ function listOtherHours(span: Span, chart: Chart): Item[] {
   return chart.listItems('hours').filter((hours) => !spansOverlap(hours, span));
 }
 
-function hasOtherHours(span: Span, chart: Chart): boolean {
+export function hasOtherHours(span: Span, chart: Chart): boolean {
   return listOtherHours(span, chart).length > 0;
 }
 
-function mentionsAbsence(chart: Chart): boolean {
+export function precedesHours({ next }: Item, chart: Chart): boolean {
+  return chart
+    .listOffsetsAfter(['of', 'timeCue', 'weakTimeCue'], next)
+    .some((offset) => chart.hasItemAt('hours', offset));
+}
+
+export function mentionsAbsence(chart: Chart): boolean {
   return chart.listItems('absence').length > 0;
 }
 
-function hasDayCue({ start }: Item, chart: Chart): boolean {
+export function hasDayCue({ start }: Item, chart: Chart): boolean {
   return (
     chart.hasItemBefore('dayCue', start) &&
     !chart.hasItemBefore('timeCue', start) &&
@@ -64,6 +70,8 @@ function followsLeave(from: Item, to: Item, chart: Chart): boolean {
 }
 
 function areDates(from: Item<number>, to: Item<number>, chart: Chart): boolean {
+  // A range with a month has its own rule.
+  if (chart.listItemsAt('date', to.start).some((date) => date.value.month !== undefined)) return false;
   if (chart.listItems('leave').length > 0 && followsLeave(from, to, chart)) return true;
   if (to.value > 24) {
     return mentionsAbsence(chart) || !hasPlainDay(chart) || !chart.hasItemAt('hours', from.start);
@@ -106,6 +114,14 @@ function isDate(number: Item<number>, chart: Chart): boolean {
   if (hasPlainDay(chart)) return false;
   if (isInAscendingList(number, chart) && (mentionsAbsence(chart) || hasOtherHours(number, chart)))
     return true;
+  // "17 с 7 до 14"
+  if (
+    number.value > 12 &&
+    !chart.hasItemAt('hours', number.start) &&
+    !chart.hasItemBefore('hours', number.next) &&
+    precedesHours(number, chart)
+  )
+    return true;
   if (isCount(number, chart)) return false;
   if (
     chart
@@ -133,21 +149,6 @@ export const BARE_NUMBER_RULES: readonly Rule[] = [
     ['number'],
     ([day], chart) => (isDate(day, chart) ? { kind: 'date', day: day.value } : null),
     { score: ([day], chart) => (isInAscendingList(day, chart) ? 0.1 : -0.2) },
-  ),
-  // "01-20 9-5"
-  defineRule(
-    'day',
-    ['dashedDate'],
-    ([date], chart) => {
-      const looksLikeDate =
-        /\b0/.test(date.text) || (hasDayCue(date, chart) && !chart.hasItemBefore('absence', date.start));
-      return looksLikeDate &&
-        !hasPlainDay(chart, date) &&
-        (hasOtherHours(date, chart) || mentionsAbsence(chart))
-        ? { kind: 'date', ...date.value }
-        : null;
-    },
-    { score: 0.7 },
   ),
 ];
 

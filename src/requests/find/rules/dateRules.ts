@@ -1,8 +1,8 @@
-import { splitDate } from '../../days/calendar';
 import { isPossibleDate } from '../../days/expressions';
 import type { SpokenDate } from '../../mentions';
 import { type Chart, type Item, startsWithDigit } from '../chart';
 import { defineRule, defineUnion, type Rule } from './defineRule';
+import { readShortYear, YEAR_RULES } from './yearRules';
 
 export function checkDate(date: SpokenDate): SpokenDate | null {
   return isPossibleDate(date) ? date : null;
@@ -21,16 +21,18 @@ function followsMonth(offset: number, chart: Chart): boolean {
   return chart.hasItemBefore('monthOffset', offset) || chart.hasItemBefore('month', offset);
 }
 
-/** "27" is a year only when it is the current or the next one. */
-function readShortYear({ value }: Item<number>, { today }: Chart): number | null {
-  const yearOffset = 2000 + value - splitDate(today).year;
-  return yearOffset === 0 || yearOffset === 1 ? 2000 + value : null;
-}
-
-/** 3日 is both "the 3rd" and "three days". It is a count in 明日から3日, unless まで or a particle follows. */
+/** 3日 is both "the 3rd" and "three days". It is a count in 明日から3日, unless a weekday or a particle follows. */
 function isDayCount(number: Item<number>, suffix: Item, chart: Chart): boolean {
   if (number.value > 10 || !chart.hasItemAt('dayUnit', suffix.start)) return false;
-  if (chart.hasItemAt('rangeEnd', suffix.next) || chart.hasItemAt('trailingDayCue', suffix.next)) {
+  const hasWeekday = chart
+    .listOffsetsAfter(['openBracket'], suffix.next)
+    .flatMap((offset) => chart.listItemsAt('weekday', offset))
+    .some((weekday) => !weekday.isWeak || chart.hasItemAt('closeBracket', weekday.next));
+  if (
+    hasWeekday ||
+    chart.hasItemAt('rangeEnd', suffix.next) ||
+    chart.hasItemAt('trailingDayCue', suffix.next)
+  ) {
     return false;
   }
   if (chart.hasItemBefore('lengthCue', number.start) || chart.hasItemAt('trailingLengthCue', suffix.next)) {
@@ -53,7 +55,12 @@ function readDayAndMonth(
   day: Item<number>,
   separator: Item | undefined,
   month: Item<number>,
+  chart: Chart,
 ): SpokenDate | null {
+  // "dix-sept" and 十二月 are not the 10th of a month.
+  if (chart.listItemsAt('number', day.start).some((number) => number.end > month.start)) return null;
+  // "le treize de sept heures à midi"
+  if (chart.findItem('number', month) && chart.hasItemAt('clockSuffix', month.next)) return null;
   // "lun 5-12 / mar 5-12" lists weekdays, and the く of 除く2月 is no 9.
   const separatesList = separator?.text === '/' && day.end < separator.start && month.isWeak;
   if (separator?.isWeak || separatesList || (day.isWeak && startsWithDigit(month))) return null;
@@ -106,28 +113,7 @@ export const DATE_RULES: readonly Rule[] = [
   defineRule('month', ['month', 'slash?', 'openBracket?', 'month', 'closeBracket?'], ([first, , , second]) =>
     first.value === second.value && first.text !== second.text ? first.value : null,
   ),
-  // "'27", "twenty twenty-seven"
-  defineRule('year', ['number'], ([{ start, end, value }], { text }) =>
-    /^\s?'\d\d$/.test(text.folded.slice(Math.max(0, start - 2), end)) ? 2000 + value : null,
-  ),
-  defineRule('year', ['centuryPrefix', 'and?', 'number'], ([, link, { value }]) =>
-    link?.text !== ',' && value > 20 && value < 100 ? 2000 + value : null,
-  ),
-  defineRule(
-    'year',
-    ['centuryPrefix', 'number', 'number'],
-    ([, tens, unit]) => 2000 + tens.value * 10 + unit.value,
-    { followedBy: 'yearSuffix' },
-  ),
-  defineRule('year', ['centuryPrefix', 'ordinal'], ([, { value }]) => 2000 + value, {
-    followedBy: 'yearSuffix',
-  }),
-  defineRule('year', ['year', 'yearSuffix'], ([year]) => year.value),
-  // "27년", "令和9年", "عام 2027"
-  defineRule('year', ['number', 'yearSuffix'], ([year], chart) => readShortYear(year, chart)),
-  defineRule('year', ['ordinal', 'yearSuffix'], ([year], chart) => readShortYear(year, chart)),
-  defineRule('year', ['era', 'number', 'yearSuffix'], ([era, year]) => era.value + year.value),
-  defineRule('year', ['yearUnit', 'year'], ([, year]) => year.value),
+  ...YEAR_RULES,
 
   // "14.", whose dot adds nothing to the score
   defineRule(
@@ -206,7 +192,7 @@ export const DATE_RULES: readonly Rule[] = [
   defineRule(
     'date',
     ['dayNumber', 'dateSeparator?', 'month'],
-    ([day, separator, month]) => readDayAndMonth(day, separator, month),
+    ([day, separator, month], chart) => readDayAndMonth(day, separator, month, chart),
     { score: 0.1 },
   ),
   defineRule('date', ['month', 'possessive?', 'article?', 'dayNumber'], ([month, , article, day], chart) =>
@@ -248,8 +234,13 @@ export const DATE_RULES: readonly Rule[] = [
     { precededBy: 'dayCue', score: -0.1 },
   ),
   // "dia 5 do 3", "пятого ноль третьего", "am fünften dritten"
-  defineRule('date', ['date', 'monthNumberLink', 'number'], ([date, , month], chart) =>
-    chart.hasItemAt('dash', month.end) ? null : addMonth(date.value, month.value),
+  defineRule(
+    'date',
+    ['date', 'monthNumberLink', 'number'],
+    ([date, , month], chart) =>
+      chart.hasItemAt('dash', month.end) ? null : addMonth(date.value, month.value),
+    // In "cinco do dez" the month is the tenth and not December.
+    { score: ([, , month], chart) => (chart.findItem('month', month) ? 0.2 : 0) },
   ),
   defineRule('date', ['date', 'number', 'ordinal'], ([date, zero, month]) =>
     zero.value === 0 ? addMonth(date.value, month.value) : null,
@@ -315,7 +306,7 @@ export const DATE_RULES: readonly Rule[] = [
     'date',
     ['dayPrefix', 'date'],
     ([, date], chart) =>
-      (date.value.month !== undefined || chart.hasItemAt('dateSuffix', date.next)) &&
+      (date.value.month !== undefined || date.value.day > 3 || chart.hasItemAt('dateSuffix', date.next)) &&
       chart.hasItemAt('ordinal', date.start)
         ? date.value
         : null,

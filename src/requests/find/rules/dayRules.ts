@@ -73,6 +73,13 @@ function readDurationFromDay(
     : null;
 }
 
+function scoreTrailingDayOffset(offset: Item, chart: Chart): number {
+  // After a day, "다음 날" is an offset and not the morning of the time that follows.
+  if (chart.hasItemAt('dayPart', offset.start)) return 0.7;
+  // "Heute in acht Tagen" is a week, and must outscore the count of eight days.
+  return chart.findItem('delay', offset) ? 0.3 : 0;
+}
+
 /** Single days and weekends. */
 export const DAY_RULES: readonly Rule[] = [
   defineRule('day', ['dayOffset'], ([offset]) => createRelativeDay(offset.value)),
@@ -233,6 +240,12 @@ export const DAY_RULES: readonly Rule[] = [
   defineRule('day', ['ago', 'duration', 'of', 'day'], ([, duration, link, day]) =>
     link.isWeak ? null : subtractDuration(day.value, duration.value),
   ),
+  // "اليوم التالي لعيد الميلاد"
+  defineRule('day', ['dependentDayOffset', 'to', 'day'], ([offset, link, day], { text }) =>
+    link.end === day.start && text.wordAt[link.start]?.script === 'arabic'
+      ? addDayCount(day.value, offset.value)
+      : null,
+  ),
   defineRule('day', ['leadingDayOffset', 'article?', 'day'], ([offset, , day]) =>
     addDayCount(day.value, offset.value),
   ),
@@ -243,12 +256,7 @@ export const DAY_RULES: readonly Rule[] = [
       offset.isWeak && day.value.kind !== 'weekday' && day.value.kind !== 'relative'
         ? null
         : addDayCount(day.value, offset.value),
-    // After a day, "다음 날" is an offset and not the morning of the time that follows.
-    // "Heute in acht Tagen" is a week, and must outscore the count of eight days.
-    {
-      score: ([, offset], chart) =>
-        chart.hasItemAt('dayPart', offset.start) ? 0.7 : chart.findItem('delay', offset) ? 0.3 : 0,
-    },
+    { score: ([, offset], chart) => scoreTrailingDayOffset(offset, chart) },
   ),
   defineRule('day', ['delay'], ([delay]) => addDuration(createRelativeDay(0), delay.value)),
 ];

@@ -1,4 +1,5 @@
-import { isTwelveHourTime } from '../../hours/clockReadings';
+import { isMonthFirst } from '../../days/regions';
+import { convertDecimalHour, isTwelveHourTime } from '../../hours/clockReadings';
 import type { SpokenTime } from '../../mentions';
 import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
 import { cancelCoverage, defineRule, type Rule } from './defineRule';
@@ -122,6 +123,20 @@ function isTenAndEndHour(ten: Item<number>, unit: Item<number>, chart: Chart): b
   );
 }
 
+function readDashedClock(hour: Item<SpokenTime>, minutes: Item<number>, { text }: Chart): SpokenTime | null {
+  const digits = text.folded.slice(hour.start, minutes.end);
+  return /^\d\d?-[0-5][05]$/.test(digits) ? { ...hour.value, minute: minutes.value } : null;
+}
+
+/** Where the month comes first, "17.5" is no date but half past five. */
+function readDecimalHours(from: Item<number>, to: Item<number>, chart: Chart): Values['hours'] | null {
+  const digits = `${from.text}-${to.text}`;
+  const hasDecimalAfterNoon = [from, to].some(({ value }) => value > 13 && value % 1 === 0.5);
+  return isMonthFirst(chart) && hasDecimalAfterNoon && /^[12]?\d(\.5)?-[12]?\d(\.5)?$/.test(digits)
+    ? { from: convertDecimalHour(from.value), to: convertDecimalHour(to.value) }
+    : null;
+}
+
 function addDictatedRanges(chart: Chart): void {
   for (const { 0: digits, 1: from, 2: to, index: start } of chart.text.folded.matchAll(DICTATED_RANGE)) {
     if (chart.hasItemBefore('label', start) || chart.hasItemBefore('timeCue', start)) continue;
@@ -140,14 +155,16 @@ export const HOURS_RULES: readonly Rule[] = [
         (to.text === '00' ? 0 : RANGE_SCORE) + cancelCoverage(fromPrecision) + cancelCoverage(toPrecision),
     },
   ),
-  // "с 14-30 до 22-15": the start shows that the end is one time too.
+  // "с 8-15 до 17-15": the connector shows that each pair is one time.
   defineRule(
     'hours',
-    ['clock', 'through', 'hour', 'dash', 'minuteCount'],
-    ([from, , hour, , minutes]) =>
-      /^\d\d?-\d\d$/.test(from.text)
-        ? { from: from.value, to: { ...hour.value, minute: minutes.value } }
-        : null,
+    ['hour', 'dash', 'number', 'through', 'hour', 'dash', 'number'],
+    ([fromHour, , fromMinutes, , toHour, , toMinutes], chart) => {
+      const from = readDashedClock(fromHour, fromMinutes, chart);
+      const to = readDashedClock(toHour, toMinutes, chart);
+      // "с 10-20 до 10-15" shortens a shift.
+      return from && to && (from.hour !== to.hour || to.minute > 24) ? { from, to } : null;
+    },
     { score: RANGE_SCORE },
   ),
   // "roughly 9 to 5"
@@ -204,6 +221,13 @@ export const HOURS_RULES: readonly Rule[] = [
     ([from, , to], chart) =>
       from.isWeak && to.isWeak && !chart.findItem('compactClock', from) ? null : joinTimes(from, to, chart),
     { score: -0.5 },
+  ),
+  // "9.5-17.5"
+  defineRule(
+    'hours',
+    ['quantity', 'dash', 'quantity'],
+    ([from, , to], chart) => readDecimalHours(from, to, chart),
+    { score: 2 },
   ),
   // "5 to half past"
   defineRule('hours', ['time', 'timeLink', 'leadingMinutes'], ([{ value: from }, , minutes], chart) =>

@@ -3,7 +3,7 @@ import { MINUTES_PER_HOUR } from '../../../schedule/times';
 import type { DayDuration } from '../../mentions';
 import type { Chart, Item } from '../chart';
 import { cancelCoverage, defineRule, type Rule } from './defineRule';
-import { isCount } from './numberRules';
+import { hasUnit, isCount } from './numberRules';
 
 function createDuration(count: number, unit: DayDuration['unit']): DayDuration | null {
   return Number.isInteger(count) && count > 0 ? { count, unit } : null;
@@ -52,6 +52,7 @@ function isDateBeforeClock(count: Item, unit: Item, chart: Chart): boolean {
   return (
     chart.hasItemAt('clockPrefix', unit.start) &&
     chart.hasItemAt('clock', unit.next) &&
+    !chart.listItemsAt('number', unit.next).some((minutes) => hasUnit(minutes, chart)) &&
     (chart.hasItemBefore('dateCue', count.start) || chart.hasItemBefore('weekday', count.start))
   );
 }

@@ -7,13 +7,8 @@ import { hasUnit, isCount } from './numberRules';
 /** Digits that can be the minutes of a time, but not the end of a range. */
 const MINUTES_ONLY = /^(00|[345][05])$/;
 
-function addMinutes({ value }: Item<SpokenTime>, minutes: number): SpokenTime {
+export function addMinutes({ value }: Item<SpokenTime>, minutes: number): SpokenTime {
   return { ...value, minute: value.minute + minutes };
-}
-
-/** Cantonese gives the minutes as the numeral that the minute hand points to. */
-function addDialMinutes(hour: Item<SpokenTime>, numeral: number): SpokenTime | null {
-  return !hour.isWeak && numeral < 12 ? addMinutes(hour, numeral * 5) : null;
 }
 
 /** Minutes that follow their hour without a connector or a unit: "9h30", "9 Uhr 30", "nine thirty". */
@@ -69,12 +64,22 @@ function isTimeRatherThanRange(minutes: Item<number>, chart: Chart): boolean {
   return minutes.value > 12 || chart.hasItemBefore('timeCue', minutes.start);
 }
 
-/** The 20 of "14 y 20 de octubre". */
-function precedesMonth({ next }: Item, chart: Chart): boolean {
-  return chart
+/** The 20 of "14 y 20 de octubre" and of "14 و20 و22 آب". */
+function precedesMonth({ next, value }: Item<number>, chart: Chart): boolean {
+  const hasMonth = chart
     .listOffsetsAfter(['of'], next)
     .flatMap((offset) => chart.listItemsAt('month', offset))
-    .some((month) => !month.isWeak);
+    .some((month) => !chart.findItem('weekday', month) && !chart.findItem('number', month));
+  const laterNumbers = chart
+    .listItemsAt('plusMinutes', next)
+    .flatMap((link) => chart.listItemsAt('number', link.next));
+  return hasMonth || laterNumbers.some((number) => number.value > value && precedesMonth(number, chart));
+}
+
+/** "1h30min" is as likely a length as a time, and so is "7 часов 30 минут" without a preposition of time. */
+function mayStartLength({ start, next, value }: Item<SpokenTime>, chart: Chart): boolean {
+  const hasCue = chart.hasItemBefore('timeCue', start) || chart.hasItemBefore('timeLink', start);
+  return chart.hasItemBefore('hourUnit', next) && (value.hour <= 4 || !hasCue);
 }
 
 /** Clock times with their minutes. */
@@ -129,6 +134,26 @@ export const MINUTE_RULES: readonly Rule[] = [
         : null,
     { score: -0.1 },
   ),
+  // "в 9-15", "до 18-15"
+  defineRule(
+    'clock',
+    ['hour', 'dash', 'number'],
+    ([hour, , minutes], chart) =>
+      /^\d\d?-[01]5$/.test(chart.text.folded.slice(hour.start, minutes.end))
+        ? addMinutes(hour, minutes.value)
+        : null,
+    { score: 0.3, precededBy: 'dashedClockCue' },
+  ),
+  // "um 9 Uhr 5"
+  defineRule(
+    'clock',
+    ['hour', 'number'],
+    ([hour, minutes], chart) =>
+      !hour.isWeak && minutes.text === '5' && !isCount(minutes, chart)
+        ? addMinutes(hour, minutes.value)
+        : null,
+    { precededBy: 'timeCue' },
+  ),
   // "9 : 30"
   defineRule('clock', ['hour', 'colon', 'number'], ([hour, , minutes], chart) =>
     hour.isWeak && MINUTES_ONLY.test(minutes.text) && !hasUnit(minutes, chart)
@@ -151,11 +176,7 @@ export const MINUTE_RULES: readonly Rule[] = [
       hour.isWeak || minutes.value >= MINUTES_PER_HOUR || (suffix.isWeak && hour.end < minutes.start)
         ? null
         : addMinutes(hour, minutes.value),
-    // "1h30min" is as likely a length.
-    {
-      score: ([hour], chart) =>
-        hour.value.hour <= 4 && chart.hasItemBefore('hourUnit', hour.next) ? 0 : 0.6,
-    },
+    { score: ([hour], chart) => (mayStartLength(hour, chart) ? 0 : 0.6) },
   ),
   // "à 15 heures 15 minutes". In "à 13h 30 min de pause" and "at 1 o'clock 30 minutes" the minutes are a length.
   defineRule(
@@ -169,14 +190,6 @@ export const MINUTE_RULES: readonly Rule[] = [
         : null;
     },
     { score: ([hour]) => (hour.value.hour <= 4 ? 0 : 0.05) },
-  ),
-  // "九點三個字", "九點搭三"
-  defineRule('clock', ['hour', 'number', 'fiveMinuteUnit'], ([hour, numeral]) =>
-    addDialMinutes(hour, numeral.value),
-  ),
-  defineRule('clock', ['hour', 'fiveMinuteLink', 'number'], ([hour, , numeral]) =>
-    // "九点搭3号线" takes a train.
-    startsWithDigit(numeral) ? null : addDialMinutes(hour, numeral.value),
   ),
   // "323pm", "1523 hrs"
   defineRule('clock', ['exactCompactClock'], ([clock]) => clock.value, { followedBy: 'trailingDayPart' }),
@@ -245,6 +258,13 @@ export const MINUTE_RULES: readonly Rule[] = [
   // "ten past nine", "fünf vor halb neun"
   defineRule('clock', ['minuteCount', 'minutesPast', 'clock'], ([minutes, , clock]) =>
     minutes.value < 30 ? addMinutes(clock, minutes.value) : null,
+  ),
+  // "at ten of nine"
+  defineRule(
+    'clock',
+    ['minuteCount', 'minutesOf', 'hour'],
+    ([minutes, , hour]) => (minutes.value < 30 ? addMinutes(hour, -minutes.value) : null),
+    { precededBy: 'timeCue' },
   ),
   // "at twenty-three past three"
   defineRule(

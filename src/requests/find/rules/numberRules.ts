@@ -96,7 +96,9 @@ export const NUMBER_RULES: readonly Rule[] = [
   defineRule(
     'quantity',
     ['quantity', 'trailingFraction'],
-    ([whole, fraction]) => whole.value + fraction.value,
+    // In "a ½ hour" the article is no whole number.
+    ([whole, fraction]) =>
+      startsWithDigit(fraction) && !startsWithDigit(whole) ? null : whole.value + fraction.value,
   ),
   // "seven point five"
   defineRule('quantity', ['number', 'decimalPoint', 'number'], ([whole, , decimals]) =>

@@ -95,14 +95,16 @@ export function endsClause({ next }: Item, chart: Chart): boolean {
 }
 
 /** True when `time` on `endDay` ends what a time on the day before began: "9pm Saturday to 5am Sunday". */
-function endsNightFromTime(time: Item, endDay: DayExpression, chart: Chart): boolean {
+function endsNightFromTime(time: Item<SpokenTime>, endDay: DayExpression, chart: Chart): boolean {
   return chart
     .listItemsBefore('timeLink', time.start)
     .flatMap((link) => chart.listItemsBefore('day', link.start))
     .filter((day) =>
       chart
         .listOffsetsBefore(['on', 'of', 'article', 'dayPart'], day.start)
-        .some((offset) => chart.hasItemBefore('time', offset) && !chart.hasItemBefore('hours', offset)),
+        .filter((offset) => !chart.hasItemBefore('hours', offset))
+        .flatMap((offset) => chart.listItemsBefore('time', offset))
+        .some((from) => isOvernight({ from: from.value, to: time.value })),
     )
     .some((day) => areConsecutive(day.value, endDay, chart));
 }
@@ -167,9 +169,7 @@ export const OVERNIGHT_RULES: readonly Rule[] = [
     'time',
     ['time', 'dayPart?', 'of?', 'on?', 'article?', 'day'],
     ([time, part, , , , day], chart) =>
-      time.value.hour < 12 && endsNightFromTime(time, day.value, chart)
-        ? { dayPart: part?.value, ...time.value }
-        : null,
+      endsNightFromTime(time, day.value, chart) ? { dayPart: part?.value, ...time.value } : null,
     // It must outscore the hours in "20:00 23.04 до 08:00 24.04".
     { score: 2.5, precededBy: 'timeLink' },
   ),

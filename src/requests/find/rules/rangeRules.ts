@@ -168,12 +168,14 @@ export const RANGE_RULES: readonly Rule[] = [
     ([from, link, , to], chart) => readNumberToDate(from, link, to, chart),
     { score: 0.25 },
   ),
-  // "du vendredi 5 au lundi 8 mars"
+  // "du vendredi 5 au lundi 8 mars", "Fri 5 - Mon 8"
   defineRule(
     'day',
     ['weekday', 'number', 'dayLink', 'article?', 'date'],
-    ([weekday, from, , , { value: to }]) =>
-      to.weekday === undefined || to.month === undefined
+    ([weekday, from, link, , { value: to }], chart) =>
+      to.weekday === undefined ||
+      (to.month === undefined &&
+        !(chart.hasItemAt('dayRangeLink', link.start) && chart.hasItemAt('date', weekday.start)))
         ? null
         : createDateRange({ day: from.value, weekday: weekday.value }, to),
     { score: 0.25 },

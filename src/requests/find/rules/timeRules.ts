@@ -1,8 +1,9 @@
-import { MINUTES_PER_HOUR } from '../../../schedule/times';
+import { convertDecimalHour } from '../../hours/clockReadings';
 import type { DayPart, SpokenTime } from '../../mentions';
 import { type Chart, type Item, startsWithDigit } from '../chart';
 import { MAX_HOUR } from '../scanNumerals';
 import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
+import { DIAL_RULES } from './dialRules';
 import { MINUTE_RULES } from './minuteRules';
 import { hasUnit, isCount, startsInsideWeekday } from './numberRules';
 import { PRECISION_RULES } from './precisionRules';
@@ -63,7 +64,7 @@ const HOUR_RULES: readonly Rule[] = [
       // "Alla mezza" is 12:30, but "mezza giornata" is half a day.
       word.isWeak && (!chart.hasItemBefore('timeLink', word.start) || isCount(word, chart))
         ? null
-        : { hour: Math.floor(word.value), minute: (word.value % 1) * MINUTES_PER_HOUR },
+        : convertDecimalHour(word.value),
     { isWeak: true },
   ),
   defineRule('hour', ['number', 'clockSuffix'], ([number]) => readHour(number)),
@@ -82,6 +83,7 @@ const HOUR_RULES: readonly Rule[] = [
 export const TIME_RULES: readonly Rule[] = [
   ...HOUR_RULES,
   ...MINUTE_RULES,
+  ...DIAL_RULES,
   defineUnion('time', ['clock']),
   // "las 9", "الساعة 9"
   defineRule('time', ['clockPrefix', 'clock'], ([, clock]) => clock.value),

@@ -2,10 +2,22 @@ import { addDays, getWeekday } from '../../../schedule/dates';
 import type { Weekday } from '../../../schedule/types';
 import { findDate } from '../../days/calendar';
 import type { SpokenDate } from '../../mentions';
-import { type Chart, type Item, startsWithDigit } from '../chart';
+import { type Category, type Chart, type Item, startsWithDigit } from '../chart';
 import { checkDate } from './dateRules';
 import { cancelCoverage, defineRule, type Rule } from './defineRule';
 import { isCount } from './numberRules';
+
+/** A number after one of these belongs to it, and not to a weekday that follows. */
+const NUMBER_OWNERS: Category[] = [
+  'timeLink',
+  'timeCue',
+  'weakTimeCue',
+  'clockPrefix',
+  'lengthCue',
+  'time',
+  'label',
+  'weekday',
+];
 
 /** In "Saturday 3 people are off" the number is no date. It is one when a coming 3rd is a Saturday. */
 export function isComingDate(day: number, weekday: Weekday, { today }: Chart): boolean {
@@ -55,13 +67,23 @@ function addWeekday(date: Item<SpokenDate>, weekday: Weekday, chart: Chart): Spo
 }
 
 /** Null unless the calendar has `date` on `weekday`. */
-function addMatchingWeekday(
+export function addMatchingWeekday(
   { value }: Item<SpokenDate>,
   weekday: Weekday,
   { today }: Chart,
 ): SpokenDate | null {
   const date = value.weekday === undefined && findDate(value, today);
   return date && getWeekday(date) === weekday ? { ...value, weekday } : null;
+}
+
+/** "21.05" is a date rather than a time beside the weekday that it falls on. */
+function scoreWeekdayMatch(date: Item<SpokenDate>, weekday: Weekday, chart: Chart): number {
+  return chart.findItem('clock', date) && addMatchingWeekday(date, weekday, chart) ? 0.5 : 0;
+}
+
+/** The 월 of 십일월 (November) is no Monday. */
+function endsMonthName({ start, next }: Item, chart: Chart): boolean {
+  return chart.listItemsBefore('month', next).some((month) => month.start < start && !month.isWeak);
 }
 
 /** The 월 of 월차 (a day of leave) is no Monday. */
@@ -126,8 +148,12 @@ export const WEEKDAY_RULES: readonly Rule[] = [
   ),
 
   // "Friday the 14th", "Freitag, den 14.", "3月14日(金)", "14 Mart Cuma"
-  defineRule('date', ['weekday', 'comma?', 'article?', 'date'], ([weekday, , , date], chart) =>
-    addWeekday(date, weekday.value, chart),
+  defineRule(
+    'date',
+    ['weekday', 'comma?', 'article?', 'date'],
+    ([weekday, , , date], chart) =>
+      endsMonthName(weekday, chart) ? null : addWeekday(date, weekday.value, chart),
+    { score: ([weekday, , , date], chart) => scoreWeekdayMatch(date, weekday.value, chart) },
   ),
   // "Friday - 15 January" is one day when the calendar agrees, and otherwise a range.
   ...(['dash', 'possessive', 'on'] as const).map((link) =>
@@ -181,7 +207,7 @@ export const WEEKDAY_RULES: readonly Rule[] = [
       date.isWeak || date.value.weekday !== undefined || startsOtherWord(weekday, chart)
         ? null
         : addWeekday(date, weekday.value, chart),
-    { score: -0.1 },
+    { score: ([date, , weekday], chart) => scoreWeekdayMatch(date, weekday.value, chart) - 0.1 },
   ),
   defineRule(
     'date',
@@ -201,6 +227,16 @@ export const WEEKDAY_RULES: readonly Rule[] = [
         ? readWeekdayAndNumber(weekday, number, chart)
         : null,
     { score: ([, comma, number]) => 0.3 + cancelCoverage(comma) + cancelCoverage(number) },
+  ),
+  // "22 Pazartesi"
+  defineRule('date', ['number', 'weekday'], ([number, weekday], chart) =>
+    number.value > 12 &&
+    !weekday.isWeak &&
+    !chart.hasItemAt('date', weekday.start) &&
+    !NUMBER_OWNERS.some((category) => chart.hasItemBefore(category, number.start)) &&
+    isComingDate(number.value, weekday.value, chart)
+      ? { day: number.value, weekday: weekday.value }
+      : null,
   ),
   // "Friday the 15"
   defineRule(
