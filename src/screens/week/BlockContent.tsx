@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { type GestureResponderHandlers, type TextProps, View, type ViewStyle } from 'react-native';
+import { Pressable, View, type ViewStyle } from 'react-native';
 
 import { isWork } from '../../schedule/shifts';
 import { endsNextDay } from '../../schedule/times';
@@ -8,6 +8,7 @@ import { Stripes } from '../../ui/Stripes';
 import { Text } from '../../ui/Text';
 import { createStylesHook, RADIUS } from '../../ui/theme';
 import { getTintStyles, type Tint } from '../../ui/tint';
+import { type BlockControl, CAN_TEXT_BE_CONTROL, toTextProps } from './blockControl';
 import type { BlockAppearance } from './blockLayout';
 import { BlockMarks } from './BlockMarks';
 
@@ -25,8 +26,7 @@ interface BlockContentProps {
   preview?: 'proposed' | 'replaced';
   hasWarning?: boolean;
   isPressed?: boolean;
-  /** The block's role, label and touch handlers. */
-  textProps?: TextProps & GestureResponderHandlers;
+  control?: BlockControl;
 }
 
 const BreakBackground = memo(function BreakBackground({ frame }: { frame: ViewStyle }): ReactNode {
@@ -46,13 +46,14 @@ export function BlockContent({
   preview,
   hasWarning = false,
   isPressed,
-  textProps,
+  control,
 }: BlockContentProps): ReactNode {
   const styles = useStyles();
   const work = shift && isWork(shift) ? shift : null;
   const isOvernight = work !== null && endsNextDay(work);
   const savedOutline = shift?.status === 'pending' ? 'pending' : null;
   const outline = preview === 'proposed' ? preview : savedOutline;
+  const textProps = control && (CAN_TEXT_BE_CONTROL ? toTextProps(control) : { accessible: false });
 
   return (
     <>
@@ -63,7 +64,8 @@ export function BlockContent({
         isCentered
         // `appearance` includes the font scale, and its line breaks rest on estimated widths.
         allowFontScaling={false}
-        adjustsFontSizeToFit={shift !== null}
+        // Android lays fitted text out about six times, and its rounding also shrinks text that already fits.
+        adjustsFontSizeToFit={appearance.mayOverflow}
         numberOfLines={appearance.lines.length}
         {...textProps}
         style={[
@@ -78,6 +80,7 @@ export function BlockContent({
       >
         {appearance.lines.join('\n')}
       </Text>
+      {control && !CAN_TEXT_BE_CONTROL && <Pressable {...control} style={frame} />}
       {(outline !== null || isOvernight || hasWarning) && (
         <BlockMarks
           frame={frame}

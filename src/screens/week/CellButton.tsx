@@ -1,5 +1,4 @@
 import { memo, type ReactNode, useState } from 'react';
-import { Platform } from 'react-native';
 
 import { describeShiftForScreenReader } from '../../i18n/describe';
 import type { Formatter } from '../../i18n/formatter';
@@ -9,9 +8,6 @@ import type { Tint } from '../../ui/tint';
 import { BlockContent } from './BlockContent';
 import type { PlacedBlock } from './blockLayout';
 import type { GridActions } from './gridActions';
-
-/** Android offers assistive technology no click on a text view without it. iOS would read its English name. */
-const ACCESSIBILITY_ACTIONS = Platform.select({ android: [{ name: 'activate' }] });
 
 interface CellButtonProps extends Cell, Pick<PlacedBlock, 'shift' | 'appearance' | 'frame'> {
   name: string;
@@ -50,17 +46,12 @@ export const CellButton = memo(function CellButton(props: CellButtonProps): Reac
       preview={isReplaced ? 'replaced' : undefined}
       hasWarning={hasWarning}
       isPressed={isPressed}
-      textProps={{
+      control={{
         role: 'button',
         'aria-label': describeButton(props, formatter),
-        accessibilityActions: ACCESSIBILITY_ACTIONS,
-        onAccessibilityAction: pressCell,
-        suppressHighlighting: true,
         onPress: pressCell,
-        onStartShouldSetResponder: () => true,
-        onResponderGrant: startTouch,
-        onResponderRelease: endTouch,
-        onResponderTerminate: endTouch,
+        onPressIn: startTouch,
+        onPressOut: endTouch,
       }}
     />
   );

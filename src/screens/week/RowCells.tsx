@@ -45,8 +45,7 @@ export function RowCells({ row, name, actions }: RowCellsProps): ReactNode {
             frame={frame}
             tint={tint}
             preview="proposed"
-            textProps={{
-              accessible: true,
+            control={{
               role: 'img',
               'aria-label': formatter.t('week.proposed', {
                 shift: describeShiftForScreenReader(name, shift, formatter),

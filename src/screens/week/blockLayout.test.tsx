@@ -55,3 +55,12 @@ test.each([
 
   expect(blocks[0].appearance).toMatchObject({ lines, blockHeight });
 });
+
+test.each([
+  [1, false],
+  [1.3, true],
+])('at fontScale %d the mayOverflow of a 24-hour time is %s', (fontScale, mayOverflow) => {
+  const { blocks } = layOutTwoDays([createWork('Ana', MONDAY, '09:00-17:00')], { fontScale });
+
+  expect(blocks[0].appearance.mayOverflow).toBe(mayOverflow);
+});

@@ -17,6 +17,8 @@ const CHARACTER_WIDTHS = [
   { pattern: /[m\u2e80-\ud7af]/, width: 1 },
 ];
 const DEFAULT_CHARACTER_WIDTH = 0.6;
+/** The factor by which a bold or wide system font can exceed the estimate. */
+const WIDTH_TOLERANCE = 1.15;
 
 export type BlockTiming = Pick<Shift, 'kind' | 'start' | 'end'>;
 
@@ -27,6 +29,8 @@ export interface BlockText {
   fontSize: number;
   lineHeight: number;
   blockHeight: number;
+  /** A line's estimated width is near the block's, or above it. */
+  mayOverflow: boolean;
 }
 
 function estimateWidth(text: string, fontSize: number): number {
@@ -67,14 +71,17 @@ export function layOutBlockText(
   const isFullSize = shift?.kind === 'work' && times.every((time) => time.length <= MAX_FULL_SIZE_LENGTH);
   const variant = isFullSize ? 'grid' : 'small';
   const lineHeight = Math.ceil(LINE_HEIGHT * layout.fontScale);
+  const fontSize = TYPOGRAPHY[variant].fontSize * layout.fontScale;
+  const blockWidth = layout.cellWidth - 2 * CELL_PADDING;
   return {
     lines,
     variant,
-    fontSize: TYPOGRAPHY[variant].fontSize * layout.fontScale,
+    fontSize,
     lineHeight,
     blockHeight: Math.max(
       shift?.kind === 'break' ? MIN_BREAK_HEIGHT : MIN_TOUCH_SIZE,
       lines.length * lineHeight + 2 * TEXT_INSET,
     ),
+    mayOverflow: lines.some((line) => estimateWidth(line, fontSize) * WIDTH_TOLERANCE > blockWidth),
   };
 }
