@@ -117,9 +117,16 @@ function isShadowed(
 }
 
 /** Marco and Noel are people unless the text is mainly Portuguese or French. */
-function mayBeName({ category }: Entry, lexicon: Lexicon, betterLexicons: readonly Lexicon[]): boolean {
+function mayBeName(
+  { category, phrase }: Entry,
+  lexicon: Lexicon,
+  betterLexicons: readonly Lexicon[],
+): boolean {
   return (
-    betterLexicons.length > 0 && lexicon.language !== 'en' && (category === 'month' || category === 'holiday')
+    betterLexicons.length > 0 &&
+    lexicon.language !== 'en' &&
+    /^[a-z]/.test(phrase) &&
+    (category === 'month' || category === 'holiday')
   );
 }
 

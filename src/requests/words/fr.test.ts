@@ -54,6 +54,7 @@ const CASES = listWordingCases({
   '11-04, 11-25': 'du quatre au vingt-cinq novembre',
   '05-09, 05-17, 05-21': 'les neuf, dix-sept et vingt et un mai',
   '01-14, 07:00-14:00': 'le quatorze de sept heures à quatorze heures',
+  '06-24': 'la Saint-Jean-Baptiste',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -48,7 +48,7 @@ export const fr: WordTable = {
       '05-01': 'fête du travail',
       '05-08': 'jour de la victoire, fête de la victoire',
       '06-21': 'fête de la musique',
-      '06-24': 'la saint-jean, la st-jean',
+      '06-24': 'la saint-jean(-baptiste), la st-jean(-baptiste)',
       '07-14': 'fête nationale',
       '08-15': 'assomption',
       '11-01': 'toussaint',

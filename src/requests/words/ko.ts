@@ -119,7 +119,7 @@ export const ko: WordTable = {
     dateSuffix: '일(날), 日',
     monthSuffix: '월(달), 月',
     yearSuffix: '년',
-    weekend: '주말',
+    weekend: '주말 (양일)',
     workdays: '평일, 주중',
     everyDay: '매일, 날마다, 맨날',
     every: '매주, 매, 모든',

@@ -48,6 +48,7 @@ const CASES = listWordingCases({
   '09:15': 'в 9-15',
   '450 minutes': '7 часов 30 минут',
   '01-17, 07:00-14:00': '17 с 7 до 14',
+  '10-06, 10-12, 10-21': 'выходные 6, 12 и 21 окт.',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -214,6 +214,7 @@ export const ru: WordTable = {
     trailingEveryOther: 'раз в две недели, раз в 2 недели',
     countedFrom: 'от, считая с, считая от',
     dashedClockCue: 'в, к, до',
+    daysOff: 'выходные',
   },
   lists: {
     endings: `а, я, у, ю, е, о, и, ы, ь, ой, ей, ом, ем, ый, ий, ая, яя, ое, ее, ую, юю, ые, ие, ых, их,

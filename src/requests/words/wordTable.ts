@@ -236,6 +236,7 @@ export type Marker =
   | 'dateListCue' // "les" 11 et 12
   | 'trailingDateCue' // 14 "को"
   | 'absence' // "off" 12-15
+  | 'daysOff' // also names the weekend: "выходные" 6 и 12 октября
   | 'leave' // an absence of whole days: "vacation" 12-15
   | 'frequentWord' // needs a cue to be the weekday or the hour that it spells: "so", "ate"
   | 'label' // "table" 12

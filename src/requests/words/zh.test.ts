@@ -43,6 +43,7 @@ const CASES = listWordingCases({
   '09-03, 09-05, 09-14': '9月3、5和14日',
   '09:15': '九點三返工',
   '150 minutes': '兩個半鐘',
+  '10-10, 10:00-18:30': '雙十節當天 AM10:00-PM6:30',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -99,6 +99,10 @@ export const APPOSITION_RULES: readonly Rule[] = [
       { score: 0.1 },
     ),
   ),
+  // Before a list of dates, the Russian "выходные" means days off and not the weekend.
+  defineRule('day', ['daysOff', 'day'], ([, day]) => (day.value.kind === 'date' ? day.value : null), {
+    followedBy: 'and',
+  }),
   // "16-17 Ocak hafta sonu"
   defineRule('day', ['day', 'possessive?', 'weekend'], ([day], chart) =>
     startsAdjacentDates(day, chart) ? day.value : null,

@@ -262,6 +262,10 @@ export const DATE_RULES: readonly Rule[] = [
       addMonth(date.value, month.value),
     ),
   ),
+  // "14.03.2027 г."
+  defineRule('date', ['date', 'yearSuffix'], ([date]) =>
+    /[./-]20\d\d$/.test(date.text) ? date.value : null,
+  ),
   // "14 Mar 27"
   defineRule('date', ['date', 'slash?', 'of?', 'number'], ([date, , link, number], chart) => {
     const year = link?.isWeak ? null : readShortYear(number, chart);
