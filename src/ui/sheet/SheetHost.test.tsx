@@ -9,7 +9,7 @@ import { useSheets } from './sheetContexts';
 import { SheetHost } from './SheetHost';
 
 const UnitContext = createContext('');
-const selectCount = (count) => count;
+const selectCount = (state) => state.count;
 const reduceCount = (count = 0, { type }) => (type === 'increment' ? count + 1 : count);
 
 function CountSheet() {
@@ -38,7 +38,7 @@ function TestApp({ store, unit }) {
 }
 
 test('a dispatch from onSheetOpen refreshes the selector of a sheet that rendered twice while hidden', async () => {
-  const store = configureStore({ reducer: reduceCount });
+  const store = configureStore({ reducer: { count: reduceCount } });
   render(<TestApp store={store} unit="shifts" />);
   await screen.findByText('0 shifts', { includeHiddenElements: true });
   screen.rerender(<TestApp store={store} unit="breaks" />);
