@@ -15,6 +15,7 @@ test.each([
   ['cover beside the absence that causes it', 'off P1 D1 ; cover P1 P2 D1', [ANA_FRIDAY]],
   ['a swap of two saved shifts', 'swap P1 P2 D1', [ANA_FRIDAY, BEN_FRIDAY]],
   ['a removal while the calendar is empty', 'delete P1 D1', []],
+  ['a removal for someone who is not scheduled yet', 'delete P2 D1 ; off P1 D1', [ANA_FRIDAY]],
   ['a move of a saved shift', 'move P1 D1 D2', [ANA_FRIDAY]],
   ['a new start for a shift that the request sets', 'shift P1 D1 H1 ; start P1 D1 T1', []],
   ['a new start for everyone, of whom one works', 'start all D1 T1', [ANA_FRIDAY]],
@@ -33,4 +34,8 @@ test.each([
   ['work on a day off', 'off P1 D1 ; shift P1 D1 H1', []],
 ])('%s is implausible', async (_, plan, shifts) => {
   expect(await getPlanPlausibility(plan, shifts)).toBeLessThan(1);
+});
+
+test('no change weighs less than a plausible change', async () => {
+  expect(await getPlanPlausibility('none', [])).toBeLessThan(await getPlanPlausibility('off P1 D1', []));
 });

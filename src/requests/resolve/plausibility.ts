@@ -1,6 +1,7 @@
 import { MAX_SHIFT_MINUTES } from '../../schedule/limits';
 import { getWallClockMinutes, hasSameTimes, intervalsOverlap, toInterval } from '../../schedule/times';
 import type { ShiftSummary } from '../../schedule/types';
+import type { Step } from '../plan/step';
 import type { Action, Plan } from '../plan/vocabulary';
 import { MAX_OPERATION_COUNT, type LoadShifts, type PartialOperation } from '../proposal';
 import { appendToGroup } from '../words/appendToGroup';
@@ -13,6 +14,8 @@ import { WorkingCalendar } from './workingCalendar';
 
 /** Each anomaly multiplies a plan's weight by this. It is not 0, because managers do ask for odd things. */
 const ANOMALY_WEIGHT = 0.03;
+/** Whoever sends a text usually wants a change, but the model takes many long requests for small talk. */
+const EMPTY_PLAN_WEIGHT = 0.25;
 const MIN_USUAL_SHIFT_MINUTES = 90;
 const MAX_USUAL_BREAK_MINUTES = 180;
 
@@ -37,6 +40,11 @@ function changesMissingWork(
     }),
   );
   return step.isEveryone ? lacksWork.every(Boolean) : lacksWork.some(Boolean);
+}
+
+/** When none of a step's people has any shift yet, a missing one is no evidence against a swap or a removal. */
+function hasScheduledPerson(scope: Scope, step: Step, calendar: WorkingCalendar): boolean {
+  return step.people.some((label) => calendar.listSavedWork(resolvePerson(scope, label)).length > 0);
 }
 
 function hasOddHours(operation: PartialOperation, shifts: readonly ShiftSummary[]): boolean {
@@ -78,15 +86,17 @@ function countContradictedPeople(operations: readonly PartialOperation[]): numbe
 
 /** 1 for a plan that fits the calendar. "She does his Wednesday" is about whichever of them works that day. */
 export async function getPlausibility(scope: Scope, plan: Plan, loadShifts: LoadShifts): Promise<number> {
+  if (plan.length === 0) return EMPTY_PLAN_WEIGHT;
   const steps = expandSteps(scope, plan, 'step');
   if (countOperations(steps) > MAX_OPERATION_COUNT) return 1;
   const shifts = await loadCalendar(scope, steps, loadShifts);
   const calendar = new WorkingCalendar(shifts);
   const operations = resolveSteps(scope, steps, calendar).map((line) => line.operation);
 
-  // When none of these people has any shift yet, a missing one is no evidence against a swap or a removal.
   const stepsWithoutWork = steps
-    .filter(({ step }) => shifts.length > 0 || !ACTIONS_WITHOUT_HOURS.includes(step.action))
+    .filter(
+      ({ step }) => !ACTIONS_WITHOUT_HOURS.includes(step.action) || hasScheduledPerson(scope, step, calendar),
+    )
     .filter((step) => changesMissingWork(scope, step, calendar));
   const oddHours = new Set(
     operations
