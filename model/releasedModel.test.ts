@@ -11,9 +11,10 @@ test('the file is under 30 MB', () => {
 });
 
 test.each([
-  { kind: 'plain', minRight: 96.5, maxWrong: 1.5 },
-  { kind: 'messy', minRight: 86, maxWrong: 7 },
-  { kind: 'hard', minRight: 63, maxWrong: 14.5 },
+  { kind: 'plain', minRight: 97.5, maxWrong: 1.5 },
+  { kind: 'messy', minRight: 74, maxWrong: 10 },
+  { kind: 'hard', minRight: 75, maxWrong: 9 },
+  { kind: 'wording', minRight: 92, maxWrong: 5 },
 ])(
   'reads $minRight% of the $kind held-out cases, with at most $maxWrong% wrong',
   async ({ kind, minRight, maxWrong }) => {

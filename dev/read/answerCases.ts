@@ -10,7 +10,7 @@ import type { CaseAnswer, CaseInput, CaseOperation } from './cases';
 const MEASURING_TIMEOUT_MS = 600_000;
 
 /** A member's id is their index in the case's team. */
-export function createCaseContext({ today, weekStart, lang, team, presets = [] }: CaseInput): RequestContext {
+function createCaseContext({ today, weekStart, lang, team, presets = [] }: CaseInput): RequestContext {
   return {
     today,
     weekStart,
@@ -27,7 +27,7 @@ export function createCaseContext({ today, weekStart, lang, team, presets = [] }
   };
 }
 
-export function createCaseCalendar({ team, shifts = [] }: CaseInput): LoadShifts {
+function createCaseCalendar({ team, shifts = [] }: CaseInput): LoadShifts {
   const rows = shifts.map(({ employee, date, start, end, status = 'confirmed' }, index) => {
     const employeeId = String(team.findIndex(({ name }) => name === employee));
     return { id: String(index), employeeId, date, start, end, status, kind: 'work' as const };
@@ -54,7 +54,7 @@ function toCaseOperation({ operation, question }: ProposalLine, { team }: CaseIn
   };
 }
 
-export function formatAnswer(input: CaseInput, result: ReadResult, ms: number): CaseAnswer {
+function formatAnswer(input: CaseInput, result: ReadResult, ms: number): CaseAnswer {
   if (result.status === 'failed') return { id: input.id, operations: [], error: result.reason, ms };
   const operations = result.proposal.lines.map((line) => toCaseOperation(line, input));
   return {

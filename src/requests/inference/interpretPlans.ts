@@ -3,7 +3,7 @@ import type { Interpretation } from '../proposal';
 import type { WeightedPlan } from './generatePlans';
 
 /** A step with less support than this becomes a question. */
-const MIN_CONFIDENCE = 0.72;
+const MIN_CONFIDENCE = 0.78;
 /** A misread step often takes its neighbours with it, so beside a question they need more support. */
 const MIN_CONFIDENCE_BESIDE_DOUBT = 0.98;
 /** When it is less likely than this that no step is missing, the further step is offered. */
