@@ -15,6 +15,11 @@ export function isPossibleDate({ day, month = 1 }: SpokenDate): boolean {
   return day >= 1 && day <= (MAX_DAYS_BY_MONTH[month - 1] ?? 0);
 }
 
+/** Null unless some year has such a date. */
+export function checkDate(date: SpokenDate): SpokenDate | null {
+  return isPossibleDate(date) ? date : null;
+}
+
 /** True for "Friday" without "this", "next", a week or a date. */
 export function isBareWeekday(
   expression: DayExpression,

@@ -42,6 +42,7 @@ const RULES = {
   springBankHoliday: { weekday: 1, earliest: '05-25' },
   fathersDay: { weekday: 0, earliest: '06-15' },
   marineDay: { weekday: 1, earliest: '07-15' },
+  brazilianFathersDay: { weekday: 0, earliest: '08-08' },
   summerBankHoliday: { weekday: 1, earliest: '08-25' },
   laborDay: { weekday: 1, earliest: '09-01' },
   respectForTheAgedDay: { weekday: 1, earliest: '09-15' },

@@ -38,6 +38,8 @@ interface PhraseValues {
   /** A whole hour, which minutes may still follow. */
   hour: SpokenTime;
   minuteCount: number;
+  /** A number below 30 that is no multiple of 5. */
+  exactMinuteCount: number;
   /** A time without its part of the day. */
   clock: SpokenTime;
   time: SpokenTime;

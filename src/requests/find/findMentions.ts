@@ -10,6 +10,7 @@ import { createNameScanner, type NameScanner } from './people/nameScanner';
 import { getTeamIndex } from './people/teamIndex';
 import { findPresets } from './presets/findPresets';
 import { rebaseDependentDays } from './rebaseDependentDays';
+import { removePartialDays } from './removePartialDays';
 import { settleHomonyms } from './settleHomonyms';
 import { splitText, toOriginalSpan } from './splitText';
 
@@ -40,10 +41,11 @@ export function findMentions(request: string, context: RequestContext): FoundMen
   const { known, scanner } = selectKnownCandidates(request, context);
   const { text, chart, languages } = scanner;
   const strangers = findStrangers(scanner, known);
-  const selected = removeUnsupported(
+  const supported = removeUnsupported(
     [...known, ...strangers].sort((first, second) => first.start - second.start),
     chart,
   );
+  const selected = removePartialDays(supported, chart);
 
   shareFrames(selected, chart);
   rebaseDependentDays(selected, chart);

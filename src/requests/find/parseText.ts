@@ -11,6 +11,7 @@ import { CORRECTION_RULES, FILLER_RULES } from './rules/cueRules';
 import { DATE_RULES } from './rules/dateRules';
 import { DAY_PART_RULES } from './rules/dayPartRules';
 import { DAY_RULES } from './rules/dayRules';
+import { DELAY_RULES } from './rules/delayRules';
 import { DEPENDENT_DAY_RULES } from './rules/dependentDayRules';
 import { END_TIME_RULES } from './rules/endTimeRules';
 import { FRAME_PART_RULES } from './rules/framePartRules';
@@ -23,10 +24,15 @@ import { NEAREST_WEEKDAY_RULES } from './rules/nearestWeekdayRules';
 import { NUMBER_RULES } from './rules/numberRules';
 import { OVERNIGHT_RULES } from './rules/overnightRules';
 import { PAST_RULES } from './rules/pastRules';
+import { POSITION_RULES } from './rules/positionRules';
+import { QUARTER_RULES } from './rules/quarterRules';
 import { DAY_LINK_RULES, RANGE_RULES } from './rules/rangeRules';
 import { REPEAT_RULES } from './rules/repeatRules';
+import { SAME_DAY_RULES } from './rules/sameDayRules';
+import { TIME_OFFSET_RULES } from './rules/timeOffsetRules';
 import { TIME_RULES } from './rules/timeRules';
 import { TRAILING_OFFSET_RULES } from './rules/trailingOffsetRules';
+import { UNREADABLE_DAY_RULES } from './rules/unreadableDayRules';
 import { WEEKDAY_RULES } from './rules/weekdayRules';
 import { scanDates } from './scanDates';
 import { scanNoise } from './scanNoise';
@@ -46,18 +52,24 @@ const RULES = [
   ...TIME_RULES,
   ...CORRECTION_RULES,
   ...LENGTH_RULES,
+  ...TIME_OFFSET_RULES,
   ...HOURS_RULES,
   ...END_TIME_RULES,
+  ...POSITION_RULES,
   ...DATE_RULES,
   ...WEEKDAY_RULES,
   addListedDates,
   ...FRAME_RULES,
+  ...QUARTER_RULES,
   ...FRAME_PART_RULES,
   ...HOLIDAY_RULES,
+  ...DELAY_RULES,
   ...DAY_RULES,
+  ...SAME_DAY_RULES,
   ...TRAILING_OFFSET_RULES,
   ...NEAREST_WEEKDAY_RULES,
   ...PAST_RULES,
+  ...UNREADABLE_DAY_RULES,
   ...DAY_LINK_RULES,
   ...REPEAT_RULES,
   ...COUNTED_REPEAT_RULES,

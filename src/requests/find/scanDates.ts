@@ -1,3 +1,5 @@
+import { addDays, DAYS_PER_WEEK, getFirstDateOfWeek } from '../../schedule/dates';
+import { splitDate } from '../days/calendar';
 import { isPossibleDate } from '../days/expressions';
 import type { SpokenDate } from '../mentions';
 import type { Chart } from './chart';
@@ -18,6 +20,7 @@ const ROMAN_MONTHS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x
 const ROMAN_DATE = /(?<![\d:.-])(\d\d?)(\. ?|[/ -])([ivx]{1,4})\b(?:(?:\. ?|[/ -])(20\d\d)\b|\2(2[5-9])\b)?/g;
 /** "1º/3", "1er/03/2027" */
 const ORDINAL_DATE = /\b1(?:\.?[o°]|er|ro)\/\d\d?(?:\/(?:20)?\d\d)?(?![\do°])/g;
+const ISO_WEEK_DATE = /\b(20\d\d)-?w([0-5]\d)-?([1-7])\b/g;
 const ERA_DATES = [
   // "R9.3.14": the Japanese era Reiwa
   { pattern: /(?:\br|令和?)(\d\d?)([./-])(\d\d?)\2(\d\d?)(?!\d)/g, yearOffset: 2018 },
@@ -63,6 +66,15 @@ function addEraDates(chart: Chart): void {
   }
 }
 
+/** "2027-W11-3" */
+function addIsoWeekDates(chart: Chart): void {
+  for (const { 0: text, 1: year, 2: week, 3: day, index } of chart.text.folded.matchAll(ISO_WEEK_DATE)) {
+    const firstMonday = getFirstDateOfWeek(`${year}-01-04`, 'mon');
+    const date = addDays(firstMonday, (Number(week) - 1) * DAYS_PER_WEEK + Number(day) - 1);
+    chart.addItem('date', { start: index, end: index + text.length, value: splitDate(date) });
+  }
+}
+
 /** Adds the dates that span several numerals: "3-20", "14 03 2027", "14.III.2027". */
 export function scanDates(chart: Chart, isMonthFirst: boolean): void {
   for (const { 0: pair, index } of chart.text.folded.matchAll(DASHED_PAIR)) {
@@ -81,4 +93,5 @@ export function scanDates(chart: Chart, isMonthFirst: boolean): void {
   }
   addRomanDates(chart);
   addEraDates(chart);
+  addIsoWeekDates(chart);
 }

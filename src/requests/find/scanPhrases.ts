@@ -93,6 +93,22 @@ function isDateUnit({ folded }: SplitText, { phrase, category }: Entry, start: n
   );
 }
 
+/** The "th" of "8th" is no Thursday. */
+function isOrdinalSuffix(
+  { folded }: SplitText,
+  { phrase, category }: Entry,
+  start: number,
+  lexicon: Lexicon,
+): boolean {
+  return (
+    category === 'weekday' &&
+    /\d/.test(folded.charAt(start - 1)) &&
+    (lexicon.entriesByInitial.get(phrase.charAt(0)) ?? []).some(
+      (other) => other.phrase === phrase && other.category === 'ordinalSuffix',
+    )
+  );
+}
+
 /** True when a language that fits the text better has its own use for the entry's phrase. */
 function isShadowed(
   { phrase, value, category }: Entry,
@@ -144,6 +160,7 @@ function scanOffset(chart: Chart, start: number, lexicon: Lexicon, betterLexicon
     const end = start + entry.phrase.length;
     if (splitsNumber(text, end) || isStraySyllable(chart, entry, start)) continue;
     if (isShadowed(entry, /\d/.test(text.folded.charAt(start - 1)), betterLexicons)) continue;
+    if (isOrdinalSuffix(text, entry, start, lexicon)) continue;
     if (startsLongerUnit(text, entry, start, lexicon) || isDateUnit(text, entry, start)) continue;
 
     const rest = getRestOfWord(text, end);
@@ -175,7 +192,9 @@ function scanAffixes(chart: Chart, lexicon: Lexicon, betterLexicons: readonly Le
       scanOffset(chart, stemStart, lexicon, betterLexicons);
       if (!chart.isItemBoundary(stemStart)) continue;
       for (const entry of lexicon.entriesByInitial.get(prefix.charAt(0)) ?? []) {
-        if (entry.phrase === prefix) addEntry(chart, entry, start, stemStart);
+        // "Julian" is not "Juli" and the preposition "an".
+        const isName = entry.category === 'month' && chart.hasItemAt('dayCue', stemStart);
+        if (entry.phrase === prefix && !isName) addEntry(chart, entry, start, stemStart);
       }
     }
   }

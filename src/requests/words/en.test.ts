@@ -12,7 +12,8 @@ const CASES = listWordingCases({
     in 48 hours | Friday the 15`,
   '01-16': 'two days after tomorrow | in three days',
   '01-20': `next Wednesday | in a week | a week from today | a week today | today week | this day next week |
-    Wednesday of next week`,
+    Wednesday of next week |
+    Wednesday next`,
   '01-22': `Friday next week | next week Friday | next week on Friday | a week from Friday |
     a week on Friday | Friday week | the Friday after next | next week's Friday | the Friday of next week |
     not this Friday but the next |
@@ -115,6 +116,11 @@ const CASES = listWordingCases({
   '17:00': 'at 17:00 UTC+1',
   '21:00, 01-16, 05:30': 'from 9pm Saturday to 5:30am Sunday',
   '09:00, 01-15, 10:00, 01-16': 'from 9am Friday to 10am Saturday',
+  '02-08..02-14': 'the week of February 8th',
+  '03-17': '2027-W11-3',
+  '02-01..02-03': 'Feb 1st through 3rd, 2027',
+  '300 minutes': 'three hundred minutes',
+  '15:30': '3 thirty pm',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -11,7 +11,7 @@ export const hi: WordTable = {
       ...numberGroups(
         1,
         `एक, ek, वन | दो, do | तीन, teen, थ्री | चार, char, फ़ोर, chaar | पाँच, पाच, फ़ाइव, paanch, panch |
-        छह, छः, सिक्स, छे, छ, छै, chhe, che, chhah, cheh | सात, saat, सेवन | आठ, aath, एट, ath |
+        छह, छः, सिक्स, छे, छ, छै, chhe, che, chhah, cheh | सात, saat, सेवन | आठ, aath, एट, ath, आट |
         नौ, नौं, नाइन, nau | दस, das, टेन, dus | ग्यारह, gyarah, इलेवन, gyara |
         बारह, barah, ट्वेल्व, baarah, bara | तेरह, terah | चौदह, chauda(h), chodah |
         पंद्रह, पन्द्रह, पंदरह, pandra(h), pandarah | सोलह, sola(h) | सत्रह, सतरह, satra(h), satarah |
@@ -42,13 +42,15 @@ export const hi: WordTable = {
       ),
       '-1': 'आख़िरी, आखरी, अंतिम, aakhri, akhri, aakhiri, अन्तिम, लास्ट',
       5: 'पाँचवाँ, पाँचवें',
+      6: 'छठा, छठे, छठी',
     },
     quantity: {
       0.5: 'आधा, आधे, aadha, adha, aadhe, adhe, हाफ (एन), आध',
-      0.75: 'पौन, पौना, पौने, pauna, paun',
+      0.75: 'पौन, पौना, पौने, pauna, paun, तीन चौथाई',
       1.25: 'सवा, sawa',
       1.5: 'डेढ़, dedh, derh',
       2.5: 'ढाई, अढ़ाई, dhai, dhaai',
+      0.25: 'पाव, (एक) चौथाई',
     },
     leadingFraction: {
       0.25: 'सवा, sawa, sava',
@@ -65,7 +67,7 @@ export const hi: WordTable = {
       guruwaar, veervar, veerwar, jumerat, brihaspativar, guru?, बीफे | शुक्रवार, सुक्रवार, शुक्कर(वार),
       शुक्र, जुमा, जुमे, जुम्मा, जुम्मे, फ्राइडे, shukravar, shukrawar, shukravaar, shukrawaar, shukra,
       jumma, jumme, shukr?, शुक्र वार | शनिवार, सनिवार, शनि, शनिचर, सनीचर, सनीवार, सैटरडे, shanivar,
-      sanivar, saniwar, shaniwar, shanivaar, shaniwaar, shani`,
+      sanivar, saniwar, shaniwar, shanivaar, shaniwaar, shani, सैटर डे`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -80,20 +82,29 @@ export const hi: WordTable = {
       दिस.?, दिसं., दिसंबर, दिसम्बर, डिसेंबर, disambar`,
     ),
     holiday: {
-      '01-01': 'नए साल (के दिन), नये साल, नया साल, न्यू ईयर, naye saal, नव-वर्ष',
+      '01-01': `नए साल (के दिन), नये साल, नया साल, न्यू ईयर, naye saal, नव-वर्ष,
+        नए साल के पहले दिन, नए साल का पहला दिन`,
+      '01-12': '(राष्ट्रीय) युवा दिवस',
       '01-13': 'लोहड़ी, lohri',
       '01-14': 'मकर संक्रांति, makar sankranti',
       '01-26': 'गणतंत्र दिवस, republic day',
-      '04-14': 'अंबेडकर जयंती, आंबेडकर जयंती',
-      '05-01': 'मज़दूर दिवस',
+      '03-08': '(अंतरराष्ट्रीय) महिला दिवस',
+      '04-14': 'अंबेडकर जयंती, आंबेडकर जयंती, बैसाखी, वैशाखी',
+      '04-22': 'पृथ्वी दिवस',
+      '05-01': 'मज़दूर दिवस, श्रमिक दिवस, मई दिवस, श्रम दिवस',
+      '06-05': '(विश्व) पर्यावरण दिवस',
+      '06-21': '(अंतरराष्ट्रीय) योग दिवस',
       '08-15': 'स्वतंत्रता दिवस, स्वाधीनता दिवस',
       '09-05': 'शिक्षक दिवस',
+      '09-14': 'हिंदी दिवस, हिन्दी दिवस',
       '10-02': 'गांधी जयंती, gandhi jayanti, गांधी जयन्ती',
+      '10-31': 'हैलोवीन, हेलोवीन',
       '11-14': 'बाल दिवस',
+      '11-26': 'संविधान दिवस',
       '12-24': 'क्रिसमस की पूर्व संध्या, क्रिसमस ईव',
       '12-25': 'क्रिसमस, बड़े दिन पर, बड़े दिन को, बड़े दिन की, बड़ा दिन, bade din par, bada din',
       '12-31': 'नए साल की पूर्व संध्या, न्यू ईयर ईव',
-      '02-14': 'वैलेंटाइन डे',
+      '02-14': 'वैलेंटाइन डे, वेलेंटाइन डे, वैलेंटाइन्स डे',
     },
     dayOffset: {
       0: 'आज, टुडे, aaj, aj',
@@ -132,7 +143,12 @@ export const hi: WordTable = {
       1: 'के अगले दिन, ke agle din, के बाद वाले दिन',
       '-1': 'के पिछले दिन, की पूर्व संध्या, ke pichle din',
     },
-    movableHoliday: { goodFriday: 'गुड फ्राइडे', easter: 'ईस्टर' },
+    movableHoliday: {
+      goodFriday: 'गुड फ्राइडे',
+      easter: 'ईस्टर',
+      mothersDay: 'मदर्स डे, मातृ दिवस',
+      fathersDay: 'फादर्स डे, पितृ दिवस',
+    },
     dependentDayOffset: {
       1: '(उसके) अगले दिन, (uske) agle din, अगली रात, अगली सुबह',
       '-1': 'उससे एक दिन पहले, उसके पिछले दिन, usse ek din pehle',
@@ -173,7 +189,7 @@ export const hi: WordTable = {
     trailingAgo: 'पहले, pehle',
     possessive: 'के, की, का, में, को, ke, ki, ka, me, mein, ko, वाले, wale',
     and: 'और, व, तथा, एवं, aur',
-    to: 'से, टू, se, sey',
+    to: 'से, टू, se, sey, टु',
     through: 'से लेकर, से ले कर, se lekar, se leke, से ले-के',
     rangeEnd: 'तक, tak, tk',
     trailingBetween: 'के बीच, ke beech',
@@ -200,8 +216,13 @@ export const hi: WordTable = {
     trailingNightOf: 'की दरमियानी, की दरम्यानी, ki darmiyani',
     consecutive: 'लगातार, lagatar, lagataar',
     trailingEndingAt: 'ख़त्म होने वाली, khatam hone wali',
-    positionSuffix: 'ले, रे, थे, वें',
+    positionSuffix: 'ले, रे, थे, वें, वाँ',
     lastOfMonth: 'मासांत',
+    quarterUnit: 'तिमाही',
+    trailingMiddleOf: 'मध्य, बीचों-बीच',
+    minutesTo: 'कम',
+    sameDay: 'इसी दिन, आज (ही) के दिन, इसी तारीख़',
+    trailingWeekOf: 'वाले हफ़्ते, वाले सप्ताह, वाला हफ़्ता',
   },
   lists: {
     nameSuffixes: 'को, ने, जी',
@@ -209,6 +230,6 @@ export const hi: WordTable = {
     trailingTitles: `जी, भाई, भैया, दीदी, साहब, सर, मैडम, मैम, अंकल, आंटी, काका, बहन, ji, bhai, bhaiya, didi, sahab, saab,
       सिस्टर, चाचा, चचा, चाची, भाभी, मौसी, दादा, दी, भइया, बाबू, बाई, साब, साहिब, बहनजी, भाईसाहब, bhaiyya, bhaisahab, sahib, chacha, kaka, bhabhi, aunty, uncle, mam, sister`,
     shiftWords: 'शिफ़्ट, पाली, ड्यूटी, की, वाली, पारी, pali, wali',
-    suffixes: 'वीं',
+    suffixes: 'वीं, वें, वाँ',
   },
 };

@@ -43,6 +43,7 @@ const CASES = listWordingCases({
   '12-08': "il giorno dell'Immacolata",
   '01-15, 01-19, 01-24': 'nei giorni 15, 19 e 24',
   '06:25-14:40': 'dalle 6,25 alle 14,40',
+  '15:15': 'alle tre del pomeriggio e un quarto',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

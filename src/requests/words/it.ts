@@ -26,22 +26,30 @@ export const it: WordTable = {
     },
     ordinal: { 1: 'primo?' },
     position: {
-      ...numberGroups(1, 'prima | secondo, seconda | terzo, terza | quarto, quarta | quinto'),
+      ...numberGroups(
+        1,
+        `prima | secondo, seconda | terzo, terza | quarto, quarta | quinto, quinta | sesto | settimo | ottavo |
+        nono | decimo | undicesimo | dodicesimo | tredicesimo | quattordicesimo | quindicesimo | sedicesimo |
+        diciassettesimo | diciottesimo | diciannovesimo | ventesimo | ventunesimo | ventiduesimo |
+        ventitreesimo | ventiquattresimo | venticinquesimo | ventiseiesimo | ventisettesimo | ventottesimo |
+        ventinovesimo | trentesimo | trentunesimo`,
+      ),
       '-1': 'ultimo, ultima',
       '-2': 'penultimo, penultima',
+      '-3': "terzultimo, terzultima, terz'ultimo",
     },
     quantity: {
-      0.25: '(un) quarto d, 1/4 d',
-      0.5: '(una) mezz, mezza, 1/2',
-      0.75: 'tre quarti d, 3/4 d',
+      0.25: '(un) quarto d, 1/4 d, 1 quarto d',
+      0.5: '(una) mezz, mezza, 1/2, mezzo, due quarti d',
+      0.75: 'tre quarti d, 3/4 d, 3 quarti d',
       1: 'un',
       2: 'un paio d(i)',
     },
     weekday: numberGroups(
       0,
       `domenica, dom., domenca | lunedì, lun., lune | martedì, mar.?, mart., marte |
-      mercoledì, mer., merc., mercoldì | giovedì, gio.?, giov., giove | venerdì, ven., vene, venerd |
-      sabato, sab., sabbato`,
+      mercoledì, mer., merc., mercoldì, merco ledì | giovedì, gio.?, giov., giove | venerdì, ven., vene, venerd |
+      sabato, sab., sabbato, sa bato`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -56,17 +64,26 @@ export const it: WordTable = {
     holiday: {
       '01-01': "(giorno di) capodanno, primo dell'anno",
       '01-06': 'epifania, befana',
+      '02-02': 'candelora',
       '02-14': 'san valentino, s.( )valentino',
       '03-08': 'festa della donna, festa delle donne',
-      '03-19': 'festa del papà, festa di san giuseppe',
+      '03-15': 'idi di marzo',
+      '03-17': 'san patrizio',
+      '03-19': 'festa del papà, festa di san giuseppe, giorno di san giuseppe',
+      '04-01': "pesce d'aprile",
       '04-25': 'festa della liberazione, (anniversario della) liberazione',
-      '05-01': 'festa del lavoro, festa dei lavoratori',
+      '05-01': 'festa del lavoro, festa dei lavoratori, giorno dei lavoratori',
       '06-02': 'festa della repubblica',
+      '06-24': 'giorno di san giovanni, festa di san giovanni',
       '06-29': 'santi pietro e paolo, san pietro e paolo',
       '08-10': 'notte di san lorenzo',
       '08-15': "ferragosto, giorno dell'assunzione, giorno dell'assunta, festa dell'assunta",
+      '10-02': 'festa dei nonni',
+      '10-04': 'giorno di san francesco, festa di san francesco',
       '11-01': 'ognissanti, tutti i santi, giorno dei santi, festa dei santi',
-      '11-02': 'giorno dei morti, commemorazione dei defunti',
+      '11-02': 'giorno dei morti, commemorazione dei defunti, festa dei morti',
+      '11-04': 'festa delle forze armate, giornata delle forze armate',
+      '11-11': 'giorno di san martino, festa di san martino',
       '12-07': "sant'ambrogio",
       '12-08': `immacolata?, immacolata concezione, l'immacolata, festa dell'immacolata,
       (giorno) dell'immacolata, all'immacolata`,
@@ -80,7 +97,7 @@ export const it: WordTable = {
     },
     dayOffset: {
       0: "oggi, quest'oggi, ogg, data odierna",
-      1: 'domani, dmn, doma, domni, doman',
+      1: 'domani, dmn, doma, domni, doman, do mani',
       2: "dopo-domani, domani l'altro, doman l'altro, posdomani",
       3: 'dopo-dopo-domani, dopo dopodomani',
     },
@@ -113,10 +130,10 @@ export const it: WordTable = {
     },
     leadingMinutes: { '-15': 'un quarto alle, un quarto all, un quarto a' },
     trailingMinutes: {
-      15: 'e un quarto, e 1/4, e quarto',
+      15: 'e un quarto, e 1/4, e quarto, e 1 quarto',
       30: 'e mezza, e mezzo, e 1/2',
-      45: 'e tre quarti, e 3/4',
-      '-15': 'meno un quarto, meno 1/4, meno quarto',
+      45: 'e tre quarti, e 3/4, e 3 quarti',
+      '-15': 'meno un quarto, meno 1/4, meno quarto, meno 1 quarto',
     },
     length: {
       30: 'mezzora, mezzoretta',
@@ -161,7 +178,7 @@ export const it: WordTable = {
     workdayUnit: 'giorno lavorativo, giorni lavorativi, giorno feriale',
     weekUnit: 'settimana, settimane, sett., settimanella, settimanina',
     monthUnit: 'mese, mesi',
-    yearUnit: 'anno',
+    yearUnit: 'anno, anni',
     noon: 'mezzo-giorno, mezzodì',
     midnight: 'mezza-notte',
     clockPrefix: '(le) ore, h, le',
@@ -194,9 +211,9 @@ export const it: WordTable = {
     endOf: 'fine, ultimo del, ultimo di',
     in: 'tra, fra, da qui a, di qui a',
     trailingAgo: 'fa',
-    after: 'dopo, successivo a(l), successiva a(l), che segue',
+    after: 'dopo, successivo a(l), successiva a(l), che segue, dopo l',
     before: `prima di, prima del, precedente (a), precedente al, che precede, prima della,
-      prima dell`,
+      prima dell, prima delle`,
     article: 'il, la, l, i, lo, le, gli',
     of: 'di, del, della, dell, d, in?, nel?, nella?',
     and: 'e, ed',
@@ -242,6 +259,11 @@ export const it: WordTable = {
     everyOther: 'ogni due, ogni 2, ogni due settimane, a settimane alterne',
     dateListCue: 'nei giorni, i giorni',
     countedFrom: '(a partire) da',
+    quarterUnit: 'trimestre',
+    trailingAfterNext: `dopo la prossima, dopo il prossimo, successiva alla prossima,
+      successivo al prossimo`,
+    sameDay: '(lo) stesso giorno, stessa data',
+    closest: 'più vicino, più vicina',
   },
   lists: {
     nameParticles: 'di, de, del, della, da, la, lo, d',

@@ -48,6 +48,7 @@ const CASES = listWordingCases({
   '18:10': '夕方六時十分に',
   '12:30': 'お昼の0時半',
   '01-15, 09:30-17:30': '金曜9.5-17.5',
+  '05-23': '五月二三日',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -12,10 +12,12 @@ const CASES = listWordingCases({
   '01-31': 'no último dia do mês | no fim do mês | dia trinta e um',
   '02-03': 'dia 3 do mês que vem | três de fevereiro | 3/fev | 03/02 | dia 3 do próximo mês | dia 03/02',
   '03-01': 'na primeira segunda-feira de março | primeiro de março | 1º de março | dia 1 de março',
-  '03-14': 'domingo, 14 de março de 2027 | 14/03/2027',
+  '03-14': `domingo, 14 de março de 2027 | 14/03/2027 |
+    em 14 do 3 de 2027`,
   '12-24': 'na véspera de Natal',
   '01-15 01-22 01-29 02-05': 'nas próximas quatro sextas',
-  '01-16 01-17': 'no fim de semana | neste final de semana',
+  '01-16 01-17': `no fim de semana | neste final de semana |
+    no fim de semana que vem`,
   '01-18..01-24': 'a semana que vem toda | toda a próxima semana',
   '03-01 03-08 03-15 03-22 03-29': 'todas as segundas de março | toda segunda em março',
   '03-12..03-15': 'de 12 a 15 de março | entre 12 e 15 de março | do dia 12 até o dia 15 de março',
@@ -27,7 +29,8 @@ const CASES = listWordingCases({
   '12:30-00:00': 'do meio-dia e meia à meia-noite',
   '13:00-21:00': 'da uma às nove',
   '02-04..02-08, 06:00-14:00': 'de 4 a 8 das 6 às 2',
-  '90 minutes': 'uma hora e meia | por 1h30 | 1h30min de pausa',
+  '90 minutes': `uma hora e meia | por 1h30 | 1h30min de pausa |
+    por 1h30m`,
   '08:00, 360 minutes': 'a partir das 8 por seis horas | às 8h por 6h',
   '01-17': 'domingo, 17',
   '03-05': 'dia 5 do 3',
@@ -38,6 +41,7 @@ const CASES = listWordingCases({
   '07-24': 'folga dia 24/7',
   '10-05': 'dia cinco do dez',
   '01-20': 'de hoje a oito dias',
+  '02-18..02-20': 'de 18 a 20 do mês que vem',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

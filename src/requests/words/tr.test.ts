@@ -43,6 +43,7 @@ const CASES = listWordingCases({
   '05:00, 12:00': 'sabahın beşinden öğlen on ikiye dek',
   '12-31, 20:00-02:00': "yılbaşı gecesi 20.00'den 02.00'ye kadar",
   '01-18, 445 minutes': 'pazartesi yedi saat yirmi beş dakika',
+  '09:25': 'dokuz buçuğa beş kala',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

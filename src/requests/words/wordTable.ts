@@ -23,6 +23,8 @@ export interface WordValues {
   ordinal: number;
   /** An ordinal that is never a day of the month: the "last" (-1) Friday, "첫째" 주. */
   position: number;
+  /** Takes a following `position`: "vigésimo" primero. */
+  positionTens: number;
   trailingPosition: number;
   /** 1 or -1, said of several days: les trois "premiers" jours. */
   pluralPosition: number;
@@ -103,6 +105,8 @@ export type Marker =
   | 'workdayUnit'
   | 'weekUnit'
   | 'monthUnit'
+  | 'quarterUnit'
+  | 'quarterPrefix' // "Q"1
   | 'yearUnit'
   | 'countedUnit' // the form of a unit that can precede its count: "минут" пятнадцать
   | 'hundred'
@@ -140,6 +144,7 @@ export type Marker =
   | 'ordinalPrefix' // "第"2
   | 'ordinalSuffix' // 14"th"
   | 'positionSuffix' // 2"番目"の火曜
+  | 'nthWeekSuffix' // 2"週目"
   | 'datePrefix' // "dia" 14
   | 'dateSuffix' // 14"日"
   | 'dayPrefix' // "يوم" الخميس
@@ -168,6 +173,7 @@ export type Marker =
   | 'trailingThis'
   | 'next'
   | 'trailingNext' // lundi "prochain"
+  | 'nextAfterWeekday' // Wednesday "next": only where nothing but hours follows
   | 'following' // a `next` or `trailingNext` that counts from the day mentioned last
   | 'consecutive' // three Fridays "in a row"
   | 'times' // 火曜を4"回"
@@ -203,9 +209,12 @@ export type Marker =
   | 'from' // a week "from" Friday
   | 'countedFrom' // en una semana "a partir de" hoy
   | 'trailingFrom' // 金曜"から"3日後
+  | 'sameDay' // "the same day" next month
+  | 'closest' // the Monday "closest" to the 10th
   | 'now' // "今"から3日後
   // Connectors
   | 'numberLink' // treinta "y" uno
+  | 'lengthLink' // una hora "con" quince minutos
   | 'article'
   | 'of'
   | 'on' // next week "on" Friday

@@ -44,6 +44,8 @@ const CASES = listWordingCases({
   '09:15': '九點三返工',
   '150 minutes': '兩個半鐘',
   '10-10, 10:00-18:30': '雙十節當天 AM10:00-PM6:30',
+  '70 minutes': '一小时零十分',
+  '14:30': '下午两点两刻',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -1,9 +1,9 @@
 import { countDaysBetween } from '../../../schedule/dates';
 import { findDate, MAX_MONTH_LENGTH, MONTHS_PER_YEAR } from '../../days/calendar';
+import { checkDate } from '../../days/expressions';
 import type { DayExpression, Span, SpokenDate } from '../../mentions';
 import { type Chart, type Item, startsWithDigit } from '../chart';
 import { hasDayCue, hasOtherHours, hasPlainDay, mentionsAbsence, precedesHours } from './bareNumberRules';
-import { checkDate } from './dateRules';
 import { defineRule, type Rule } from './defineRule';
 import { isCount } from './numberRules';
 import { addMatchingWeekday } from './weekdayRules';

@@ -8,7 +8,7 @@ import type { Chart, Item } from '../chart';
 import { precedesHours } from './bareNumberRules';
 import { readWeekdayInWeeks } from './dayRules';
 import { defineRule, type Rule } from './defineRule';
-import { endsClause } from './overnightRules';
+import { endsClause } from './endsClause';
 
 /** A long weekend included. */
 const MAX_WEEKEND_LENGTH = 3;

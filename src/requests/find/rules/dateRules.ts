@@ -1,19 +1,12 @@
-import { isPossibleDate } from '../../days/expressions';
+import { checkDate } from '../../days/expressions';
 import type { SpokenDate } from '../../mentions';
 import { type Chart, type Item, startsWithDigit } from '../chart';
+import { DATE_YEAR_RULES } from './dateYearRules';
 import { defineRule, defineUnion, type Rule } from './defineRule';
-import { readShortYear, YEAR_RULES } from './yearRules';
-
-export function checkDate(date: SpokenDate): SpokenDate | null {
-  return isPossibleDate(date) ? date : null;
-}
+import { YEAR_RULES } from './yearRules';
 
 function addMonth(date: SpokenDate, month: number): SpokenDate | null {
   return date.month === undefined ? checkDate({ day: date.day, month }) : null;
-}
-
-function addYear(date: SpokenDate, year: number): SpokenDate | null {
-  return date.month !== undefined && date.year === undefined ? { ...date, year } : null;
 }
 
 /** The 月 of 来月 and 三月 is no Monday. */
@@ -214,6 +207,12 @@ export const DATE_RULES: readonly Rule[] = [
   defineRule('date', ['dayNumber', 'month', 'monthUnit'], ([day, month, unit]) =>
     unit.isWeak ? null : checkDate({ day: day.value, month: month.value }),
   ),
+  // "五月二三日"
+  defineRule('date', ['month', 'number', 'number', 'dateSuffix'], ([month, tens, unit]) =>
+    tens.end === unit.start && tens.value <= 3 && unit.value <= 9 && !tens.isWeak
+      ? checkDate({ day: tens.value * 10 + unit.value, month: month.value })
+      : null,
+  ),
   // "14th, March"
   defineRule('date', ['ordinal', 'comma', 'month'], ([day, , month], chart) =>
     day.isWeak || month.isWeak || chart.hasItemAt('date', month.start)
@@ -262,49 +261,7 @@ export const DATE_RULES: readonly Rule[] = [
       addMonth(date.value, month.value),
     ),
   ),
-  // "14.03.2027 г."
-  defineRule('date', ['date', 'yearSuffix'], ([date]) =>
-    /[./-]20\d\d$/.test(date.text) ? date.value : null,
-  ),
-  // "14 Mar 27"
-  defineRule('date', ['date', 'slash?', 'of?', 'number'], ([date, , link, number], chart) => {
-    const year = link?.isWeak ? null : readShortYear(number, chart);
-    const hasCue =
-      chart.hasItemBefore('month', date.next) || chart.hasItemBefore('monthNumberLink', number.start);
-    return year && hasCue ? addYear(date.value, year) : null;
-  }),
-  // "14 March 2027", "March 14, 2027", "2027年3月14日", "2027. 3. 14.", "14-Mar-27"
-  defineRule('date', ['date', 'comma?', 'dateSeparator?', 'year'], ([date, , , year]) =>
-    addYear(date.value, year.value),
-  ),
-  defineRule('date', ['year', 'possessive?', 'dateSeparator?', 'date'], ([year, , , date]) =>
-    addYear(date.value, year.value),
-  ),
-  defineRule('date', ['year', 'dot', 'dottedNumber', 'dayNumber'], ([year, , month, day]) =>
-    checkDate({ year: year.value, month: month.value, day: day.value }),
-  ),
-  defineRule(
-    'date',
-    ['dottedNumber', 'dottedNumber', 'dottedNumber'],
-    ([shortYear, month, day], chart) => {
-      const year = readShortYear(shortYear, chart);
-      return year ? checkDate({ year, month: month.value, day: day.value }) : null;
-    },
-    { score: 1 },
-  ),
-  defineRule('date', ['dottedNumber', 'dottedNumber', 'year?'], ([day, month, year]) =>
-    checkDate({ day: day.value, month: month.value, year: year?.value }),
-  ),
-  defineRule(
-    'date',
-    ['number', 'dash', 'month', 'dash', 'number'],
-    ([day, , month, , year]) =>
-      /^\d\d$/.test(year.text)
-        ? checkDate({ day: day.value, month: month.value, year: 2000 + year.value })
-        : null,
-    { score: 0.6 },
-  ),
-
+  ...DATE_YEAR_RULES,
   // "اليوم الثالث من آذار"
   defineRule(
     'date',

@@ -1,12 +1,12 @@
 import { addDays, DAYS_PER_WEEK } from '../../../schedule/dates';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../schedule/times';
 import type { Weekday } from '../../../schedule/types';
 import { describesDate } from '../../days/calendar';
 import { isBareDate } from '../../days/expressions';
 import type { DayDuration, DayExpression } from '../../mentions';
 import type { Chart, Item } from '../chart';
-import { hasPlainDay } from './bareNumberRules';
-import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
+import { precedesHours } from './bareNumberRules';
+import { defineRule, defineUnion, type Rule } from './defineRule';
+import { endsClause } from './endsClause';
 import { createPeriod } from './frameRules';
 
 /** Many languages count both ends of one week and of two: "vendredi dans quinze jours". */
@@ -39,16 +39,6 @@ function isWholeWeeks({ count, unit }: DayDuration): boolean {
   return unit === 'day' && count % DAYS_PER_WEEK === 0;
 }
 
-function convertHoursToDays(hours: number): DayDuration | null {
-  const count = (hours * MINUTES_PER_HOUR) / MINUTES_PER_DAY;
-  return Number.isInteger(count) && count > 0 ? { count, unit: 'day' } : null;
-}
-
-/** Beside another day it would count from that day and not from today. */
-function readNextWorkday(chart: Chart): DayDuration | null {
-  return hasPlainDay(chart) ? null : { count: 1, unit: 'workday' };
-}
-
 /** "Friday in two weeks" */
 export function readWeekdayInWeeks(weekday: Weekday, delay: DayDuration): DayExpression | null {
   if (!isWholeWeeks(delay) && !(delay.unit === 'day' && INCLUSIVE_WEEK_LENGTHS.includes(delay.count)))
@@ -68,7 +58,8 @@ function readDurationFromDay(
 ): DayExpression | null {
   if (chart.hasItemBefore('lengthCue', duration.start)) return null;
   const isFromToday = base.kind === 'relative' && base.dayOffset === 0;
-  return isFromToday || (isWholeWeeks(duration.value) && base.kind !== 'date')
+  return isFromToday ||
+    ((isWholeWeeks(duration.value) || duration.value.unit === 'month') && base.kind !== 'date')
     ? addDuration(base, duration.value)
     : null;
 }
@@ -78,6 +69,20 @@ function scoreTrailingDayOffset(offset: Item, chart: Chart): number {
   if (chart.hasItemAt('dayPart', offset.start)) return 0.7;
   // "Heute in acht Tagen" is a week, and must outscore the count of eight days.
   return chart.findItem('delay', offset) ? 0.3 : 0;
+}
+
+/** The day that lies some months or weeks, and then some days, after today. */
+function addTwoDurations(first: DayDuration, second: DayDuration): DayExpression | null {
+  return (first.unit === 'month' || isWholeWeeks(first)) && second.unit === 'day'
+    ? addDuration(addDuration(createRelativeDay(0), first), second)
+    : null;
+}
+
+/** "the 5th, two months from now" */
+function readDateInMonths(day: DayExpression, delay: DayDuration): DayExpression | null {
+  return delay.unit === 'month' && isBareDate(day)
+    ? { kind: 'within', days: day, frame: createPeriod('month', delay.count) }
+    : null;
 }
 
 /** Single days and weekends. */
@@ -100,6 +105,10 @@ export const DAY_RULES: readonly Rule[] = [
   defineRule('day', ['weeklyDay', 'trailingNext'], ([day]) => ({ ...day.value, modifier: 'next' }), {
     score: -0.1,
   }),
+  // "Wednesday next"
+  defineRule('day', ['weeklyDay', 'nextAfterWeekday'], ([day, word], chart) =>
+    endsClause(word, chart) || precedesHours(word, chart) ? { ...day.value, modifier: 'next' } : null,
+  ),
   defineRule('day', ['afterNext', 'weeklyDay'], ([, day]) =>
     addDayCount({ ...day.value, modifier: 'next' }, DAYS_PER_WEEK),
   ),
@@ -116,6 +125,15 @@ export const DAY_RULES: readonly Rule[] = [
           ? addDayCount(day.value, DAYS_PER_WEEK)
           : null,
     ),
+  ),
+  // "el martes que viene no, el siguiente"
+  defineRule(
+    'day',
+    ['weeklyDay', 'trailingNext', 'correction', 'comma', 'butNext'],
+    ([day, , , , { next }], chart) =>
+      chart.hasItemAt('countableUnit', next)
+        ? null
+        : addDayCount({ ...day.value, modifier: 'next' }, DAYS_PER_WEEK),
   ),
   // "下周五"
   defineRule(
@@ -143,26 +161,15 @@ export const DAY_RULES: readonly Rule[] = [
     readRepeatedDay(offset.value, day.value, chart),
   ),
 
-  // "in three days", "3日後"
-  defineRule('delay', ['in', 'precision?', 'duration'], ([, , duration]) => duration.value),
-  defineRule('delay', ['duration', 'fromNow'], ([duration, word], chart) =>
-    word.isWeak && hasPlainDay(chart) ? null : duration.value,
+  // "in a month and two days", "1ヶ月と2日後"
+  defineRule('day', ['delay', 'and', 'duration'], ([first, link, second]) =>
+    link.text === ',' || first.value.unit !== 'month' ? null : addTwoDurations(first.value, second.value),
   ),
-  defineRule('delay', ['in', 'duration', 'fromNow'], ([, duration]) => duration.value),
-  // "今から3日後"
-  defineRule('delay', ['now', 'trailingFrom', 'delay'], ([, , delay]) => delay.value),
-  // "in 48 hours", "48時間後"
-  defineRule('delay', ['in', 'number', 'hourUnit'], ([, hours]) => convertHoursToDays(hours.value)),
-  defineRule('delay', ['number', 'hourUnit', 'fromNow'], ([hours, , word]) =>
-    word.isWeak ? null : convertHoursToDays(hours.value),
+  defineRule('day', ['duration', 'and?', 'lengthLink?', 'delay'], ([first, link, , second], chart) =>
+    link?.text !== ',' && chart.hasItemBefore('fromNow', second.next)
+      ? addTwoDurations(first.value, second.value)
+      : null,
   ),
-  // "через месяц"
-  defineRule('delay', ['in', 'monthUnit'], () => ({ count: 1, unit: 'month' }), {
-    score: ([word]) => cancelCoverage(word),
-  }),
-  // "the next working day", "يوم العمل القادم"
-  defineRule('delay', ['next', 'workdayUnit'], (_, chart) => readNextWorkday(chart), { score: 0.1 }),
-  defineRule('delay', ['workdayUnit', 'trailingNext'], (_, chart) => readNextWorkday(chart)),
   // "morgen in einer Woche", "आज से तीन दिन बाद"
   defineRule(
     'day',
@@ -176,11 +183,12 @@ export const DAY_RULES: readonly Rule[] = [
       addDuration(createRelativeDay(offset.value), delay.value),
     ),
   ),
-  // "2か月後の14日"
-  defineRule('day', ['delay', 'possessive?', 'on?', 'article?', 'day'], ([{ value: delay }, , , , day]) =>
-    delay.unit === 'month' && isBareDate(day.value)
-      ? { kind: 'within', days: day.value, frame: createPeriod('month', delay.count) }
-      : null,
+  // "2か月後の14日", "le 5 dans deux mois"
+  defineRule('day', ['delay', 'possessive?', 'on?', 'article?', 'day'], ([delay, , , , day]) =>
+    readDateInMonths(day.value, delay.value),
+  ),
+  defineRule('day', ['day', 'comma?', 'of?', 'delay'], ([day, , , delay]) =>
+    readDateInMonths(day.value, delay.value),
   ),
   // "two Fridays from now"
   defineRule('day', ['number', 'pluralWeekday', 'fromNow'], ([count, weekday, word]) =>

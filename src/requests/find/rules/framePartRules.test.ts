@@ -47,3 +47,14 @@ test.each<[Language, string, string]>([
 ])('%s: reads a part of a month in %j', (language, text, expected) => {
   expect(describeMentions(text, createRequestContext(language))).toBe(expected);
 });
+
+test.each<[Language, string, string]>([
+  ['en', 'in February, on the third Tuesday', '02-16'],
+  ['de', 'am drittletzten Tag im März', '03-29'],
+  ['tr', "şubatın 3'üncü salısı", '02-16'],
+  ['tr', 'şubatın 2. haftası', '02-08..02-14'],
+  ['ja', '2月の2週目', '02-08..02-14'],
+  ['ja', '2月の最後の平日', '02-26'],
+])('%s: finds the position of %j in its month', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+});

@@ -22,6 +22,14 @@ function precedesItsDay({ start, next }: Item, chart: Chart): boolean {
   );
 }
 
+/** True for "2." and "3'üncü", but not for the Turkish date "3'ü". */
+function startsWithPositionDigits({ start }: Item, chart: Chart): boolean {
+  return (
+    chart.hasItemAt('dottedNumber', start) ||
+    chart.listItemsAt('number', start).some((number) => chart.hasItemAt('positionSuffix', number.next))
+  );
+}
+
 function isMonth(frame: DayExpression): boolean {
   return frame.kind === 'month' || (frame.kind === 'period' && frame.unit === 'month');
 }
@@ -78,7 +86,9 @@ export const FRAME_PART_RULES: readonly Rule[] = [
   defineRule(
     'day',
     ['endOf', 'of?', 'article?', 'scope'],
-    ([, , , scope]) => createEdgeDay(scope.value, -1),
+    // "Fim de semana que vem" is the coming weekend.
+    ([end, , , scope], chart) =>
+      chart.hasItemAt('weekend', end.start) ? null : createEdgeDay(scope.value, -1),
     { score: -0.1 },
   ),
   defineRule('day', ['scope', 'possessive?', 'trailingMiddleOf'], ([scope]) => createMiddleDay(scope.value)),
@@ -139,13 +149,23 @@ export const FRAME_PART_RULES: readonly Rule[] = [
   defineRule(
     'day',
     ['scope', 'trailingEndOf?', 'possessive?', 'nthUnit'],
-    ([scope, , , nth], chart) =>
+    ([scope, , link, nth], chart) =>
       // "March 1st Monday" is a date with its weekday, but "martın 2. salısı" is not.
+      !link &&
       !chart.hasItemAt('dottedNumber', nth.start) &&
       chart.listItemsAt('date', scope.start).some((date) => date.end === nth.end && startsWithDigit(nth))
         ? null
         : createNth(nth.value, scope.value),
-    { score: 0.2 },
+    // "Şubatın 2. haftası" must outscore the week of 2 February.
+    { score: ([, , link, nth], chart) => (link && startsWithPositionDigits(nth, chart) ? 0.8 : 0.2) },
+  ),
+  // "in February, on the third Tuesday"
+  defineRule(
+    'day',
+    ['frame', 'comma?', 'on?', 'article?', 'nthUnit'],
+    ([frame, , on, article, nth]) =>
+      (on ?? article) && isMonth(frame.value) ? createNth(nth.value, frame.value) : null,
+    { score: 0.1 },
   ),
   // "最終金曜". In the languages with spaces, "the last Friday" without a month is in the past.
   defineRule('day', ['position', 'counter?', 'weekday'], ([position, , weekday], { text }) =>

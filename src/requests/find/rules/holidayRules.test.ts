@@ -19,3 +19,20 @@ test.each([
 ])("in the region %s, Mother's Day is %s", (region, expected) => {
   expect(describeMentions("Mother's Day", createRequestContext('en', { region }))).toBe(expected);
 });
+
+test.each<[Language, string, string]>([
+  ['en', 'Easter 2028', '2028-04-16'],
+  ['es', 'el día de Navidad de 2028', '2028-12-25'],
+  ['ja', '2028年のクリスマス', '2028-12-25'],
+])('%s: takes the year that %j names', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+});
+
+test.each<[Language, string, string]>([
+  ['en', 'Flag Day', '06-14'],
+  ['pt', 'no Dia dos Namorados', '06-12'],
+  ['ru', 'в католическое Рождество', '12-25'],
+  ['hi', 'हिंदी दिवस', '09-14'],
+])('%s: finds the fixed date of %j', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+});

@@ -9,7 +9,14 @@ function createDuration(count: number, unit: DayDuration['unit']): DayDuration |
   return Number.isInteger(count) && count > 0 ? { count, unit } : null;
 }
 
+/** After a longer length, the minutes of "8 horas con 30 minutos" are more often its break. */
+const MAX_BREAK_MINUTES = 2 * MINUTES_PER_HOUR;
 const USUAL_MINUTES = [15, 20, 30, 40, 45, 60, 90];
+
+/** True for the minutes of "for 1 hour, 15 minutes.", which nothing after them can own. */
+function endsRequest({ next }: Item, { text }: Chart): boolean {
+  return /^[.!]?$/.test(text.folded.slice(next));
+}
 
 /** "a break at 7 for 20", "takes a 30", "running 15 late" */
 function areBareMinutes(number: Item<number>, chart: Chart): boolean {
@@ -80,8 +87,30 @@ export const LENGTH_RULES: readonly Rule[] = [
     ([hours, fraction]) => hours.value + fraction.value * MINUTES_PER_HOUR,
   ),
   // "1 hour and 15 minutes"
-  defineRule('length', ['length', 'and?', 'number', 'minuteUnit'], ([hours, link, minutes]) =>
-    link?.text === ',' || minutes.value >= MINUTES_PER_HOUR ? null : hours.value + minutes.value,
+  defineRule('length', ['length', 'and?', 'number', 'minuteUnit'], ([hours, link, minutes, unit], chart) => {
+    // In "8 hours, 30 minutes for lunch" the comma starts another length.
+    const startsClause =
+      link?.text === ',' && !(endsRequest(unit, chart) && chart.hasItemBefore('lengthCue', hours.start));
+    return startsClause || minutes.value >= MINUTES_PER_HOUR ? null : hours.value + minutes.value;
+  }),
+  // "una hora con quince minutos", "一小时零十分"
+  defineRule('length', ['length', 'lengthLink', 'minuteCount'], ([hours, , minutes]) =>
+    minutes.isWeak || hours.value > MAX_BREAK_MINUTES ? null : hours.value + minutes.value,
+  ),
+  // "1h30m"
+  defineRule('length', ['length', 'number', 'clockMinuteSuffix'], ([hours, minutes, suffix]) =>
+    hours.end === minutes.start &&
+    suffix.isWeak &&
+    hours.value <= MAX_BREAK_MINUTES &&
+    minutes.value < MINUTES_PER_HOUR
+      ? hours.value + minutes.value
+      : null,
+  ),
+  // "an hour and 10"
+  defineRule('length', ['length', 'and', 'minuteCount'], ([hours, link, minutes], chart) =>
+    hours.value === MINUTES_PER_HOUR && link.text.length > 1 && endsRequest(minutes, chart)
+      ? hours.value + minutes.value
+      : null,
   ),
   // "1h30", "uma hora e quinze", "une heure et quart"
   defineRule('length', ['length', 'plusMinutes?', 'minuteCount'], ([hours, , minutes]) =>
@@ -95,6 +124,10 @@ export const LENGTH_RULES: readonly Rule[] = [
   ),
   // "ciento veinte minutos"
   defineRule('length', ['hundred', 'number?', 'minuteUnit'], ([, rest]) => 100 + (rest?.value ?? 0)),
+  // "three hundred minutes"
+  defineRule('length', ['number', 'hundred', 'number?', 'minuteUnit'], ([hundreds, , rest]) =>
+    hundreds.value < 10 ? hundreds.value * 100 + (rest?.value ?? 0) : null,
+  ),
   // "30'"
   defineRule('length', ['number'], ([{ start, end, value }], { text }) =>
     /^[^']\d\d'(?![\p{L}\d])/u.test(text.folded.slice(start - 1, end + 2)) ? value : null,
@@ -150,6 +183,11 @@ export const LENGTH_RULES: readonly Rule[] = [
   ),
   defineRule('duration', ['monthCount'], ([months]) => createDuration(months.value, 'month'), {
     score: -0.7,
+  }),
+  // "a week and a half", "полторы недели"
+  defineRule('duration', ['quantity', 'weekUnit', 'trailingFraction?'], ([count, , fraction]) => {
+    const weeks = count.value + (fraction?.value ?? 0);
+    return weeks % 1 === 0.5 && weeks > 1 ? createDuration(Math.floor(weeks * DAYS_PER_WEEK), 'day') : null;
   }),
   // "a week and two days"
   defineRule('duration', ['duration', 'and', 'duration'], ([{ value: weeks }, , { value: days }]) =>

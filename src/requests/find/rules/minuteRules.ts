@@ -13,7 +13,7 @@ export function addMinutes({ value }: Item<SpokenTime>, minutes: number): Spoken
 
 /** Minutes that follow their hour without a connector or a unit: "9h30", "9 Uhr 30", "nine thirty". */
 function readBareMinutes(hour: Item<SpokenTime>, minutes: Item<number>): SpokenTime | null {
-  if (minutes.value >= MINUTES_PER_HOUR || /^\d$/.test(minutes.text)) return null;
+  if (hour.value.minute !== 0 || minutes.value >= MINUTES_PER_HOUR || /^\d$/.test(minutes.text)) return null;
   const isAttached = hour.end === minutes.start;
   if (!isAttached && minutes.value % 5 !== 0) return null;
   if (isAttached && (hour.isWeak || (minutes.text.length === 1 && minutes.value < 10))) return null;
@@ -23,22 +23,6 @@ function readBareMinutes(hour: Item<SpokenTime>, minutes: Item<number>): SpokenT
   // "nine five" is a range; 9:05 is "nine oh five".
   if (hour.isWeak && minutes.value === 5 && !/^0| /.test(minutes.text)) return null;
   return addMinutes(hour, minutes.value);
-}
-
-/** Minutes that are no multiple of 5 count only where they can be neither an hour, a date nor a count. */
-function areExactMinutes(hour: Item<SpokenTime>, minutes: Item<number>, chart: Chart): boolean {
-  const { value } = minutes;
-  if (value % 5 === 0 || value >= MINUTES_PER_HOUR || minutes.isWeak || /^\d$/.test(minutes.text))
-    return false;
-  const hasCue = chart.hasItemBefore('timeCue', hour.start);
-  if (hour.isWeak && startsWithDigit(minutes) && !hasCue) return false;
-  if (chart.hasItemAt('trailingDayPart', minutes.next)) return value > 12 && hour.value.hour <= 12;
-  if (value > 31 && !startsWithDigit(minutes)) return true;
-  if (!hasCue || (value <= 12 && !minutes.text.startsWith('0')) || isCount(minutes, chart)) return false;
-  // "с 9 18" is a range, but "в 9 18" and "alle 9 e 18" are times.
-  return (
-    !hour.isWeak || hour.next < minutes.start || value > 24 || chart.hasItemBefore('clockCue', hour.start)
-  );
 }
 
 /** The German "3/4 12" is a time only where one is expected, since "3/4" is also a date. */
@@ -94,6 +78,11 @@ export const MINUTE_RULES: readonly Rule[] = [
     value < MINUTES_PER_HOUR ? value : null,
   ),
 
+  // "un minuto"
+  defineRule('minuteCount', ['quantity', 'minuteUnit'], ([count], chart) =>
+    count.value === 1 && !chart.findItem('number', count) ? 1 : null,
+  ),
+
   // "9:30 Uhr", "0900 hrs"
   defineRule('clock', ['compactClock'], ([clock], chart) =>
     chart.hasItemAt('minuteUnit', clock.end) ? null : clock.value,
@@ -108,13 +97,15 @@ export const MINUTE_RULES: readonly Rule[] = [
     // In "das 9h15 até 17h" the 15 starts no range.
     score: ([hour]) => (hour.isWeak ? 0 : 0.05),
   }),
-  // "four twenty-three am", "las nueve y treinta y siete"
+  // "3 thirty pm"
   defineRule(
     'clock',
-    ['hour', 'plusMinutes?', 'number'],
-    ([hour, , minutes], chart) =>
-      areExactMinutes(hour, minutes, chart) ? addMinutes(hour, minutes.value) : null,
-    { score: 0.6 },
+    ['hour', 'minuteCount'],
+    ([hour, minutes]) =>
+      startsWithDigit(hour) && !startsWithDigit(minutes) && minutes.value > 12
+        ? addMinutes(hour, minutes.value)
+        : null,
+    { followedBy: 'trailingDayPart' },
   ),
   // "nine-thirty"
   defineRule(
@@ -191,9 +182,6 @@ export const MINUTE_RULES: readonly Rule[] = [
     },
     { score: ([hour]) => (hour.value.hour <= 4 ? 0 : 0.05) },
   ),
-  // "323pm", "1523 hrs"
-  defineRule('clock', ['exactCompactClock'], ([clock]) => clock.value, { followedBy: 'trailingDayPart' }),
-  defineRule('clock', ['exactCompactClock', 'clockSuffix24'], ([clock]) => clock.value),
   // "9時30分00秒"
   defineRule('clock', ['clock', 'number', 'secondUnit'], ([clock]) => (clock.isWeak ? null : clock.value)),
   // "half past nine", "halb neun", "un cuarto para las nueve", "полдевятого", "सवा नौ"
@@ -215,6 +203,14 @@ export const MINUTE_RULES: readonly Rule[] = [
     startsWithDigit(minutes) && minutes.text.includes('/') && (hour.isWeak || hour.value.hour > 12)
       ? null
       : addMinutes(hour, minutes.value),
+  ),
+  // "at ten and a half"
+  defineRule(
+    'clock',
+    ['hour', 'trailingFraction'],
+    ([hour, fraction]) =>
+      startsWithDigit(fraction) ? null : addMinutes(hour, fraction.value * MINUTES_PER_HOUR),
+    { precededBy: 'clockCue', score: -0.1 },
   ),
   // "nueve y diez", "nueve menos diez"
   defineRule(
@@ -248,6 +244,19 @@ export const MINUTE_RULES: readonly Rule[] = [
     ['hour', 'suffix?', 'possessive?', 'minuteCount', 'trailingMinus'],
     ([hour, , , minutes]) => addMinutes(hour, -minutes.value),
   ),
+  // "dokuz buçuğa beş kala"
+  ...(
+    [
+      ['trailingPlus', 1],
+      ['trailingMinus', -1],
+    ] as const
+  ).map(([link, sign]) =>
+    defineRule(
+      'clock',
+      ['hour', 'trailingMinutes', 'suffix', 'minuteCount', link],
+      ([hour, half, , minutes]) => addMinutes(hour, half.value + sign * minutes.value),
+    ),
+  ),
   // "без десяти девять", "двадцать минут пятого"
   defineRule('clock', ['leadingMinus', 'minuteCount', 'hour'], ([, minutes, hour]) =>
     addMinutes(hour, -minutes.value),
@@ -265,13 +274,6 @@ export const MINUTE_RULES: readonly Rule[] = [
     ['minuteCount', 'minutesOf', 'hour'],
     ([minutes, , hour]) => (minutes.value < 30 ? addMinutes(hour, -minutes.value) : null),
     { precededBy: 'timeCue' },
-  ),
-  // "at twenty-three past three"
-  defineRule(
-    'clock',
-    ['number', 'minutesPast', 'hour'],
-    ([{ value }, , hour]) => (value < 30 && value % 5 !== 0 ? addMinutes(hour, value) : null),
-    { precededBy: 'clockCue' },
   ),
   defineRule(
     'clock',

@@ -16,3 +16,10 @@ test.each<[Language, string, string]>([
 ])('%s: reads a weekday beside a date in %j', (language, text, expected) => {
   expect(describeMentions(text, createRequestContext(language))).toBe(expected);
 });
+
+test.each<[Language, string, string]>([
+  ['en', 'the week after Easter', '03-29..04-04'],
+  ['en', 'the closest Monday to Feb 10', '02-08'],
+])('%s: counts %j from its date', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+});

@@ -1,13 +1,21 @@
 import { DAYS_PER_WEEK } from '../../../schedule/dates';
 import type { DayExpression } from '../../mentions';
+import type { Chart, Item } from '../chart';
 import { addDayCount } from './dayRules';
 import { defineRule, type Rule } from './defineRule';
+
+const HALF_WEEK = Math.floor(DAYS_PER_WEEK / 2);
 
 function createFollowingDay(day: DayExpression, base: DayExpression, dayCount: number): DayExpression | null {
   return base.kind === 'date' ? { kind: 'following', day, earliest: addDayCount(base, dayCount) } : null;
 }
 
-/** The weekday or weekend that is nearest to a date on one side of it. */
+/** False for "a week after Easter", which is one day. */
+function isCalendarWeek({ start, next }: Item, chart: Chart): boolean {
+  return !chart.hasItemBefore('quantity', start) && !chart.hasItemBefore('delay', next);
+}
+
+/** The weekday, weekend or week that is nearest to a date on one side of it. */
 export const NEAREST_WEEKDAY_RULES: readonly Rule[] = [
   // "the Monday after Christmas", "the weekend of the 23rd"
   defineRule('day', ['weeklyDay', 'after', 'article?', 'day'], ([day, , , base]) =>
@@ -21,6 +29,23 @@ export const NEAREST_WEEKDAY_RULES: readonly Rule[] = [
   ),
   defineRule('day', ['weekendOf', 'day'], ([, base]) =>
     createFollowingDay({ kind: 'weekend' }, base.value, -1),
+  ),
+  // "the Monday closest to the 10th", "the closest Monday to the 10th"
+  defineRule('day', ['weeklyDay', 'closest', 'to?', 'article?', 'day'], ([day, , , , base]) =>
+    createFollowingDay(day.value, base.value, -HALF_WEEK),
+  ),
+  defineRule('day', ['closest', 'weeklyDay', 'to', 'article?', 'day'], ([, day, , , base]) =>
+    createFollowingDay(day.value, base.value, -HALF_WEEK),
+  ),
+  // "the week after Easter"
+  defineRule(
+    'day',
+    ['weekUnit', 'after', 'article?', 'day'],
+    ([week, , , base], chart) =>
+      base.value.kind === 'date' && isCalendarWeek(week, chart)
+        ? { kind: 'weekOf', day: addDayCount(base.value, DAYS_PER_WEEK) }
+        : null,
+    { score: -0.1 },
   ),
   // "Easter weekend"
   defineRule('day', ['day', 'weekend'], ([base], chart) =>

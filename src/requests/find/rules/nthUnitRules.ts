@@ -5,7 +5,7 @@ import type { Chart, Item, Values } from '../chart';
 import { defineRule, defineUnion, type Rule } from './defineRule';
 
 /** No month has more of one weekday. */
-const MAX_WEEKLY_ORDINAL = 5;
+export const MAX_WEEKLY_ORDINAL = 5;
 
 /** "الثلاثاء الثاني من فبراير" is 2 February when that is a Tuesday, and otherwise the second Tuesday. */
 function startsDateOnWeekday({ start }: Item, weekday: CountableUnit, chart: Chart): boolean {
@@ -61,7 +61,6 @@ const POSITION_LIST_RULES: readonly Rule[] = [
 export const NTH_UNIT_RULES: readonly Rule[] = [
   defineUnion('position', ['ordinal', 'dottedNumber']),
   defineRule('position', ['ordinalPrefix', 'number'], ([, number]) => number.value),
-  defineRule('position', ['number', 'positionSuffix'], ([number]) => number.value),
   ...POSITION_LIST_RULES,
   // The 日 of 最後の日 is no Sunday.
   defineRule('countableUnit', ['weekday'], ([weekday], chart) =>
@@ -70,7 +69,15 @@ export const NTH_UNIT_RULES: readonly Rule[] = [
   defineRule('countableUnit', ['dayUnit'], () => 'day'),
   defineRule('countableUnit', ['dayPrefix'], () => 'day', { followedBy: 'trailingPosition' }),
   defineRule('countableUnit', ['workdayUnit'], () => 'workday'),
-  defineRule('countableUnit', ['workdays'], () => 'workday', { precededBy: 'position', score: -0.1 }),
+  defineRule(
+    'countableUnit',
+    ['workdays'],
+    ([{ start }], chart) =>
+      chart.listOffsetsBefore(['counter'], start).some((offset) => chart.hasItemBefore('position', offset))
+        ? 'workday'
+        : null,
+    { score: -0.1 },
+  ),
   defineRule('countableUnit', ['weekUnit'], () => 'week'),
   defineRule('countableUnit', ['weekend'], () => 'weekend'),
   // "first Monday", "第1月曜"
@@ -78,6 +85,10 @@ export const NTH_UNIT_RULES: readonly Rule[] = [
     position.value <= MAX_WEEKLY_ORDINAL || unit.value === 'day' || unit.value === 'workday'
       ? { ordinals: [position.value], unit: unit.value }
       : null,
+  ),
+  // "2週目"
+  defineRule('nthUnit', ['number', 'nthWeekSuffix'], ([{ value }]) =>
+    value <= MAX_WEEKLY_ORDINAL ? { ordinals: [value], unit: 'week' } : null,
   ),
   // "الاثنين الأول"
   defineRule(

@@ -9,6 +9,7 @@ import { selectCandidates, scoreCoverage } from '../candidates';
 import type { Chart, Item, Values } from '../chart';
 import { addDayCount } from './dayRules';
 import { defineRule, defineUnion, type Rule } from './defineRule';
+import { endsClause } from './endsClause';
 
 /** Hours in a night that start before this one start after midnight. */
 const FIRST_EVENING_HOUR = 6;
@@ -86,12 +87,6 @@ function readOvernightHours(
 function areLoneTimes(from: Item, to: Item, chart: Chart): boolean {
   const endsHours = chart.hasItemBefore('timeLink', from.start) && chart.hasItemBefore('hours', from.next);
   return !endsHours && !chart.listItemsAt('hours', to.start).some((hours) => hours.end > to.end);
-}
-
-/** False for the Saturday of "Fri 22-6 Sat off" and of "Fri 22-6 Sat, Sun off". */
-export function endsClause({ next }: Item, chart: Chart): boolean {
-  const [comma] = chart.listItemsAt('comma', next);
-  return comma ? !chart.hasItemAt('day', comma.next) : /^[.;!]?$/.test(chart.text.folded.charAt(next));
 }
 
 /** True when `time` on `endDay` ends what a time on the day before began: "9pm Saturday to 5am Sunday". */

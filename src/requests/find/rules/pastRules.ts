@@ -39,6 +39,7 @@ export const PAST_RULES: readonly Rule[] = [
   defineRule('ignored', ['weeklyDay', 'trailingPrevious'], () => true),
   defineRule('ignored', ['pastFrame', 'possessive?', 'weekday'], () => true),
   defineRule('ignored', ['weekday', 'of?', 'article?', 'pastFrame'], () => true),
+  defineRule('ignored', ['date', 'of?', 'article?', 'pastFrame'], () => true),
   defineRule('ignored', ['ago', 'duration'], () => true),
   defineRule('ignored', ['duration', 'trailingAgo'], () => true),
   defineRule('ignored', ['date', 'comma?', 'timeCue?', 'time'], ([date, , , time], chart) =>

@@ -64,6 +64,12 @@ function readDateToNumber(
   return startsHours ? null : createDateRange(from.value, { day: to.value });
 }
 
+/** Null unless `days` is a range inside one month that is named at its start. */
+function addYearToRange(days: DayExpression, year: number): DayExpression | null {
+  if (days.kind !== 'range' || days.from.kind !== 'date' || days.from.month === undefined) return null;
+  return isBareDate(days.to) ? { ...days, from: { ...days.from, year } } : null;
+}
+
 function isFollowedByRangeEnd({ next }: Item, chart: Chart): boolean {
   return chart.listOffsetsAfter(['suffix'], next).some((offset) => chart.hasItemAt('rangeEnd', offset));
 }
@@ -131,6 +137,16 @@ export const RANGE_RULES: readonly Rule[] = [
         : createWithin({ kind: 'date', day: day.value }, frame.value),
     { score: ([, link]) => cancelCoverage(link) },
   ),
+  // "18 to 20 of next month"
+  defineRule(
+    'day',
+    ['number', 'dayLink', 'number', 'of', 'article?', 'frame'],
+    ([from, , to, link, , frame]) => {
+      const range = !link.isWeak && createDateRange({ day: from.value }, { day: to.value });
+      return range && !isWeekFrame(frame.value) ? createWithin(range, frame.value) : null;
+    },
+    { score: 0.3 },
+  ),
   // "3 الشهر الجاي"
   defineRule('day', ['number', 'frame'], ([day, frame], chart) =>
     chart.hasItemAt('dateSuffix', frame.start) && chart.hasItemAt('date', day.start)
@@ -195,6 +211,11 @@ export const RANGE_RULES: readonly Rule[] = [
   defineRule('day', ['dottedNumber', 'dayRangeLink', 'dottedNumber'], ([from, , to]) =>
     createDateRange({ day: from.value }, { day: to.value }),
   ),
+  // "Feb 1st through 3rd, 2027"
+  defineRule('day', ['day', 'comma?', 'of?', 'year'], ([days, , , year]) =>
+    addYearToRange(days.value, year.value),
+  ),
+
   // A second pass frames the ranges: "Mon-Thu next week".
   ...WITHIN_RULES,
   defineUnion('day', ['frame']),

@@ -4,7 +4,8 @@ import { type Chart, type Item, startsWithDigit } from '../chart';
 import { MAX_HOUR } from '../scanNumerals';
 import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
 import { DIAL_RULES } from './dialRules';
-import { MINUTE_RULES } from './minuteRules';
+import { EXACT_MINUTE_RULES } from './exactMinuteRules';
+import { addMinutes, MINUTE_RULES } from './minuteRules';
 import { hasUnit, isCount, startsInsideWeekday } from './numberRules';
 import { PRECISION_RULES } from './precisionRules';
 
@@ -83,6 +84,7 @@ const HOUR_RULES: readonly Rule[] = [
 export const TIME_RULES: readonly Rule[] = [
   ...HOUR_RULES,
   ...MINUTE_RULES,
+  ...EXACT_MINUTE_RULES,
   ...DIAL_RULES,
   defineUnion('time', ['clock']),
   // "las 9", "الساعة 9"
@@ -93,6 +95,15 @@ export const TIME_RULES: readonly Rule[] = [
     ['time', 'trailingPrecision?', 'trailingDayPart'],
     ([time, , part], chart) => addTrailingDayPart(time, part, chart),
     { score: ([, , part], chart) => (chart.hasItemAt('dayPart', part.start) ? 0.5 : 0.7) },
+  ),
+  // "le tre del pomeriggio e un quarto". In "e meia hora" the fraction counts hours.
+  defineRule('time', ['time', 'trailingMinutes'], ([time, minutes], chart) =>
+    time.value.minute === 0 &&
+    chart.hasItemBefore('trailingDayPart', minutes.start) &&
+    chart.hasItemAt('plusMinutes', minutes.start) &&
+    !chart.hasItemAt('hourUnit', minutes.next)
+      ? addMinutes(time, minutes.value)
+      : null,
   ),
   ...PRECISION_RULES,
   // "翌日の朝", "다음날 아침"

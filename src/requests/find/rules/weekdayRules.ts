@@ -1,9 +1,9 @@
 import { addDays, getWeekday } from '../../../schedule/dates';
 import type { Weekday } from '../../../schedule/types';
 import { findDate } from '../../days/calendar';
+import { checkDate } from '../../days/expressions';
 import type { SpokenDate } from '../../mentions';
 import { type Category, type Chart, type Item, startsWithDigit } from '../chart';
-import { checkDate } from './dateRules';
 import { cancelCoverage, defineRule, type Rule } from './defineRule';
 import { isCount } from './numberRules';
 

@@ -1,0 +1,40 @@
+import { createRequestContext, describeMentions } from '../../../../test/support/mentions';
+import type { Language } from '../../../schedule/languages';
+
+// Today is Wednesday 13 January 2027.
+test.each<[Language, string, string]>([
+  ['en', 'in half a year', '07-13'],
+  ['en', 'a year from today', '2028-01-13'],
+  ['ru', 'через год', '2028-01-13'],
+  ['ja', '1年後', '2028-01-13'],
+  ['zh', '半年后', '07-13'],
+])('%s: counts the years of %j from today', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+});
+
+test.each<[Language, string, string]>([
+  ['es', 'dentro de un mes y dos días', '02-15'],
+  ['ja', '1ヶ月と2日後', '02-15'],
+  ['tr', 'bir hafta iki gün sonra', '01-22'],
+  ['zh', '一周零两天后', '01-22'],
+  ['en', 'in a week and a half', '01-23'],
+])('%s: adds both units of %j', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+});
+
+test.each<[Language, string, string]>([
+  ['es', 'al cabo de cinco días', '01-18'],
+  ['ru', 'недели через две', '01-27'],
+  ['ar', 'بعد يوم', '01-14'],
+  ['fr', 'le 5 dans deux mois', '03-05'],
+  ['en', 'a month from tomorrow', '02-14'],
+])('%s: reads the delay %j', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+});
+
+test.each<[Language, string, string]>([['zh', '回家过年', '']])(
+  '%s: finds no delay in %j',
+  (language, text, expected) => {
+    expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+  },
+);

@@ -1,0 +1,83 @@
+import { DAYS_PER_WEEK } from '../../../schedule/dates';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../schedule/times';
+import { MONTHS_PER_YEAR } from '../../days/calendar';
+import type { DayDuration } from '../../mentions';
+import type { Chart } from '../chart';
+import { hasPlainDay } from './bareNumberRules';
+import { cancelCoverage, defineRule, type Rule } from './defineRule';
+import { endsClause } from './endsClause';
+import { isCount } from './numberRules';
+
+const MAX_DELAY_YEARS = 3;
+
+function convertYearsToMonths(years: number): DayDuration | null {
+  const count = years * MONTHS_PER_YEAR;
+  return Number.isInteger(count) && count > 0 && years <= MAX_DELAY_YEARS ? { count, unit: 'month' } : null;
+}
+
+function convertHoursToDays(hours: number): DayDuration | null {
+  const count = (hours * MINUTES_PER_HOUR) / MINUTES_PER_DAY;
+  return Number.isInteger(count) && count > 0 ? { count, unit: 'day' } : null;
+}
+
+/** Beside another day it would count from that day and not from today. */
+function readNextWorkday(chart: Chart): DayDuration | null {
+  return hasPlainDay(chart) ? null : { count: 1, unit: 'workday' };
+}
+
+/** Durations that count from today to a later day. */
+export const DELAY_RULES: readonly Rule[] = [
+  // "in three days", "3日後"
+  defineRule('delay', ['in', 'precision?', 'duration'], ([, , duration]) => duration.value),
+  defineRule('delay', ['duration', 'fromNow'], ([duration, word], chart) =>
+    word.isWeak && hasPlainDay(chart) ? null : duration.value,
+  ),
+  defineRule('delay', ['in', 'duration', 'fromNow'], ([, duration]) => duration.value),
+  // "今から3日後"
+  defineRule('delay', ['now', 'trailingFrom', 'delay'], ([, , delay]) => delay.value),
+  // "in 48 hours", "48時間後"
+  defineRule('delay', ['in', 'number', 'hourUnit'], ([, hours]) => convertHoursToDays(hours.value)),
+  defineRule('delay', ['number', 'hourUnit', 'fromNow'], ([hours, , word]) =>
+    word.isWeak ? null : convertHoursToDays(hours.value),
+  ),
+  // "дня через три", "недели через две"
+  ...(
+    [
+      ['dayUnit', 1],
+      ['weekUnit', DAYS_PER_WEEK],
+    ] as const
+  ).map(([category, unitLength]) =>
+    defineRule('delay', [category, 'in', 'number'], ([unit, , count], chart) =>
+      chart.text.wordAt[unit.start]?.script === 'cyrillic' && !isCount(count, chart)
+        ? { count: count.value * unitLength, unit: 'day' }
+        : null,
+    ),
+  ),
+  // "بعد يوم"
+  defineRule('delay', ['in', 'dayPrefix'], ([, unit], chart) =>
+    chart.findItem('dayUnit', unit) && (chart.hasItemAt('of', unit.next) || endsClause(unit, chart))
+      ? { count: 1, unit: 'day' }
+      : null,
+  ),
+  // "через месяц"
+  defineRule('delay', ['in', 'monthUnit'], () => ({ count: 1, unit: 'month' }), {
+    score: ([word]) => cancelCoverage(word),
+  }),
+  // "the next working day", "يوم العمل القادم"
+  defineRule('delay', ['next', 'workdayUnit'], (_, chart) => readNextWorkday(chart), { score: 0.1 }),
+  defineRule('delay', ['workdayUnit', 'trailingNext'], (_, chart) => readNextWorkday(chart)),
+  // "in half a year", "1年後", "a year from today"
+  defineRule('delay', ['in', 'quantity', 'yearUnit'], ([, years, unit]) =>
+    unit.isWeak ? null : convertYearsToMonths(years.value),
+  ),
+  defineRule('delay', ['quantity', 'yearUnit', 'fromNow'], ([years, , word]) =>
+    word.isWeak ? null : convertYearsToMonths(years.value),
+  ),
+  defineRule('delay', ['quantity', 'yearUnit', 'from', 'dayOffset'], ([years, , , day]) =>
+    day.value === 0 ? convertYearsToMonths(years.value) : null,
+  ),
+  // "через год"
+  defineRule('delay', ['in', 'yearUnit'], ([, unit], chart) =>
+    unit.isWeak || chart.hasItemAt('year', unit.start) ? null : convertYearsToMonths(1),
+  ),
+];
