@@ -14,6 +14,8 @@ const FIRST_HOUR_BY_DAY_PART: Record<DayPart, number> = {
   night: 18,
 };
 
+const NOON_DAY_PARTS: (DayPart | undefined)[] = ['pm', 'midday', 'afternoon'];
+
 export function wrapMinutes(minutes: number): number {
   return ((minutes % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
@@ -44,7 +46,7 @@ export function getMinutesInDayPart({ hour, minute }: SpokenTime, dayPart: DayPa
 export function listClockReadings(time: SpokenTime): number[] {
   const literal = getLiteralMinutes(time);
   // 午後0時 and 昼の0時 are noon.
-  if (time.hour === 0 && (time.dayPart === 'pm' || time.dayPart === 'midday')) return [literal + HALF_DAY];
+  if (time.hour === 0 && NOON_DAY_PARTS.includes(time.dayPart)) return [literal + HALF_DAY];
   if (!isTwelveHourTime(time)) return [literal];
   return time.dayPart
     ? [getMinutesInDayPart(time, time.dayPart)]

@@ -102,7 +102,10 @@ export const de: WordTable = {
       3: 'überübermorgen, über-übermorgen',
       7: 'heute über eine woche',
     },
-    leadingDayOffset: { 1: 'tag nach', '-1': 'tag vor, vortag von, vorabend von, abend vor' },
+    leadingDayOffset: {
+      1: 'tag nach',
+      '-1': 'tag vor, vortag von, vorabend von, abend vor, vortag des, vorabend des',
+    },
     dayPart: {
       morning: '(am) morgen, morgens, (in der) früh, (am) vormittag, vormittags, früh-morgens',
       midday: 'mittags',
@@ -167,6 +170,7 @@ export const de: WordTable = {
       0.75: 'dreiviertel, 3/4',
     },
     trailingDayOffset: { 7: 'in acht tagen, in 8 tagen, über acht tage, über 8 tage' },
+    delayUnit: { day: 't.' },
   },
   markers: {
     minuteUnit: 'minute(n), min., minütige*',

@@ -119,6 +119,9 @@ const CASES = listWordingCases({
   '02-08..02-14': 'the week of February 8th',
   '03-17': '2027-W11-3',
   '02-01..02-03': 'Feb 1st through 3rd, 2027',
+  '01-24..01-27': 'Sun, 24 – Wed, 27 Jan',
+  '2028-02-08 2028-02-09': 'February 8 and 9, 2028',
+  '03-11': 'the 11th of the 3rd month',
   '300 minutes': 'three hundred minutes',
   '15:30': '3 thirty pm',
 });

@@ -115,7 +115,7 @@ export const en: WordTable = {
     },
     leadingDayOffset: {
       1: 'day after, day following',
-      '-1': 'day before, eve of, night before, day prior to',
+      '-1': 'day before, eve of, night before, day prior to, day preceding',
       7: 'a week (on), a week come',
       14: 'two weeks on, a fortnight on, 2 weeks on',
       21: 'three weeks on, 3 weeks on',
@@ -195,6 +195,7 @@ export const en: WordTable = {
       0.75: 'and three-quarter(s), 3/4, and 3/4',
     },
     weekOffset: { 1: 'next weak' },
+    delayUnit: { day: 'd', week: 'w', month: 'mo., mos., mth(s)' },
   },
   markers: {
     minuteUnit: 'minute(s), min(s), minuets, m?',

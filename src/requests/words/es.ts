@@ -170,6 +170,7 @@ export const es: WordTable = {
     trailingFraction: { 0.5: 'y media, 1/2', 0.25: 'y un cuarto' },
     pluralPosition: { 1: 'primeros, primeras', '-1': 'últimos, últimas' },
     positionTens: { 10: 'décimo', 20: 'vigésimo', 30: 'trigésimo' },
+    delayUnit: { day: 'd' },
   },
   markers: {
     minuteUnit: 'minuto(s), minutito(s), minutico(s), min(s)',

@@ -170,6 +170,7 @@ export const it: WordTable = {
     trailingFraction: { 0.5: 'e mezza, e mezzo' },
     pluralPosition: { 1: 'primi, prime', '-1': 'ultimi, ultime' },
     namedHour: { 12.5: 'mezza?' },
+    delayUnit: { day: 'g' },
   },
   markers: {
     minuteUnit: 'minuti, minuto, min',

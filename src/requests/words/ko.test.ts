@@ -2,6 +2,7 @@ import { createRequestContext, describeMentions, listWordingCases } from '../../
 
 // Today is Wednesday 13 January 2027.
 const CASES = listWordingCases({
+  '04-23': '4월 20일 사흘 뒤',
   '01-13': '오늘 | 오늘 밤 | 금일',
   '01-14': '내일 | 낼 | 14일 | 1/14(목) | 1월 14일 목요일 | 십사일 | 이번 달 14일',
   '01-15': '모레 | 내일모레 | 이번 주 금요일 | 이틀 후 | 2일 뒤 | 다음 금요일 | 금욜',

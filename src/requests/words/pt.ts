@@ -155,6 +155,7 @@ export const pt: WordTable = {
     trailingFraction: { 0.5: 'e meia' },
     pluralPosition: { 1: 'primeiros, primeiras', '-1': 'últimos, últimas' },
     positionTens: { 10: 'décimo', 20: 'vigésimo', 30: 'trigésimo' },
+    delayUnit: { week: 'sem.' },
   },
   markers: {
     minuteUnit: 'minuto(s), minutinho(s), min(s)',

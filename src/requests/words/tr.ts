@@ -113,7 +113,7 @@ export const tr: WordTable = {
     hourUnit: 'saat(lik), sa, sa., saatliğine, saatçik',
     dayUnit: 'gün(lük), günü, günlüğüne',
     workdayUnit: 'iş günü',
-    weekUnit: 'hafta(lık), haftası, haftalığına',
+    weekUnit: 'hafta(lık), haftası, haftalığına, hf.',
     monthUnit: 'ay, ayı',
     yearUnit: 'yıl, sene',
     noon: 'öğlen, öğle vakti, öğleye, öğle?',

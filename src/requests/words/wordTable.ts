@@ -91,6 +91,8 @@ export interface WordValues {
   length: number;
   /** Days: "fortnight" */
   dayCount: number;
+  /** The unit of a delay that is no word elsewhere: in 3"d". */
+  delayUnit: 'day' | 'week' | 'month';
   /** Months: "شهرين" */
   monthCount: number;
 }
@@ -198,11 +200,13 @@ export type Marker =
   | 'endOf'
   | 'trailingEndOf'
   | 'in' // "in" three days
+  | 'within' // an `in` that also means "during": "خلال" يومين
   | 'ago'
   | 'trailingAgo'
   | 'fromNow' // three days "from now"
   | 'after' // two days "after" Monday
   | 'before' // the day "before" Christmas
+  | 'aheadBy' // "за" пять дней до 8 марта
   | 'by' // بعد الجمعة "ب"يومين
   | 'trailingAfter' // クリスマス"の次の"月曜
   | 'trailingBefore' // クリスマス"の前の"月曜

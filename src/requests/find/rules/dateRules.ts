@@ -256,6 +256,10 @@ export const DATE_RULES: readonly Rule[] = [
   defineRule('date', ['dayNumber', 'of', 'monthUnit', 'ordinal'], ([day, link, , month]) =>
     link.isWeak ? null : checkDate({ day: day.value, month: month.value }),
   ),
+  // "the 11th of the 3rd month"
+  defineRule('date', ['dayNumber', 'of', 'article', 'ordinal', 'monthUnit'], ([day, , , month]) =>
+    checkDate({ day: day.value, month: month.value }),
+  ),
   ...(['position', 'dottedNumber'] as const).map((category) =>
     defineRule('date', [category, 'monthUnit', 'possessive', 'date'], ([month, , , date]) =>
       addMonth(date.value, month.value),

@@ -223,8 +223,8 @@ export const DAY_RULES: readonly Rule[] = [
   ),
   // "クリスマスの3日後", "cumadan iki gün önce"
   defineRule('offsetBase', ['day', 'trailingFrom'], ([day]) => (day.isWeak ? null : day.value)),
-  defineRule('offsetBase', ['day', 'possessive?'], ([day], chart) =>
-    chart.findItem('holiday', day) || chart.findItem('movableHoliday', day) ? day.value : null,
+  defineRule('offsetBase', ['day', 'possessive?'], ([day]) =>
+    day.value.kind === 'date' && day.value.month !== undefined && !day.isWeak ? day.value : null,
   ),
   defineRule('day', ['offsetBase', 'precision?', 'duration', 'fromNow'], ([base, , duration, word], chart) =>
     word.isWeak || chart.hasItemAt('rangeEnd', word.next) || chart.hasItemAt('suffix', word.end)
@@ -243,6 +243,10 @@ export const DAY_RULES: readonly Rule[] = [
     link.isWeak || !chart.hasItemAt('after', delay.start) || chart.hasItemAt('timeLink', day.next)
       ? null
       : addDuration(day.value, delay.value),
+  ),
+  // "за пять дней до 8 марта"
+  defineRule('day', ['aheadBy', 'duration', 'through', 'day'], ([, duration, , day]) =>
+    subtractDuration(day.value, duration.value),
   ),
   // "قبل يومين من رأس السنة"
   defineRule('day', ['ago', 'duration', 'of', 'day'], ([, duration, link, day]) =>

@@ -25,6 +25,10 @@ test.each<[Language, string, string]>([
 test.each<[Language, string, string]>([
   ['es', 'al cabo de cinco días', '01-18'],
   ['ru', 'недели через две', '01-27'],
+  ['en', 'in 3d', '01-16'],
+  ['en', 'in 2 mo.', '03-13'],
+  ['zh', '3日後', '01-16'],
+  ['ar', 'خلال يومين', '01-15'],
   ['ar', 'بعد يوم', '01-14'],
   ['fr', 'le 5 dans deux mois', '03-05'],
   ['en', 'a month from tomorrow', '02-14'],

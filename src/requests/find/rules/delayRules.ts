@@ -2,13 +2,19 @@ import { DAYS_PER_WEEK } from '../../../schedule/dates';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../schedule/times';
 import { MONTHS_PER_YEAR } from '../../days/calendar';
 import type { DayDuration } from '../../mentions';
-import type { Chart } from '../chart';
+import { type Chart, startsWithDigit, type Values } from '../chart';
 import { hasPlainDay } from './bareNumberRules';
 import { cancelCoverage, defineRule, type Rule } from './defineRule';
 import { endsClause } from './endsClause';
 import { isCount } from './numberRules';
 
 const MAX_DELAY_YEARS = 3;
+/** A higher number is more often a date: 20日后 is "after the 20th". */
+const MAX_SUFFIXED_DAY_COUNT = 10;
+
+function createDelay(count: number, unit: Values['delayUnit']): DayDuration {
+  return unit === 'week' ? { count: count * DAYS_PER_WEEK, unit: 'day' } : { count, unit };
+}
 
 function convertYearsToMonths(years: number): DayDuration | null {
   const count = years * MONTHS_PER_YEAR;
@@ -33,6 +39,24 @@ export const DELAY_RULES: readonly Rule[] = [
     word.isWeak && hasPlainDay(chart) ? null : duration.value,
   ),
   defineRule('delay', ['in', 'duration', 'fromNow'], ([, duration]) => duration.value),
+  // "in 3d", "in 2 mo."
+  defineRule('delay', ['in', 'number', 'delayUnit'], ([, count, unit], chart) =>
+    startsWithDigit(count) && !isCount(unit, chart) ? createDelay(count.value, unit.value) : null,
+  ),
+  // "خلال يومين". With the article, "خلال اليومين القادمين" is a run of days.
+  defineRule('delay', ['within', 'duration'], ([, duration], chart) =>
+    duration.text.startsWith('ال') || chart.hasItemBefore('trailingNext', duration.next)
+      ? null
+      : duration.value,
+  ),
+  // "3日後" in Chinese, where 日 otherwise makes a date
+  defineRule('delay', ['number', 'dateSuffix', 'fromNow'], ([count, suffix], chart) =>
+    suffix.text === '日' &&
+    count.value <= MAX_SUFFIXED_DAY_COUNT &&
+    !chart.hasItemBefore('month', count.start)
+      ? createDelay(count.value, 'day')
+      : null,
+  ),
   // "今から3日後"
   defineRule('delay', ['now', 'trailingFrom', 'delay'], ([, , delay]) => delay.value),
   // "in 48 hours", "48時間後"
@@ -43,13 +67,13 @@ export const DELAY_RULES: readonly Rule[] = [
   // "дня через три", "недели через две"
   ...(
     [
-      ['dayUnit', 1],
-      ['weekUnit', DAYS_PER_WEEK],
+      ['dayUnit', 'day'],
+      ['weekUnit', 'week'],
     ] as const
-  ).map(([category, unitLength]) =>
+  ).map(([category, delayUnit]) =>
     defineRule('delay', [category, 'in', 'number'], ([unit, , count], chart) =>
       chart.text.wordAt[unit.start]?.script === 'cyrillic' && !isCount(count, chart)
-        ? { count: count.value * unitLength, unit: 'day' }
+        ? createDelay(count.value, delayUnit)
         : null,
     ),
   ),

@@ -7,6 +7,7 @@ test.each<[Language, string, string]>([
   ['es', 'a las 3 y 18', '03:18'],
   ['es', 'a las nueve menos siete', '08:53'],
   ['fr', 'à dix heures zéro huit', '10:08'],
+  ['de', 'von sieben Uhr zweiundzwanzig bis fünfzehn Uhr', '07:22-15:00'],
   ['de', 'um sieben vor neun', '08:53'],
   ['pt', 'às dez e um', '10:01'],
   ['ru', 'без семи девять', '08:53'],

@@ -29,6 +29,14 @@ function areZeroAndUnit(hour: Item, zero: Item<number>, unit: Item<number>, char
   return hasCue && script !== undefined && isSpacedScript(script) && zero.value === 0 && unit.value < 10;
 }
 
+/** True for the "twenty-two" of "seven twenty-two to three", but not for that of "seven twenty-two until Friday". */
+function startsRange({ next }: Item, chart: Chart): boolean {
+  return chart
+    .listItemsAt('timeLink', next)
+    .flatMap((link) => chart.listOffsetsAfter(['clockPrefix'], link.next))
+    .some((offset) => chart.hasItemAt('hour', offset));
+}
+
 /** Minutes that are no multiple of 5 count only where they can be neither an hour, a date nor a count. */
 function areExactMinutes(hour: Item<SpokenTime>, minutes: Item<number>, chart: Chart): boolean {
   const { value } = minutes;
@@ -40,7 +48,7 @@ function areExactMinutes(hour: Item<SpokenTime>, minutes: Item<number>, chart: C
   const hasLeadingZero = value < 10 && /^0| /.test(minutes.text);
   if (chart.hasItemAt('trailingDayPart', minutes.next))
     return (value > 12 || hasLeadingZero) && hour.value.hour <= 12;
-  if (value > 31 && !startsWithDigit(minutes)) return true;
+  if (!startsWithDigit(minutes) && (value > 31 || (value > 12 && startsRange(minutes, chart)))) return true;
   if (!hasCue || (value <= 12 && !hasLeadingZero) || isCount(minutes, chart)) return false;
   // "с 9 18" is a range, but "в 9 18" and "alle 9 e 18" are times.
   return (

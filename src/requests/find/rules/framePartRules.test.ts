@@ -50,6 +50,8 @@ test.each<[Language, string, string]>([
 
 test.each<[Language, string, string]>([
   ['en', 'in February, on the third Tuesday', '02-16'],
+  ['en', 'the last Sunday of October next year', '2028-10-29'],
+  ['ja', '来年10月の最終日曜日', '2028-10-29'],
   ['de', 'am drittletzten Tag im März', '03-29'],
   ['tr', "şubatın 3'üncü salısı", '02-16'],
   ['tr', 'şubatın 2. haftası', '02-08..02-14'],

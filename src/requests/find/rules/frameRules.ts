@@ -1,4 +1,5 @@
 import { countDaysBetween } from '../../../schedule/dates';
+import { splitDate } from '../../days/calendar';
 import { resolveExpression } from '../../days/resolveExpression';
 import type { DayExpression } from '../../mentions';
 import { type Category, type Chart, type Item, startsWithDigit, type Values } from '../chart';
@@ -19,6 +20,12 @@ export function createPeriod(unit: Values['periodUnit'], offset: number): DayExp
 
 function createIsoWeek(week: number): DayExpression | null {
   return week >= 1 && week <= MAX_WEEK_NUMBER ? { kind: 'isoWeek', week } : null;
+}
+
+function readMonthInYear(month: Item<number>, frame: DayExpression, { today }: Chart): DayExpression | null {
+  return frame.kind === 'period' && frame.unit === 'year'
+    ? { kind: 'month', month: month.value, year: splitDate(today).year + frame.offset }
+    : null;
 }
 
 function hasOtherUse(prefix: Item, number: Item, chart: Chart): boolean {
@@ -85,6 +92,13 @@ export const FRAME_RULES: readonly Rule[] = [
     month: month.value,
     year: year.value,
   })),
+  // "October next year", "来年10月"
+  defineRule('frame', ['month', 'of?', 'article?', 'frame'], ([month, , , year], chart) =>
+    readMonthInYear(month, year.value, chart),
+  ),
+  defineRule('frame', ['frame', 'possessive?', 'month'], ([year, , month], chart) =>
+    readMonthInYear(month, year.value, chart),
+  ),
   // "the week of 15 March", "3月15日の週"
   defineRule('frame', ['weekOf', 'article?', 'date'], ([week, , date], chart) =>
     // "For a week beginning 7 April" is a run of seven days.

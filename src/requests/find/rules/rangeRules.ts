@@ -187,8 +187,8 @@ export const RANGE_RULES: readonly Rule[] = [
   // "du vendredi 5 au lundi 8 mars", "Fri 5 - Mon 8"
   defineRule(
     'day',
-    ['weekday', 'number', 'dayLink', 'article?', 'date'],
-    ([weekday, from, link, , { value: to }], chart) =>
+    ['weekday', 'comma?', 'number', 'dayLink', 'article?', 'date'],
+    ([weekday, , from, link, , { value: to }], chart) =>
       to.weekday === undefined ||
       (to.month === undefined &&
         !(chart.hasItemAt('dayRangeLink', link.start) && chart.hasItemAt('date', weekday.start)))
@@ -214,6 +214,16 @@ export const RANGE_RULES: readonly Rule[] = [
   // "Feb 1st through 3rd, 2027"
   defineRule('day', ['day', 'comma?', 'of?', 'year'], ([days, , , year]) =>
     addYearToRange(days.value, year.value),
+  ),
+  // "February 8 and 9, 2028"
+  defineRule(
+    'day',
+    ['date', 'and', 'dayNumber', 'comma?', 'year'],
+    ([{ value: first }, , second, , year]) => {
+      if (first.month === undefined || second.value <= first.day) return null;
+      const dates = [first.day, second.value].map((day) => ({ day, month: first.month, year: year.value }));
+      return { kind: 'list', items: dates.map((date) => ({ kind: 'date', ...date })) };
+    },
   ),
 
   // A second pass frames the ranges: "Mon-Thu next week".
