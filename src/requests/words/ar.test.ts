@@ -2,6 +2,7 @@ import { createRequestContext, describeMentions, listWordingCases } from '../../
 
 // Today is Wednesday 13 January 2027.
 const CASES = listWordingCases({
+  '85 minutes': 'خمسا وثمانين دقيقة',
   '01-13': 'اليوم | الليلة | النهاردة | مساء اليوم',
   '01-14': 'غداً | بكرة | يوم ١٤ | الخميس 14 يناير | يوم غد | باچر | في الرابع عشر من يناير',
   '01-15': 'بعد غد | بعد بكرة | الجمعة القادمة | يوم الجمعة | بعد يومين | هالجمعة | ١٥/١',

@@ -25,6 +25,9 @@ export const de: WordTable = {
       90: 'neunzig',
       120: '(ein)hundertzwanzig',
       150: '(ein)hundertfünfzig',
+      70: 'siebzig',
+      80: 'achtzig',
+      100: '(ein)hundert',
     },
     ordinal: numberGroups(
       1,

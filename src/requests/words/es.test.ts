@@ -2,6 +2,7 @@ import { createRequestContext, describeMentions, listWordingCases } from '../../
 
 // Today is Wednesday 13 January 2027.
 const CASES = listWordingCases({
+  '80 minutes': 'durante hora y veinte',
   '12:23': 'a las 0:23 de la tarde',
   '01-13': 'hoy | esta noche | esta tarde | hoy por la mañana',
   '01-14': `mañana | mañana por la mañana | el 14 | el día catorce | el jueves 14 | mañana jueves | 14/1 |

@@ -240,7 +240,7 @@ export const es: WordTable = {
     ignored: `buenos días, buenas tardes, buenas noches, la mañana, todo el día, un día libre,
       ayer por la mañana, semana santa, más tarde, ese día, mismo día, ambos días, mismos días, esos días`,
     precision: `sobre, a eso de, eso de, hacia, tipo, como, aprox., aproximadamente,
-      alrededor de, cerca de, más o menos, exactamente, justo`,
+      alrededor de, cerca de, más o menos, exactamente, justo, unos`,
     trailingPrecision: 'en punto, aprox., aproximadamente, más o menos, exactamente, y pico, pasadas',
     monthNumberLink: 'del, del mes',
     clockMinuteSuffix: 'min?, m?',

@@ -32,6 +32,8 @@ export const hi: WordTable = {
       ),
       75: 'पचहत्तर',
       90: 'नब्बे',
+      70: 'सत्तर',
+      80: 'अस्सी',
     },
     ordinal: numberGroups(1, 'पहली?, pehli?, pahli? | दूसरी? | तीसरी? | चौथी?'),
     position: {

@@ -23,6 +23,9 @@ export const it: WordTable = {
       90: 'novanta',
       120: 'centoventi',
       150: 'centocinquanta',
+      70: 'settanta',
+      80: 'ottanta',
+      100: 'cento',
     },
     ordinal: { 1: 'primo?' },
     position: {

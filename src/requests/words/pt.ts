@@ -227,7 +227,7 @@ export const pt: WordTable = {
       um dia de folga, as duas coisas, nesse dia, esse dia, mesmo dia, vai ter, pode ter, deve ter,
       segunda pausa, sem certeza`,
     precision: `por volta da(s), cerca da(s), perto da(s), umas, aproximadamente, mais ou menos,
-      exatamente, uns`,
+      exatamente, uns, exatos, exatas`,
     trailingPrecision: 'em ponto, mais ou menos, aproximadamente, e pouco',
     monthNumberLink: 'do, do mês',
     hundred: 'cem, cento e',

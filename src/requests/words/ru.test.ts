@@ -2,6 +2,7 @@ import { createRequestContext, describeMentions, listWordingCases } from '../../
 
 // Today is Wednesday 13 January 2027.
 const CASES = listWordingCases({
+  '04-29': '29 апреля две тысячи двадцать седьмого',
   '03-19': 'за пять дней до 24 марта',
   '01-13': 'сегодня | сегодня вечером | этой ночью',
   '01-14': 'завтра | 14-го | четырнадцатого | 14 числа | в четверг, 14-го | в чт | 14.01 | на 14-е',

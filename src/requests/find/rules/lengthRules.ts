@@ -97,6 +97,15 @@ export const LENGTH_RULES: readonly Rule[] = [
   defineRule('length', ['length', 'lengthLink', 'minuteCount'], ([hours, , minutes]) =>
     minutes.isWeak || hours.value > MAX_BREAK_MINUTES ? null : hours.value + minutes.value,
   ),
+  // "durante hora y veinte"
+  defineRule(
+    'length',
+    ['hourUnit', 'plusMinutes', 'minuteCount'],
+    ([, , minutes]) => MINUTES_PER_HOUR + minutes.value,
+    {
+      precededBy: 'lengthCue',
+    },
+  ),
   // "1h30m"
   defineRule('length', ['length', 'number', 'clockMinuteSuffix'], ([hours, minutes, suffix]) =>
     hours.end === minutes.start &&

@@ -22,9 +22,9 @@ export const YEAR_RULES: readonly Rule[] = [
     ([, tens, unit]) => 2000 + tens.value * 10 + unit.value,
     { followedBy: 'yearSuffix' },
   ),
-  defineRule('year', ['centuryPrefix', 'ordinal'], ([, { value }]) => 2000 + value, {
-    followedBy: 'yearSuffix',
-  }),
+  defineRule('year', ['centuryPrefix', 'ordinal'], ([, { value, next }], chart) =>
+    chart.hasItemAt('yearSuffix', next) || value > 20 ? 2000 + value : null,
+  ),
   defineRule('year', ['year', 'yearSuffix'], ([year]) => year.value),
   // "27년", "令和9年", "عام 2027"
   defineRule('year', ['number', 'yearSuffix'], ([year], chart) => readShortYear(year, chart)),
