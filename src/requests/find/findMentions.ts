@@ -2,6 +2,7 @@ import type { FoundMentions, Mention, RequestContext } from '../mentions';
 import { attachNearbyDayParts, includeArticles, removeUnsupported, shareFrames } from './applyContext';
 import { type Candidate, selectCandidates } from './candidates';
 import { detectLanguages } from './detectLanguages';
+import { joinTitleRanges } from './joinTitleRanges';
 import { listChartCandidates } from './listChartCandidates';
 import { parseText } from './parseText';
 import { findMembers } from './people/findMembers';
@@ -45,7 +46,7 @@ export function findMentions(request: string, context: RequestContext): FoundMen
     [...known, ...strangers].sort((first, second) => first.start - second.start),
     chart,
   );
-  const selected = removePartialDays(supported, chart);
+  const selected = joinTitleRanges(removePartialDays(supported, chart), chart);
 
   shareFrames(selected, chart);
   rebaseDependentDays(selected, chart);

@@ -4,6 +4,11 @@ import { resolveRow } from '../../../test/support/proposals';
 test.each([
   ['a week in a title line', 'Rota for next week\\n[P1 Ana] off [D1 Friday] => off P1 D1', '01-22'],
   ['dates in a title line', 'Rota Jan 18-24\\n[P1 Ana] off [D1 Friday] => off P1 D1', '01-22'],
+  [
+    'two linked dates in a title line',
+    'Rota from the 18th to the 24th of January\\n[P1 Ana] off [D1 Friday] => off P1 D1',
+    '01-22',
+  ],
   ['a month in a title line', 'Leave in March\\n[P1 Ana] on [D1 the 20th] => off P1 D1', '03-20'],
   [
     'a week that frames an earlier step',

@@ -11,6 +11,7 @@ const MIN_ROOT_LENGTH = 4;
 /** A frequent word shares a shorter beginning by chance: "break" and "breakfast", "earlier" and "early". */
 const MIN_COMMON_WORD_ROOT_LENGTH = 6;
 const MAX_DERIVATION_SUFFIX_LENGTH = 3;
+const ENTRY_END = /^ ?([.,;|/\n]|$)/;
 
 /** A word of a preset's name that is not a generic word for a shift. */
 export interface Keyword extends Word {
@@ -23,13 +24,16 @@ export function findInflectedForms({ text, lexicons, stemsByWord }: PresetScanne
   return text.words.filter((word) => stemsByWord[word.index]?.some((stem) => keyword.stems.includes(stem)));
 }
 
-/** The beginnings of `keyword` that are no words of their own: "urg" for "Urgência". */
-export function findShortenedForms({ text, languages }: PresetScanner, keyword: Keyword): Span[] {
+/** A beginning of `keyword`: "urg" for "Urgência". A common word counts only where it ends an entry: "lun lab,". */
+export function findShortenedForms({ text, languages, lexicons }: PresetScanner, keyword: Keyword): Span[] {
+  const endsEntry = (word: Word): boolean =>
+    ENTRY_END.test(text.folded.slice(word.end)) && !lexicons[0]?.words.has(word.text);
+  const minLength = keyword.script === 'han' ? 1 : MIN_ABBREVIATION_LENGTH;
   return text.words.filter(
     (word) =>
-      word.text.length >= MIN_ABBREVIATION_LENGTH &&
+      word.text.length >= minLength &&
       keyword.text.startsWith(word.text) &&
-      !isInVocabulary('commonWords', word.text, languages),
+      (endsEntry(word) || !isInVocabulary('commonWords', word.text, languages)),
   );
 }
 

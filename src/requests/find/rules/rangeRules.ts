@@ -11,7 +11,7 @@ import type { DayExpression, SpokenDate } from '../../mentions';
 import type { Chart, Item } from '../chart';
 import { cancelCoverage, defineLink, defineRule, defineUnion, type Rule } from './defineRule';
 
-function createRange(from: DayExpression, to: DayExpression): DayExpression | null {
+export function createRange(from: DayExpression, to: DayExpression): DayExpression | null {
   if (['repeat', 'range', 'list'].includes(from.kind) || to.kind === 'range') return null;
   // In "Next week - Monday" the week is a heading.
   if (isWeekFrame(from) && to.kind === 'weekday') return null;
