@@ -26,17 +26,17 @@ function createHesitantModel(resultFields = {}) {
   };
 }
 
-async function listCompletePlans(getPlausibility) {
+async function listOfferedPlans(getPlausibility) {
   const plans = await generatePlans(createHesitantModel(), '{P1}', mentions, getPlausibility);
-  return plans.filter(({ isComplete }) => isComplete).map(({ plan }) => formatPlan(plan));
+  return plans.filter(({ isOffered }) => isOffered).map(({ plan }) => formatPlan(plan));
 }
 
 test('does not follow an unlikely branch from a plausible plan', async () => {
-  expect(await listCompletePlans(async () => 1)).toEqual(['delete P1']);
+  expect(await listOfferedPlans(async () => 1)).toEqual(['delete P1']);
 });
 
 test('follows an unlikely branch from an implausible plan', async () => {
-  expect(await listCompletePlans(async () => 0.03)).toEqual(['delete P1', 'off P1']);
+  expect(await listOfferedPlans(async () => 0.03)).toEqual(['delete P1', 'off P1']);
 });
 
 test('fails when the first plan hits the token limit', async () => {

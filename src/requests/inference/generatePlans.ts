@@ -7,6 +7,7 @@ import type { Plan } from '../plan/vocabulary';
 import { listBranches, SAMPLING_WITH_PROBABILITIES, type Branch } from './branches';
 import { estimateTokenCount, followBranch, getStepIndex } from './followBranch';
 import { buildChatMessages, GREEDY_SAMPLING } from './generalModel';
+import { guessBranchPlan } from './guessBranchPlan';
 import type { LoadedModel } from './modelSession';
 
 const MAX_PLAN_TOKENS = 256;
@@ -21,8 +22,8 @@ export interface WeightedPlan {
   plan: Plan;
   /** Proportional to how likely this plan is to be the right one. */
   weight: number;
-  /** False for a branch that was not followed. Its plan is the first plan without the step that it changes. */
-  isComplete: boolean;
+  /** False for an approximation that counts against the first plan, but is too rough to show as a reading. */
+  isOffered: boolean;
 }
 
 /** 1 for a plan that fits the calendar, and less for each step that does not. */
@@ -76,17 +77,20 @@ async function generateWithOwnModel(
     followedPlans.set(branch, {
       plan,
       weight: branch.odds * (await getPlausibility(plan)),
-      isComplete: true,
+      isOffered: true,
     });
   }
-  const removeChangedStep = (branch: Branch): WeightedPlan => ({
-    plan: firstPlan.filter((_, index) => index !== getStepIndex(branch)),
-    weight: branch.odds * firstWeight,
-    isComplete: false,
-  });
+  function approximatePlan(branch: Branch): WeightedPlan {
+    const guess = guessBranchPlan(firstPlan, branch, mentions);
+    return {
+      plan: guess ?? firstPlan.filter((_, index) => index !== getStepIndex(branch)),
+      weight: branch.odds * firstWeight,
+      isOffered: guess !== null && branch.odds >= MIN_FOLLOWED_ODDS,
+    };
+  }
   return [
-    { plan: firstPlan, weight: firstWeight, isComplete: true },
-    ...branches.map((branch) => followedPlans.get(branch) ?? removeChangedStep(branch)),
+    { plan: firstPlan, weight: firstWeight, isOffered: true },
+    ...branches.map((branch) => followedPlans.get(branch) ?? approximatePlan(branch)),
   ];
 }
 
@@ -103,7 +107,7 @@ async function generateWithGeneralModel(
     grammar: buildPlanGrammar(mentions),
     n_predict: MAX_PLAN_TOKENS,
   });
-  return [{ plan: requirePlan(result, mentions), weight: 1, isComplete: true }];
+  return [{ plan: requirePlan(result, mentions), weight: 1, isOffered: true }];
 }
 
 /** The plan that the model writes first, then those that start from the words it hesitated over. */

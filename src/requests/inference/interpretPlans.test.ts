@@ -38,10 +38,10 @@ test.each([
     'off P2 D4',
     [['off P1 D4', '']],
   ],
-])('%s', (_, [otherPlan, weight, isComplete = true], expectedSure, expectedParts) => {
+])('%s', (_, [otherPlan, weight, isOffered = true], expectedSure, expectedParts) => {
   const plans = [
-    { plan: parsePlanText(FIRST_PLAN), weight: 1, isComplete: true },
-    { plan: parsePlanText(otherPlan), weight, isComplete },
+    { plan: parsePlanText(FIRST_PLAN), weight: 1, isOffered: true },
+    { plan: parsePlanText(otherPlan), weight, isOffered },
   ];
   const { sureSteps, unsureParts } = interpretPlans(plans, listEffects);
   expect([formatPlan(sureSteps), unsureParts.map((readings) => readings.map(formatPlan))]).toEqual([

@@ -55,7 +55,7 @@ export function interpretPlans(plans: readonly WeightedPlan[], listEffects: List
   const sureSteps = best.plan.filter(
     (_, index) => isEveryStepSure || (confidences[index] ?? 0) >= MIN_CONFIDENCE_BESIDE_DOUBT,
   );
-  const completePlans = rankedPlans.filter(({ isComplete }) => isComplete).map(({ plan }) => plan);
-  const readings = listReadings(completePlans, sureSteps, listEffects);
+  const offeredPlans = rankedPlans.filter(({ isOffered }) => isOffered).map(({ plan }) => plan);
+  const readings = listReadings(offeredPlans, sureSteps, listEffects);
   return { sureSteps, unsureParts: readings.length > 1 ? [readings] : [] };
 }
