@@ -1,12 +1,13 @@
+import { groupBy } from '../../schedule/groupBy';
 import { MAX_SHIFT_MINUTES } from '../../schedule/limits';
-import { getWallClockMinutes, hasSameTimes, intervalsOverlap, toInterval } from '../../schedule/times';
+import { getWallClockMinutes, hasSameTimes } from '../../schedule/times';
 import type { ShiftSummary } from '../../schedule/types';
 import type { Step } from '../plan/step';
 import type { Action, Plan } from '../plan/vocabulary';
 import { MAX_OPERATION_COUNT, type LoadShifts, type PartialOperation } from '../proposal';
-import { appendToGroup } from '../words/appendToGroup';
 import { countOperations, expandSteps, type ExpandedStep } from './expandSteps';
 import { loadCalendar } from './loadCalendar';
+import { getPersonDayKey, haveOverlappingHours } from './overlaps';
 import { resolvePerson } from './people';
 import { resolveSteps } from './resolveSteps';
 import type { Scope } from './scope';
@@ -63,21 +64,11 @@ function areContradictory(first: PartialOperation, second: PartialOperation): bo
   if (first.action === 'set_off') return second.action === 'set_shift' || second.action === 'set_break';
   if (first.action === 'swap')
     return second.action === 'swap' && first.targetShiftId === second.targetShiftId;
-  const [firstInterval, secondInterval] = [first, second].map(({ date, start, end }) =>
-    date && start && end ? toInterval({ date, start, end }) : null,
-  );
-  if (first.action !== second.action || !firstInterval || !secondInterval) return false;
-  return intervalsOverlap(firstInterval, secondInterval);
+  return first.action === second.action && haveOverlappingHours(first, second);
 }
 
 function countContradictedPeople(operations: readonly PartialOperation[]): number {
-  const operationsByDay = new Map<string, PartialOperation[]>();
-  for (const operation of operations)
-    appendToGroup(
-      operationsByDay,
-      `${operation.employeeId ?? operation.employeeRef} ${operation.date}`,
-      operation,
-    );
+  const operationsByDay = groupBy(operations, getPersonDayKey);
   const contradicted = [...operationsByDay.values()].flatMap((group) =>
     group.filter((first) => group.some((second) => first !== second && areContradictory(first, second))),
   );

@@ -13,6 +13,7 @@ import {
 import { countOperations, expandSteps, type ExpandedStep } from './expandSteps';
 import { haveSameOutcome } from './haveSameOutcome';
 import { loadCalendar } from './loadCalendar';
+import { removeCorrectedShifts } from './overlaps';
 import { resolveSteps } from './resolveSteps';
 import { findAnswer, listSpans, type Scope } from './scope';
 import { WorkingCalendar } from './workingCalendar';
@@ -77,7 +78,7 @@ export async function resolveDraft(
 
   const shifts = await loadCalendar(scope, [...steps, ...openReadings.flat()], loadShifts);
   const resolveWith = (reading: readonly ExpandedStep[]): OperationLine[] =>
-    resolveSteps(scope, [...steps, ...reading], new WorkingCalendar(shifts));
+    removeCorrectedShifts(resolveSteps(scope, [...steps, ...reading], new WorkingCalendar(shifts)));
   const sureLines = resolveWith([]);
   const unsureLines = openParts.map(({ id, labels, readings }): UnsureLine => {
     const sureContents = new Set(sureLines.map((line) => JSON.stringify(line.operation)));
