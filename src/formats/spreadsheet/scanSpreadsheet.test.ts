@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { buildCsv, buildXlsx, readSheet, summarizeSheet } from '../../../test/support/sheets';
-import { isDateInRange, isValidDate } from '../../schedule/dates';
+import { addDays, isDateInRange, isValidDate } from '../../schedule/dates';
 import { MAX_SHIFT_MINUTES } from '../../schedule/limits';
 import { validateName } from '../../schedule/names';
 import { isTimed } from '../../schedule/shifts';
@@ -78,6 +78,16 @@ function buildLargeArchive(declaredSize) {
 const repeatLines = (count, createLine) =>
   Array.from({ length: count }, (_, index) => createLine(index)).join('\n');
 
+function buildMatrix(personCount, dayCount, getText) {
+  const dayIndexes = [...Array(dayCount).keys()];
+  const header = ['Name', ...dayIndexes.map((day) => addDays('2027-03-01', day))];
+  const createRow = (person) => [
+    `Nurse ${person}`,
+    ...dayIndexes.map((day) => getText(person * dayCount + day)),
+  ];
+  return `${header}\n${repeatLines(personCount, createRow)}`;
+}
+
 test.each([
   ['Windows-1252 text', 'wrongEncoding', () => Buffer.from(CSV, 'latin1')],
   ['an open quote', 'brokenQuotes', () => strToU8(CSV.replace('4-8"', '4-8'))],
@@ -105,6 +115,12 @@ test.each([
     'tooManyPeople',
     () => strToU8(`${CSV}\n${repeatLines(2000, (index) => `Nurse ${index},9-5`)}`),
   ],
+  [
+    '10,100 different values',
+    'tooManyTexts',
+    () => strToU8(buildMatrix(101, 100, (index) => `9-17 till ${index}`)),
+  ],
+  ['120,400 entries', 'tooManyShifts', () => strToU8(buildMatrix(172, 700, () => '09:00-17:00'))],
 ])('refuses %s as %s', (_, type, build) => {
   expect(readSheet(build())).toMatchObject({ status: 'refused', refusal: { type } });
 });

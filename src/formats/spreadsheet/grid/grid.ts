@@ -45,7 +45,7 @@ export function formatAddress({ sheetName, row, column }: Cell): string {
 
 /** The cells of `line`, a merged one once. */
 export function listCells(line: Line): Cell[] {
-  return [...new Set(line)].filter((cell) => cell !== undefined);
+  return (line.length > 1 ? [...new Set(line)] : line).filter((cell) => cell !== undefined);
 }
 
 export function joinTexts(line: Line): string {

@@ -1,6 +1,7 @@
 import { type CellReader, isAmount, isKnownEntry } from '../cells/cellReader';
 import { isErrorValue } from '../cells/readEntry';
 import { type Cell, type Line, listCells } from '../grid/grid';
+import { enforceLimit } from '../limits';
 import type { TablePerson } from '../types';
 import type { HeaderRole } from '../words/sheetWordTable';
 import { isNameRole, readPerson } from './names';
@@ -43,7 +44,21 @@ function isRowLabel(text: string, dayCells: readonly Cell[], reader: CellReader)
   return !dayCells.some((cell) => reader.readEntry(cell.text).kind === 'work' && !reader.readTime(cell.text));
 }
 
+/** Counts the texts that `describeLines` would parse, since parsing up to the limit takes seconds. */
+function enforceTextLimit(lines: readonly Line[], { dayPositions }: BlockShape): void {
+  const positions = dayPositions.flat();
+  const texts = new Set<string>();
+  for (const line of lines) {
+    for (const position of positions) {
+      const text = line[position]?.text;
+      if (text !== undefined && !texts.has(text) && !isAmount(text)) texts.add(text);
+    }
+    enforceLimit('tooManyTexts', texts.size);
+  }
+}
+
 export function describeLines(lines: readonly Line[], shape: BlockShape, reader: CellReader): BodyLine[] {
+  enforceTextLimit(lines, shape);
   const firstDayPosition = shape.dayPositions.flat()[0] ?? 0;
   const people = lines.map((line) =>
     readPerson(

@@ -53,14 +53,20 @@ export function isDescending(labels: readonly DayLabel[]): boolean {
 
 /** The labels of `line`, a day that is repeated over several positions once. */
 export function listLabels(line: Line, reader: CellReader): DayLabel[] {
-  const labels = listCells(line).flatMap(({ text }) => reader.readDayLabel(text) ?? []);
+  const labels = listCells(line)
+    .map(({ text }) => reader.readDayLabel(text))
+    .filter((label) => label !== null)
+    .filter((label, index, all) => label !== all[index - 1]);
   const keys = labels.map(getDayKey);
   return labels.filter((_, index) => keys[index] !== keys[index - 1]);
 }
 
+function isEntryCell({ text }: Cell, reader: CellReader): boolean {
+  return !reader.readDayLabel(text) && isKnownEntry(text, reader);
+}
+
 function countEntries(line: Line, reader: CellReader): number {
-  return listCells(line).filter(({ text }) => !reader.readDayLabel(text) && isKnownEntry(text, reader))
-    .length;
+  return listCells(line).filter((cell) => isEntryCell(cell, reader)).length;
 }
 
 function isInOrder(labels: readonly DayLabel[], maxStep: number, minRatio: number): boolean {
@@ -108,21 +114,17 @@ function isShortAxis(line: Line, axis: Line, acceptsWeak: boolean, reader: CellR
   return !hasOwnLabel && (isAtMonthEdge || labels.length > 2) && isInOrder(labels, 1, MIN_STEP_RATIO);
 }
 
-/** True when `line` starts with the day after the last of `axis`, in the position of its first. */
-function continuesAxis(line: Line, axis: Line, reader: CellReader): boolean {
+/** True when `line` starts with the day after `lastLabel`, in the position of the first day of `axis`. */
+function continuesAxis(line: Line, axis: Line, lastLabel: DayLabel | undefined, reader: CellReader): boolean {
   const firstPosition = axis.findIndex((cell) => cell && reader.readDayLabel(cell.text));
   const first = reader.readDayLabel(line[firstPosition]?.text ?? '');
-  const last = first && listLabels(axis, reader).at(-1);
-  return Boolean(first && last && isStep(last, first, 1) && first.dayFirst.day !== 1);
+  return Boolean(first && lastLabel && isStep(lastLabel, first, 1) && first.dayFirst.day !== 1);
 }
 
 /** A line with a shift under a day is no header, even when Excel has turned its other shifts into dates. */
 function isPersonLine(line: Line, axis: Line, reader: CellReader): boolean {
-  return (
-    countEntries(
-      line.filter((_, position) => reader.readDayLabel(axis[position]?.text ?? '')),
-      reader,
-    ) > 0
+  return line.some(
+    (cell, position) => cell && reader.readDayLabel(axis[position]?.text ?? '') && isEntryCell(cell, reader),
   );
 }
 
@@ -130,15 +132,21 @@ function isPersonLine(line: Line, axis: Line, reader: CellReader): boolean {
 export function findAxisBands(lines: readonly Line[], minDayCount: number, reader: CellReader): AxisBand[] {
   const bands: AxisBand[] = [];
   let axis: Line | undefined;
+  let lastLabel: DayLabel | undefined;
   let dayCount = 0;
   for (const [index, line] of lines.entries()) {
     const band = bands.at(-1);
     if (!band && index >= MAX_LINES_BEFORE_HEADER) break;
     const followsBand = band?.to === index - 1;
     if (axis && isPersonLine(line, axis, reader)) continue;
-    if (isAxis(line, minDayCount, reader)) axis = line;
-    else if (!axis || !isShortAxis(line, axis, followsBand || continuesAxis(line, axis, reader), reader))
-      continue;
+    if (isAxis(line, minDayCount, reader)) {
+      axis = line;
+      lastLabel = listLabels(line, reader).at(-1);
+    } else {
+      if (!axis) continue;
+      const acceptsWeak = followsBand || continuesAxis(line, axis, lastLabel, reader);
+      if (!isShortAxis(line, axis, acceptsWeak, reader)) continue;
+    }
 
     dayCount += listLabels(line, reader).length;
     enforceLimit('tooManyCells', dayCount, MAX_HEADER_COUNT);

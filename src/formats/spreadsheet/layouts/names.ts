@@ -40,8 +40,17 @@ export function listPossibleNames(cells: Line, reader: CellReader): string[] {
   );
 }
 
+function hasPossibleName({ cells }: NameCandidate, reader: CellReader): boolean {
+  return cells.slice(0, SAMPLE_LINE_COUNT).some((cell) => cell && isPossibleName(cell.text, reader));
+}
+
 /** The position of the names, or those of first name and surname. Without a header it has the most distinct names. */
 export function findNamePositions(candidates: readonly NameCandidate[], reader: CellReader): number[] {
+  const [onlyCandidate, ...otherCandidates] = candidates;
+  // A single candidate needs no score, which would parse every sampled name.
+  if (onlyCandidate && otherCandidates.length === 0 && hasPossibleName(onlyCandidate, reader))
+    return [onlyCandidate.position];
+
   const isKnownName = (text: string): boolean =>
     splitWords(text).some((word) => isInVocabulary('names', word, reader.context.languages));
   const ranked = candidates

@@ -15,6 +15,9 @@ import { listPersonLines, type PersonLines } from './personLines';
 import { inferEdgeRoles, listPositionRoles } from './positionRoles';
 import { readSlot, type SlotCell } from './readSlot';
 
+/** Adds `records` to a running total, and refuses the file as soon as it passes the limit. */
+type EntryCounter = (records: readonly TableRecord[]) => void;
+
 const SLOT_ROLES: readonly (HeaderRole | undefined)[] = [undefined, 'start', 'end', 'shift'];
 
 function listRecords(
@@ -61,11 +64,21 @@ function listUnrecognizedPositions({ band }: Block, spans: readonly DaySpan[], r
   );
 }
 
-function readBlock(block: Block, reader: CellReader): UntitledTable | null {
+/** Unknown codes do not count, since a sheet that is full of them may be a summary, which is skipped. */
+function createEntryCounter(): EntryCounter {
+  let entryCount = 0;
+  return (records) => {
+    entryCount += records.filter(({ entry }) => entry.kind !== 'unknown').length;
+    enforceLimit('tooManyShifts', entryCount);
+  };
+}
+
+function readBlock(block: Block, countEntries: EntryCounter, reader: CellReader): UntitledTable | null {
   const nameGroups = findNameGroups(block, reader);
   const [firstGroup] = nameGroups;
   if (!firstGroup) return null;
-  if (isMirrored(block, firstGroup[0] ?? 0, reader)) return readBlock(mirrorBlock(block), reader);
+  if (isMirrored(block, firstGroup[0] ?? 0, reader))
+    return readBlock(mirrorBlock(block), countEntries, reader);
   const allNamePositions = new Set(nameGroups.flat());
   const spans = listDaySpans(block, (position) => allNamePositions.has(position), reader);
   const unrecognizedPositions = listUnrecognizedPositions(block, spans, reader).filter(
@@ -93,9 +106,11 @@ function readBlock(block: Block, reader: CellReader): UntitledTable | null {
       .filter(({ text }) => isKnownEntry(text, reader))
       .map((cell): UnreadCell => ({ cell, reason: 'outsideTable' }));
     return {
-      records: people.flatMap((person) =>
-        listRecords(person, groupSpans, positionRoles, eveningCells, reader),
-      ),
+      records: people.flatMap((person) => {
+        const records = listRecords(person, groupSpans, positionRoles, eveningCells, reader);
+        countEntries(records);
+        return records;
+      }),
       unreadCells: [...unreadCells, ...unrecognizedCells],
     };
   });
@@ -118,11 +133,13 @@ export function readMatrix(
   const lines = hasDaysDown ? transposeLines(rows) : rows;
   const bands = findAxisBands(lines, minDayCount, reader);
   const entryCells = new Set<Cell>();
+  const countEntries = createEntryCounter();
   return bands.flatMap(({ from, to }, index) => {
     const hasDaysOnRight = hasDaysDown && index === 0 && to === lines.length - 1;
     const bodyLines = hasDaysOnRight ? lines.slice(0, from) : lines.slice(to + 1, bands[index + 1]?.from);
     const table = readBlock(
       createBlock(lines[from - 1] ?? [], lines.slice(from, to + 1), bodyLines, reader),
+      countEntries,
       reader,
     );
     if (!table) return [];

@@ -1,21 +1,13 @@
-import { getLexicon } from '../../../requests/words/lexicon';
 import { type Language, LANGUAGES } from '../../../schedule/languages';
 import { type Grid, listCells } from '../grid/grid';
 import { isSheetWord, isShortCode, splitWords } from './sheetWords';
+import { isWeekdayName } from './weekdayNames';
 
 const SAMPLE_ROW_COUNT = 30;
 const SAMPLE_TEXT_COUNT = 400;
 const SAMPLE_TEXT_LENGTH = 40;
 /** With this many known words in the app's language, the other languages' tables are not built. */
 const CONCLUSIVE_WORD_COUNT = 6;
-
-function isWeekdayName(word: string, language: Language): boolean {
-  const entries = getLexicon(language).entriesByInitial.get(word.charAt(0)) ?? [];
-  return entries.some(
-    ({ category, phrase, isStem }) =>
-      category === 'weekday' && (isStem ? word.startsWith(phrase) : word === phrase),
-  );
-}
 
 /** The languages whose tables are read: the sheet's own, the app's, and English. */
 export function detectSheetLanguages(grids: readonly Grid[], appLanguage: Language): Language[] {
