@@ -66,7 +66,8 @@ export function BlockContent({
         allowFontScaling={false}
         // Android lays fitted text out about six times, and its rounding also shrinks text that already fits.
         adjustsFontSizeToFit={appearance.mayOverflow}
-        numberOfLines={appearance.lines.length}
+        // Only fitted text needs a limit, which makes the platform clip and truncate each block.
+        numberOfLines={appearance.mayOverflow ? appearance.lines.length : undefined}
         {...textProps}
         style={[
           styles.block,

@@ -52,7 +52,7 @@ export const WeekGrid = memo(function WeekGrid({
 }: {
   brushRef: RefObject<Brush | null>;
 }): ReactNode {
-  const { openSheet } = useSheets();
+  const { openSheet, pausePreloading } = useSheets();
   const { playSelectionHaptic } = useDevice();
   const submitEdit = useSubmitEdit();
   const rowIds = useAppSelector(selectRowIds, shallowEqual);
@@ -75,6 +75,7 @@ export const WeekGrid = memo(function WeekGrid({
       onPress(cell, shift) {
         if (isDraggingRef.current) return;
         if (brushRef.current) {
+          pausePreloading();
           playSelectionHaptic();
           void submitEdit(paintCell(cell, brushRef.current));
         } else {
@@ -82,7 +83,7 @@ export const WeekGrid = memo(function WeekGrid({
         }
       },
     }),
-    [brushRef, openSheet, playSelectionHaptic, submitEdit],
+    [brushRef, openSheet, pausePreloading, playSelectionHaptic, submitEdit],
   );
   const renderRow = useCallback(
     ({ item, index }: ListRenderItemInfo<string | null>) => (

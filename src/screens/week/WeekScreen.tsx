@@ -10,6 +10,7 @@ import { undoBarDismissed } from '../../store/historySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { useSheets } from '../../ui/sheet/sheetContexts';
 import { createStylesHook } from '../../ui/theme';
 import { useImportNavigation, usePickFile } from '../import/useFileInbox';
 import { NextShiftBar } from '../myShifts/NextShiftBar';
@@ -31,6 +32,7 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
   const styles = useStyles();
   const { t } = useFormatter();
   const dispatch = useAppDispatch();
+  const { pausePreloading } = useSheets();
   const insets = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
   const gridLayout = getGridLayout(width - insets.left - insets.right, fontScale);
@@ -42,6 +44,10 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
   useTodayRefresh();
   useImportNavigation();
 
+  const startPainting = (): void => {
+    pausePreloading();
+    setIsPainting(true);
+  };
   const stopPainting = (): void => {
     dispatch(undoBarDismissed());
     setIsPainting(false);
@@ -76,10 +82,7 @@ export function WeekScreen({ navigation }: ScreenProps<'Week'>): ReactNode {
         </GridLayoutContext>
         <View style={styles.bottomBar}>
           {isPainting && <PaintBar brushRef={brushRef} onDone={stopPainting} />}
-          <RequestBar
-            isHidden={isPainting}
-            toolbar={hasRows && <WeekToolbar onPaint={() => setIsPainting(true)} />}
-          />
+          <RequestBar isHidden={isPainting} toolbar={hasRows && <WeekToolbar onPaint={startPainting} />} />
         </View>
       </KeyboardAvoidingView>
     </SafeAreaView>

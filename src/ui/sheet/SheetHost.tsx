@@ -7,12 +7,15 @@ import {
   useEffect,
   useMemo,
   useReducer,
+  useState,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import { createIdleScheduler } from './idleScheduler';
 import {
   CurrentSheetContext,
+  IsPreloadedContext,
   SHEET_ANIMATION_MS,
   SheetPhaseContext,
   type SheetStack,
@@ -27,6 +30,9 @@ import {
   type SheetInstance,
   type StackAction,
 } from './sheetStack';
+
+/** Longer than the interval between two taps of a user who pages or paints. */
+const PRELOAD_PAUSE_MS = 1000;
 
 interface SheetHostProps extends PropsWithChildren {
   /** Called after the effects of a sheet that has opened. */
@@ -64,7 +70,9 @@ const HostedSheet = memo(function HostedSheet({
   return (
     <Activity mode={phase === 'preloaded' ? 'hidden' : 'visible'}>
       <CurrentSheetContext value={currentSheet}>
-        <SheetPhaseContext value={phase}>{element}</SheetPhaseContext>
+        <SheetPhaseContext value={phase}>
+          <IsPreloadedContext value={phase === 'preloaded'}>{element}</IsPreloadedContext>
+        </SheetPhaseContext>
       </CurrentSheetContext>
     </Activity>
   );
@@ -94,25 +102,27 @@ const SheetLayer = memo(
 /** Draws a stack of sheets over `children`, and hides what lies under the topmost one from screen readers. */
 export function SheetHost({ onSheetOpen, children }: SheetHostProps): ReactNode {
   const [stack, dispatch] = useReducer(reduceStack, EMPTY_STACK);
+  const [preloadScheduler] = useState(createIdleScheduler);
   const callbacks = useMemo(() => ({ dispatch, onSheetOpen }), [onSheetOpen]);
   const sheetStack = useMemo<SheetStack>(
     () => ({
       openSheet(element) {
         Keyboard.dismiss();
+        preloadScheduler.clearPause();
         dispatch({ type: 'open', element });
       },
       closeAllSheets: () => dispatch({ type: 'closeAll' }),
+      pausePreloading: () => preloadScheduler.pauseTasks(PRELOAD_PAUSE_MS),
       requestPreloads: (frameIndex, elements) => dispatch({ type: 'requestPreloads', frameIndex, elements }),
     }),
-    [],
+    [preloadScheduler],
   );
   const topmostIndex = getTopmostIndex(stack);
 
   useEffect(() => {
     if (!hasPendingPreload(stack)) return;
-    const handle = requestIdleCallback(() => dispatch({ type: 'preloadNext' }));
-    return () => cancelIdleCallback(handle);
-  }, [stack]);
+    return preloadScheduler.scheduleTask(() => dispatch({ type: 'preloadNext' }));
+  }, [stack, preloadScheduler]);
 
   return (
     <SheetStackContext value={sheetStack}>

@@ -1,7 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import { type Dispatch, type ReactElement, type SetStateAction, use, useEffect, useState } from 'react';
 
-import { CurrentSheetContext, useSheetPhase, useSheets } from './sheetContexts';
+import { CurrentSheetContext, IsPreloadedContext, useSheets } from './sheetContexts';
 
 /**
  * Renders the sheets that the caller is likely to open, hidden and in idle time. `openSheet` then shows the one of the
@@ -16,7 +16,7 @@ export function usePreloadedSheets(elements: readonly ReactElement[]): void {
 
 /** `useState` for a value that starts from props or the store. A preloaded sheet creates it again when it opens. */
 export function useSheetState<State>(createState: () => State): [State, Dispatch<SetStateAction<State>>] {
-  const isPreloaded = useSheetPhase() === 'preloaded';
+  const isPreloaded = use(IsPreloadedContext);
   const [state, setState] = useState(createState);
   const [isProvisional, setIsProvisional] = useState(isPreloaded);
   if (isProvisional && !isPreloaded) {
