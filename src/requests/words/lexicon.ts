@@ -23,7 +23,21 @@ import {
 import { zh } from './zh';
 import type { Language } from '../../schedule/languages';
 
-const TABLES: Record<Language, WordTable> = { en, es, fr, de, it, pt, ru, tr, ar, hi, ja, ko, zh };
+export const WORD_TABLES: Record<Language, WordTable> = {
+  en,
+  es,
+  fr,
+  de,
+  it,
+  pt,
+  ru,
+  tr,
+  ar,
+  hi,
+  ja,
+  ko,
+  zh,
+};
 
 /** "¾" folds to digits around this character. */
 const FRACTION_SLASH = '⁄';
@@ -98,7 +112,7 @@ function listEntries({ values, markers }: WordTable): Entry[] {
 }
 
 function buildLexicon(language: Language): Lexicon {
-  const table = TABLES[language];
+  const table = WORD_TABLES[language];
   const entries = listEntries(table);
   const entriesByInitial = new Map<string, Entry[]>();
   for (const entry of entries) appendToGroup(entriesByInitial, entry.phrase.charAt(0), entry);

@@ -56,6 +56,7 @@ export function listLabels(line: Line, reader: CellReader): DayLabel[] {
   const labels = listCells(line)
     .map(({ text }) => reader.readDayLabel(text))
     .filter((label) => label !== null)
+    // Equal texts share one label object, and comparing those is cheaper than computing their keys.
     .filter((label, index, all) => label !== all[index - 1]);
   const keys = labels.map(getDayKey);
   return labels.filter((_, index) => keys[index] !== keys[index - 1]);

@@ -17,7 +17,9 @@ function isListedPerson(
   { chart, others }: Readings,
 ): boolean {
   const { folded } = chart.text;
-  const getLineIndex = ({ start }: Span): number => folded.slice(0, start).split('\n').length;
+  const lineBreakOffsets = Array.from(folded.matchAll(/\n/g), ({ index }) => index);
+  const getLineIndex = ({ start }: Span): number =>
+    lineBreakOffsets.filter((offset) => offset < start).length;
   const isEntry = (person: Span): boolean =>
     others.some((other) => !spansOverlap(other, person) && getLineIndex(other) === getLineIndex(person));
   const getDistance = (person: Span): number => Math.abs(getLineIndex(person) - getLineIndex(name));
