@@ -42,6 +42,8 @@ interface PhraseValues {
   exactMinuteCount: number;
   /** A time without its part of the day. */
   clock: SpokenTime;
+  /** Noon or midnight together with its number: "12 Uhr Mittag", "正午12点". */
+  twelveOClock: SpokenTime;
   time: SpokenTime;
   hours: { from: SpokenTime; to: SpokenTime };
   duration: DayDuration;
@@ -82,6 +84,8 @@ interface PhraseValues {
   /** Any connector of the two days that a night lies between. */
   overnightLink: true;
   dayWithPart: { expression: DayExpression; dayPart: DayPart };
+  /** A `day` or a `dayWithPart`. */
+  dayOfTime: { expression: DayExpression; dayPart?: DayPart };
 }
 
 export type Values = WordValues & Record<Marker, true> & PhraseValues;

@@ -6,6 +6,7 @@ import { getLexicon } from '../words/lexicon';
 import { AMBIGUOUS_DATE_RULES } from './rules/ambiguousDateRules';
 import { APPOSITION_RULES } from './rules/appositionRules';
 import { addListedDates, BARE_NUMBER_RULES } from './rules/bareNumberRules';
+import { CORRECTED_DATE_RULES } from './rules/correctedDateRules';
 import { COUNTED_REPEAT_RULES } from './rules/countedRepeatRules';
 import { CORRECTION_RULES, FILLER_RULES } from './rules/cueRules';
 import { DATE_RULES } from './rules/dateRules';
@@ -27,6 +28,7 @@ import { PAST_RULES } from './rules/pastRules';
 import { POSITION_RULES } from './rules/positionRules';
 import { QUARTER_RULES } from './rules/quarterRules';
 import { DAY_LINK_RULES, RANGE_RULES } from './rules/rangeRules';
+import { REPEATED_DAY_RULES } from './rules/repeatedDayRules';
 import { REPEAT_RULES } from './rules/repeatRules';
 import { SAME_DAY_RULES } from './rules/sameDayRules';
 import { TIME_OFFSET_RULES } from './rules/timeOffsetRules';
@@ -59,6 +61,7 @@ const RULES = [
   ...DATE_RULES,
   ...WEEKDAY_RULES,
   addListedDates,
+  ...CORRECTED_DATE_RULES,
   ...FRAME_RULES,
   ...QUARTER_RULES,
   ...FRAME_PART_RULES,
@@ -80,6 +83,7 @@ const RULES = [
   ...DEPENDENT_DAY_RULES,
   ...DAY_PART_RULES,
   ...OVERNIGHT_RULES,
+  ...REPEATED_DAY_RULES,
 ];
 
 /** Every reading of the days, times and lengths in `text`. `languages` has the main one first. */

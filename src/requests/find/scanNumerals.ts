@@ -113,12 +113,16 @@ function isBesideMonth(chart: Chart, { start, end }: Span): boolean {
 function addSlashedNumeral(chart: Chart, span: Span, parts: string[], { isMonthFirst }: Conventions): void {
   const [first = 0, second = 0] = parts.map(Number);
   const date = readDate(parts, isMonthFirst);
-  if (date) chart.addItem('date', { ...span, value: date });
-  // "30/31 January"
-  if (parts.length === 2 && second === first + 1 && isBesideMonth(chart, span)) {
+  // The "T" of "2027-03-14T09:00" only separates the date from its time.
+  const next = /^t\d/.test(chart.text.folded.slice(span.end, span.end + 2)) ? span.end + 1 : undefined;
+  if (date) chart.addItem('date', { ...span, next, value: date });
+  // "30/31 January", "18/19日"
+  const hasDateContext = isBesideMonth(chart, span) || (!date && chart.hasItemAt('dateSuffix', span.end));
+  if (parts.length === 2 && second === first + 1 && hasDateContext) {
     const slashOffset = chart.text.folded.indexOf('/', span.start);
     chart.addItem('number', { start: span.start, end: slashOffset, value: first });
     chart.addItem('number', { start: slashOffset + 1, end: span.end, value: second, score: 1 });
+    return;
   }
   if (parts.length !== 2) return;
   if (!isMonthFirst && second > 12 && second <= 24 && first < second) {

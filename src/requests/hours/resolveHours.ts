@@ -136,12 +136,15 @@ export function resolveRange(from: SpokenTime, to: SpokenTime, hoursContext: Hou
   const isBreak = hoursContext.breakWithin !== undefined;
   const minMinutes = isBreak || from.hour < 6 ? 0 : MIN_LIKELY_SHIFT_MINUTES;
   const isShortest: Preference = (range) => getWallClockMinutes(range) <= HALF_DAY;
+  // In "l'après-midi de 2h à 6h" the start shows that "h" is no 24-hour notation.
+  const hasLiteralEnd = (start: string): boolean =>
+    !isTwelveHourTime(from) || (to.is24Hour === true && (!from.is24Hour || start === literalRange.start));
   return chooseReading(ranges, listEvidence(from, to, hoursContext), [
     // "7 to 11 pm"
     (range) => to.dayPart !== undefined && isShortest(range) && getWallClockMinutes(range) >= minMinutes,
     ({ start }) => toMinutes(start) === getConventionalStart(from, to),
     // "15 to 5"
-    ({ end }) => !isBreak && (!isTwelveHourTime(from) || to.is24Hour === true) && end === literalRange.end,
+    ({ start, end }) => !isBreak && hasLiteralEnd(start) && end === literalRange.end,
     isShortest,
   ]);
 }

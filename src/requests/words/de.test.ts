@@ -51,6 +51,12 @@ const CASES = listWordingCases({
   '480 minutes': 'achtstündige',
   '01-23 01-24': 'am Wochenende vom 23.1.',
   '09:05': 'um 9 Uhr 5',
+  '01-17': 'die Sonntagsschicht',
+  '01-16': 'nach drei Tagen',
+  '01-26': 'nächsten Dienstag in einer Woche | Dienstag in der Woche nach der nächsten',
+  '12:00': 'um 12 Uhr Mittag',
+  '08:00-12:00': 'von 8 bis mittags',
+  '01-18, 01-20, 01-22': 'am 18., 20. & 22. Januar',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

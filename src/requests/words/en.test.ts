@@ -72,7 +72,8 @@ const CASES = listWordingCases({
     9 o'clock to 5 o'clock | 9 in the morning until 5 in the afternoon | 9-5pm | 9.00-17.00 | ９－５ |
     oh nine hundred to seventeen hundred | 9 AM thru 5 PM | 9:00:00-17:00:00 | 900-1700 | 9to5 |
     0900hrs to 1700hrs |
-    9 sharp till 5`,
+    9 sharp till 5 |
+    9am until no later than 5pm`,
   '09:30-17:30': `9:30-5:30 | 9.30 to 5.30 | nine thirty to five thirty | half nine to half five |
     half past nine until half past five | 930-530 | 930am-530pm | 9 30 to 5 30 | 9h30-17h30`,
   '12:00-20:00': 'noon to 8 | midday till eight | 12 noon to 8pm | 12-8',
@@ -102,7 +103,8 @@ const CASES = listWordingCases({
   '03-05, 04-08': '5 March to 8 April',
   '04:23': 'four twenty-three am',
   '08:30': 'at 8 : 30 | half-eight',
-  '75 minutes': 'seventy-five minutes',
+  '75 minutes': `seventy-five minutes |
+    1 hr. 15 min.`,
   '150 minutes': '2½ hours',
   '01-30, 01-31': '30/31 January | Jan 30/31',
   '435 minutes': '7¼ hours | seven and a quarter hours',
@@ -111,7 +113,8 @@ const CASES = listWordingCases({
   '08-30': 'the August bank holiday',
   '01-16..01-21': 'Sat 16 - Thu 21',
   '375 minutes': '6.25 hrs',
-  '30 minutes': 'a ½ hour',
+  '30 minutes': `a ½ hour |
+    half-an-hour`,
   '07:50': 'at ten of eight',
   '17:00': 'at 17:00 UTC+1',
   '21:00, 01-16, 05:30': 'from 9pm Saturday to 5:30am Sunday',
@@ -124,6 +127,10 @@ const CASES = listWordingCases({
   '03-11': 'the 11th of the 3rd month',
   '300 minutes': 'three hundred minutes',
   '15:30': '3 thirty pm',
+  '09:25': 'at five and twenty past nine',
+  '09:35': 'at five and twenty to ten',
+  '09:45': 'at a quarter shy of ten',
+  '02-13': 'on February, 13',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

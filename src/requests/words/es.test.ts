@@ -58,6 +58,9 @@ const CASES = listWordingCases({
   '01-14, 01-15': 'mañana y pasado mañana',
   '09:00-17:00, 03-01..03-31': 'de 9 a 5 últimos días de marzo',
   '10-14, 10-20': 'el 14 y 20 de octubre',
+  '02-03..02-06': 'entre los días 3 y 6 de febrero',
+  '02-09': 'a los 9 días del mes de febrero',
+  '70 minutes': 'descanso de hora y diez',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

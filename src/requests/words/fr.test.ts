@@ -55,6 +55,11 @@ const CASES = listWordingCases({
   '05-09, 05-17, 05-21': 'les neuf, dix-sept et vingt et un mai',
   '01-14, 07:00-14:00': 'le quatorze de sept heures à quatorze heures',
   '06-24': 'la Saint-Jean-Baptiste',
+  '': 'ce jour-là',
+  '14:00-18:00': "de 2h à 6h de l'après-midi | l'après-midi de 2h à 6h",
+  '19:00-23:00': 'de 7 h du soir à 11 h',
+  '03-04': 'le quatre mars deux-mille-vingt-sept',
+  '01-18, 07:00-15:00, 01-19, 07:00-15:00': 'lu 7-15, ma 7-15',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

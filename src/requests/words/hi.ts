@@ -159,7 +159,7 @@ export const hi: WordTable = {
     pluralPosition: { 1: 'शुरुआती, शुरू के, shuruaati, shuru ke' },
   },
   markers: {
-    minuteUnit: 'मिनट, मिनिट, minat, mint',
+    minuteUnit: 'मिनट, मिनिट, minat, mint, मि.',
     hourUnit: 'घंटा, घंटे, घण्टा, घण्टे, घन्टे, घंटों, ghanta, ghante, घं., ghnte, घन्टा, आवर',
     dayUnit: 'दिन, दिनों, din, dino, तारीख़?, रोज़?, tarikh?, tareekh?',
     weekUnit: 'हफ़्ता, हफ़्ते, हफ़्तों, सप्ताह, वीक, hafta, hafte, hafton, saptah',
@@ -225,6 +225,8 @@ export const hi: WordTable = {
     minutesTo: 'कम',
     sameDay: 'इसी दिन, आज (ही) के दिन, इसी तारीख़',
     trailingWeekOf: 'वाले हफ़्ते, वाले सप्ताह, वाला हफ़्ता',
+    trailingWithin: 'के अंदर, के भीतर, ke andar',
+    correction: 'सॉरी',
   },
   lists: {
     nameSuffixes: 'को, ने, जी',

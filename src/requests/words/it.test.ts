@@ -44,6 +44,8 @@ const CASES = listWordingCases({
   '01-15, 01-19, 01-24': 'nei giorni 15, 19 e 24',
   '06:25-14:40': 'dalle 6,25 alle 14,40',
   '15:15': 'alle tre del pomeriggio e un quarto',
+  '70 minutes, 13:00': "pausa di un'ora e dieci alle 13",
+  '14:00-18:00': 'dalle h. 14.00 alle h. 18.00',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

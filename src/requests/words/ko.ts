@@ -118,6 +118,7 @@ export const ko: WordTable = {
       9: '초아흐레, 아흐렛날',
       10: '초열흘',
       15: '보름날',
+      20: '스무날, 스무 날',
     },
   },
   markers: {
@@ -151,7 +152,7 @@ export const ko: WordTable = {
     trailingRest: '남은 날, 남은 기간, 나머지',
     trailingStartOf: '초',
     trailingEndOf: '말(일), 그믐(날)',
-    fromNow: '후, 뒤, 있다가, 지나서, 있으면, 이후에',
+    fromNow: '후, 뒤, 있다가, 지나서, 있으면, 이후에, 이후?',
     trailingAgo: '전에',
     possessive: '의',
     and: '이랑, 랑, 하고, 과, 와, 및, 그리고',
@@ -193,6 +194,8 @@ export const ko: WordTable = {
     sameDay: '같은 날(짜)',
     nthWeekSuffix: '주-차, 째-주',
     trailingWeekOf: '(이) 있는 주, (이) 낀 주, (이) 속한 주',
+    trailingWithin: '이내, 안에',
+    nthDaySuffix: '일째, 일차',
   },
   lists: {
     nameSuffixes: `이, 가, 은, 는, 을, 를, 의, 도, 만, 와, 과, 랑, 이랑, 하고, 한테, 에게, 께, 께서, 로,

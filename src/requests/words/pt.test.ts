@@ -42,6 +42,8 @@ const CASES = listWordingCases({
   '10-05': 'dia cinco do dez',
   '01-20': 'de hoje a oito dias',
   '02-18..02-20': 'de 18 a 20 do mês que vem',
+  '14:00-18:00': 'das 2h às 6h da tarde',
+  '02-13': 'em 13 do 2',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

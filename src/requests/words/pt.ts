@@ -107,9 +107,9 @@ export const pt: WordTable = {
     },
     trailingDayOffset: { 7: 'a oito (dias), a uma semana', 14: 'a duas semanas, a quinze (dias)' },
     todayPart: {
-      morning: '(n)esta manhã, (n)essa manhã',
-      afternoon: '(n)esta tarde, (n)essa tarde, logo à tarde',
-      night: '(n)esta noite, (n)essa noite, logo à noite, (n)esta madrugada',
+      morning: '(n)esta manhã, (n)essa manhã, desta manhã',
+      afternoon: '(n)esta tarde, (n)essa tarde, desta tarde, logo à tarde',
+      night: '(n)esta noite, (n)essa noite, desta noite, logo à noite, (n)esta madrugada',
     },
     dayPart: {
       morning: '(de) manhã, pela manhã, (de) madrugada, cedo, cedinho, de manhãzinha',
@@ -234,7 +234,7 @@ export const pt: WordTable = {
     dateSuffix: 'do corrente (mês), deste mês, desse mês',
     following: 'seguinte',
     filler: 'tipo, hum, ahn, sei lá',
-    correction: 'não, aliás, quer dizer, digo, ou melhor',
+    correction: 'não, aliás, quer dizer, digo, ou melhor, desculpa, perdão',
     except: 'menos, exceto, tirando',
     leave: 'férias, licença, baixa',
     frequentWord: 'ter, cesta',
@@ -260,6 +260,7 @@ export const pt: WordTable = {
     clockCue: 'às, faltando',
     sameDay: 'mesmo dia, mesma data',
     closest: 'mais próximo (de), mais próxima (de), mais próximo do, mais próxima do',
+    within: 'no prazo de, num prazo de, no espaço de',
   },
   lists: {
     nameParticles: 'de, da, do, dos, das, e',

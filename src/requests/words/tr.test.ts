@@ -44,6 +44,9 @@ const CASES = listWordingCases({
   '12-31, 20:00-02:00': "yılbaşı gecesi 20.00'den 02.00'ye kadar",
   '01-18, 445 minutes': 'pazartesi yedi saat yirmi beş dakika',
   '09:25': 'dokuz buçuğa beş kala',
+  '01-16': 'cuma ertesi',
+  '14:00': 'öğleden sonra 2 sularında',
+  '01-19': 'salıyla',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

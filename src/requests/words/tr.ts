@@ -24,10 +24,11 @@ export const tr: WordTable = {
     quantity: { 0.25: 'çeyrek', 0.5: 'yarım, yarımşar', 1: 'birer, bi', 2: 'ikişer', 0.75: 'üç çeyrek' },
     weekday: numberGroups(
       0,
-      `pazar (günü), paz., pzr., pazar günkü | pazartesi (günü), pzt., pzt, ptesi, pztesi, pazartesi günkü |
+      `pazar (günü), paz., pzr., pazar günkü |
+      pazartesi (günü), pzt., pzt, ptesi, pztesi, pazartesi günkü, pazar tesi, pazar ertesi |
       salı (günü), sal.?, salı günkü, salıyı | çarşamba (günü), çar., çrş., çrş, çarş., çarşamba günkü |
       perşembe (günü), per., prş., prş, perş., perşembe günkü | cuma (günü), cum., cuma günkü |
-      cumartesi (günü), cmt., cmt, cts., ctesi, cmrtesi, cumartesi günkü, cumar tesi`,
+      cumartesi (günü), cmt., cmt, cts., ctesi, cmrtesi, cumartesi günkü, cumar tesi, cuma ertesi`,
     ),
     pluralWeekday: numberGroups(
       0,
@@ -139,7 +140,7 @@ export const tr: WordTable = {
     trailingWeekOf: 'haftası',
     trailingStartOf: 'başı',
     trailingEndOf: 'sonu',
-    fromNow: 'sonra, sonraki, içinde?',
+    fromNow: 'sonra, sonraki, içinde?, içerisinde?',
     trailingAgo: 'önce, evvel',
     possessive: 'ın, nın, un, nun, ki, taki, daki, ndaki, ta, da, te, de, nda',
     and: 've, ile, la, le, yla, yle',
@@ -182,6 +183,7 @@ export const tr: WordTable = {
     sameDay: 'aynı gün, aynı tarih',
     afterNext: 'öbür',
     positionSuffix: 'inci, nci, uncu, ncu',
+    correction: 'pardon, hayır, düzeltiyorum',
   },
   lists: {
     prefixes: 'on, yirmi, otuz, kırk, elli',

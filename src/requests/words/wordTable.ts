@@ -119,6 +119,7 @@ export type Marker =
   | 'numeralCompound' // makes a word with a numeral: 一"起", 一"天"
   // Clock times
   | 'noon'
+  | 'untilNoon' // von 8 "bis mittags"
   | 'midnight'
   | 'clockPrefix' // "las" 9
   | 'clockSuffix' // 9 "o'clock"
@@ -147,6 +148,7 @@ export type Marker =
   | 'ordinalSuffix' // 14"th"
   | 'positionSuffix' // 2"番目"の火曜
   | 'nthWeekSuffix' // 2"週目"
+  | 'nthDaySuffix' // 3"日目"
   | 'datePrefix' // "dia" 14
   | 'dateSuffix' // 14"日"
   | 'dayPrefix' // "يوم" الخميس
@@ -185,6 +187,9 @@ export type Marker =
   | 'butNext' // not this Friday "but the next"
   | 'previous'
   | 'trailingPrevious'
+  | 'previousOrWork' // "上"周五: last Friday, or to work on Friday
+  | 'workVerbCue' // makes a verb of a following `previousOrWork`: "改"上周五
+  | 'coverVerb' // "替"他上周五
   | 'whole'
   | 'trailingWhole'
   | 'rest'
@@ -200,7 +205,10 @@ export type Marker =
   | 'endOf'
   | 'trailingEndOf'
   | 'in' // "in" three days
-  | 'within' // an `in` that also means "during": "خلال" يومين
+  | 'within' // an `in` that names the last day of a period: "within" three days, "خلال" يومين
+  | 'trailingWithin' // 3日"以内"
+  | 'delayStart' // "あと"3日で: needs a `delayEnd`
+  | 'delayEnd' // あと3日"で"
   | 'ago'
   | 'trailingAgo'
   | 'fromNow' // three days "from now"

@@ -48,6 +48,9 @@ const CASES = listWordingCases({
   '80 minutes': '八十分钟',
   '70 minutes': '一小时零十分',
   '14:30': '下午两点两刻',
+  '01-18..01-20': '1/18(一)～1/20(三)',
+  '75 minutes': '一小时一刻钟',
+  '12:00': '正午12点',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

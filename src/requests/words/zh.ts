@@ -110,7 +110,7 @@ export const zh: WordTable = {
     monthUnit: '个月, 個月, 月?, 个月月, 個月月, 月月?',
     counter: '个, 個',
     numeralCompound: '个, 個, 天, 人, 位, 起, 定, 样, 直, 共, 整, 早, 块, 下子, 趟, 次',
-    noon: '正午, 中午?, 正午十二点, 正午12点',
+    noon: '正午, 中午?',
     midnight: '午夜, 半夜?, 子夜',
     clockSuffix: '点(钟), 点整, 點(鐘), 时, 時, 時正, 點整, 时整, 點正, 点正',
     clockMinuteSuffix: '分',
@@ -172,6 +172,11 @@ export const zh: WordTable = {
     trailingMiddleOf: '中?',
     lengthLink: '零, 又',
     sameDay: '同一天, 这一天, 這一天, 这个时候',
+    trailingWithin: '之内, 之內, 以内, 以內',
+    previousOrWork: '上',
+    coverVerb: '替, 代, 帮, 幫, 顶, 頂',
+    workVerbCue:
+      '改, 只, 不, 肯, 想, 能, 要, 愿意, 願意, 可以, 得, 会, 會, 该, 該, 用, 来, 來, 去, 再, 也, 都, 加, 以, 排, 早, 晚, 起, 长期, 你, 她, 他',
   },
   lists: {
     titles: '小, 老, 阿',

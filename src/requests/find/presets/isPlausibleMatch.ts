@@ -24,6 +24,17 @@ function isCodeLetter(scanner: PresetScanner, word: Word): boolean {
   return !isInVocabulary('commonWords', word.text, languages.slice(0, 1));
 }
 
+/** True for the 火曜昼 that ends in the `part` 昼. */
+function isDayWithPart({ start, end, mention }: Candidate, part: Span): boolean {
+  return (
+    mention?.type === 'day' &&
+    mention.expression.kind !== 'relative' &&
+    mention.dayPart !== undefined &&
+    start < part.start &&
+    end === part.end
+  );
+}
+
 /** True when one character of a script without spaces is no part of a longer word: the 早 of "早：田中", not of "早退". */
 function isStandaloneCharacter(
   { text, lexicons }: PresetScanner,
@@ -35,7 +46,7 @@ function isStandaloneCharacter(
   const isAtStart =
     word?.start === start ||
     SHIFT_VERBS.includes(text.folded.charAt(start - 1)) ||
-    others.some((other) => other.end === start);
+    others.some((other) => other.end === start || isDayWithPart(other, { start, end }));
   const particle = word?.script === 'hangul' ? rest : rest.charAt(0);
   const isAtEnd =
     rest === '' ||

@@ -3,6 +3,7 @@ import type { Span } from '../../mentions';
 import { getLexicon, isInList, type Lexicon } from '../../words/lexicon';
 import { isSpacedScript, type SplitText, type Word } from '../splitText';
 
+const MIN_COMPOUND_HEAD_LENGTH = 3;
 const MIN_STEM_LENGTH = 3;
 /** Conjunctions, prepositions, the article and the prefixes of tense. */
 const ARABIC_PREFIX = /^[وف]?([بلعفه]?ال|[بلهحسغك])?$/;
@@ -30,7 +31,9 @@ export function listWordStarts(word: Word): number[] {
 
 /** "frühdienst" → "früh", "早番" → "早" */
 export function removeShiftWord(word: string, lexicons: readonly Lexicon[]): string {
-  for (let length = 1; length < word.length; length++) {
+  // The Portuguese "noturno" is no compound of "no" and "turno".
+  const minLength = /^[a-z]/.test(word) ? MIN_COMPOUND_HEAD_LENGTH : 1;
+  for (let length = minLength; length < word.length; length++) {
     const ending = word.slice(length);
     // The "de" of "turno de tarde" is a shift word, but no part of a compound.
     if (isInList('shiftWords', ending, lexicons) && !/^[a-z]{1,3}$/.test(ending))

@@ -130,6 +130,21 @@ export const AMBIGUOUS_DATE_RULES: readonly Rule[] = [
       { score: 0.5 },
     ),
   ),
+  // "em 13 do 2"
+  defineRule('day', ['number', 'monthNumberLink', 'number'], ([day, , month], chart) => {
+    const date = hasDayCue(day, chart) && checkDate({ day: day.value, month: month.value });
+    return date && !isCount(month, chart) ? createDate(date) : null;
+  }),
+  // "February, 13"
+  defineRule('day', ['month', 'comma', 'number'], ([month, , day], chart) => {
+    const date = !month.isWeak && checkDate({ day: day.value, month: month.value });
+    const isOtherNumber =
+      !startsWithDigit(day) ||
+      isCount(day, chart) ||
+      chart.hasItemAt('timeLink', day.next) ||
+      chart.hasItemBefore('date', month.next);
+    return date && !isOtherNumber && chart.hasItemBefore('on', month.start) ? createDate(date) : null;
+  }),
   // "14 في مارس"
   defineRule('day', ['number', 'of', 'month'], ([day, link, month], chart) => {
     const date = link.isWeak && !month.isWeak && checkDate({ day: day.value, month: month.value });

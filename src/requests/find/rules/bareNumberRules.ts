@@ -3,7 +3,7 @@ import type { Span } from '../../mentions';
 import { spansOverlap } from '../candidates';
 import { type Category, type Chart, type Item, startsWithDigit } from '../chart';
 import { defineRule, type Rule } from './defineRule';
-import { isCount } from './numberRules';
+import { followsTimePreposition, isCount } from './numberRules';
 import { createDateRange } from './rangeRules';
 
 const DAY_CATEGORIES: Category[] = [
@@ -186,9 +186,7 @@ export function addListedDates(chart: Chart): void {
   for (const date of chart.listItems('date')) {
     if (date.isWeak) continue;
     const earlier = listNumbersBefore('and', date).filter(
-      (number) =>
-        number.value < date.value.day &&
-        (!chart.hasItemBefore('timeCue', number.start) || chart.hasItemBefore('dateListCue', number.start)),
+      (number) => number.value < date.value.day && !followsTimePreposition(number, chart),
     );
     const later = chart.listItemsAt('and', date.next).flatMap((link) => {
       const numbers = chart

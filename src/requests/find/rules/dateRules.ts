@@ -79,7 +79,7 @@ function isOrdinalDot(dot: Item, { text }: Chart): boolean {
   const nextWord = text.wordAt[dot.next];
   return nextWord
     ? !nextWord.isCapitalized && nextWord.script === 'latin'
-    : /[,:\d-]/.test(text.folded.charAt(dot.next));
+    : /[,:&+\d-]/.test(text.folded.charAt(dot.next));
 }
 
 /** The Turkish "sabahın beşi" is five in the morning, although "beşi" alone is the 5th. */

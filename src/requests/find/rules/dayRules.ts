@@ -208,6 +208,12 @@ export const DAY_RULES: readonly Rule[] = [
   defineRule('day', ['weekday', 'of?', 'delay'], ([weekday, , delay]) =>
     readWeekdayInWeeks(weekday.value, delay.value),
   ),
+  // "nächsten Dienstag in einer Woche"
+  defineRule('day', ['next', 'weekday', 'delay'], ([, weekday, { value }]) =>
+    isWholeWeeks(value)
+      ? addDuration({ kind: 'weekday', weekday: weekday.value, modifier: 'next' }, value)
+      : null,
+  ),
   defineRule('day', ['delay', 'possessive?', 'on?', 'weekday'], ([delay, , , weekday]) =>
     readWeekdayInWeeks(weekday.value, delay.value),
   ),

@@ -42,3 +42,26 @@ test.each<[Language, string, string]>([['zh', '回家过年', '']])(
     expect(describeMentions(text, createRequestContext(language))).toBe(expected);
   },
 );
+
+test.each<[Language, string, string]>([
+  ['en', 'within three days', '01-16'],
+  ['de', 'innerhalb von drei Tagen', '01-16'],
+  ['it', 'entro tre giorni', '01-16'],
+  ['es', 'en un plazo de tres días', '01-16'],
+  ['ja', 'あと3日で', '01-16'],
+  ['ja', '3日以内', '01-16'],
+  ['ko', '3일 이후', '01-16'],
+  ['zh', '三天之内', '01-16'],
+  ['hi', 'तीन दिनों के अंदर', '01-16'],
+])('%s: reads %j as the last day of its period', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+});
+
+test.each<[Language, string, string]>([
+  ['ko', '15일 이후', '01-15'],
+  ['ko', '3일 이후로', '02-03'],
+  ['ja', 'あと3日です', '3 days'],
+  ['de', 'nach 3 Wochen am Montag', '21 days, 01-18'],
+])('%s: reads no delay in %j', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+});

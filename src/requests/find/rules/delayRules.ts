@@ -34,10 +34,18 @@ function readNextWorkday(chart: Chart): DayDuration | null {
 /** Durations that count from today to a later day. */
 export const DELAY_RULES: readonly Rule[] = [
   // "in three days", "3日後"
-  defineRule('delay', ['in', 'precision?', 'duration'], ([, , duration]) => duration.value),
+  defineRule('delay', ['in', 'precision?', 'duration'], ([word, , duration], chart) =>
+    word.isWeak && hasPlainDay(chart) ? null : duration.value,
+  ),
   defineRule('delay', ['duration', 'fromNow'], ([duration, word], chart) =>
     word.isWeak && hasPlainDay(chart) ? null : duration.value,
   ),
+  // "あと3日で", "3日以内"
+  defineRule('delay', ['delayStart', 'duration', 'delayEnd'], ([, duration, word], chart) =>
+    // The で of "あと3日です" is no particle.
+    /[すし]/.test(chart.text.folded.charAt(word.end)) ? null : duration.value,
+  ),
+  defineRule('delay', ['duration', 'trailingWithin'], ([duration]) => duration.value),
   defineRule('delay', ['in', 'duration', 'fromNow'], ([, duration]) => duration.value),
   // "in 3d", "in 2 mo."
   defineRule('delay', ['in', 'number', 'delayUnit'], ([, count, unit], chart) =>
@@ -49,11 +57,12 @@ export const DELAY_RULES: readonly Rule[] = [
       ? null
       : duration.value,
   ),
-  // "3日後" in Chinese, where 日 otherwise makes a date
-  defineRule('delay', ['number', 'dateSuffix', 'fromNow'], ([count, suffix], chart) =>
-    suffix.text === '日' &&
+  // The Chinese "3日後" and the Korean "3일 이후", which otherwise hold a date. "3일 이후로" starts on the 3rd.
+  defineRule('delay', ['number', 'dateSuffix', 'fromNow'], ([count, suffix, word], chart) =>
+    (suffix.text === '日' || (suffix.text === '일' && !chart.text.wordAt[word.end])) &&
     count.value <= MAX_SUFFIXED_DAY_COUNT &&
-    !chart.hasItemBefore('month', count.start)
+    !chart.hasItemBefore('month', count.start) &&
+    !chart.hasItemBefore('frame', count.start)
       ? createDelay(count.value, 'day')
       : null,
   ),
@@ -84,15 +93,15 @@ export const DELAY_RULES: readonly Rule[] = [
       : null,
   ),
   // "через месяц"
-  defineRule('delay', ['in', 'monthUnit'], () => ({ count: 1, unit: 'month' }), {
+  defineRule('delay', ['in', 'monthUnit'], ([word]) => (word.isWeak ? null : { count: 1, unit: 'month' }), {
     score: ([word]) => cancelCoverage(word),
   }),
   // "the next working day", "يوم العمل القادم"
   defineRule('delay', ['next', 'workdayUnit'], (_, chart) => readNextWorkday(chart), { score: 0.1 }),
   defineRule('delay', ['workdayUnit', 'trailingNext'], (_, chart) => readNextWorkday(chart)),
   // "in half a year", "1年後", "a year from today"
-  defineRule('delay', ['in', 'quantity', 'yearUnit'], ([, years, unit]) =>
-    unit.isWeak ? null : convertYearsToMonths(years.value),
+  defineRule('delay', ['in', 'quantity', 'yearUnit'], ([word, years, unit]) =>
+    word.isWeak || unit.isWeak ? null : convertYearsToMonths(years.value),
   ),
   defineRule('delay', ['quantity', 'yearUnit', 'fromNow'], ([years, , word]) =>
     word.isWeak ? null : convertYearsToMonths(years.value),
@@ -101,7 +110,7 @@ export const DELAY_RULES: readonly Rule[] = [
     day.value === 0 ? convertYearsToMonths(years.value) : null,
   ),
   // "через год"
-  defineRule('delay', ['in', 'yearUnit'], ([, unit], chart) =>
-    unit.isWeak || chart.hasItemAt('year', unit.start) ? null : convertYearsToMonths(1),
+  defineRule('delay', ['in', 'yearUnit'], ([word, unit], chart) =>
+    word.isWeak || unit.isWeak || chart.hasItemAt('year', unit.start) ? null : convertYearsToMonths(1),
   ),
 ];

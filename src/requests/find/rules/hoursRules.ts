@@ -5,11 +5,19 @@ import { type Chart, type Item, startsWithDigit, type Values } from '../chart';
 import { cancelCoverage, defineRule, type Rule } from './defineRule';
 import { isCount } from './numberRules';
 import { scorePrecision } from './precisionRules';
+import { NOON } from './timeRules';
 import { isComingDate } from './weekdayRules';
 
 const RANGE_SCORE = 0.5;
 /** "925" and "1026": dictation wrote "to" as a digit. */
 const DICTATED_RANGE = /\b(1[0-2]|[1-9])2(1[0-2]|[1-9])\b(?![:./-]\d)/g;
+
+/** The "h" of "de 2h à 6h de l'après-midi" is no 24-hour notation, since the other end has a part of the day. */
+function removeWeakNotation({ value, text }: Item<SpokenTime>, otherEnd: Item<SpokenTime>): SpokenTime {
+  const { is24Hour, ...time } = value;
+  const usesDial = otherEnd.value.dayPart !== undefined && otherEnd.text.search(/\d/) >= 0;
+  return is24Hour && usesDial && /^\D*[1-9]\d? ?h/.test(text) ? time : value;
+}
 
 function joinTimes(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): Values['hours'] | null {
   // "twenty two" is one number.
@@ -22,7 +30,7 @@ function joinTimes(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): 
   const startsAsTime =
     chart.hasItemBefore('timeCue', from.start) && !chart.hasItemBefore('dateCue', from.start);
   if (to.isWeak && chart.hasItemBefore('dateCue', to.start) && !startsAsTime) return null;
-  return { from: from.value, to: to.value };
+  return { from: removeWeakNotation(from, to), to: removeWeakNotation(to, from) };
 }
 
 /** "el 14 a las 9" and "le jeudi 14 à 9h" are a date and a time. */
@@ -52,6 +60,19 @@ function isLengthBeforeTime(from: Item, link: Item, to: Item<SpokenTime>, chart:
   );
 }
 
+/** The "dieci" of "una pausa di un'ora e dieci alle 13". */
+function endsCuedLength(from: Item<SpokenTime>, chart: Chart): boolean {
+  return (
+    from.isWeak &&
+    chart.hasItemBefore('plusMinutes', from.start) &&
+    chart
+      .listItemsBefore('length', from.next)
+      .some(
+        ({ start, value }) => start < from.start && value < 120 && chart.hasItemBefore('lengthCue', start),
+      )
+  );
+}
+
 function readLinkedTimes(
   from: Item<SpokenTime>,
   link: Item,
@@ -59,6 +80,7 @@ function readLinkedTimes(
   chart: Chart,
 ): Values['hours'] | null {
   if (isDateBeforeTime(from, link, to, chart) || isLengthBeforeTime(from, link, to, chart)) return null;
+  if (endsCuedLength(from, chart)) return null;
   // "une table de 12 à 20h" is a party and a time.
   if (from.isWeak && chart.hasItemBefore('label', from.start) && chart.hasItemBefore('of', from.start))
     return null;
@@ -71,6 +93,7 @@ function readLinkedTimes(
 /** "सवा तीन", "une heure dix du matin" and "9h15 em ponto" are no ranges. */
 function isSingleTime(from: Item<SpokenTime>, to: Item<SpokenTime>, chart: Chart): boolean {
   if (chart.hasItemBefore('leadingFraction', to.start)) return true;
+  if (chart.findItem('twelveOClock', { start: from.start, end: to.end })) return true;
   if (from.isWeak || from.value.dayPart || !chart.findItem('time', { start: from.start, end: to.end }))
     return false;
   return chart.hasItemBefore('trailingDayPart', to.next) || chart.hasItemBefore('trailingPrecision', to.next);
@@ -193,6 +216,12 @@ export const HOURS_RULES: readonly Rule[] = [
     chart.hasItemAt('dayOffset', part.start) || chart.hasItemAt('timeLink', cue.start)
       ? null
       : { from: from.value, to: { dayPart: part.value, ...to.value } },
+  ),
+  // "von 8 bis mittags", but not "von 8 bis mittags um 2"
+  defineRule('hours', ['time', 'untilNoon'], ([from, { next }], chart) =>
+    chart.listOffsetsAfter(['timeCue'], next).some((offset) => chart.hasItemAt('clock', offset))
+      ? null
+      : { from: from.value, to: NOON },
   ),
   // "de 9 heures le matin à 5 heures l'après-midi"
   defineRule(

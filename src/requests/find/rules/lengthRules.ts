@@ -93,6 +93,22 @@ export const LENGTH_RULES: readonly Rule[] = [
       link?.text === ',' && !(endsRequest(unit, chart) && chart.hasItemBefore('lengthCue', hours.start));
     return startsClause || minutes.value >= MINUTES_PER_HOUR ? null : hours.value + minutes.value;
   }),
+  // "1 hr. 15 min."
+  defineRule('length', ['length', 'dot', 'minuteCount'], ([hours, , minutes]) =>
+    /^[12] ?\p{L}{1,3}$/u.test(hours.text) && hours.value >= MINUTES_PER_HOUR && !minutes.isWeak
+      ? hours.value + minutes.value
+      : null,
+  ),
+  // "一小时一刻钟"
+  defineRule('length', ['length', 'lengthLink?', 'length'], ([hours, link, rest], chart) =>
+    (link ?? hours).end === rest.start &&
+    chart.hasItemBefore('hourUnit', hours.next) &&
+    chart.hasItemAt('trailingMinutes', rest.start) &&
+    hours.value <= MAX_BREAK_MINUTES &&
+    rest.value < MINUTES_PER_HOUR
+      ? hours.value + rest.value
+      : null,
+  ),
   // "una hora con quince minutos", "一小时零十分"
   defineRule('length', ['length', 'lengthLink', 'minuteCount'], ([hours, , minutes]) =>
     minutes.isWeak || hours.value > MAX_BREAK_MINUTES ? null : hours.value + minutes.value,
@@ -223,6 +239,12 @@ export const LENGTH_RULES: readonly Rule[] = [
   // "الأيام الخمسة المقبلة"
   defineRule('duration', ['dayUnit', 'number', 'trailingNext'], ([unit, count], chart) =>
     chart.findItem('datePrefix', unit) ? null : createDuration(count.value, 'day'),
+  ),
+  defineRule('duration', ['weekUnit', 'number', 'trailingNext'], ([unit, count], chart) =>
+    chart.findItem('weekNumberPrefix', unit) ? null : createDuration(count.value * DAYS_PER_WEEK, 'day'),
+  ),
+  defineRule('duration', ['monthUnit', 'number', 'trailingNext'], ([unit, count], chart) =>
+    chart.findItem('monthPrefix', unit) ? null : createDuration(count.value, 'month'),
   ),
   // "üç hafta boyunca"
   defineRule('duration', ['duration', 'trailingWhole'], ([duration]) => duration.value, { score: -0.2 }),

@@ -90,6 +90,9 @@ export const NTH_UNIT_RULES: readonly Rule[] = [
   defineRule('nthUnit', ['number', 'nthWeekSuffix'], ([{ value }]) =>
     value <= MAX_WEEKLY_ORDINAL ? { ordinals: [value], unit: 'week' } : null,
   ),
+  // "3日目", which is no date without its week or month
+  defineRule('nthUnit', ['number', 'nthDaySuffix'], ([{ value }]) => ({ ordinals: [value], unit: 'day' })),
+  defineRule('ignored', ['number', 'nthDaySuffix'], () => true),
   // "الاثنين الأول"
   defineRule(
     'nthUnit',

@@ -43,9 +43,24 @@ export function isCount({ next }: Item, chart: Chart): boolean {
   );
 }
 
+/** False for a preposition that also precedes dates: "في 1 و15 مارس". */
+export function followsTimePreposition({ start }: Item, chart: Chart): boolean {
+  const startsDates =
+    chart.hasItemBefore('dateListCue', start) ||
+    (chart.hasItemBefore('on', start) && !chart.hasItemBefore('clockCue', start));
+  return chart.hasItemBefore('timeCue', start) && !startsDates;
+}
+
 /** The 一 of 周一, and the 二十 of 周二十点. */
 export function startsInsideWeekday({ start }: Item, chart: Chart): boolean {
   return chart.listItemsBefore('weekday', start + 1).some((weekday) => weekday.start < start);
+}
+
+function isOrdinalSuffix({ isWeak, start, end }: Item, chart: Chart): boolean {
+  const { folded } = chart.text;
+  // The "su" of the Turkish "2 sularında" (around 2)
+  if (chart.listItemsAt('trailingPrecision', start).some((word) => word.end > end)) return false;
+  return !isWeak || (folded[start - 1] !== ' ' && !/\d/.test(folded.charAt(end)));
 }
 
 /** Keeps "dix-sept" from being read as 10 to 7. */
@@ -85,10 +100,8 @@ export const NUMBER_RULES: readonly Rule[] = [
   ),
 
   // "14th", "14-го", "第2"
-  defineRule('ordinal', ['number', 'dash?', 'ordinalSuffix'], ([number, , suffix], { text }) =>
-    suffix.isWeak && (text.folded[suffix.start - 1] === ' ' || /\d/.test(text.folded.charAt(suffix.end)))
-      ? null
-      : number.value,
+  defineRule('ordinal', ['number', 'dash?', 'ordinalSuffix'], ([number, , suffix], chart) =>
+    isOrdinalSuffix(suffix, chart) ? number.value : null,
   ),
 
   defineUnion('quantity', ['number']),

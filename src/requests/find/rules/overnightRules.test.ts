@@ -40,3 +40,10 @@ test.each<[Language, string, string]>([
 ])('%s: keeps two days in %j', (language, text, expected) => {
   expect(describeMentions(text, createRequestContext(language))).toBe(expected);
 });
+
+test.each<[Language, string, string]>([
+  ['en', 'from 10pm on the 9th to 6am on the 10th', '22:00, 02-09, 06:00'],
+  ['pt', 'do dia 9 às 22h ao dia 10 às 6h', '02-09, 22:00-06:00'],
+])('%s: reads the night between two dates with articles or prefixes in %j', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+});

@@ -84,8 +84,12 @@ function readOvernightHours(
 }
 
 /** False for the 22 and the 6 of "Fri 14-22 - Sat 6-14". */
-function areLoneTimes(from: Item, to: Item, chart: Chart): boolean {
-  const endsHours = chart.hasItemBefore('timeLink', from.start) && chart.hasItemBefore('hours', from.next);
+export function areLoneTimes(from: Item, to: Item, chart: Chart): boolean {
+  // The "às" of "dia 9 às 22h" joins no hours.
+  const followsLink = chart
+    .listItemsBefore('timeLink', from.start)
+    .some(({ start }) => !(chart.hasItemAt('timeCue', start) && chart.hasItemBefore('date', start)));
+  const endsHours = followsLink && chart.hasItemBefore('hours', from.next);
   return !endsHours && !chart.listItemsAt('hours', to.start).some((hours) => hours.end > to.end);
 }
 
@@ -96,7 +100,8 @@ function endsNightFromTime(time: Item<SpokenTime>, endDay: DayExpression, chart:
     .flatMap((link) => chart.listItemsBefore('day', link.start))
     .filter((day) =>
       chart
-        .listOffsetsBefore(['on', 'of', 'article', 'dayPart'], day.start)
+        .listOffsetsBefore(['article'], day.start)
+        .flatMap((offset) => chart.listOffsetsBefore(['on', 'of', 'dayPart'], offset))
         .filter((offset) => !chart.hasItemBefore('hours', offset))
         .flatMap((offset) => chart.listItemsBefore('time', offset))
         .some((from) => isOvernight({ from: from.value, to: time.value })),

@@ -16,3 +16,20 @@ test.each<[Language, string, string]>([
 ])('%s: keeps the date of a shift in %j', (language, text, expected) => {
   expect(describeMentions(text, createRequestContext(language))).toBe(expected);
 });
+
+test.each<[Language, string, string]>([
+  ['zh', '上周六', ''],
+  ['zh', '她上周六加班了', ''],
+  ['fr', 'mardi passé à 8h', '08:00'],
+])('%s: skips the past weekday in %j', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+});
+
+test.each<[Language, string, string]>([
+  ['zh', '替他上周五', '01-15'],
+  ['zh', '改上周五', '01-15'],
+  ['zh', '他们上周六9点到5点', '01-16, 09:00-17:00'],
+  ['fr', 'son mardi passe au jeudi', '01-19, 01-14'],
+])('%s: keeps the weekday beside a verb that is spelled like "last" in %j', (language, text, expected) => {
+  expect(describeMentions(text, createRequestContext(language))).toBe(expected);
+});

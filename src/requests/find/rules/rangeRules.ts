@@ -10,6 +10,7 @@ import {
 import type { DayExpression, SpokenDate } from '../../mentions';
 import type { Chart, Item } from '../chart';
 import { cancelCoverage, defineLink, defineRule, defineUnion, type Rule } from './defineRule';
+import { followsTimePreposition } from './numberRules';
 
 export function createRange(from: DayExpression, to: DayExpression): DayExpression | null {
   if (['repeat', 'range', 'list'].includes(from.kind) || to.kind === 'range') return null;
@@ -132,7 +133,7 @@ export const RANGE_RULES: readonly Rule[] = [
     'day',
     ['number', 'of', 'article?', 'frame'],
     ([day, link, , frame], chart) =>
-      link.isWeak || chart.hasItemBefore('timeCue', day.start) || day.value > 31
+      link.isWeak || followsTimePreposition(day, chart) || day.value > 31
         ? null
         : createWithin({ kind: 'date', day: day.value }, frame.value),
     { score: ([, link]) => cancelCoverage(link) },

@@ -8,6 +8,7 @@ import {
   removeFrame,
 } from '../../days/expressions';
 import type { DayExpression } from '../../mentions';
+import type { Chart, Item } from '../chart';
 import { defineRule, defineUnion, type Rule } from './defineRule';
 
 /** "周一三五" and "下周六日": further weekdays that share the first one's 周 and its week. */
@@ -28,6 +29,11 @@ function repeatForWeek(createRule: (itemCount: number) => Rule): Rule[] {
 function countItems(expression: DayExpression): number {
   const days = removeFrame(expression);
   return days.kind === 'list' ? days.items.length : 1;
+}
+
+/** The "s" of the German "Sonntagsschicht" joins a compound, and is no plural. */
+function endsInLinkingLetter({ start, end }: Item, chart: Chart): boolean {
+  return chart.hasItemAt('suffix', end) && chart.findItem('weekday', { start, end: end - 1 }) !== undefined;
 }
 
 export const REPEAT_RULES: readonly Rule[] = [
@@ -72,7 +78,9 @@ export const REPEAT_RULES: readonly Rule[] = [
   defineRule('day', ['everyDay'], () => ({ kind: 'repeat', days: 'all' })),
   defineRule('day', ['workdays'], () => ({ kind: 'repeat', days: 'workdays' })),
   defineRule('day', ['weekends'], () => ({ kind: 'repeat', days: 'weekends' })),
-  defineRule('day', ['pluralWeekday'], ([weekday]) => ({ kind: 'repeat', days: [weekday.value] })),
+  defineRule('day', ['pluralWeekday'], ([weekday], chart) =>
+    endsInLinkingLetter(weekday, chart) ? null : { kind: 'repeat', days: [weekday.value] },
+  ),
   defineRule('day', ['every', 'weekdayList'], ([, list]) => ({ kind: 'repeat', days: list.value })),
   defineRule('day', ['weekdayList', 'trailingEvery'], ([list]) => ({ kind: 'repeat', days: list.value })),
   defineRule('day', ['every', 'anyWeekday', 'dayLink', 'anyWeekday'], ([, from, , to]) => ({

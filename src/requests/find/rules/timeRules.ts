@@ -45,6 +45,16 @@ function addLeadingDayPart(part: Item<DayPart>, item: Item<SpokenTime>, chart: C
   return part.isWeak && part.text.length === 1 && time.hour < 5 ? null : { ...time, dayPart: part.value };
 }
 
+export const NOON: SpokenTime = { hour: 12, minute: 0, dayPart: 'midday' };
+const MIDNIGHT: SpokenTime = { hour: 0, minute: 0 };
+
+function readTwelveOClock(name: 'noon' | 'midnight', word: Item, hour: Item<SpokenTime>): SpokenTime | null {
+  // "Midi minuit" and "12h minuit" are hours.
+  const isTwelve = hour.value.hour === 12 && !hour.value.dayPart && !hour.value.is24Hour;
+  if (word.isWeak || hour.isWeak || !isTwelve) return null;
+  return name === 'noon' ? NOON : MIDNIGHT;
+}
+
 const HOUR_RULES: readonly Rule[] = [
   defineRule(
     'hour',
@@ -74,11 +84,9 @@ const HOUR_RULES: readonly Rule[] = [
   ),
   defineRule('hour', ['noon'], ([noon], chart) =>
     // The "midi" of "après-midi" is no time.
-    chart.listItemsBefore('dayPart', noon.next).some((part) => part.start < noon.start)
-      ? null
-      : { hour: 12, minute: 0, dayPart: 'midday' },
+    chart.listItemsBefore('dayPart', noon.next).some((part) => part.start < noon.start) ? null : NOON,
   ),
-  defineRule('hour', ['midnight'], () => ({ hour: 0, minute: 0 })),
+  defineRule('hour', ['midnight'], () => MIDNIGHT),
 ];
 
 export const TIME_RULES: readonly Rule[] = [
@@ -86,6 +94,11 @@ export const TIME_RULES: readonly Rule[] = [
   ...MINUTE_RULES,
   ...EXACT_MINUTE_RULES,
   ...DIAL_RULES,
+  ...(['noon', 'midnight'] as const).flatMap((name) => [
+    defineRule('twelveOClock', [name, 'hour'], ([word, hour]) => readTwelveOClock(name, word, hour)),
+    defineRule('twelveOClock', ['hour', name], ([hour, word]) => readTwelveOClock(name, word, hour)),
+  ]),
+  defineUnion('clock', ['twelveOClock']),
   defineUnion('time', ['clock']),
   // "las 9", "الساعة 9"
   defineRule('time', ['clockPrefix', 'clock'], ([, clock]) => clock.value),

@@ -97,7 +97,17 @@ function startsOtherWord({ isWeak, start, end }: Item, chart: Chart): boolean {
   );
 }
 
-function isWeekdayInitial({ start, end, next }: Item, chart: Chart): boolean {
+/** "lu 7-15 | ma 7-15": another abbreviation of two letters stands before hours too. */
+function isInRowOfInitials(initial: string, chart: Chart): boolean {
+  return (
+    initial.length === 2 &&
+    chart
+      .listItems('weekdayInitial')
+      .some(({ text, next }) => text.length === 2 && text !== initial && chart.hasItemAt('hours', next))
+  );
+}
+
+function isWeekdayInitial({ start, end, next, text }: Item, chart: Chart): boolean {
   const { folded, wordAt } = chart.text;
   if (/['\d]/.test(folded.charAt(start - 1))) return false;
   const isInRange =
@@ -108,7 +118,10 @@ function isWeekdayInitial({ start, end, next }: Item, chart: Chart): boolean {
     chart.listItemsAt('and', next).some((link) => chart.hasItemAt('weekdayInitial', link.next)) ||
     chart.listItemsBefore('and', start).some((link) => chart.hasItemBefore('weekdayInitial', link.start));
   const standsOut = wordAt[start]?.isCapitalized === true || folded[start - 1] === '\n';
-  return isInRange || (standsOut && (isInList || chart.hasItemAt('hours', next)));
+  const headsHours = chart.hasItemAt('hours', next);
+  return (
+    isInRange || (standsOut && (isInList || headsHours)) || (headsHours && isInRowOfInitials(text, chart))
+  );
 }
 
 /** "X libre" in a list whose other lines start like "J 15-23". */
@@ -188,8 +201,8 @@ export const WEEKDAY_RULES: readonly Rule[] = [
   })),
   defineRule(
     'date',
-    ['number', 'openBracket', 'weekday', 'closeBracket'],
-    ([day, , weekday]) => checkDate({ day: day.value, weekday: weekday.value }),
+    ['number', 'dot?', 'openBracket', 'weekday', 'closeBracket'],
+    ([day, , , weekday]) => checkDate({ day: day.value, weekday: weekday.value }),
     { score: -2 },
   ),
   defineRule(
@@ -200,6 +213,11 @@ export const WEEKDAY_RULES: readonly Rule[] = [
       weekday: weekday.value,
     }),
   ),
+  // "3/14(日)" in Chinese
+  defineRule('date', ['date', 'openBracket', 'weekdayNumeral', 'closeBracket'], ([date, , weekday]) => ({
+    ...date.value,
+    weekday: weekday.value,
+  })),
   defineRule(
     'date',
     ['date', 'possessive?', 'weekday'],

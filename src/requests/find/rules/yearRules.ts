@@ -13,7 +13,7 @@ export const YEAR_RULES: readonly Rule[] = [
   defineRule('year', ['number'], ([{ start, end, value }], { text }) =>
     /^[\s/.-]?'\d\d$/.test(text.folded.slice(Math.max(0, start - 2), end)) ? 2000 + value : null,
   ),
-  defineRule('year', ['centuryPrefix', 'and?', 'number'], ([, link, { value }]) =>
+  defineRule('year', ['centuryPrefix', 'and?', 'dash?', 'number'], ([, link, , { value }]) =>
     link?.text !== ',' && value > 20 && value < 100 ? 2000 + value : null,
   ),
   defineRule(
