@@ -28,6 +28,7 @@ import { PAST_RULES } from './rules/pastRules';
 import { POSITION_RULES } from './rules/positionRules';
 import { QUARTER_RULES } from './rules/quarterRules';
 import { DAY_LINK_RULES, RANGE_RULES } from './rules/rangeRules';
+import { RELATIVE_MONTH_RULES } from './rules/relativeMonthRules';
 import { REPEATED_DAY_RULES } from './rules/repeatedDayRules';
 import { REPEAT_RULES } from './rules/repeatRules';
 import { SAME_DAY_RULES } from './rules/sameDayRules';
@@ -79,6 +80,7 @@ const RULES = [
   ...RANGE_RULES,
   ...APPOSITION_RULES,
   ...BARE_NUMBER_RULES,
+  ...RELATIVE_MONTH_RULES,
   ...AMBIGUOUS_DATE_RULES,
   ...DEPENDENT_DAY_RULES,
   ...DAY_PART_RULES,

@@ -29,8 +29,9 @@ const NUMERAL = new RegExp(
     .join('|'),
   'g',
 );
-/** The comma of "9月3、5日" and "15,30일" is no decimal point. */
-const DATE_LIST_COMMA = /(?<=[月월] ?\d\d?),(?=\d\d?[,和と])|,(?=(?:\d\d?,)*\d\d?[日号號일])/g;
+/** The comma of "9月3、5日", "2/3,4,5" and "15,30일" is no decimal point. */
+const DATE_LIST_COMMA =
+  /(?<=[月월] ?\d\d?),(?=\d\d?[,和と])|,(?=(?:\d\d?,)*\d\d?[日号號일])|(?<=\d\/\d\d?,\d\d?),/g;
 /** The languages in which "14.10" is more often a date than a time. */
 const DOTTED_DATE_LANGUAGES: Language[] = ['de', 'ru', 'ja', 'ko', 'zh'];
 const YEAR_FIRST_LANGUAGES: Language[] = ['ja', 'ko', 'zh'];

@@ -266,6 +266,7 @@ export const de: WordTable = {
     within: 'innerhalb (von)',
     trailingAfterNext: 'nach der nächsten, nach dem nächsten',
     untilNoon: 'bis mittags',
+    not: 'nicht',
   },
   lists: {
     endings: 'n, r, s, m',

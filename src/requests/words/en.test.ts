@@ -131,6 +131,10 @@ const CASES = listWordingCases({
   '09:35': 'at five and twenty to ten',
   '09:45': 'at a quarter shy of ten',
   '02-13': 'on February, 13',
+  '03-07': 'Sunday, March, 7th 2027',
+  '02-03..02-05': '2027-02-03/2027-02-05',
+  '01-25': 'not next Monday but the one after',
+  '23:00, 01-13, 07:00': 'from 11pm tonight to 7am tomorrow',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

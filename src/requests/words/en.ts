@@ -310,6 +310,7 @@ export const en: WordTable = {
     closest: 'closest, nearest',
     nextAfterWeekday: 'next',
     within: 'within',
+    not: 'not',
   },
   lists: {
     nameSuffixes: 's',

@@ -277,6 +277,7 @@ export const es: WordTable = {
     closest: 'más cercano, más próximo',
     positionSuffix: '(.)ª',
     within: 'en (un) plazo de, en el plazo de',
+    not: 'no',
   },
   lists: {
     nameParticles: 'de, del, la, los, las, y, el, san',

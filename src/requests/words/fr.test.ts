@@ -60,6 +60,7 @@ const CASES = listWordingCases({
   '19:00-23:00': 'de 7 h du soir à 11 h',
   '03-04': 'le quatre mars deux-mille-vingt-sept',
   '01-18, 07:00-15:00, 01-19, 07:00-15:00': 'lu 7-15, ma 7-15',
+  '01-25': "pas lundi prochain mais celui d'après",
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

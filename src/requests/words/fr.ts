@@ -246,6 +246,7 @@ export const fr: WordTable = {
     closest: 'le plus proche (de), le plus proche du',
     monthNumberLink: 'du',
     within: "dans un délai d(e), en l'espace d(e)",
+    not: 'pas',
   },
   lists: {
     nameParticles: 'de, du, le, la, d, des, el',

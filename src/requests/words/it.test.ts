@@ -46,6 +46,7 @@ const CASES = listWordingCases({
   '15:15': 'alle tre del pomeriggio e un quarto',
   '70 minutes, 13:00': "pausa di un'ora e dieci alle 13",
   '14:00-18:00': 'dalle h. 14.00 alle h. 18.00',
+  '75 minutes, 13:00': "pausa di un'ora e un quarto alle 13",
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

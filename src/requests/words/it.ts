@@ -269,6 +269,7 @@ export const it: WordTable = {
     sameDay: '(lo) stesso giorno, stessa data',
     closest: 'più vicino, più vicina',
     within: 'entro, nel giro di',
+    not: 'non',
   },
   lists: {
     nameParticles: 'di, de, del, della, da, la, lo, d',

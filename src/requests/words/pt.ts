@@ -261,6 +261,7 @@ export const pt: WordTable = {
     sameDay: 'mesmo dia, mesma data',
     closest: 'mais próximo (de), mais próxima (de), mais próximo do, mais próxima do',
     within: 'no prazo de, num prazo de, no espaço de',
+    not: 'não',
   },
   lists: {
     nameParticles: 'de, da, do, dos, das, e',

@@ -183,6 +183,7 @@ export type Marker =
   | 'times' // 火曜を4"回"
   | 'afterNext' // "übernächsten" Montag
   | 'trailingAfterNext' // the Monday "after next"
+  | 'not' // "not" next Friday but the one after
   | 'notThis' // "not this" Friday but the next
   | 'butNext' // not this Friday "but the next"
   | 'previous'

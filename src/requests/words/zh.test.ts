@@ -51,6 +51,8 @@ const CASES = listWordingCases({
   '01-18..01-20': '1/18(一)～1/20(三)',
   '75 minutes': '一小时一刻钟',
   '12:00': '正午12点',
+  '07:30': '七点半钟',
+  '02-03, 02-04, 02-05': '2/3、4、5',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

@@ -9,9 +9,13 @@ function addMonth(date: SpokenDate, month: number): SpokenDate | null {
   return date.month === undefined ? checkDate({ day: date.day, month }) : null;
 }
 
-/** The 月 of 来月 and 三月 is no Monday. */
-function followsMonth(offset: number, chart: Chart): boolean {
-  return chart.hasItemBefore('monthOffset', offset) || chart.hasItemBefore('month', offset);
+/** False after the 月 of 来月 and 三月, and after the 日 of 二日. */
+function followsWeekday(offset: number, chart: Chart): boolean {
+  const followsMonth = chart.hasItemBefore('monthOffset', offset) || chart.hasItemBefore('month', offset);
+  const followsDate = chart
+    .listItemsBefore('dateSuffix', offset)
+    .some((suffix) => chart.hasItemBefore('number', suffix.start));
+  return chart.hasItemBefore('weekday', offset) && !followsMonth && !followsDate;
 }
 
 /** 3日 is both "the 3rd" and "three days". It is a count in 明日から3日, unless a weekday or a particle follows. */
@@ -39,7 +43,7 @@ function isDayCount(number: Item<number>, suffix: Item, chart: Chart): boolean {
   return [...links, ...(number.value === 1 ? [number] : [])].some(
     ({ start }) =>
       chart.hasItemBefore('dayOffset', start) ||
-      (chart.hasItemBefore('weekday', start) && !followsMonth(start, chart)) ||
+      followsWeekday(start, chart) ||
       chart.listItemsBefore('date', start).some((date) => date.value.day > number.value),
   );
 }

@@ -9,6 +9,12 @@ function addYear(date: SpokenDate, year: number): SpokenDate | null {
 
 /** Dates that are said with their year. */
 export const DATE_YEAR_RULES: readonly Rule[] = [
+  // "March, 7th 2027"
+  defineRule('date', ['month', 'comma', 'dayNumber', 'comma?', 'year'], ([month, , day, , year], chart) =>
+    chart.hasItemBefore('date', month.next)
+      ? null
+      : checkDate({ day: day.value, month: month.value, year: year.value }),
+  ),
   // "14.03.2027 г."
   defineRule('date', ['date', 'yearSuffix'], ([date]) =>
     /[./-]20\d\d$/.test(date.text) ? date.value : null,

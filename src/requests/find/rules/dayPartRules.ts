@@ -1,7 +1,7 @@
 import type { DayPart } from '../../mentions';
 import type { Chart, Item } from '../chart';
 import { createRelativeDay } from './dayRules';
-import { cancelCoverage, defineRule, type Rule } from './defineRule';
+import { cancelCoverage, defineRule, defineUnion, type Rule } from './defineRule';
 
 /** The "night" of "the night of the 14th, from 9 to 6". It stays outside the mention, since it may name a preset. */
 function findLeadingDayPart({ start, next }: Item, chart: Chart): Item<DayPart> | undefined {
@@ -64,4 +64,6 @@ export const DAY_PART_RULES: readonly Rule[] = [
     },
     { score: 0.01 },
   ),
+  defineRule('dayOfTime', ['day'], ([day]) => ({ expression: day.value })),
+  defineUnion('dayOfTime', ['dayWithPart']),
 ];

@@ -135,6 +135,15 @@ export const DAY_RULES: readonly Rule[] = [
         ? null
         : addDayCount({ ...day.value, modifier: 'next' }, DAYS_PER_WEEK),
   ),
+  // "not next Monday but the one after"
+  defineRule(
+    'day',
+    ['not', 'on?', 'article?', 'day', 'comma?', 'butNext'],
+    ([, , , day, , { next }], chart) =>
+      day.value.kind === 'weekday' && day.value.modifier === 'next' && !chart.hasItemAt('countableUnit', next)
+        ? addDayCount(day.value, DAYS_PER_WEEK)
+        : null,
+  ),
   // "下周五"
   defineRule(
     'day',

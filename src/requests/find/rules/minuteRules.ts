@@ -36,7 +36,9 @@ function continuesEarlierHour({ start }: Item, chart: Chart): boolean {
   return chart
     .listItemsBefore('plusMinutes', start)
     .some(
-      (link) => chart.hasItemAt('trailingMinutes', link.start) && chart.hasItemBefore('hour', link.start),
+      (link) =>
+        chart.hasItemAt('trailingMinutes', link.start) &&
+        (chart.hasItemBefore('hour', link.start) || chart.hasItemBefore('hourUnit', link.start)),
     );
 }
 

@@ -92,7 +92,7 @@ export const NTH_UNIT_RULES: readonly Rule[] = [
   ),
   // "3日目", which is no date without its week or month
   defineRule('nthUnit', ['number', 'nthDaySuffix'], ([{ value }]) => ({ ordinals: [value], unit: 'day' })),
-  defineRule('ignored', ['number', 'nthDaySuffix'], () => true),
+  defineRule('ignored', ['number', 'nthDaySuffix'], () => true, { score: -0.6 }),
   // "الاثنين الأول"
   defineRule(
     'nthUnit',

@@ -56,6 +56,14 @@ export function startsInsideWeekday({ start }: Item, chart: Chart): boolean {
   return chart.listItemsBefore('weekday', start + 1).some((weekday) => weekday.start < start);
 }
 
+/** "الساعة سبعة وثلاثين" and "السابعة وثلاثون دقيقة" are 7:30, and not 37. */
+function isHourBeforeMinutes(unit: Item, tens: Item, chart: Chart): boolean {
+  return (
+    chart.hasItemBefore('clockPrefix', unit.start) ||
+    (unit.text.startsWith('ال') && chart.hasItemAt('minuteUnit', tens.next))
+  );
+}
+
 function isOrdinalSuffix({ isWeak, start, end }: Item, chart: Chart): boolean {
   const { folded } = chart.text;
   // The "su" of the Turkish "2 sularında" (around 2)
@@ -88,7 +96,7 @@ export const NUMBER_RULES: readonly Rule[] = [
   defineRule('number', ['tens', 'dash?', 'number'], ([tens, , unit]) => addUnit(tens, unit)),
   defineRule('number', ['tens', 'numberLink', 'number'], ([tens, , unit]) => addUnit(tens, unit)),
   defineRule('number', ['number', 'trailingTens'], ([unit, tens], chart) =>
-    chart.hasItemBefore('clockPrefix', unit.start) ? null : addUnit(tens, unit),
+    isHourBeforeMinutes(unit, tens, chart) ? null : addUnit(tens, unit),
   ),
   defineRule('ordinal', ['tens', 'dash?', 'ordinal'], ([tens, , unit]) => addUnit(tens, unit)),
   defineRule('ordinal', ['ordinal', 'trailingTens'], ([unit, tens]) => addUnit(tens, unit)),

@@ -97,7 +97,7 @@ export function areLoneTimes(from: Item, to: Item, chart: Chart): boolean {
 function endsNightFromTime(time: Item<SpokenTime>, endDay: DayExpression, chart: Chart): boolean {
   return chart
     .listItemsBefore('timeLink', time.start)
-    .flatMap((link) => chart.listItemsBefore('day', link.start))
+    .flatMap((link) => chart.listItemsBefore('dayOfTime', link.start))
     .filter((day) =>
       chart
         .listOffsetsBefore(['article'], day.start)
@@ -106,7 +106,7 @@ function endsNightFromTime(time: Item<SpokenTime>, endDay: DayExpression, chart:
         .flatMap((offset) => chart.listItemsBefore('time', offset))
         .some((from) => isOvernight({ from: from.value, to: time.value })),
     )
-    .some((day) => areConsecutive(day.value, endDay, chart));
+    .some((day) => areConsecutive(day.value.expression, endDay, chart));
 }
 
 /** A night is one day, also when both of its dates are said. */

@@ -12,6 +12,8 @@ import type { Chart, Item } from '../chart';
 import { cancelCoverage, defineLink, defineRule, defineUnion, type Rule } from './defineRule';
 import { followsTimePreposition } from './numberRules';
 
+const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
+
 export function createRange(from: DayExpression, to: DayExpression): DayExpression | null {
   if (['repeat', 'range', 'list'].includes(from.kind) || to.kind === 'range') return null;
   // In "Next week - Monday" the week is a heading.
@@ -170,6 +172,12 @@ export const RANGE_RULES: readonly Rule[] = [
   defineRule('day', ['day', 'and', 'day'], ([from, , to]) => createRange(from.value, to.value), {
     followedBy: 'trailingBetween',
   }),
+  // The ISO 8601 interval "2027-02-03/2027-02-05"
+  defineRule('day', ['day', 'slash', 'day'], ([from, , to]) =>
+    ISO_DATE.test(from.text) && ISO_DATE.test(to.text) && from.end + 1 === to.start
+      ? createRange(from.value, to.value)
+      : null,
+  ),
   // "周一到五"
   defineRule(
     'day',

@@ -2,7 +2,7 @@ import { resolveExpression } from '../../days/resolveExpression';
 import type { DayExpression, DayPart, SpokenTime } from '../../mentions';
 import { isSingleDay } from '../../pattern';
 import type { Category, Chart, Item, Values } from '../chart';
-import { defineRule, defineUnion, type Rule } from './defineRule';
+import { defineRule, type Rule } from './defineRule';
 import { areLoneTimes } from './overnightRules';
 
 /** It must outscore the cues of the two times. */
@@ -39,8 +39,6 @@ function findSameDay(
 
 /** Hours that name their day at both ends. One of the two days goes into the mention of the hours. */
 export const REPEATED_DAY_RULES: readonly Rule[] = [
-  defineRule('dayOfTime', ['day'], ([day]) => ({ expression: day.value })),
-  defineUnion('dayOfTime', ['dayWithPart']),
   // "Friday 9:00 to Friday 17:00"
   defineRule(
     'hours',
