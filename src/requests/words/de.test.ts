@@ -57,6 +57,7 @@ const CASES = listWordingCases({
   '12:00': 'um 12 Uhr Mittag',
   '08:00-12:00': 'von 8 bis mittags',
   '01-18, 01-20, 01-22': 'am 18., 20. & 22. Januar',
+  '08:30-14:30': 'von 1/2 9 bis 1/2 3',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

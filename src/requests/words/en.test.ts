@@ -135,6 +135,7 @@ const CASES = listWordingCases({
   '02-03..02-05': '2027-02-03/2027-02-05',
   '01-25': 'not next Monday but the one after',
   '23:00, 01-13, 07:00': 'from 11pm tonight to 7am tomorrow',
+  '03-23': 'the 23d of March',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

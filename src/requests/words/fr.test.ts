@@ -61,6 +61,8 @@ const CASES = listWordingCases({
   '03-04': 'le quatre mars deux-mille-vingt-sept',
   '01-18, 07:00-15:00, 01-19, 07:00-15:00': 'lu 7-15, ma 7-15',
   '01-25': "pas lundi prochain mais celui d'après",
+  '03-09..03-11': 'entre les 9 et 11 mars',
+  '06:45-14:15': '6 h 45/14 h 15',
 });
 
 test.each(CASES)('reads "%s" as %s', (wording, expected) => {

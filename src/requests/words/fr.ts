@@ -199,7 +199,7 @@ export const fr: WordTable = {
     to: 'à, au',
     through: "jusqu'à, jusqu'au, jusque, jsq, jusko, juska",
     rangeEnd: 'inclus, compris',
-    between: 'entre (le)',
+    between: 'entre (le), entre les',
     timeCue: "à, jusqu'à, jusque, vers, dès, à partir de, avant, après, au lieu de, sur le(s) coup(s) de",
     lengthCue: 'pendant, durant, pause de, pause d, fait, fera, durée de, journée de',
     trailingLengthCue:

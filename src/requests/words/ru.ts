@@ -165,7 +165,7 @@ export const ru: WordTable = {
     clockSuffix: 'час, часа, часов, часам, ч., часами, час.',
     clockMinuteSuffix: 'минут*, мин.',
     leadingMinus: 'без',
-    ordinalSuffix: 'го, е, ое, ого, му, ому, ье, й?, ый, ую, ю?',
+    ordinalSuffix: 'го, е, ое, ого, му, ому, ье, й?, ый, ую, ю?, -м',
     dateSuffix: 'числ*, этого месяца, текущего месяца, с.м.',
     yearSuffix: 'год*, г.',
     weekend: 'выходные, выходных, уик-энд, выхи, уикенд',

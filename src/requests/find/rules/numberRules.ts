@@ -112,6 +112,14 @@ export const NUMBER_RULES: readonly Rule[] = [
     isOrdinalSuffix(suffix, chart) ? number.value : null,
   ),
 
+  // "the 23d of March"
+  defineRule(
+    'ordinal',
+    ['number', 'delayUnit'],
+    ([number, suffix]) => (/^2?[23]d$/.test(number.text + suffix.text) ? number.value : null),
+    { precededBy: 'article', followedBy: 'of' },
+  ),
+
   defineUnion('quantity', ['number']),
   // "two and a half", "zweieinhalb"
   defineRule(

@@ -26,14 +26,15 @@ function addDayPart({ value }: Item<SpokenTime>, dayPart: DayPart | undefined): 
   return dayPart ? { dayPart, ...value } : value;
 }
 
-/** The longest of `days` that has the date of `expression`. */
+/** The longest of `days` that has the date of `expression`. The German "1/2 9" is a time and holds no day. */
 function findSameDay(
   days: readonly Item<Values['dayOfTime']>[],
   expression: DayExpression,
   chart: Chart,
 ): Values['dayOfTime'] | undefined {
   return days
-    .filter((day) => !day.isWeak && isSameDate(day.value.expression, expression, chart))
+    .filter((day) => !day.isWeak && !chart.findItem('leadingMinutes', day))
+    .filter((day) => isSameDate(day.value.expression, expression, chart))
     .sort((first, second) => second.text.length - first.text.length)[0]?.value;
 }
 
