@@ -1,4 +1,5 @@
 import { isAscending, isBareDate, isBareWeekday, isWeekFrame } from '../days/expressions';
+import { isInTitleLine } from '../isInTitleLine';
 import type { DayExpression, DayMention } from '../mentions';
 import { isPeriod, type LabelledMention } from '../pattern';
 import { listRunLabels, type Step } from '../plan/step';
@@ -7,14 +8,6 @@ import type { Draft } from '../proposal';
 
 type Request = Pick<Draft, 'text' | 'mentions'>;
 type LabelledDay = LabelledMention & DayMention;
-
-/** True for a mention on a line that names nobody and has lines below it. */
-function isInTitleLine({ text, mentions }: Request, { start, end }: DayMention): boolean {
-  const [lineStart, lineEnd] = [text.lastIndexOf('\n', start), text.indexOf('\n', end)];
-  const isInLine = (mention: LabelledMention): boolean =>
-    mention.start > lineStart && mention.start < lineEnd;
-  return lineEnd >= 0 && !mentions.some((mention) => mention.type === 'person' && isInLine(mention));
-}
 
 function isDateRange(expression: DayExpression): boolean {
   return expression.kind === 'range' && expression.to.kind === 'date';
@@ -54,6 +47,7 @@ export function findInheritedFrame(request: Request, step: Step, steps: readonly
   const [firstDay] = days;
   if (!firstDay || step.within.length > 0) return undefined;
 
+  const people = request.mentions.filter((mention) => mention.type === 'person');
   const usedAsDays = steps.flatMap((other) => listRunLabels(other.days));
   const usedAsFrames = steps.flatMap(({ within }) =>
     within.filter((run) => !run.bound).map((run) => run.first),
@@ -63,7 +57,7 @@ export function findInheritedFrame(request: Request, step: Step, steps: readonly
   const startsReach = (mention: LabelledDay): boolean =>
     isFrame(getFrame(mention)) &&
     (usedAsFrames.includes(mention.label) ||
-      (isInTitleLine(request, mention) && !usedAsDays.includes(mention.label)));
+      (isInTitleLine(request.text, mention, people) && !usedAsDays.includes(mention.label)));
   // In "Ana next week Monday early, Wednesday late" the week was found as part of Monday.
   const continuesWeek = ({ label, expression }: LabelledDay): boolean =>
     isAscending(getFirstDay(expression), getFirstDay(firstDay.expression)) &&
