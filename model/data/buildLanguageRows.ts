@@ -23,7 +23,7 @@ import { offsetLabels, readExample, toTrainingRow, type RowSource, type Training
 const VALIDATION_INTERVAL = 40;
 const VARIANTS_PER_EXAMPLE = 2;
 const EXPANSIONS_PER_TEMPLATE = 24;
-const COMPOSED_ROWS_PER_EXAMPLE = 2;
+const COMPOSED_ROWS_PER_EXAMPLE = 3;
 const LABEL_OFFSET_PROBABILITY = 0.2;
 
 type Recipe = (composer: Composer) => Example;

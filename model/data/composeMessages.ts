@@ -28,7 +28,7 @@ function composeChatPassage(composer: Composer): Example {
 
 /** A group chat of several threads, between messages whose sender's shifts do not change. */
 export function composeChat(composer: Composer): Example {
-  const length = composer.random.drawInteger(2, 4);
+  const length = composer.random.drawInteger(2, 5);
   return concatenateExamples(
     Array.from({ length }, () => composeChatPassage(composer)),
     () => '\n',
@@ -46,7 +46,7 @@ export function composeEmail(composer: Composer): Example {
     `\n${subject}: `,
     ...composer.drawFragment('title').parts,
   ];
-  const requests = Array.from({ length: random.drawInteger(1, 3) }, () => composer.drawExample('joinable'));
+  const requests = Array.from({ length: random.drawInteger(1, 5) }, () => composer.drawExample('joinable'));
   return concatenateExamples(
     [{ parts, plan: [] }, ...requests, composer.drawFragment('signoff')],
     () => '\n',

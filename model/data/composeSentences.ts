@@ -97,7 +97,7 @@ export function composeSeveralRequests(composer: Composer): Example {
       : composer.drawExample(random.drawBoolean(0.7) ? 'short' : 'joinable');
   return joinRequests(
     composer,
-    Array.from({ length: random.drawItem([2, 2, 2, 2, 3, 3, 4, 5]) }, drawRequest),
+    Array.from({ length: random.drawItem([2, 2, 2, 3, 3, 4, 5, 6, 8]) }, drawRequest),
   );
 }
 
@@ -136,7 +136,7 @@ export function composeRamble(composer: Composer): Example {
   }
   return repeatPerson(
     composer,
-    joinRequests(composer, Array.from({ length: random.drawInteger(2, 5) }, drawPassage)),
+    joinRequests(composer, Array.from({ length: random.drawInteger(2, 6) }, drawPassage)),
   );
 }
 

@@ -9,12 +9,10 @@ from typing import NamedTuple
 import torch
 from torch import Tensor
 
+from trainer.noise import add_noise
 from trainer.vocabulary import PAD_ID, Vocabulary
 
 SUBWORD_SAMPLING_PROBABILITY = 0.25
-WORD_DROPOUT_PROBABILITY = 0.07
-TYPO_PROBABILITY = 0.03
-UNPUNCTUATED_PROBABILITY = 0.12
 DOUBLE_COST_ROW_LENGTH = 600
 
 
@@ -62,30 +60,6 @@ def estimate_cost(row: EncodedRow) -> float:
     """In tokens. Attention makes a long row cost more, and the threads of a step should finish together."""
     length = len(row.token_ids)
     return length + length**2 / DOUBLE_COST_ROW_LENGTH
-
-
-def add_typo(word: str) -> str:
-    index = random.randrange(len(word) - 1)
-    first, second = word[index], word[index + 1]
-    return (
-        word[:index] + random.choice([first, second, second + first, first * 2 + second]) + word[index + 2 :]
-    )
-
-
-def add_noise(prompt: str) -> str:
-    is_unpunctuated = random.random() < UNPUNCTUATED_PROBABILITY
-    words = prompt.split()
-    # In a short request every word decides the plan, so dropping one would teach the model to guess.
-    dropout_probability = WORD_DROPOUT_PROBABILITY if sum(map(str.isalpha, words)) > 5 else 0
-    noisy_words = []
-    for word in words:
-        if "{" in word:
-            noisy_words.append(word)
-        elif not (random.random() < dropout_probability or (is_unpunctuated and word in ",.!")):
-            noisy_words.append(
-                add_typo(word) if len(word) > 3 and random.random() < TYPO_PROBABILITY else word
-            )
-    return "".join(f" {word} " for word in noisy_words)
 
 
 class Batcher:

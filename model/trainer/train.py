@@ -65,8 +65,10 @@ def build_model(data_directory: Path, output_path: Path, step_count: int, *, res
         read_rows(data_directory, split) for split in ("written", "composed", "validation")
     )
     glossary = Glossary(**json.loads((data_directory / "glossary.json").read_bytes()))
-    tokenizer = train_sentencepiece([row.prompt for row in written], glossary)
-    vocabulary = Vocabulary(tokenizer, specification, glossary)
+    tokenizer_path = data_directory / "tokenizer.model"
+    if not resume:
+        tokenizer_path.write_bytes(train_sentencepiece([row.prompt for row in written], glossary))
+    vocabulary = Vocabulary(tokenizer_path.read_bytes(), specification, glossary)
     role_names = sorted(
         {role for row in written + composed + validation for roles in row.roles.values() for role in roles}
     )

@@ -7,11 +7,13 @@ from collections import Counter
 from dataclasses import dataclass
 
 import sentencepiece
+from sentencepiece.sentencepiece_model_pb2 import ModelProto  # type: ignore[attr-defined]
 
 from trainer.glossary import Glossary
 
 PAD_ID, UNKNOWN_ID, BOS_ID, EOS_ID = range(4)
 PLACEHOLDER = re.compile(r"(\{[^}]+\})")
+UNGLOSSED_PREFIX = "{^"
 SAMPLING_ALPHA = 0.2
 MAX_FEATURE_COUNT = 16
 
@@ -37,9 +39,23 @@ def list_ngrams(piece: str) -> list[str]:
     return [ngram for ngram in dict.fromkeys(ngrams) if len(ngram) in sizes and ngram != "▁"]
 
 
+def mark_unglossed(word: str) -> str:
+    """`encode_prompt` then spells the word in subwords, as if the glossary lacked it."""
+    return f"{UNGLOSSED_PREFIX}{word}}}"
+
+
+def remove_glossary(sentencepiece_model: bytes) -> bytes:
+    model = ModelProto.FromString(sentencepiece_model)
+    model.normalizer_spec.ClearField("precompiled_charsmap")
+    return bytes(model.SerializeToString())
+
+
 class Vocabulary:
     def __init__(self, sentencepiece_model: bytes, specification: Specification, glossary: Glossary) -> None:
         self.processor = sentencepiece.SentencePieceProcessor(model_proto=sentencepiece_model)
+        self.unglossed_processor = sentencepiece.SentencePieceProcessor(
+            model_proto=remove_glossary(sentencepiece_model)
+        )
         self.piece_count: int = self.processor.get_piece_size()
         pieces = [self.processor.id_to_piece(index) for index in range(self.piece_count)]
         ngram_counts = Counter(ngram for piece in pieces for ngram in list_ngrams(piece))
@@ -88,7 +104,9 @@ class Vocabulary:
         """Like llama.cpp, splits at placeholders and tokenises each fragment by itself."""
         token_ids = [BOS_ID]
         for index, fragment in enumerate(PLACEHOLDER.split(prompt)):
-            if index % 2 == 1:
+            if fragment.startswith(UNGLOSSED_PREFIX):
+                token_ids += self.unglossed_processor.encode(fragment[len(UNGLOSSED_PREFIX) : -1])
+            elif index % 2 == 1:
                 token_ids.append(self.id_by_token[fragment])
             elif fragment.strip():
                 token_ids += self.processor.encode(
