@@ -35,3 +35,11 @@ test.each([
 ])('does not guess a branch that %s', (_, branchWords) => {
   expect(guessPlan('off P2 D3 ; off P5 D6', branchWords)).toBeNull();
 });
+
+test.each(['[["off","P2"[["off"', '[["off","P2"</s>', '[["off","P2"[]', ',"P2"', '],["off"'])(
+  'does not guess the malformed branch %s',
+  (planStart) => {
+    const branch = { planStart, tokenIndex: 2, odds: 0.5 };
+    expect(guessBranchPlan(parsePlanText('off P2 D3'), branch, mentions)).toBeNull();
+  },
+);

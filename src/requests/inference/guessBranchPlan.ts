@@ -3,6 +3,9 @@ import { isValidStep } from '../plan/step';
 import { getLabelType, isLabel, type Label, type Plan } from '../plan/vocabulary';
 import type { Branch } from './branches';
 
+/** Probabilities are reported before the grammar applies, so a branch may end in any token. */
+const UNFINISHED_PLAN = /^\[\["\w+"(?:(?:,|\],\[)"\w+")*$/;
+
 /** The week or month that was last mentioned before `dayLabel`. */
 function findFrame(mentions: readonly LabelledMention[], dayLabel: Label | undefined): Label | undefined {
   return mentions
@@ -41,7 +44,7 @@ export function guessBranchPlan(
   { planStart, tokenIndex }: Branch,
   mentions: readonly LabelledMention[],
 ): Plan | null {
-  if (planStart.endsWith(']')) return null;
+  if (!UNFINISHED_PLAN.test(planStart)) return null;
   const startedSteps: Plan = JSON.parse(`${planStart}]]`);
   const startsStep = startedSteps.at(-1)?.length === 1;
   const stepIndex = startedSteps.length - (startsStep ? 2 : 1);
