@@ -9,7 +9,7 @@ import { NodeHostClient } from '../dev/llama/nodeHostClient';
 import { RELEASED_MODEL_PATH } from '../dev/llama/releasedModel';
 import { resolveArgumentPath, runCommand } from '../dev/read/command';
 
-const RELEASE_STEP_COUNT = 11_000;
+const RELEASE_STEP_COUNT = 24_000;
 const DATA_DIRECTORY = join(__dirname, '../build/model-data');
 const VIRTUAL_ENVIRONMENT_PYTHON = join(__dirname, '../.venv/bin/python');
 

@@ -11,10 +11,11 @@ test('the file is under 30 MB', () => {
 });
 
 test.each([
-  { kind: 'plain', minRight: 97.5, maxWrong: 1.5 },
-  { kind: 'messy', minRight: 74, maxWrong: 10 },
-  { kind: 'hard', minRight: 75, maxWrong: 9 },
-  { kind: 'wording', minRight: 92, maxWrong: 5 },
+  { kind: 'plain', minRight: 98, maxWrong: 1.5 },
+  { kind: 'messy', minRight: 78, maxWrong: 8.5 },
+  { kind: 'hard', minRight: 78, maxWrong: 7 },
+  { kind: 'long', minRight: 79, maxWrong: 6 },
+  { kind: 'wording', minRight: 92, maxWrong: 4 },
 ])(
   'reads $minRight% of the $kind held-out cases, with at most $maxWrong% wrong',
   async ({ kind, minRight, maxWrong }) => {

@@ -9,6 +9,7 @@ const context = createRequestContext('en', { team: createTeam(['Ana', 'Ben', 'Д
 test.each([
   ['Ana is OFF tomorrow, Ben works 10 to 6 Monday', '{P1} is off {D2} , {P3} works {H4} {D5}'],
   ['Ana swaps with Ben, as Ana asked', '{P1} {1} swaps with {P2} , as {P3} {1} asked'],
+  ['Ana off Friday, no, not Friday', '{P1} off {D2} {1} , no , not {D3} {1}'],
   ['Next week:\r\n\r\nCarl off', '{D1} {#} : {/} {P2} {?} carl off'],
   ['поставь Диму', 'поставь {P1} {~}'],
 ])('writes %j as %j', (text, expected) => {

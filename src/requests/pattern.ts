@@ -31,8 +31,8 @@ export const MARKERS = {
   promptEnd: '{=}',
 } as const;
 
-/** Every mention of a person who is named more than once carries the same one of these. */
-export const IDENTITY_MARKERS = ['{1}', '{2}', '{3}', '{4}', '{5}', '{6}'];
+/** Every mention of a person or a day that is named more than once carries the same one of these. */
+export const IDENTITY_MARKERS = Array.from({ length: 10 }, (_, index) => `{${index + 1}}`);
 
 function describeMeaning(mention: Mention): string {
   if (mention.type === 'person') return `person ${mention.employeeIds.join()}`;
@@ -118,12 +118,17 @@ function describeMention(mention: Mention, text: string): string {
   }
 }
 
+/** The first label of each meaning of this type that is mentioned again. */
+function listRepeatedLabels(mentions: readonly LabelledMention[], type: LabelType): Label[] {
+  const repeats = mentions.filter(
+    ({ label, firstLabel }) => getLabelType(label) === type && label !== firstLabel,
+  );
+  return [...new Set(repeats.map((mention) => mention.firstLabel))];
+}
+
 /** The text as the model sees it: `{P1} is off {D2}`. */
 export function buildPattern(text: string, mentions: readonly LabelledMention[]): string {
-  const repeatedPeople = mentions.filter(
-    ({ label, firstLabel }) => getLabelType(label) === 'P' && label !== firstLabel,
-  );
-  const identities = [...new Set(repeatedPeople.map((mention) => mention.firstLabel))];
+  const identities = [...listRepeatedLabels(mentions, 'P'), ...listRepeatedLabels(mentions, 'D')];
   const parts: string[] = [];
   let offset = 0;
   for (const mention of mentions) {

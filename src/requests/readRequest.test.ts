@@ -27,7 +27,7 @@ test('reports the language of the text', async () => {
 });
 
 test('reads a text of exactly 500 characters', async () => {
-  expect((await readText('龘桌'.repeat(250))).status).toBe('read');
+  expect((await readText('龘休'.repeat(250))).status).toBe('read');
 });
 
 test('refuses a text of 501 characters', async () => {

@@ -14,7 +14,7 @@ const CUE_SCORE = 0.3;
 /** Without a cue, "2h" is a length and "9h" is a time. */
 const MAX_UNCUED_LENGTH = 4 * MINUTES_PER_HOUR;
 const MAX_LIKELY_LENGTH = 12 * MINUTES_PER_HOUR;
-const UNAMBIGUOUS_DAY_WORDS = ['weekday', 'dayOffset', 'dayCount'] as const;
+const UNAMBIGUOUS_DAY_WORDS = ['weekday', 'weekend', 'dayOffset', 'dayCount'] as const;
 
 function createCandidate(item: Item, mention: Candidate['mention'], bonus = 0): Candidate {
   const score = scoreCoverage(item.text) + item.score + bonus;

@@ -12,7 +12,7 @@ export const GREEDY_SAMPLING: SamplingParams = {
 
 const INSTRUCTIONS = `Turn a manager's rota request, in any language, into a JSON array of steps. Answer [] if it asks for no change.
 Labels: {P1} a person, {D2} days, {H3} hours, {T4} one time, {L5} a length of time, {N6} a number of days.
-After a label: {?} not on the team, {~} not the subject, {*} a named shift, {+} several days, {#} a week or month, {1} the same person as every other {1}. {/} is a line break.
+After a label: {?} not on the team, {~} not the subject, {*} a named shift, {+} several days, {#} a week or month, {1} the same person or day as every other {1}. {/} is a line break.
 Steps:
 shift|break WHO DAYS HOURS
 off|delete|confirm WHO DAYS

@@ -3,11 +3,11 @@ import type { Interpretation } from '../proposal';
 import type { WeightedPlan } from './generatePlans';
 
 /** A step with less support than this becomes a question. */
-const MIN_CONFIDENCE = 0.78;
+const MIN_CONFIDENCE = 0.85;
 /** A misread step often takes its neighbours with it, so beside a question they need more support. */
 const MIN_CONFIDENCE_BESIDE_DOUBT = 0.98;
 /** When it is less likely than this that no step is missing, the further step is offered. */
-const MIN_COMPLETENESS = 0.8;
+const MIN_COMPLETENESS = 0.85;
 
 const MAX_READING_COUNT = 3;
 
