@@ -56,8 +56,8 @@ export type DayExpression =
   | ({ kind: 'date' } & SpokenDate)
   /** "March", "März 2027" */
   | { kind: 'month'; month: number; year?: number }
-  /** "this week", "next month" */
-  | { kind: 'period'; unit: 'week' | 'month' | 'year'; offset: number }
+  /** "this week", "next month". In "all week" the offset is implied, and a frame may replace it. */
+  | { kind: 'period'; unit: 'week' | 'month' | 'year'; offset: number; isImplied?: boolean }
   /** "the week of 15 March" */
   | { kind: 'weekOf'; day: DayExpression }
   /** "KW 3" */
@@ -135,6 +135,8 @@ export interface PresetMention extends Span {
 export interface TimeMention extends Span {
   type: 'time';
   time: SpokenTime;
+  /** True after words such as "finishing at". */
+  isEnd?: boolean;
   /** A part of the day in the same clause that belongs to no mention. */
   nearbyDayPart?: DayPart;
 }

@@ -42,6 +42,12 @@ export function isWeekFrame(expression: DayExpression): boolean {
   );
 }
 
+/** True for "all week" and "the rest of the week", which do not say which week. */
+export function isImpliedWeek(expression: DayExpression): boolean {
+  if (expression.kind === 'rest') return isImpliedWeek(expression.frame);
+  return expression.kind === 'period' && expression.unit === 'week' && expression.isImplied === true;
+}
+
 export function removeFrame(expression: DayExpression): DayExpression {
   return expression.kind === 'within' ? expression.days : expression;
 }

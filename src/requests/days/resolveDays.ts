@@ -2,7 +2,14 @@ import { addDays, DAYS_PER_WEEK } from '../../schedule/dates';
 import type { IsoDate } from '../../schedule/types';
 import type { DayDuration, DayExpression } from '../mentions';
 import { type CalendarContext, listDatesBetween, listDatesFor, splitDate } from './calendar';
-import { type ExpressionOf, inheritFrame, isAscending, isBareDate, isBareWeekday } from './expressions';
+import {
+  type ExpressionOf,
+  inheritFrame,
+  isAscending,
+  isBareDate,
+  isBareWeekday,
+  isImpliedWeek,
+} from './expressions';
 import { resolveEnd, resolveExpression, selectDates } from './resolveExpression';
 
 /** Days, or a run from the first of them (or from today) that `until`, `before` or `duration` ends. */
@@ -61,6 +68,7 @@ function resolveInFrame(
   context: CalendarContext,
 ): IsoDate[] {
   if (!within) return resolveExpression(expression, context);
+  if (isImpliedWeek(expression)) return resolveSet(within, context);
   if (hasEnd(within)) return selectDates(expression, resolveSet(within, context), context);
   return (within.days ?? []).flatMap((day) => {
     if (day === expression) return resolveExpression(expression, context);

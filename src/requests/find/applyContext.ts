@@ -17,6 +17,8 @@ const NEIGHBOR_CONNECTORS: Category[] = [
 ];
 const HOURS_PREPOSITIONS: Category[] = ['timeCue', 'weakTimeCue', 'of', 'colon', 'openBracket'];
 /** In characters: "le soir à partir de 6h". */
+/** In characters, with its apostrophe and the space after it: "18.00'de bitecek". */
+const MAX_SUFFIX_LENGTH = 4;
 const MAX_DAY_PART_DISTANCE = 16;
 const MAX_UNSPACED_DAY_PART_DISTANCE = 3;
 
@@ -125,5 +127,17 @@ export function attachNearbyDayParts(selected: readonly Candidate[], chart: Char
       .listItems('dayPart')
       .find((part) => isNearbyDayPart(part, candidate, selected, chart));
     if (nearbyPart) mention.nearbyDayPart = nearbyPart.value;
+  }
+}
+
+export function markEndTimes(selected: readonly Candidate[], chart: Chart): void {
+  for (const { mention, start, end } of selected) {
+    if (mention?.type !== 'time') continue;
+    // The cue may share its last word with the time: "que termina a las ocho".
+    const followsCue = chart.listItems('endingAt').some((cue) => cue.start < start && cue.next >= start);
+    const precedesCue = chart
+      .listItems('trailingEndingAt')
+      .some((cue) => cue.start >= end && cue.start - end <= MAX_SUFFIX_LENGTH);
+    if (followsCue || precedesCue) mention.isEnd = true;
   }
 }

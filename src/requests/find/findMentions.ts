@@ -1,5 +1,11 @@
 import type { FoundMentions, Mention, RequestContext } from '../mentions';
-import { attachNearbyDayParts, includeArticles, removeUnsupported, shareFrames } from './applyContext';
+import {
+  attachNearbyDayParts,
+  includeArticles,
+  markEndTimes,
+  removeUnsupported,
+  shareFrames,
+} from './applyContext';
 import { type Candidate, selectCandidates } from './candidates';
 import { detectLanguages } from './detectLanguages';
 import { joinTitleRanges } from './joinTitleRanges';
@@ -51,6 +57,7 @@ export function findMentions(request: string, context: RequestContext): FoundMen
   shareFrames(selected, chart);
   rebaseDependentDays(selected, chart);
   attachNearbyDayParts(selected, chart);
+  markEndTimes(selected, chart);
   includeArticles(selected, chart);
   const mentions = selected.flatMap((candidate): Mention[] =>
     candidate.mention ? [{ ...candidate.mention, ...toOriginalSpan(text, candidate) }] : [],

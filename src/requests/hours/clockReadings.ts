@@ -52,3 +52,12 @@ export function listClockReadings(time: SpokenTime): number[] {
     ? [getMinutesInDayPart(time, time.dayPart)]
     : [literal, wrapMinutes(literal + HALF_DAY)];
 }
+
+/** The time `minutes` before `end`. It leaves am or pm open when `end` does. */
+export function subtractMinutes(end: SpokenTime, minutes: number): SpokenTime {
+  const [reading = 0, otherReading] = listClockReadings(end);
+  const start = wrapMinutes(reading - minutes);
+  const time = { hour: Math.floor(start / MINUTES_PER_HOUR) % 12 || 12, minute: start % MINUTES_PER_HOUR };
+  const isOpen = otherReading !== undefined && !end.is24Hour;
+  return isOpen ? time : { ...time, dayPart: start < HALF_DAY ? 'am' : 'pm' };
+}

@@ -65,8 +65,18 @@ function findReferencedDays(step: Step, saidDays: StepDay[], previousDays: StepD
   return isBareCount && !isAbsence && saidDays.length === previousDays.length ? previousDays : saidDays;
 }
 
+/** In "off Wednesday and the rest of the week" the rest follows the last day that was said for that person. */
+function trimRestOfWeek(scope: Scope, days: StepDay[], earlierDays: StepDay[]): StepDay[] {
+  const isRest = ({ labels }: StepDay): boolean =>
+    findMention(scope, labels[0], 'day')?.expression.kind === 'rest';
+  const lastSaidDay = [...earlierDays, ...days].filter((day) => !isRest(day)).at(-1);
+  const trimmedDays = days.filter((day) => !lastSaidDay || !isRest(day) || day.date > lastSaidDay.date);
+  return trimmedDays.some(isRest) ? trimmedDays : days;
+}
+
 export function expandSteps(scope: Scope, plan: Plan, idPrefix: string): ExpandedStep[] {
   let previousDays: StepDay[] = [];
+  let previousPersonKey: string | undefined;
   return normalizeSteps(plan.map(parseStep)).map((saidStep, index, steps) => {
     const step = inheritFrame(scope, frameExceptedDays(scope, saidStep, steps), steps);
     const id = `${idPrefix}.${index}`;
@@ -74,7 +84,10 @@ export function expandSteps(scope: Scope, plan: Plan, idPrefix: string): Expande
     // In "Ana is sick, Ben covers" both steps are about one day of Ana's.
     const dayQuestionId = `day/${step.isEveryone ? 'all' : people[0]?.key}`;
     const answer = findAnswer(scope, dayQuestionId, 'day');
-    const saidDays = findReferencedDays(step, resolveStepDays(scope, step), previousDays);
+    const earlierDays = people[0]?.key === previousPersonKey ? previousDays : [];
+    const ownDays = trimRestOfWeek(scope, resolveStepDays(scope, step), earlierDays);
+    const saidDays = findReferencedDays(step, ownDays, previousDays);
+    previousPersonKey = people[0]?.key;
     previousDays = saidDays;
     const days = saidDays.length === 0 && answer ? [{ date: answer.date, labels: [] }] : saidDays;
     return { id, step, people, days, dayQuestionId };

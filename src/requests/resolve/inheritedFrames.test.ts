@@ -9,6 +9,7 @@ test.each([
     'Rota from the 18th to the 24th of January\\n[P1 Ana] off [D1 Friday] => off P1 D1',
     '01-22',
   ],
+  ['the week of a title, for "all week"', 'w/c 25 Jan\\n[P1 Ana] off [D1 all week] => off P1 D1', '01-31'],
   ['a month in a title line', 'Leave in March\\n[P1 Ana] on [D1 the 20th] => off P1 D1', '03-20'],
   [
     'a week that frames an earlier step',
@@ -38,4 +39,9 @@ test.each([
   ],
 ])('%s does not frame it', async (_, row) => {
   expect((await resolveRow(row)).lines.at(-1).operation.date).toBe('2027-01-15');
+});
+
+test('a title does not frame "all this week"', async () => {
+  const { lines } = await resolveRow('w/c 25 Jan\\n[P1 Ana] off [D1 all this week] => off P1 D1');
+  expect(lines.at(-1).operation.date).toBe('2027-01-17');
 });

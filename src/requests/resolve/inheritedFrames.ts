@@ -1,4 +1,4 @@
-import { isAscending, isBareDate, isBareWeekday, isWeekFrame } from '../days/expressions';
+import { isAscending, isBareDate, isBareWeekday, isImpliedWeek, isWeekFrame } from '../days/expressions';
 import { isInTitleLine } from '../isInTitleLine';
 import type { DayExpression, DayMention } from '../mentions';
 import { isPeriod, type LabelledMention } from '../pattern';
@@ -19,7 +19,8 @@ function canBeFramed(expression: DayExpression, frame: DayExpression): boolean {
   if (expression.kind === 'list') return expression.items.every((item) => canBeFramed(item, frame));
   if (expression.kind === 'repeat') return expression.count === undefined;
   if (!isWeekFrame(frame) && !isDateRange(frame)) return isBareDate(expression);
-  return isBareWeekday(expression) || (expression.kind === 'weekend' && expression.modifier === undefined);
+  const isBareWeekend = expression.kind === 'weekend' && expression.modifier === undefined;
+  return isBareWeekday(expression) || isBareWeekend || isImpliedWeek(expression);
 }
 
 function getFrame({ expression }: DayMention): DayExpression {

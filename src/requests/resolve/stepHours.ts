@@ -1,5 +1,6 @@
 import { getWallClockMinutes, hasSameTimes, toClockTime, toMinutes } from '../../schedule/times';
 import type { TimeRange } from '../../schedule/types';
+import { subtractMinutes } from '../hours/clockReadings';
 import {
   resolveRange,
   resolveStartAndLength,
@@ -90,7 +91,9 @@ function readClockHours(target: Target, [firstLabel, secondLabel]: readonly Labe
   const hoursContext = getHoursContext(target, first.nearbyDayPart);
   if (first.type === 'hours') return resolveRange(first.from, first.to, hoursContext);
   if (second?.type === 'time') return resolveRange(first.time, second.time, hoursContext);
-  return second ? resolveStartAndLength(first.time, second.minutes, hoursContext) : null;
+  if (!second) return null;
+  const start = first.isEnd ? subtractMinutes(first.time, second.minutes) : first.time;
+  return resolveStartAndLength(start, second.minutes, hoursContext);
 }
 
 function resolveSaidHours(target: Target, labels: readonly Label[]): HoursChoice {

@@ -174,7 +174,7 @@ export const tr: WordTable = {
     weakTimeCue: 'giriş(i), girişini, çıkış(ı), çıkışını, başlangıç, bitiş',
     consecutive: 'üst üste, art arda, arka arkaya, peş peşe',
     trailingEveryOther: 'iki haftada bir, 2 haftada bir',
-    trailingEndingAt: 'bitecek şekilde, çıkacak şekilde, biten',
+    trailingEndingAt: 'bitecek (şekilde), çıkacak şekilde, biten',
     clockCue: 'sabahın, öğlenin, akşamın, gecenin',
     trailingMiddleOf: 'ortası',
     lastOfMonth: 'aysonu',

@@ -1,5 +1,5 @@
 import { MINUTES_PER_HOUR } from '../../../schedule/times';
-import { HALF_DAY, listClockReadings, wrapMinutes } from '../../hours/clockReadings';
+import { HALF_DAY, subtractMinutes } from '../../hours/clockReadings';
 import type { SpokenTime } from '../../mentions';
 import { spansOverlap } from '../candidates';
 import type { Chart, Item, Values } from '../chart';
@@ -9,15 +9,6 @@ import { defineRule, type Rule } from './defineRule';
 const MIN_SHIFT_MINUTES = 3 * MINUTES_PER_HOUR;
 /** In characters. */
 const MAX_START_DISTANCE = 8;
-
-/** The time `minutes` before `end`. It leaves am or pm open when `end` does. */
-function subtractMinutes(end: SpokenTime, minutes: number): SpokenTime {
-  const [reading = 0, otherReading] = listClockReadings(end);
-  const start = wrapMinutes(reading - minutes);
-  const time = { hour: Math.floor(start / MINUTES_PER_HOUR) % 12 || 12, minute: start % MINUTES_PER_HOUR };
-  const isOpen = otherReading !== undefined && !end.is24Hour;
-  return isOpen ? time : { ...time, dayPart: start < HALF_DAY ? 'am' : 'pm' };
-}
 
 function readLengthAndEnd(length: Item<number>, end: Item<SpokenTime>, chart: Chart): Values['hours'] | null {
   if (length.value < MIN_SHIFT_MINUTES || length.value > HALF_DAY) return null;

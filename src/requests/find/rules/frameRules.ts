@@ -127,7 +127,12 @@ export const FRAME_RULES: readonly Rule[] = [
   ),
 
   defineUnion('scope', ['frame']),
-  defineRule('scope', ['periodUnit'], ([unit]) => createPeriod(unit.value, 0)),
+  defineRule('scope', ['periodUnit'], ([unit]) => ({
+    kind: 'period',
+    unit: unit.value,
+    offset: 0,
+    isImplied: true,
+  })),
   // "all week", "the whole of next week", "来週いっぱい"
   defineRule('frame', ['whole', 'of?', 'article?', 'scope'], ([, , , scope]) => scope.value),
   defineRule(

@@ -10,6 +10,7 @@ import {
 import type { DayExpression, SpokenDate } from '../../mentions';
 import type { Chart, Item } from '../chart';
 import { cancelCoverage, defineLink, defineRule, defineUnion, type Rule } from './defineRule';
+import { endsClause } from './endsClause';
 import { followsTimePreposition } from './numberRules';
 
 const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
@@ -18,9 +19,15 @@ export function createRange(from: DayExpression, to: DayExpression): DayExpressi
   if (['repeat', 'range', 'list'].includes(from.kind) || to.kind === 'range') return null;
   // In "Next week - Monday" the week is a heading.
   if (isWeekFrame(from) && to.kind === 'weekday') return null;
-  // "the 12th to the 15th of March". A week is shared by the rules for frames, which know the word order.
+  // "the 12th to the 15th of March".
   const start = to.kind === 'date' && isAscending(from, to) ? inheritFrame(from, to) : from;
   return { kind: 'range', from: start, to };
+}
+
+/** A week or month after the last day frames the first day too: "Thu-Sat next week", but not "周四到下周六". */
+function joinDays(from: Item<DayExpression>, to: Item<DayExpression>, chart: Chart): DayExpression | null {
+  const sharesFrame = !chart.hasItemAt('frame', to.start) && isAscending(from.value, to.value);
+  return createRange(sharesFrame ? inheritFrame(from.value, to.value) : from.value, to.value);
 }
 
 /** A range of dates of which one end is a bare number, so that the other must show that it is no time. */
@@ -158,20 +165,23 @@ export const RANGE_RULES: readonly Rule[] = [
   ),
   // "Mon-Thu". "Monday to Thursday" may be a move, so it stays two days unless a closing word follows.
   defineRule('day', ['day', 'dayRangeLink', 'article?', 'day'], ([from, , , to], chart) =>
-    endsRepeat(from, chart) ? null : createRange(from.value, to.value),
+    endsRepeat(from, chart) ? null : joinDays(from, to, chart),
   ),
   defineRule('day', ['day', 'to', 'article?', 'day'], ([from, , , to], chart) =>
-    isFollowedByRangeEnd(to, chart) && !endsRepeat(from, chart) ? createRange(from.value, to.value) : null,
+    isFollowedByRangeEnd(to, chart) && !endsRepeat(from, chart) ? joinDays(from, to, chart) : null,
   ),
-  defineRule(
-    'day',
-    ['day', 'and', 'article?', 'day'],
-    ([from, , , to]) => createRange(from.value, to.value),
-    { precededBy: 'between' },
-  ),
-  defineRule('day', ['day', 'and', 'day'], ([from, , to]) => createRange(from.value, to.value), {
+  defineRule('day', ['day', 'and', 'article?', 'day'], ([from, , , to], chart) => joinDays(from, to, chart), {
+    precededBy: 'between',
+  }),
+  defineRule('day', ['day', 'and', 'day'], ([from, , to], chart) => joinDays(from, to, chart), {
     followedBy: 'trailingBetween',
   }),
+  // "this week and next", "esta semana y la próxima"
+  defineRule('day', ['frame', 'and', 'article?', 'next'], ([{ value: frame }, , , word], chart) =>
+    frame.kind === 'period' && frame.offset === 0 && endsClause(word, chart)
+      ? createRange(frame, { ...frame, offset: 1 })
+      : null,
+  ),
   // The ISO 8601 interval "2027-02-03/2027-02-05"
   defineRule('day', ['day', 'slash', 'day'], ([from, , to]) =>
     ISO_DATE.test(from.text) && ISO_DATE.test(to.text) && from.end + 1 === to.start
