@@ -10,6 +10,7 @@ test.each([
     '01-22',
   ],
   ['the week of a title, for "all week"', 'w/c 25 Jan\\n[P1 Ana] off [D1 all week] => off P1 D1', '01-31'],
+  ['a week named by its end', 'Week ending 24 Jan\\n[P1 Ana] off [D1 Friday] => off P1 D1', '01-22'],
   ['a month in a title line', 'Leave in March\\n[P1 Ana] on [D1 the 20th] => off P1 D1', '03-20'],
   [
     'a week that frames an earlier step',

@@ -233,7 +233,7 @@ export const en: WordTable = {
     whole: 'all, whole, entire, throughout, full',
     trailingWhole: 'long',
     rest: "rest, remainder, remaining days, what's left, balance",
-    weekOf: 'week of, week commencing, week beginning, week starting (on), w/c, wc',
+    weekOf: 'week of, week commencing, week beginning, week starting (on), week ending, w/c, wc',
     startOf: 'start, beginning',
     middleOf: 'middle, mid',
     endOf: 'end, last of',
