@@ -16,9 +16,9 @@ const NEIGHBOR_CONNECTORS: Category[] = [
   'closeBracket',
 ];
 const HOURS_PREPOSITIONS: Category[] = ['timeCue', 'weakTimeCue', 'of', 'colon', 'openBracket'];
-/** In characters: "le soir à partir de 6h". */
 /** In characters, with its apostrophe and the space after it: "18.00'de bitecek". */
 const MAX_SUFFIX_LENGTH = 4;
+/** In characters: "le soir à partir de 6h". */
 const MAX_DAY_PART_DISTANCE = 16;
 const MAX_UNSPACED_DAY_PART_DISTANCE = 3;
 

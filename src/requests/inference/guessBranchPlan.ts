@@ -8,14 +8,10 @@ const UNFINISHED_PLAN = /^\[\["\w+"(?:(?:,|\],\[)"\w+")*$/;
 
 /** The week or month that was last mentioned before `dayLabel`. */
 function findFrame(mentions: readonly LabelledMention[], dayLabel: Label | undefined): Label | undefined {
+  const dayIndex = mentions.findIndex(({ label }) => label === dayLabel);
+  if (dayIndex < 0) return undefined;
   return mentions
-    .slice(
-      0,
-      Math.max(
-        0,
-        mentions.findIndex(({ label }) => label === dayLabel),
-      ),
-    )
+    .slice(0, dayIndex)
     .filter((mention) => mention.type === 'day' && isPeriod(mention.expression))
     .at(-1)?.label;
 }

@@ -88,7 +88,11 @@ export function listPhrases(phrases: Phrases = ''): string[] {
   return [...new Set(spellings)].filter((phrase) => phrase !== '');
 }
 
-function createEntries(category: string, value: Entry['value'], phrases: Phrases | undefined): Entry[] {
+export function createEntries(
+  category: string,
+  value: Entry['value'],
+  phrases: Phrases | undefined,
+): Entry[] {
   return listPhrases(phrases).map((phrase) => ({
     phrase: phrase.replace(/[.*]?\??$/, ''),
     category: category as Entry['category'],

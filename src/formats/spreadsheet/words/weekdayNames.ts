@@ -1,4 +1,4 @@
-import { listPhrases, WORD_TABLES } from '../../../requests/words/lexicon';
+import { createEntries, WORD_TABLES } from '../../../requests/words/lexicon';
 import type { Language } from '../../../schedule/languages';
 import { memoize } from '../../../schedule/memoize';
 
@@ -8,15 +8,13 @@ interface WeekdayNames {
   stems: string[];
 }
 
-function removeMarks(phrase: string): string {
-  return phrase.replace(/[.*]?\??$/, '');
-}
-
 const getWeekdayNames = memoize((language: Language): WeekdayNames => {
-  const phrases = Object.values(WORD_TABLES[language].values.weekday ?? {}).flatMap(listPhrases);
+  const entries = Object.entries(WORD_TABLES[language].values.weekday ?? {}).flatMap(([weekday, phrases]) =>
+    createEntries('weekday', Number(weekday), phrases),
+  );
   return {
-    words: new Set(phrases.map(removeMarks)),
-    stems: phrases.filter((phrase) => phrase.includes('*')).map(removeMarks),
+    words: new Set(entries.map(({ phrase }) => phrase)),
+    stems: entries.filter(({ isStem }) => isStem).map(({ phrase }) => phrase),
   };
 });
 
